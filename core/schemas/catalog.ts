@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { nutrientsSchema, portionSchema } from '../nutrients';
+
+export const SLOTS = ['breakfast', 'lunch', 'snack', 'dinner', 'recovery'] as const;
+export type Slot = (typeof SLOTS)[number];
+
+/** The nine major US allergens, and gluten. */
+export const ALLERGENS = [
+  'milk',
+  'egg',
+  'peanut',
+  'tree_nut',
+  'wheat',
+  'gluten',
+  'soy',
+  'fish',
+  'shellfish',
+  'sesame',
+] as const;
+export type Allergen = (typeof ALLERGENS)[number];
+
+export const DIETS = ['vegetarian', 'vegan', 'no_pork'] as const;
+export type Diet = (typeof DIETS)[number];
+
+/** What a food can contain that an allergy or a diet rules out. `meat` includes poultry and gelatin. */
+export const CONTENTS = [...ALLERGENS, 'meat', 'pork', 'honey'] as const;
+export type Content = (typeof CONTENTS)[number];
+
+/** Null means that nobody has said, which never counts as safe. */
+export const contentsSchema = z.array(z.enum(CONTENTS)).max(CONTENTS.length).nullable();
+
+export const ingredientSchema = z.object({ foodId: z.string(), grams: z.number() });
+export type Ingredient = z.infer<typeof ingredientSchema>;
+
+export const AISLES = [
+  'produce',
+  'bakery',
+  'meat_fish',
+  'chilled',
+  'pantry',
+  'frozen',
+  'ready',
+] as const;
+export type Aisle = (typeof AISLES)[number];
+
+/** A performance meal (a recipe over foods) or an everyday food. Figures are for one serving. */
+export const catalogItemSchema = nutrientsSchema.extend({
+  id: z.string(),
+  kind: z.enum(['meal', 'food']),
+  name: z.string(),
+  otherNames: z.array(z.string()),
+  tags: z.array(z.string()),
+  /** Where it may be suggested. Empty for a food that is only ever searched for. */
+  slots: z.array(z.enum(SLOTS)),
+  servingDesc: z.string(),
+  servingGrams: z.number(),
+  foodGroups: z.array(portionSchema),
+  contains: contentsSchema,
+  caffeinated: z.boolean(),
+  /** Empty for a food. */
+  ingredients: z.array(ingredientSchema),
+  /** Where a shop keeps a food. Null for a meal. */
+  aisle: z.enum(AISLES).nullable(),
+});
+export type CatalogItem = z.infer<typeof catalogItemSchema>;
+
+export const beverageSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  otherNames: z.array(z.string()),
+  waterPct: z.number().min(0).max(100),
+  kcalPer100ml: z.number().min(0).max(900),
+  carbGPer100ml: z.number().min(0).max(100),
+  proteinGPer100ml: z.number().min(0).max(100),
+  fatGPer100ml: z.number().min(0).max(100),
+  contains: contentsSchema,
+  caffeinated: z.boolean(),
+});
+export type Beverage = z.infer<typeof beverageSchema>;
+
+/** Every catalogue has this beverage, which the quick-add buttons log. */
+export const WATER_ID = 'water';
+
+export const catalogSchema = z.object({
+  /** Changes whenever the content does. */
+  version: z.string(),
+  items: z.array(catalogItemSchema),
+  beverages: z.array(beverageSchema),
+});
+export type Catalog = z.infer<typeof catalogSchema>;
