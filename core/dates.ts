@@ -1,0 +1,63 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+
+// Dates are `YYYY-MM-DD` and times `HH:mm`, on the athlete's own wall clock. Both compare as text.
+
+export const MINUTES_PER_DAY = 1440;
+export const MS_PER_MINUTE = 60_000;
+
+/** A moment on somebody's wall clock. */
+export interface WallClock {
+  date: string;
+  /** Minutes after that date's midnight. */
+  minute: number;
+}
+
+/** Local noon, which no clock change moves to another date. */
+export function toJsDate(date: string): Date {
+  return new Date(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10), 12);
+}
+
+export const fromJsDate = (date: Date) => formatISO(date, { representation: 'date' });
+
+export const shiftDate = (date: string, days: number) => fromJsDate(addDays(toJsDate(date), days));
+
+export const daysBetween = (from: string, to: string) =>
+  differenceInCalendarDays(toJsDate(to), toJsDate(from));
+
+/** Both ends included. */
+export function datesFromTo(from: string, to: string): string[] {
+  const length = Math.max(0, daysBetween(from, to) + 1);
+  return Array.from({ length }, (_, index) => shiftDate(from, index));
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (date: string) => getISODay(toJsDate(date));
+
+export const mondayOf = (date: string) => shiftDate(date, 1 - weekdayOf(date));
+
+/** Whole years. A 29 February birthday falls on 1 March in other years. */
+export function ageOn(birthDate: string, date: string): number {
+  const years = +date.slice(0, 4) - +birthDate.slice(0, 4);
+  return date.slice(5) < birthDate.slice(5) ? years - 1 : years;
+}
+
+export const toMinute = (time: string) => +time.slice(0, 2) * 60 + +time.slice(3, 5);
+
+/** Wraps around midnight. */
+export function toTime(minute: number): string {
+  const ofDay = ((minute % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const pad = (part: number) => String(part).padStart(2, '0');
+  return `${pad(Math.floor(ofDay / 60))}:${pad(ofDay % 60)}`;
+}
+
+export function wallClockAt(epochMs: number, utcOffsetMin: number): WallClock {
+  const shifted = new Date(epochMs + utcOffsetMin * MS_PER_MINUTE).toISOString();
+  return { date: shifted.slice(0, 10), minute: toMinute(shifted.slice(11, 16)) };
+}
+
+export function epochMsOf({ date, minute }: WallClock, utcOffsetMin: number): number {
+  return Date.parse(`${date}T00:00:00Z`) + (minute - utcOffsetMin) * MS_PER_MINUTE;
+}

@@ -1,0 +1,108 @@
+import { ageOn } from '../dates';
+import { invalidField, Refusal } from '../refusal';
+import {
+  ADULT_AGE,
+  AGE,
+  CONSENT_AGE,
+  profileSchema,
+  type Athlete,
+  type Profile,
+  type ProfileInput,
+} from '../schemas/profile';
+import { definedOf } from './writeContext';
+
+const PROFILE_KEYS = profileSchema.keyof().options;
+
+export interface ProfileEditor {
+  /** The athlete's date. */
+  today: string;
+  byParent: boolean;
+  /** The athlete's own address. Null for a child with no sign-in. */
+  athleteEmail: string | null;
+}
+
+export function statusOf(birthDate: string, today: string, hasParent: boolean): Athlete['status'] {
+  return ageOn(birthDate, today) < CONSENT_AGE && !hasParent ? 'pending_guardian' : 'active';
+}
+
+/** Whether the athlete's own screens show portions in place of kcal and grams. */
+export function showsPlate(
+  profile: Pick<Profile, 'plateView' | 'birthDate'>,
+  today: string,
+): boolean {
+  return profile.plateView ?? ageOn(profile.birthDate, today) < CONSENT_AGE;
+}
+
+export function assertAgeInRange(birthDate: string, today: string): void {
+  const age = ageOn(birthDate, today);
+  if (age < AGE.min || age > AGE.max) {
+    throw invalidField(
+      'birthDate',
+      'age_out_of_range',
+      `Topoff is for ages ${AGE.min} to ${AGE.max}.`,
+    );
+  }
+}
+
+function assertGuardianAddress({ birthDate, guardianEmail }: Profile, editor: ProfileEditor): void {
+  if (editor.byParent || ageOn(birthDate, editor.today) >= CONSENT_AGE) {
+    return;
+  }
+  if (guardianEmail === null) {
+    throw invalidField(
+      'guardianEmail',
+      'guardian_email_needed',
+      "Under 13, we need a parent's email.",
+    );
+  }
+  if (mailboxOf(guardianEmail) === mailboxOf(editor.athleteEmail ?? '')) {
+    throw invalidField(
+      'guardianEmail',
+      'guardian_email_own',
+      "Use your parent's email, not your own.",
+    );
+  }
+}
+
+/** sam+mom@example.com reaches sam@example.com. */
+const mailboxOf = (email: string) => email.replace(/\+[^@]*@/, '@');
+
+export function newProfile(input: ProfileInput, editor: ProfileEditor): Profile {
+  const profile: Profile = {
+    ...input,
+    units: input.units ?? 'metric',
+    guardianEmail: input.guardianEmail ?? null,
+    allergens: input.allergens ?? [],
+    diets: input.diets ?? [],
+    plateView: input.plateView ?? null,
+    bottlesMl: input.bottlesMl ?? [],
+    routine: input.routine ?? { wakeTimes: [], pins: [] },
+  };
+  assertAgeInRange(profile.birthDate, editor.today);
+  assertGuardianAddress(profile, editor);
+  return profile;
+}
+
+export function editedProfile<P extends Profile>(
+  current: P,
+  patch: Partial<Profile>,
+  editor: ProfileEditor,
+): P {
+  const edited = { ...current, ...definedOf(patch, PROFILE_KEYS) };
+  if (edited.birthDate !== current.birthDate) {
+    assertAgeInRange(edited.birthDate, editor.today);
+    const before = ageOn(current.birthDate, editor.today);
+    const after = ageOn(edited.birthDate, editor.today);
+    const escapes = [CONSENT_AGE, ADULT_AGE].some(limit => before < limit && after >= limit);
+    // A locked child could otherwise move their 13th birthday to tomorrow.
+    const hastensUnlock = before < CONSENT_AGE && edited.birthDate < current.birthDate;
+    if ((escapes || hastensUnlock) && !editor.byParent) {
+      const message = 'Only a linked parent can make this change to your birth date.';
+      throw new Refusal(403, 'parent_needed', message, { birthDate: message });
+    }
+  }
+  if (edited.birthDate !== current.birthDate || edited.guardianEmail !== current.guardianEmail) {
+    assertGuardianAddress(edited, editor);
+  }
+  return edited;
+}

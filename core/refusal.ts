@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+
+/** Messages by the dotted path of the field that they concern. */
+export type FieldMessages = Record<string, string>;
+
+/** A request that the rules turn down. The server sends it as the error reply; the app shows it. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly fields: FieldMessages | undefined;
+
+  constructor(status: number, code: string, message: string, fields?: FieldMessages) {
+    super(message);
+    this.name = 'Refusal';
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export const invalidField = (field: string, code: string, message: string) =>
+  new Refusal(400, code, message, { [field]: message });
+
+export const notFound = (what: string) =>
+  new Refusal(404, 'not_found', `That ${what} doesn't exist any more.`);
+
+export function invalidInput(issues: readonly { path: PropertyKey[]; message: string }[]): Refusal {
+  const fields: FieldMessages = {};
+  for (const { path, message } of issues.slice(0, 20)) {
+    fields[path.join('.') || 'body'] ??= message;
+  }
+  const summary = Object.entries(fields).map(([field, message]) =>
+    // Our own messages are sentences that name their subject; zod's defaults are neither.
+    message.endsWith('.') ? message : `${field}: ${message}.`,
+  );
+  return new Refusal(400, 'invalid_input', summary.join(' '), fields);
+}
+
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    throw invalidInput(result.error.issues);
+  }
+  return result.data;
+}

@@ -1,0 +1,136 @@
+import { z } from 'zod';
+import { FOOD_GROUPS, nutrientsSchema, portionSchema } from '../nutrients';
+import { beverageSchema, contentsSchema, SLOTS } from './catalog';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  numberIn,
+  optionalText,
+  queuedFields,
+  text,
+  wholeNumberIn,
+} from './fields';
+
+export const SERVINGS = { min: 0.25, max: 3 };
+export const DRINK_ML = { min: 50, max: 2000 };
+export const SERVING_KCAL = { min: 0, max: 5000 };
+export const SERVING_GRAMS = { min: 0, max: 1000 };
+export const MAX_SAVED_MEAL_PARTS = 20;
+
+export const servingsSchema = numberIn('Servings', SERVINGS);
+export const volumeSchema = wholeNumberIn('A drink', DRINK_ML, 'ml');
+
+/** The slot's name, or `recovery:<workout id>` for the meal after a workout. */
+export const slotKeySchema = z.string().regex(/^[\w:-]{1,100}$/);
+
+/** One serving of anything that can be eaten, as it was when it was logged or saved. */
+export const servingSchema = z.object({
+  name: text('The name', 100),
+  servingDesc: optionalText('The serving', 200),
+  kcal: numberIn('Energy', SERVING_KCAL, 'kcal'),
+  carbG: numberIn('Carbs', SERVING_GRAMS, 'g'),
+  proteinG: numberIn('Protein', SERVING_GRAMS, 'g'),
+  fatG: numberIn('Fat', SERVING_GRAMS, 'g'),
+  foodGroups: z.array(portionSchema).max(FOOD_GROUPS.length),
+  contains: contentsSchema,
+});
+export type Serving = z.infer<typeof servingSchema>;
+
+/** An amount of something. `mealId` names a catalogue item or a saved food; a quick add has none. */
+export const helpingSchema = z.object({
+  mealId: idSchema.nullable(),
+  servings: servingsSchema,
+  serving: servingSchema,
+});
+export type Helping = z.infer<typeof helpingSchema>;
+
+const logFields = {
+  id: z.string(),
+  athleteId: z.string(),
+  date: z.string(),
+  name: z.string(),
+  loggedAt: z.string(),
+  /** Null once that account is gone. */
+  loggedBy: z.string().nullable(),
+};
+
+const newLogFields = {
+  id: idSchema,
+  date: dateSchema,
+  loggedAt: instantSchema.optional(),
+  madeOn: queuedFields.madeOn,
+};
+
+export const foodLogSchema = nutrientsSchema.extend({
+  ...logFields,
+  ...helpingSchema.shape,
+  slot: z.enum(SLOTS),
+  slotKey: z.string(),
+});
+export type FoodLog = z.infer<typeof foodLogSchema>;
+
+export const foodLogInputSchema = z.object({
+  ...newLogFields,
+  slot: z.enum(SLOTS),
+  slotKey: slotKeySchema.optional(),
+  mealId: idSchema.nullable(),
+  servings: servingsSchema,
+  /** What the phone showed. Without it the server looks `mealId` up in the catalogue. */
+  serving: servingSchema.optional(),
+});
+export type FoodLogInput = z.infer<typeof foodLogInputSchema>;
+
+export const foodLogPatchSchema = foodLogInputSchema
+  .omit({ id: true, loggedAt: true })
+  .partial()
+  .extend(queuedFields);
+export type FoodLogPatch = z.infer<typeof foodLogPatchSchema>;
+
+/** A beverage as it was when it was logged. */
+export const beverageFactsSchema = beverageSchema
+  .pick({
+    waterPct: true,
+    kcalPer100ml: true,
+    carbGPer100ml: true,
+    proteinGPer100ml: true,
+    fatGPer100ml: true,
+  })
+  .extend({ name: text('The name', 100) });
+export type BeverageFacts = z.infer<typeof beverageFactsSchema>;
+
+export const drinkLogSchema = nutrientsSchema.extend({
+  ...logFields,
+  beverageId: z.string(),
+  beverage: beverageFactsSchema,
+  volumeMl: z.number(),
+  waterMl: z.number(),
+});
+export type DrinkLog = z.infer<typeof drinkLogSchema>;
+
+export const drinkLogInputSchema = z.object({
+  ...newLogFields,
+  beverageId: idSchema,
+  volumeMl: volumeSchema,
+  /** What the phone showed. Without it the server looks `beverageId` up in the catalogue. */
+  beverage: beverageFactsSchema.optional(),
+});
+export type DrinkLogInput = z.infer<typeof drinkLogInputSchema>;
+
+export const drinkLogPatchSchema = drinkLogInputSchema
+  .omit({ id: true, loggedAt: true })
+  .partial()
+  .extend(queuedFields);
+export type DrinkLogPatch = z.infer<typeof drinkLogPatchSchema>;
+
+/** An athlete's own food from a label, or a combination kept as a meal. */
+export const savedFoodSchema = z.discriminatedUnion('kind', [
+  z.object({ id: idSchema, kind: z.literal('food'), serving: servingSchema }),
+  z.object({
+    id: idSchema,
+    kind: z.literal('meal'),
+    name: text('The name', 100),
+    parts: z.array(helpingSchema).min(1).max(MAX_SAVED_MEAL_PARTS),
+  }),
+]);
+export type SavedFood = z.infer<typeof savedFoodSchema>;

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import {
+  dateSchema,
+  idSchema,
+  queuedFields,
+  text,
+  timeSchema,
+  weekdaysSchema,
+  wholeNumberIn,
+} from './fields';
+
+export const DURATION_MIN = { min: 10, max: 300 };
+export const MAX_SERIES_DAYS = 366;
+
+export const INTENSITIES = ['low', 'moderate', 'high'] as const;
+export type Intensity = (typeof INTENSITIES)[number];
+
+export const workoutDetailsSchema = z.object({
+  date: dateSchema,
+  startTime: timeSchema,
+  durationMin: wholeNumberIn('A workout', DURATION_MIN, 'minutes'),
+  type: text('The workout type', 60),
+  intensity: z.enum(INTENSITIES),
+  /** A game or a race. */
+  game: z.boolean(),
+});
+export type WorkoutDetails = z.infer<typeof workoutDetailsSchema>;
+
+/** A workout on anybody's calendar, an athlete's or a team's. */
+export const occurrenceSchema = workoutDetailsSchema.extend({
+  id: z.string(),
+  /** Shared by the repeats of one workout. */
+  seriesId: z.string().nullable(),
+});
+export type Occurrence = z.infer<typeof occurrenceSchema>;
+
+/** A member's copy of a team workout has the id of the team's occurrence. */
+export const workoutSchema = occurrenceSchema.extend({
+  athleteId: z.string(),
+  teamId: z.string().nullable(),
+  teamName: z.string().nullable(),
+  /** Null once that account is gone. */
+  createdBy: z.string().nullable(),
+});
+export type Workout = z.infer<typeof workoutSchema>;
+
+export const workoutInputSchema = workoutDetailsSchema.partial({ game: true }).extend({
+  // Leaves room for the date that each repeat adds.
+  id: idSchema.max(64),
+  madeOn: queuedFields.madeOn,
+  repeat: z
+    .object({
+      weekdays: weekdaysSchema,
+      until: dateSchema,
+      skipDates: z.array(dateSchema).max(MAX_SERIES_DAYS).optional(),
+    })
+    .optional(),
+});
+export type WorkoutInput = z.infer<typeof workoutInputSchema>;
+
+export const workoutScopeSchema = z.object({
+  /** `following` also reaches the later repeats. `one` if left out. */
+  scope: z.enum(['one', 'following']).optional(),
+  madeOn: queuedFields.madeOn,
+});
+export type WorkoutScope = z.infer<typeof workoutScopeSchema>['scope'];
+
+export const workoutPatchSchema = workoutDetailsSchema
+  .partial()
+  .extend({ ...workoutScopeSchema.shape, ...queuedFields });
+export type WorkoutPatch = z.infer<typeof workoutPatchSchema>;
