@@ -1,0 +1,94 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, radius, size, space, tint, type ColorName } from '../theme/tokens';
+import { Icon, type IconShape } from './icons/Icon';
+import { Row } from './Row';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useSinglePress } from './useSinglePress';
+
+const INKS = {
+  primary: 'onMint',
+  secondary: 'text',
+  danger: 'danger',
+  quiet: 'mint',
+} as const satisfies Record<string, ColorName>;
+
+interface Props {
+  label: string;
+  /** If it returns a promise, the button is busy until that settles. */
+  onPress(): unknown;
+  variant?: keyof typeof INKS;
+  icon?: IconShape;
+  busy?: boolean;
+  disabled?: boolean;
+  pill?: boolean;
+  small?: boolean;
+  /** Shares the free width of a Row. */
+  grow?: boolean;
+  /** For when the label alone does not say what the button acts on. */
+  'aria-label'?: string;
+  testID?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  busy,
+  pill,
+  small,
+  grow,
+  ...rest
+}: Props) {
+  const { press, running } = useSinglePress(onPress);
+  const waiting = busy || running;
+  const ink = INKS[variant];
+  return (
+    <Tappable
+      aria-busy={waiting}
+      onPress={() => !busy && press()}
+      style={[
+        styles.button,
+        small && styles.small,
+        styles[variant],
+        pill && styles.pill,
+        grow && styles.grow,
+      ]}
+      {...rest}
+    >
+      <Row gap={small ? 'xs' : 'sm'} justify="center" style={waiting && styles.hidden}>
+        {icon && <Icon icon={icon} color={ink} size={small ? 16 : 18} bold />}
+        <Text variant={small ? 'captionStrong' : 'button'} color={ink} align="center">
+          {label}
+        </Text>
+      </Row>
+      {waiting && (
+        <ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} />
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.control,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+  },
+  small: { minHeight: size.target, paddingHorizontal: space.md, borderRadius: radius.small },
+  pill: { borderRadius: size.control / 2, paddingHorizontal: space.xl },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  hidden: { opacity: 0 },
+  primary: { backgroundColor: colors.mint },
+  secondary: {
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: tint('text', 0.03),
+  },
+  danger: { borderWidth: 1, borderColor: tint('danger', 0.5) },
+  quiet: { paddingHorizontal: space.sm },
+});

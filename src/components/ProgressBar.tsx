@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useReducedMotion } from 'react-native-reanimated';
+import { colors, motion, type ColorName } from '../theme/tokens';
+import { clampProgress, progressProps } from './progressProps';
+
+interface Props {
+  /** 1 is the target. */
+  progress: number;
+  /** For screen readers, with `valueText`. */
+  label: string;
+  valueText?: string;
+  color?: ColorName;
+  /** For list rows. It doesn't animate, since a recycled row would slide from another row's value. */
+  thin?: boolean;
+}
+
+const TIMING = { duration: motion.ring };
+
+export function ProgressBar({ progress, label, valueText, color = 'mint', thin }: Props) {
+  const still = useReducedMotion();
+  const height = thin ? 4 : 8;
+  return (
+    <View {...progressProps(label, progress, valueText)}>
+      <Bar
+        progress={clampProgress(progress)}
+        animated={!still && !thin}
+        animationType="timing"
+        animationConfig={TIMING}
+        width={null}
+        height={height}
+        borderRadius={height / 2}
+        borderWidth={0}
+        color={colors[color]}
+        unfilledColor={colors.track}
+      />
+    </View>
+  );
+}

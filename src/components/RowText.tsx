@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space, type ColorName } from '../theme/tokens';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  color?: ColorName;
+  children?: ReactNode;
+}
+
+/** The words of any row. The value drops under the title when both don't fit on a line. */
+export function RowText({ title, subtitle, value, color, children }: Props) {
+  return (
+    <Stack gap="sm" grow>
+      <Stack gap="none">
+        <Row gap="none" justify="space-between" wrap style={styles.line}>
+          <Text variant="strong" color={color}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="captionStrong" color="soft">
+              {value}
+            </Text>
+          ) : null}
+        </Row>
+        {subtitle ? (
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ line: { columnGap: space.sm } });

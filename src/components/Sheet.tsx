@@ -1,0 +1,135 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, motion, radius, size, space } from '../theme/tokens';
+import { DiscardPrompt } from './DiscardPrompt';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { SheetGrip } from './SheetGrip';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { ToastOutlet } from './ToastHost';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  /** After it has slid away. iOS cannot open a sibling sheet any sooner. */
+  onClosed?(): void;
+  /** Closing asks first, so that nothing typed is lost by accident. */
+  dirty?: boolean;
+  /** Stays in view above the keyboard: the main button. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Sheet({
+  visible,
+  title,
+  subtitle,
+  onClose,
+  onClosed,
+  dirty,
+  footer,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // The library takes 0 to mean its own default.
+  const duration = useReducedMotion() ? 1 : motion.sheet;
+  const [asking, setAsking] = useState(false);
+  const requestClose = () => (dirty ? setAsking(true) : onClose());
+  const bottom = asking ? (
+    <DiscardPrompt onKeep={() => setAsking(false)} onDiscard={onClose} />
+  ) : (
+    footer
+  );
+
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackButtonPress={requestClose}
+      onModalHide={() => {
+        setAsking(false);
+        onClosed?.();
+      }}
+      customBackdrop={<View style={styles.scrim} />}
+      backdropOpacity={0.55}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      style={styles.modal}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            style={[styles.above, { minHeight: insets.top + space.xxl }]}
+          />
+          {visible && <ToastOutlet />}
+          <View
+            style={[styles.panel, { paddingBottom: insets.bottom }]}
+            onAccessibilityEscape={requestClose}
+          >
+            <SheetGrip onPullDown={requestClose}>
+              <Row style={styles.header}>
+                <Stack gap="none" grow>
+                  <Text variant="heading" role="heading" numberOfLines={3}>
+                    {title}
+                  </Text>
+                  {subtitle ? (
+                    <Text variant="caption" color="soft">
+                      {subtitle}
+                    </Text>
+                  ) : null}
+                </Stack>
+                <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
+              </Row>
+            </SheetGrip>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {bottom ? (
+              <Stack gap="sm" style={styles.footer}>
+                {bottom}
+              </Stack>
+            ) : null}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  above: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { paddingLeft: space.lg, paddingRight: space.xs },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: { padding: space.lg, paddingTop: space.sm },
+});

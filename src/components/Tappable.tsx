@@ -1,0 +1,37 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { size } from '../theme/tokens';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress(): unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped: a thumb's size, and dimmed while pressed. */
+export function Tappable({ role = 'button', onPress, disabled, style, ...rest }: Props) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,75 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Field, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+import { inputColors, inputStyles } from './inputStyles';
+import { Text } from './Text';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
+  value: string;
+  onChange(value: string): void;
+  /** A unit shown after the text. */
+  suffix?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  suffix,
+  onChange,
+  onFocus,
+  onBlur,
+  secureTextEntry,
+  style,
+  ...input
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <Field {...{ label, hideLabel, hint, error, grow }}>
+      <View
+        style={[
+          inputStyles.box,
+          secureTextEntry && inputStyles.endsInButton,
+          focused && inputStyles.active,
+          !!error && inputStyles.invalid,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint ?? suffix}
+          secureTextEntry={secureTextEntry && !revealed}
+          onChangeText={onChange}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[inputStyles.input, input.multiline && inputStyles.multiline, style]}
+          {...inputColors}
+          {...input}
+        />
+        {suffix ? <Text color="secondary">{suffix}</Text> : null}
+        {secureTextEntry && (
+          <IconButton
+            icon={revealed ? EyeOff : Eye}
+            label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}

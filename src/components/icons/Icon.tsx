@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { colors, size as sizes, type ColorName } from '../../theme/tokens';
+
+export type IconShape = LucideIcon;
+
+interface Props {
+  icon: IconShape;
+  color?: ColorName;
+  size?: number;
+  bold?: boolean;
+}
+
+/** Decoration: the text or label beside an icon carries its meaning. */
+export function Icon({ icon: Shape, color = 'soft', size = sizes.icon, bold }: Props) {
+  return (
+    <View aria-hidden>
+      <Shape color={colors[color]} size={size} strokeWidth={bold ? 2.6 : 2} />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  daysBetween,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  toJsDate,
+  toMinute,
+  toTime,
+} from '@topoff/core/dates';
+import { format } from 'date-fns/format';
+import type { units } from './en/units';
+import { t } from './i18n';
+
+type DateStyle = keyof typeof units.datePatterns;
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+
+export function formatDate(date: string, style: DateStyle = 'short'): string {
+  return format(toJsDate(date), t(`units.datePatterns.${style}`));
+}
+
+/** "Today", "Tomorrow" or "Yesterday", and otherwise the date. */
+export function formatDay(date: string, today: string, style: DateStyle = 'short'): string {
+  const name = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, date) + 1];
+  return name ? t(`common.${name}`) : formatDate(date, style);
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function formatWeekday(weekday: number, style: 'long' | 'short' = 'long'): string {
+  const day = WEEKDAY_KEYS[weekday - 1];
+  if (!day) throw new RangeError(`${weekday} is not a weekday from 1 to 7.`);
+  return t(style === 'long' ? `common.weekdays.${day}` : `common.weekdaysShort.${day}`);
+}
+
+/** Takes `HH:mm` or minutes after midnight. */
+export function formatTime(time: string | number): string {
+  return toTime(typeof time === 'string' ? toMinute(time) : time);
+}
+
+export function formatTimeRange(start: string, durationMin: number): string {
+  return t('units.range', {
+    from: formatTime(start),
+    to: formatTime(toMinute(start) + durationMin),
+  });
+}
+
+export function formatDuration(durationMin: number): string {
+  const whole = Math.round(durationMin);
+  const hours = Math.floor(whole / 60);
+  const minutes = whole % 60;
+  if (hours === 0) return t('units.minutes', { minutes });
+  return minutes === 0
+    ? t('units.hours', { hours })
+    : t('units.hoursAndMinutes', { hours, minutes });
+}
+
+/** `instant` is an ISO timestamp or, like `now`, milliseconds since the epoch. */
+export function formatAgo(instant: string | number, now: number): string {
+  const minutes = Math.floor((now - new Date(instant).getTime()) / MS_PER_MINUTE);
+  if (minutes < 1) return t('units.justNow');
+  if (minutes < 60) return t('units.minutesAgo', { count: minutes });
+  if (minutes < MINUTES_PER_DAY) return t('units.hoursAgo', { count: Math.floor(minutes / 60) });
+  return t('units.daysAgo', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+}

@@ -1,0 +1,15 @@
+import { render } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { UiRoot } from '../components/UiRoot';
+
+function TypedPicker({ label, value, onChange }) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+/** Renders a props-only component under the providers that the primitives need. */
+export function renderUi(element) {
+  const haptics = { step: jest.fn(), saved: jest.fn(), targetMet: jest.fn() };
+  const adapters = { haptics, Picker: TypedPicker, Skeleton: () => null };
+  render(element, { wrapper: ({ children }) => <UiRoot adapters={adapters}>{children}</UiRoot> });
+  return { haptics };
+}
