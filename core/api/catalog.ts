@@ -6,7 +6,7 @@ import { defineRoute } from './route';
 export const getCatalog = defineRoute({
   method: 'GET',
   path: '/v1/catalog',
-  summary: 'The whole catalogue, for use offline',
+  summary: 'The whole catalog, for use offline',
   action: 'useOwnAccount',
   reply: catalogSchema,
 });

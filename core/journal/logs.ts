@@ -13,7 +13,7 @@ import type {
 } from '../schemas/logs';
 import { judgedOn, type WriteContext } from './writeContext';
 
-/** Finds a catalogue entry by its id. */
+/** Finds a catalog entry by its id. */
 export type Lookup<Entry> = (id: string) => Entry | undefined;
 
 /** Keeps only what a log's snapshot holds. */
