@@ -1,0 +1,91 @@
+import { FOOD_GROUPS, scaleNutrients, type FoodGroup, type Portion } from '@topoff/core/nutrients';
+import { CONTENTS, SLOTS, type Beverage, type CatalogItem } from '@topoff/core/schemas/catalog';
+import type { BeverageRow, FoodRow, MealRow } from './rows';
+import { tagsOf } from './tags';
+
+/** Above the traces in chocolate milk or a cookie, and below a cola or a tea. */
+const CAFFEINATED_MG_PER_SERVING = 10;
+const CAFFEINATED_MG_PER_100ML = 4;
+
+const CUPS_PER_GRAIN_OZ = 0.5;
+const KITCHEN_STEP = { cup: 0.25, oz: 0.5 };
+
+const GROUP_PER_100G: Record<FoodGroup, (food: FoodRow) => number> = {
+  grains: food => food.grains_oz * CUPS_PER_GRAIN_OZ,
+  protein: food => food.protein_foods_oz,
+  vegetables: food => food.vegetables_cups,
+  fruit: food => food.fruit_cups,
+  dairy: food => food.dairy_cups,
+};
+
+interface Part {
+  food: FoodRow;
+  grams: number;
+}
+
+const total = (parts: Part[], per100g: (food: FoodRow) => number) =>
+  parts.reduce((sum, { food, grams }) => sum + (per100g(food) * grams) / 100, 0);
+
+function foodGroupsOf(parts: Part[]): Portion[] {
+  return FOOD_GROUPS.map((group): Portion => {
+    const unit = group === 'protein' ? 'oz' : 'cup';
+    const step = KITCHEN_STEP[unit];
+    return { group, amount: Math.round(total(parts, GROUP_PER_100G[group]) / step) * step, unit };
+  }).filter(portion => portion.amount > 0);
+}
+
+function contentsOf(parts: Part[]): CatalogItem['contains'] {
+  if (parts.some(({ food }) => food.contains === null)) return null;
+  return CONTENTS.filter(content => parts.some(({ food }) => food.contains?.includes(content)));
+}
+
+function servingOf(row: FoodRow | MealRow, parts: Part[]) {
+  const exact = {
+    kcal: total(parts, food => food.kcal),
+    carbG: total(parts, food => food.carb_g),
+    proteinG: total(parts, food => food.protein_g),
+    fatG: total(parts, food => food.fat_g),
+  };
+  const facts = { ...scaleNutrients(exact, 1), contains: contentsOf(parts) };
+  return {
+    id: row.id,
+    name: row.name,
+    otherNames: row.other_names,
+    tags: tagsOf(row.tags, facts),
+    slots: SLOTS.filter(slot => row.slots.includes(slot)),
+    servingDesc: row.serving,
+    servingGrams: Number(total(parts, () => 100).toFixed(1)),
+    ...facts,
+    foodGroups: foodGroupsOf(parts),
+    caffeinated: total(parts, food => food.caffeine_mg) >= CAFFEINATED_MG_PER_SERVING,
+  };
+}
+
+export function toFood(row: FoodRow): CatalogItem {
+  const serving = servingOf(row, [{ food: row, grams: row.serving_g }]);
+  return { ...serving, kind: 'food', ingredients: [], aisle: row.aisle };
+}
+
+export function toMeal(row: MealRow, foods: ReadonlyMap<string, FoodRow>): CatalogItem {
+  const parts = row.recipe.map(({ foodId, grams }) => {
+    const food = foods.get(foodId);
+    if (!food) throw new Error(`The recipe of ${row.id} was not checked: there is no ${foodId}`);
+    return { food, grams };
+  });
+  return { ...servingOf(row, parts), kind: 'meal', ingredients: row.recipe, aisle: null };
+}
+
+export function toBeverage(row: BeverageRow): Beverage {
+  return {
+    id: row.id,
+    name: row.name,
+    otherNames: row.other_names,
+    waterPct: row.water_pct,
+    kcalPer100ml: row.kcal,
+    carbGPer100ml: row.carb_g,
+    proteinGPer100ml: row.protein_g,
+    fatGPer100ml: row.fat_g,
+    contains: row.contains,
+    caffeinated: row.caffeine_mg >= CAFFEINATED_MG_PER_100ML,
+  };
+}

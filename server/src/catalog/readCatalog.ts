@@ -1,0 +1,71 @@
+import { createHash } from 'node:crypto';
+import { resolve } from 'node:path';
+import { WATER_ID, type Catalog } from '@topoff/core/schemas/catalog';
+import { CatalogError, type Problem } from './catalogError';
+import { toBeverage, toFood, toMeal } from './items';
+import {
+  beverageRowSchema,
+  foodRowSchema,
+  mealRowSchema,
+  type BeverageRow,
+  type FoodRow,
+  type MealRow,
+} from './rows';
+import { readSheet, type Sheet } from './sheet';
+
+export { CatalogError };
+
+export const DEFAULT_CATALOG_FOLDER = resolve(__dirname, '../../catalog');
+
+/** A file that could not be read has its own problem already, and says nothing about its ids. */
+const lacks = (sheet: Sheet<unknown>, id: string) =>
+  sheet.lineOfId.size > 0 && !sheet.lineOfId.has(id);
+
+function* checkMeals(meals: Sheet<MealRow>, foods: Sheet<FoodRow>): Generator<Problem> {
+  const { file } = meals;
+  for (const { id, line, recipe } of meals.rows) {
+    const foodLine = foods.lineOfId.get(id);
+    if (foodLine) {
+      yield {
+        file,
+        line,
+        cause: `id: "${id}" is already used in ${foods.file} on line ${foodLine}`,
+      };
+    }
+    for (const { foodId } of recipe) {
+      if (lacks(foods, foodId)) {
+        yield { file, line, cause: `recipe: there is no food "${foodId}" in ${foods.file}` };
+      }
+    }
+  }
+}
+
+function checkWater(beverages: Sheet<BeverageRow>): Problem[] {
+  const cause = `no row has the id "${WATER_ID}", which the quick-add buttons log`;
+  return lacks(beverages, WATER_ID) ? [{ file: beverages.file, cause }] : [];
+}
+
+/** Reads a folder's three seed files, or throws a CatalogError that lists all that is wrong. */
+export async function readCatalog(folder: string): Promise<Catalog> {
+  const [foods, meals, beverages] = await Promise.all([
+    readSheet(folder, 'foods.csv', foodRowSchema),
+    readSheet(folder, 'meals.csv', mealRowSchema),
+    readSheet(folder, 'beverages.csv', beverageRowSchema),
+  ]);
+  const problems = [
+    ...foods.problems,
+    ...meals.problems,
+    ...beverages.problems,
+    ...checkMeals(meals, foods),
+    ...checkWater(beverages),
+  ];
+  if (problems.length > 0) throw new CatalogError(problems);
+
+  const foodsById = new Map(foods.rows.map(food => [food.id, food]));
+  const content = {
+    items: [...meals.rows.map(meal => toMeal(meal, foodsById)), ...foods.rows.map(toFood)],
+    beverages: beverages.rows.map(toBeverage),
+  };
+  const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 16);
+  return { version, ...content };
+}
