@@ -1,0 +1,24 @@
+import { servingOf } from '../journal/logs';
+import { scaleNutrients, sumNutrients, type Nutrients } from '../nutrients';
+import { oncePer } from '../oncePer';
+import type { Catalog, CatalogItem } from '../schemas/catalog';
+import type { Helping } from '../schemas/logs';
+
+export interface CatalogHelping extends Helping {
+  mealId: string;
+}
+
+export const itemsById = oncePer(
+  (catalog: Catalog): ReadonlyMap<string, CatalogItem> =>
+    new Map(catalog.items.map(item => [item.id, item])),
+);
+
+export const helpingOf = (item: CatalogItem, servings: number): CatalogHelping => ({
+  mealId: item.id,
+  servings,
+  serving: servingOf(item),
+});
+
+/** What logging these would add to the day. */
+export const nutrientsOf = (helpings: readonly Helping[]): Nutrients =>
+  sumNutrients(helpings.map(({ serving, servings }) => scaleNutrients(serving, servings)));

@@ -1,0 +1,79 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { headWordOf, otherNumbersOf, transpositionsOf, wordsOf } from './words';
+
+export interface Named {
+  name: string;
+  otherNames?: readonly string[];
+  tags?: readonly string[];
+}
+
+/**
+ * For each word, how much it says about each entry that has it, by the entry's position.
+ * MiniSearch's tree finds the words. Its BM25 scores favor rare words and long documents, and
+ * cost an object for every hit, so names are weighed here.
+ */
+export type NameIndex = SearchableMap<Map<number, number>>;
+
+export interface WordMatch {
+  weights: ReadonlyMap<number, number>;
+  /** 1 for the very word. */
+  closeness: number;
+}
+
+const WEIGHT = { name: 1, otherName: 0.92, tag: 0.9, headWord: 0.15, firstWord: 0.05 };
+const CLOSENESS = { otherNumber: 0.98, prefix: 0.75, typo: 0.7 };
+const TYPO_LENGTH = { one: 4, two: 6, max: 24 };
+
+export function indexNames(entries: readonly Named[]): NameIndex {
+  const index: NameIndex = new SearchableMap();
+  entries.forEach(({ name, otherNames = [], tags = [] }, position) => {
+    const add = (word: string, weight: number) => {
+      const weights = index.fetch(word, () => new Map());
+      weights.set(position, Math.max(weight, weights.get(position) ?? 0));
+    };
+    // A word counts for more the more of the name it is, which puts the plain thing first.
+    const addName = (text: string, weight: number) => {
+      const head = headWordOf(text);
+      wordsOf(text).forEach((word, at, { length }) => {
+        const place = (word === head ? WEIGHT.headWord : 0) + (at === 0 ? WEIGHT.firstWord : 0);
+        add(word, weight * (1 + 1 / length + place));
+      });
+    };
+    addName(name, WEIGHT.name);
+    otherNames.forEach(otherName => addName(otherName, WEIGHT.otherName));
+    tags.flatMap(wordsOf).forEach(word => add(word, WEIGHT.tag));
+  });
+  return index;
+}
+
+function exactly(index: NameIndex, words: string[], closeness: number): WordMatch[] {
+  return words.flatMap(word => {
+    const weights = index.get(word);
+    return weights ? [{ weights, closeness }] : [];
+  });
+}
+
+/** The word itself, its singular or plural, and the words that it begins. */
+export function matchesAsTyped(index: NameIndex, word: string): WordMatch[] {
+  return [
+    ...exactly(index, otherNumbersOf(word), CLOSENESS.otherNumber),
+    ...Array.from(index.atPrefix(word), ([found, weights]) => ({
+      weights,
+      closeness: found === word && word.length > 1 ? 1 : CLOSENESS.prefix,
+    })),
+  ];
+}
+
+export function matchesAsTypo(index: NameIndex, word: string): WordMatch[] {
+  if (word.length < TYPO_LENGTH.one || word.length > TYPO_LENGTH.max) {
+    return [];
+  }
+  const near = index.fuzzyGet(word, word.length < TYPO_LENGTH.two ? 1 : 2);
+  return [
+    ...exactly(index, transpositionsOf(word), CLOSENESS.prefix),
+    ...Array.from(near.values(), ([weights, edits]) => ({
+      weights,
+      closeness: CLOSENESS.typo ** edits,
+    })),
+  ];
+}

@@ -1,0 +1,35 @@
+const JOINERS = new Set(['a', 'and', 'in', 'n', 'of', 'on', 'the', 'w', 'with']);
+
+/** Lower-case words without accents, apostrophes or joiners such as "and". */
+export function wordsOf(text: string): string[] {
+  const words = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .split(/[^\p{L}\d]+/u)
+    .filter(word => word !== '');
+  const telling = words.filter(word => !JOINERS.has(word));
+  // On its own, "on" is the start of "onion".
+  return telling.length > 0 ? telling : words;
+}
+
+/** The word that says what a thing is: "bread" in "Banana bread, toasted". */
+export const headWordOf = (name: string) =>
+  wordsOf(name.replace(/(,| \(| with | on | in ).*/, '')).pop();
+
+/** What the word might be in the other number. Wrong guesses match nothing. */
+export function otherNumbersOf(word: string): string[] {
+  if (word.length < 3) {
+    return [];
+  }
+  return word.endsWith('s')
+    ? [word.slice(0, -1), word.replace(/es$/, ''), word.replace(/ies$/, 'y')]
+    : [`${word}s`, `${word}es`, word.replace(/y$/, 'ies')];
+}
+
+/** The word with each pair of neighboring letters swapped. */
+export const transpositionsOf = (word: string) =>
+  Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
+  );
