@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listOf, text } from './fields';
 
 export const productSchema = z.object({
   id: z.string(),
@@ -17,3 +18,17 @@ export const entitlementSchema = z.object({
   expiresAt: z.string().nullable(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** Where the team features are unlocked for a user. */
+export const coverageSchema = z.object({
+  /** By an entitlement of their own, which holds everywhere. */
+  own: z.boolean(),
+  /** The shared teams whose owner's entitlement covers them. */
+  teamIds: z.array(z.string()),
+});
+export type Coverage = z.infer<typeof coverageSchema>;
+
+export const entitlementsSchema = listOf(entitlementSchema).extend({ coverage: coverageSchema });
+export type Entitlements = z.infer<typeof entitlementsSchema>;
+
+export const receiptInputSchema = z.object({ receipt: text('The receipt', 8000) });

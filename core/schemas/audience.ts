@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+
+export const MAX_AUDIENCE = 1000;
+
+/** Whom something is for: chosen athletes, or the members of a team whom the actor is linked to. */
+export const audienceSchema = z
+  .object({
+    athleteIds: z
+      .array(idSchema)
+      .min(1, 'Pick at least one athlete.')
+      .max(MAX_AUDIENCE, `Pick at most ${MAX_AUDIENCE} athletes at a time.`)
+      .optional(),
+    teamId: idSchema.optional(),
+  })
+  .refine(
+    ({ athleteIds, teamId }) => (athleteIds === undefined) !== (teamId === undefined),
+    'Pick either athletes or a team.',
+  );
+export type Audience = z.infer<typeof audienceSchema>;
+
+export const namedAthleteSchema = z.object({ athleteId: z.string(), displayName: z.string() });
+export type NamedAthlete = z.infer<typeof namedAthleteSchema>;
