@@ -59,6 +59,8 @@ const RULES = {
   setGoal: { onAthlete: true, needsConsent: true, ...STAFF },
   assignMeals: { onAthlete: true, needsConsent: true, dietitian: true, paid: true },
   adjustTargets: { onAthlete: true, needsConsent: true, dietitian: true },
+  askConsent: { onAthlete: true, athlete: true },
+  manageAccess: { onAthlete: true, athlete: true, parent: inCareUntil(CONSENT_AGE) },
   actAsGuardian: { onAthlete: true, parent: inCareUntil(CONSENT_AGE) },
 } satisfies Record<string, Rule>;
 
