@@ -1,8 +1,14 @@
-import type { Allergen, Content, Diet } from '../schemas/catalog';
+import { ageOn } from '../dates';
+import type { Allergen, CatalogItem, Content, Diet } from '../schemas/catalog';
+import { ADULT_AGE } from '../schemas/profile';
 
 export interface Restrictions {
   allergens: readonly Allergen[];
   diets: readonly Diet[];
+}
+
+export interface Eater extends Restrictions {
+  birthDate: string;
 }
 
 export type Conflict =
@@ -11,17 +17,22 @@ export type Conflict =
   /** Nobody has said what the food contains. */
   | { kind: 'unknown' };
 
+/** Why Topoff won't put something on a menu. */
+export type Problem = Conflict | { kind: 'caffeine' } | { kind: 'gone' };
+
+type Labels = Pick<CatalogItem, 'contains' | 'caffeinated'>;
+
 const FLESH: readonly Content[] = ['meat', 'pork', 'fish', 'shellfish'];
 
-const RULED_OUT: Record<Diet, readonly Content[]> = {
+const NOT_IN_DIET: Record<Diet, readonly Content[]> = {
   vegetarian: FLESH,
   vegan: [...FLESH, 'milk', 'egg', 'honey'],
   no_pork: ['pork'],
 };
 
 /** A packet lists wheat and never gluten, so a food copied from one may have only that label. */
-const holds = (contains: readonly Content[], allergen: Allergen) =>
-  contains.includes(allergen) || (allergen === 'gluten' && contains.includes('wheat'));
+const sourcesOf = (allergen: Allergen): Content[] =>
+  allergen === 'gluten' ? ['gluten', 'wheat'] : [allergen];
 
 /** Why someone can't have a food, allergies first. Empty when they can. */
 export function conflictsOf(
@@ -31,12 +42,30 @@ export function conflictsOf(
   if (contains === null) {
     return allergens.length + diets.length > 0 ? [{ kind: 'unknown' }] : [];
   }
-  return [
-    ...allergens
-      .filter(allergen => holds(contains, allergen))
-      .map((allergen): Conflict => ({ kind: 'allergen', allergen })),
-    ...diets
-      .filter(diet => RULED_OUT[diet].some(content => contains.includes(content)))
-      .map((diet): Conflict => ({ kind: 'diet', diet })),
-  ];
+  const held = (content: Content) => contains.includes(content);
+  const conflicts: Conflict[] = [];
+  for (const allergen of allergens) {
+    if (sourcesOf(allergen).some(held)) {
+      conflicts.push({ kind: 'allergen', allergen });
+    }
+  }
+  for (const diet of diets) {
+    if (NOT_IN_DIET[diet].some(held)) {
+      conflicts.push({ kind: 'diet', diet });
+    }
+  }
+  return conflicts;
 }
+
+/** Conflicts, and caffeine for a minor. Pass undefined for an item that has left the catalog. */
+export function problemsOf(item: Labels | undefined, eater: Eater, date: string): Problem[] {
+  if (!item) {
+    return [{ kind: 'gone' }];
+  }
+  const conflicts = conflictsOf(item.contains, eater);
+  const tooYoung = item.caffeinated && ageOn(eater.birthDate, date) < ADULT_AGE;
+  return tooYoung ? [...conflicts, { kind: 'caffeine' }] : conflicts;
+}
+
+export const safeFor = (eater: Eater, date: string) => (item: Labels) =>
+  problemsOf(item, eater, date).length === 0;

@@ -71,7 +71,7 @@ export function searchCatalog(catalog: Catalog, query: string): SearchResult<Cat
 export function searchPantry(
   { catalog, savedFoods }: Pantry,
   query: string,
-  frequentIds: readonly string[],
+  frequentIds: readonly (string | null)[],
 ): SearchResult<CatalogItem | SavedItem> {
   const frequent = new Set(frequentIds);
   const lift = ({ id }: { id: string }) => (frequent.has(id) ? LIFT.frequent : 0);

@@ -1,0 +1,102 @@
+import { toMinute, weekdayOf } from '../dates';
+import type { Day, DayPlan, MealSlot } from '../schemas/day';
+import type { WorkoutDetails } from '../schemas/workout';
+
+/** Why a slot gets the kind of food that it does. */
+export type MenuReason =
+  | 'balanced'
+  | 'steady_snack'
+  | 'refuel'
+  | 'fuel_up'
+  | 'quick_energy'
+  | 'rebuild'
+  | 'packed_meal'
+  | 'game_tomorrow'
+  | 'between_games';
+
+export interface Occasion {
+  target: MealSlot;
+  reason: MenuReason;
+  /** Eaten away from home, so it has to travel. */
+  away: boolean;
+}
+
+export interface PlannedDay extends Pick<Day, 'gameTomorrow'> {
+  plan: Pick<DayPlan, 'date' | 'wakeTime' | 'meals'>;
+  workouts: readonly Pick<WorkoutDetails, 'startTime' | 'durationMin' | 'game'>[];
+}
+
+/** In minutes after midnight, both ends included. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+const SCHOOL: Span = { from: 8 * 60, to: 15 * 60 + 30 };
+const FRIDAY = 5;
+const SHORT_GAP_MIN = 240;
+const AT_VENUE_MIN = { before: 60, after: 30 };
+const HOME_AFTER_WAKE_MIN = 90;
+
+const REASONS: Record<MealSlot['purpose'], MenuReason> = {
+  main: 'balanced',
+  snack: 'steady_snack',
+  refuel: 'refuel',
+  pre_workout_main: 'fuel_up',
+  pre_workout_snack: 'quick_energy',
+  recovery: 'rebuild',
+};
+
+export const within = (spans: readonly Span[], minute: number) =>
+  spans.some(({ from, to }) => from <= minute && minute <= to);
+
+const spansOf = (workouts: PlannedDay['workouts']): Span[] =>
+  workouts
+    .map(({ startTime, durationMin }) => {
+      const from = toMinute(startTime);
+      return { from, to: from + durationMin };
+    })
+    .sort((a, b) => a.from - b.from);
+
+function shortGapsBetweenGames({ workouts }: PlannedDay): Span[] {
+  const games = spansOf(workouts.filter(workout => workout.game));
+  return games.flatMap((game, at) => {
+    const next = games[at + 1];
+    return next && next.from - game.to <= SHORT_GAP_MIN ? [{ from: game.to, to: next.from }] : [];
+  });
+}
+
+/** Around each workout, between close games, and at school on a weekday with a pinned lunch. */
+export function timeAway(day: PlannedDay): Span[] {
+  const { date, meals, wakeTime } = day.plan;
+  const leaves = toMinute(wakeTime) + HOME_AFTER_WAKE_MIN;
+  const outings = spansOf(day.workouts).map(({ from, to }) => ({
+    from: Math.min(from, Math.max(from - AT_VENUE_MIN.before, leaves)),
+    to: to + AT_VENUE_MIN.after,
+  }));
+  const atSchool =
+    meals.some(meal => meal.slot === 'lunch' && meal.placement === 'pinned') &&
+    weekdayOf(date) <= FRIDAY;
+  // Morning practice leads straight on to school.
+  const school = { ...SCHOOL, from: Math.min(SCHOOL.from, ...outings.map(span => span.from)) };
+  return [...outings, ...shortGapsBetweenGames(day), ...(atSchool ? [school] : [])];
+}
+
+/** One for each slot of the plan, in its order. */
+export function occasionsOf(day: PlannedDay): Occasion[] {
+  const gaps = shortGapsBetweenGames(day);
+  const spansAway = timeAway(day);
+  const reasonFor = ({ slot, purpose, minute }: MealSlot, away: boolean): MenuReason => {
+    if (within(gaps, minute)) {
+      return 'between_games';
+    }
+    if (slot === 'dinner' && day.gameTomorrow) {
+      return 'game_tomorrow';
+    }
+    return purpose === 'main' && away ? 'packed_meal' : REASONS[purpose];
+  };
+  return day.plan.meals.map(target => {
+    const away = target.time !== day.plan.wakeTime && within(spansAway, target.minute);
+    return { target, away, reason: reasonFor(target, away) };
+  });
+}

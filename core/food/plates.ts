@@ -1,0 +1,93 @@
+import type { Nutrients } from '../nutrients';
+import type { CatalogItem } from '../schemas/catalog';
+import type { MealChoice, SideChoice } from './choices';
+import { misfit, type Aim } from './fit';
+import { MEAL_STEPS, SIDE_STEPS } from './servingSteps';
+
+/** A choice, with what counts against it today whatever its amount. */
+export interface Costed<Choice> {
+  choice: Choice;
+  cost: number;
+}
+
+export interface Plate extends Nutrients {
+  meal: MealChoice;
+  sides: SideChoice[];
+  /** The meal, then its sides. */
+  parts: { item: CatalogItem; servings: number }[];
+  /** Of the choices and their amounts. */
+  partsCost: number;
+  /** With the misfit. */
+  cost: number;
+}
+
+/** The meal leads the plate: it gives this share of the energy. */
+const MEAL_SHARE = { min: 0.55, max: 1.15 };
+const SECOND_SIDE_FROM_KCAL = 900;
+
+function add(plate: Plate, item: CatalogItem, servings: number, cost: number, aim: Aim): Plate {
+  const kcal = plate.kcal + item.kcal * servings;
+  const carbG = plate.carbG + item.carbG * servings;
+  const proteinG = plate.proteinG + item.proteinG * servings;
+  const fatG = plate.fatG + item.fatG * servings;
+  const partsCost = plate.partsCost + cost;
+  return {
+    kcal,
+    carbG,
+    proteinG,
+    fatG,
+    meal: plate.meal,
+    sides: plate.sides,
+    parts: [...plate.parts, { item, servings }],
+    partsCost,
+    cost: partsCost + misfit(aim, kcal, carbG, proteinG, fatG),
+  };
+}
+
+/** The plate with the side that helps most, or as it is if none helps. */
+function withBestSide(plate: Plate, sides: readonly Costed<SideChoice>[], aim: Aim): Plate {
+  let best = plate;
+  for (const { servings, cost: stepCost } of SIDE_STEPS) {
+    for (const { choice, cost } of sides) {
+      const { item } = choice;
+      const miss = misfit(
+        aim,
+        plate.kcal + item.kcal * servings,
+        plate.carbG + item.carbG * servings,
+        plate.proteinG + item.proteinG * servings,
+        plate.fatG + item.fatG * servings,
+      );
+      if (plate.partsCost + cost + stepCost + miss < best.cost) {
+        best = add(plate, item, servings, cost + stepCost, aim);
+        best.sides = [...plate.sides, choice];
+      }
+    }
+  }
+  return best;
+}
+
+/** The servings of a meal, and the sides, that come closest to the aim. */
+export function bestPlate(
+  { choice: meal, cost }: Costed<MealChoice>,
+  allSides: readonly Costed<SideChoice>[],
+  aim: Aim,
+): Plate {
+  const nothing = { kcal: 0, carbG: 0, proteinG: 0, fatG: 0 };
+  const empty: Plate = { ...nothing, meal, sides: [], parts: [], partsCost: cost, cost };
+  const sides = allSides.filter(side => meal.takes(side.choice));
+  return MEAL_STEPS.map(step => {
+    const alone = add(empty, meal.item, step.servings, step.cost, aim);
+    const share = alone.kcal / aim.kcal;
+    const largest = step === MEAL_STEPS[MEAL_STEPS.length - 1];
+    if (share > MEAL_SHARE.max || (share < MEAL_SHARE.min && !largest)) {
+      return alone;
+    }
+    const plate = withBestSide(alone, sides, aim);
+    const [first] = plate.sides;
+    if (!first || aim.kcal < SECOND_SIDE_FROM_KCAL) {
+      return plate;
+    }
+    const ofAnotherKind = sides.filter(side => side.choice.role !== first.role);
+    return withBestSide(plate, ofAnotherKind, aim);
+  }).reduce((best, plate) => (plate.cost < best.cost ? plate : best));
+}

@@ -1,0 +1,33 @@
+import type { CatalogItem } from '../schemas/catalog';
+
+export interface Step {
+  servings: number;
+  /** For being awkward to cook or to measure. */
+  cost: number;
+}
+
+export const MEAL_STEPS: readonly Step[] = [
+  { servings: 0.5, cost: 0.02 },
+  { servings: 0.75, cost: 0.05 },
+  { servings: 1, cost: 0 },
+  { servings: 1.25, cost: 0.07 },
+  { servings: 1.5, cost: 0.02 },
+  { servings: 2, cost: 0.02 },
+  { servings: 2.5, cost: 0.1 },
+  { servings: 3, cost: 0.14 },
+];
+
+export const SIDE_STEPS: readonly Step[] = [
+  { servings: 1, cost: 0.02 },
+  { servings: 2, cost: 0.07 },
+];
+
+const KITCHEN_SERVINGS = {
+  meal: MEAL_STEPS.map(step => step.servings),
+  food: [0.5, 1, 1.5, 2, 2.5, 3],
+};
+
+export const nearestServings = (kind: CatalogItem['kind'], exact: number) =>
+  KITCHEN_SERVINGS[kind].reduce((best, servings) =>
+    Math.abs(servings - exact) < Math.abs(best - exact) ? servings : best,
+  );
