@@ -21,5 +21,6 @@ module.exports = {
   projects: [node, '<rootDir>/src/test-utils/jest.config.js'],
   testTimeout: 60_000,
   collectCoverageFrom: ['{core,server/src,src}/**/*.{ts,tsx}', '!**/{__tests__,test-utils}/**'],
-  coverageReporters: ['text-summary', 'json-summary'],
+  coverageReporters: ['json'],
+  coverageDirectory: 'coverage/jest',
 };
