@@ -22,11 +22,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
       justify="center"
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }}
     >
-      <Text
-        variant="button"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-      >
+      <Text variant="button" capped style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}>
         {initials(name)}
       </Text>
     </Stack>

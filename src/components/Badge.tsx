@@ -8,7 +8,7 @@ export function Badge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View style={styles.badge}>
-      <Text variant="captionStrong" color="onMint" align="center">
+      <Text capped variant="captionStrong" color="onMint" align="center">
         {count > MOST ? `${MOST}+` : count}
       </Text>
     </View>

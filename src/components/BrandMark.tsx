@@ -1,37 +1,16 @@
-import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { colors } from '../theme/tokens';
 
-const DROP = 'M32 5C39 14 52 27 52 39.5a20 20 0 0 1-40 0C12 27 25 14 32 5Z';
-const WATER = 'M8 23q8-4 16 0t16 0t16 0V64H8Z';
-const GLINT = 'M21 41a11 11 0 0 0 8 9.5';
+/** The drop of assets/icon.svg. */
+const DROP =
+  'M52.4 26.8Q54 25 55.6 26.8C63 35.2 74 48.6 74 61A20 20 0 0 1 34 61C34 48.6 45 35.2 52.4 26.8Z M54 30.2C50.4 34.4 46.6 39.2 43.6 44.2C47.6 41.8 50.8 42.5 54.2 43.9C57.6 45.3 61 46.1 64.4 44.2C61.4 39.2 57.6 34.4 54 30.2Z M39.6 62.6A14.5 14.5 0 0 0 50.6 75.1A1.6 1.6 0 0 0 51.4 72A11.3 11.3 0 0 1 42.8 62.2A1.6 1.6 0 0 0 39.6 62.6Z';
 
 export function BrandMark({ size = 64 }: { size?: number }) {
-  const clip = useId();
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 64 64">
-        <Defs>
-          <ClipPath id={clip}>
-            <Path d={DROP} />
-          </ClipPath>
-        </Defs>
-        <Path
-          d={DROP}
-          fill={colors.darkMint}
-          stroke={colors.mint}
-          strokeWidth={3}
-          strokeLinejoin="round"
-        />
-        <Path d={WATER} fill={colors.mint} clipPath={`url(#${clip})`} />
-        <Path
-          d={GLINT}
-          fill="none"
-          stroke={colors.darkMint}
-          strokeWidth={3}
-          strokeLinecap="round"
-        />
+      <Svg width={size} height={size} viewBox="25 24.5 58 58">
+        <Path d={DROP} fill={colors.mint} fillRule="evenodd" />
       </Svg>
     </View>
   );

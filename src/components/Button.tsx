@@ -13,6 +13,8 @@ const INKS = {
   quiet: 'mint',
 } as const satisfies Record<string, ColorName>;
 
+const DOUBLE_TAP_MS = 400;
+
 interface Props {
   label: string;
   /** If it returns a promise, the button is busy until that settles. */
@@ -21,6 +23,8 @@ interface Props {
   icon?: IconShape;
   busy?: boolean;
   disabled?: boolean;
+  /** Every tap counts, as for a glass of water. Otherwise a double tap acts once. */
+  repeatable?: boolean;
   pill?: boolean;
   small?: boolean;
   /** Shares the free width of a Row. */
@@ -36,17 +40,19 @@ export function Button({
   variant = 'primary',
   icon,
   busy,
+  repeatable,
   pill,
   small,
   grow,
   ...rest
 }: Props) {
-  const { press, running } = useSinglePress(onPress);
-  const waiting = busy || running;
+  const { press, running, resting } = useSinglePress(onPress, repeatable ? 0 : DOUBLE_TAP_MS);
+  const waiting = busy || (running && !repeatable);
   const ink = INKS[variant];
   return (
     <Tappable
       aria-busy={waiting}
+      resting={resting}
       onPress={() => !busy && press()}
       style={[
         styles.button,

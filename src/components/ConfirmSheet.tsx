@@ -14,6 +14,7 @@ interface Props {
   /** The sheet closes when this has succeeded. If it fails, the sheet stays and says why. */
   onConfirm(): unknown;
   onClose(): void;
+  onClosed?(): void;
   children?: ReactNode;
 }
 

@@ -1,44 +1,45 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { ChoiceValue } from './choices';
 import { DateField, type DateFieldProps } from './DateField';
+import { HeightField, type HeightFieldProps } from './HeightField';
 import { MultiPills, type MultiPillsProps } from './MultiPills';
+import { NumberField, type NumberFieldProps } from './NumberField';
 import { Pills, type PillsProps } from './Pills';
 import { Stepper, type StepperProps } from './Stepper';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
 import { TimeField, type TimeFieldProps } from './TimeField';
+import { useBinding, useTypedBinding, type Binding } from './useBinding';
 import { WeekdayPicker, type WeekdayPickerProps } from './WeekdayPicker';
 
-interface Binding<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
-
-/** A field's own props, with react-hook-form supplying its value and its error. */
+/** A field's own props, with the form supplying its value and its error. */
 type Bound<Props, Values extends FieldValues, Output> = Binding<Values, Output> &
-  Omit<Props, 'value' | 'onChange' | 'error'>;
-
-function useBinding<V extends FieldValues, O>(binding: Binding<V, O>) {
-  const { field, fieldState } = useController(binding);
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
-}
+  Omit<Props, 'value' | 'onChange' | 'onBlur' | 'ref' | 'error'>;
 
 export function FormTextField<V extends FieldValues, O>({
   control,
   name,
   ...props
-}: Bound<Omit<TextFieldProps, 'ref' | 'onBlur'>, V, O>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={field.ref}
-      value={String(field.value ?? '')}
-      onChange={field.onChange}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-    />
-  );
+}: Bound<TextFieldProps, V, O>) {
+  const field = useTypedBinding({ control, name });
+  return <TextField {...props} {...field} value={field.value ?? ''} />;
+}
+
+export function FormNumberField<V extends FieldValues, O>({
+  control,
+  name,
+  ...props
+}: Bound<NumberFieldProps, V, O>) {
+  return <NumberField {...props} {...useTypedBinding({ control, name })} />;
+}
+
+export function FormHeightField<V extends FieldValues, O>({
+  control,
+  name,
+  ...props
+}: Bound<HeightFieldProps, V, O>) {
+  return <HeightField {...props} {...useTypedBinding({ control, name })} />;
 }
 
 export function FormDateField<V extends FieldValues, O>({
@@ -46,7 +47,16 @@ export function FormDateField<V extends FieldValues, O>({
   name,
   ...props
 }: Bound<DateFieldProps, V, O>) {
-  return <DateField {...props} {...useBinding({ control, name })} />;
+  const { t } = useTranslation();
+  const { error, ...field } = useBinding({ control, name });
+  // The schema's message spells out a format, which means nothing beside a picker.
+  return (
+    <DateField
+      {...props}
+      {...field}
+      error={error && !field.value ? t('forms.chooseDate') : error}
+    />
+  );
 }
 
 export function FormTimeField<V extends FieldValues, O>({
@@ -54,7 +64,15 @@ export function FormTimeField<V extends FieldValues, O>({
   name,
   ...props
 }: Bound<TimeFieldProps, V, O>) {
-  return <TimeField {...props} {...useBinding({ control, name })} />;
+  const { t } = useTranslation();
+  const { error, ...field } = useBinding({ control, name });
+  return (
+    <TimeField
+      {...props}
+      {...field}
+      error={error && !field.value ? t('forms.chooseTime') : error}
+    />
+  );
 }
 
 export function FormPills<V extends FieldValues, O>({
@@ -70,7 +88,8 @@ export function FormMultiPills<V extends FieldValues, O>({
   name,
   ...props
 }: Bound<MultiPillsProps<ChoiceValue>, V, O>) {
-  return <MultiPills<ChoiceValue> {...props} {...useBinding({ control, name })} />;
+  const field = useBinding({ control, name });
+  return <MultiPills<ChoiceValue> {...props} {...field} value={field.value ?? []} />;
 }
 
 export function FormWeekdayPicker<V extends FieldValues, O>({
@@ -78,7 +97,8 @@ export function FormWeekdayPicker<V extends FieldValues, O>({
   name,
   ...props
 }: Bound<WeekdayPickerProps, V, O>) {
-  return <WeekdayPicker {...props} {...useBinding({ control, name })} />;
+  const field = useBinding({ control, name });
+  return <WeekdayPicker {...props} {...field} value={field.value ?? []} />;
 }
 
 export function FormStepper<V extends FieldValues, O>({
@@ -95,5 +115,5 @@ export function FormSwitchRow<V extends FieldValues, O>({
   ...props
 }: Bound<SwitchRowProps, V, O>) {
   const { value, onChange } = useBinding({ control, name });
-  return <SwitchRow {...props} value={value} onChange={onChange} />;
+  return <SwitchRow {...props} value={value ?? false} onChange={onChange} />;
 }

@@ -14,13 +14,14 @@ import { SheetGrip } from './SheetGrip';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastHost';
+import { useSheetTurn } from './useSheetTurn';
 
 interface Props {
   visible: boolean;
   title: string;
   subtitle?: string;
   onClose(): void;
-  /** After it has slid away. iOS cannot open a sibling sheet any sooner. */
+  /** After it has slid away. iOS cannot open its share sheet any sooner. */
   onClosed?(): void;
   /** Closing asks first, so that nothing typed is lost by accident. */
   dirty?: boolean;
@@ -43,6 +44,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   // The library takes 0 to mean its own default.
   const duration = useReducedMotion() ? 1 : motion.sheet;
+  const { shown, endTurn } = useSheetTurn(visible);
   const [asking, setAsking] = useState(false);
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const bottom = asking ? (
@@ -53,11 +55,12 @@ export function Sheet({
 
   return (
     <Modal
-      isVisible={visible}
+      isVisible={shown}
       aria-label={title}
       onBackButtonPress={requestClose}
       onModalHide={() => {
         setAsking(false);
+        endTurn();
         onClosed?.();
       }}
       customBackdrop={<View style={styles.scrim} />}
@@ -68,7 +71,7 @@ export function Sheet({
       backdropTransitionOutTiming={duration}
       style={styles.modal}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView style={[styles.fill, !visible && styles.leaving]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable
             aria-hidden
@@ -119,6 +122,7 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
+  leaving: { pointerEvents: 'box-only' },
   above: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,

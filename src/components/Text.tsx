@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../theme/tokens';
-import { typography, type TextVariant } from '../theme/typography';
+import { CAPPED_SCALE, LARGEST_FONT, typography, type TextVariant } from '../theme/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -8,15 +8,23 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
   /** Takes the free width of a Row. */
   grow?: boolean;
+  /** Grows only a little with the phone's text size: for a ring, a calendar cell or a tab. */
+  capped?: boolean;
 }
 
-// Headlines are large already: doubled, one word would not fit a small phone.
-const LARGEST_FONT = 48;
-
-export function Text({ variant = 'body', color = 'text', align, grow, style, ...rest }: Props) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  grow,
+  capped,
+  style,
+  ...rest
+}: Props) {
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_FONT / typography[variant].fontSize}
+      maxFontSizeMultiplier={capped ? CAPPED_SCALE : LARGEST_FONT / typography[variant].fontSize}
+      testID={capped ? 'capped-text' : undefined}
       style={[
         styles.text,
         typography[variant],

@@ -4,6 +4,7 @@ import { charts } from './en/charts';
 import { common } from './en/common';
 import { drinks } from './en/drinks';
 import { family } from './en/family';
+import { forms } from './en/forms';
 import { goals } from './en/goals';
 import { links } from './en/links';
 import { mealPlans } from './en/mealPlans';
@@ -32,6 +33,7 @@ export const english = {
   common,
   drinks,
   family,
+  forms,
   goals,
   links,
   mealPlans,

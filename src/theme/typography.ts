@@ -29,3 +29,8 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
+
+/** Large text stops here: doubled, one word of a headline would not fit a small phone. */
+export const LARGEST_FONT = 40;
+/** How far text grows where its box cannot. */
+export const CAPPED_SCALE = 1.3;

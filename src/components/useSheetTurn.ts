@@ -1,0 +1,28 @@
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
+import { create } from 'zustand';
+
+const useClosing = create<{ ids: string[] }>(() => ({ ids: [] }));
+const release = (id: string) =>
+  useClosing.setState(({ ids }) => ({ ids: ids.filter(other => other !== id) }));
+
+/** Holds a sheet back while another slides away, since iOS would silently fail to present it. */
+export function useSheetTurn(visible: boolean) {
+  const id = useId();
+  const [shown, setShown] = useState(false);
+  const waiting = useClosing(({ ids }) => visible && ids.length > 0);
+
+  useLayoutEffect(() => {
+    if (visible || !shown) return;
+    useClosing.setState(({ ids }) => ({ ids: [...ids, id] }));
+    setShown(false);
+  }, [id, shown, visible]);
+
+  // Reads the store afresh: a sibling may have begun to close in this same commit.
+  useEffect(() => {
+    if (visible && useClosing.getState().ids.length === 0) setShown(true);
+  }, [visible, waiting]);
+
+  useEffect(() => () => release(id), [id]);
+
+  return { shown, endTurn: () => release(id) };
+}
