@@ -1,0 +1,168 @@
+import { sql, type Migration } from 'kysely';
+
+// Documents are `json` rather than `jsonb`: they are only ever read whole, which then costs nothing.
+export const journal: Migration = {
+  async up(db) {
+    await sql`
+      create table users (
+        id text primary key,
+        role text not null check (role in ('athlete', 'parent', 'coach', 'dietitian')),
+        display_name text not null,
+        email text unique,
+        password_hash text,
+        auth_subject text unique,
+        push_token text,
+        created_at timestamptz not null,
+        rev bigint not null default 0
+      );
+
+      create table sessions (
+        token_hash text primary key,
+        user_id text not null references users on delete cascade,
+        expires_at timestamptz not null
+      );
+      create index on sessions (user_id);
+
+      create unlogged table attempts (
+        key text primary key,
+        count integer not null,
+        resets_at timestamptz not null
+      );
+
+      create table links (
+        id text primary key,
+        athlete_id text references users on delete cascade,
+        supervisor_id text references users on delete cascade,
+        kind text check (kind in ('parent', 'staff')),
+        status text not null check (status in ('invited', 'active', 'revoked')),
+        code text,
+        created_at timestamptz not null
+      );
+      create unique index on links (athlete_id, supervisor_id) where status = 'active';
+      create index on links (athlete_id);
+      create index on links (supervisor_id);
+
+      create table teams (
+        id text primary key,
+        name text not null,
+        owner_id text not null references users on delete cascade,
+        created_at timestamptz not null
+      );
+      create index on teams (owner_id);
+
+      create table catalog (
+        singleton boolean primary key default true check (singleton),
+        version text not null,
+        content json not null
+      );
+
+      -- rev counts every change to the journal; file_rev and athlete_days.rev say which part it hit.
+      create table athletes (
+        user_id text primary key references users on delete cascade,
+        birth_date date not null,
+        time_zone text not null,
+        profile json not null,
+        adjusted_by text references users on delete set null,
+        adjusted_on date,
+        epoch uuid not null default gen_random_uuid(),
+        rev bigint not null default 1,
+        file_rev bigint not null default 1
+      ) with (fillfactor = 70);
+      create index on athletes (adjusted_by) where adjusted_by is not null;
+
+      create table plan_bases (
+        athlete_id text references athletes on delete cascade,
+        from_date date,
+        basis json not null,
+        primary key (athlete_id, from_date)
+      );
+
+      create table athlete_days (
+        athlete_id text references athletes on delete cascade,
+        date date,
+        rev bigint not null,
+        wake_time text,
+        assigned_meals json,
+        assigned_by text references users on delete set null,
+        primary key (athlete_id, date)
+      ) with (fillfactor = 85);
+      create index on athlete_days (assigned_by) where assigned_by is not null;
+
+      create table day_plans (
+        athlete_id text references athletes on delete cascade,
+        date date,
+        stamp text not null,
+        plan json not null,
+        primary key (athlete_id, date)
+      );
+
+      create table workouts (
+        athlete_id text references athletes on delete cascade,
+        id text,
+        series_id text,
+        team_id text references teams on delete set null,
+        date date not null,
+        start_time text not null,
+        duration_min integer not null,
+        type text not null,
+        intensity text not null check (intensity in ('low', 'moderate', 'high')),
+        game boolean not null,
+        created_by text references users on delete set null,
+        deleted boolean not null default false,
+        primary key (athlete_id, id)
+      );
+      create index on workouts (athlete_id, date) where not deleted;
+      create index on workouts (team_id) where team_id is not null;
+      create index on workouts (created_by);
+
+      -- A deleted log keeps its key, so that a replay can't bring it back, and nothing else.
+      create table logs (
+        athlete_id text references athletes on delete cascade,
+        kind text check (kind in ('food', 'drink')),
+        id text,
+        date date,
+        slot_key text,
+        kcal integer,
+        carb_g double precision,
+        protein_g double precision,
+        fat_g double precision,
+        water_ml integer,
+        logged_at timestamptz,
+        logged_by text references users on delete set null,
+        entry json,
+        primary key (athlete_id, kind, id),
+        check ((entry is null) = (date is null))
+      );
+      create index on logs (athlete_id, date)
+        include (slot_key, kcal, carb_g, protein_g, fat_g, water_ml, logged_at);
+      create index on logs (logged_by);
+
+      create table saved_foods (
+        athlete_id text references athletes on delete cascade,
+        id text,
+        food json not null,
+        primary key (athlete_id, id)
+      );
+
+      create table goals (
+        athlete_id text references athletes on delete cascade,
+        id text,
+        metric text not null,
+        target double precision not null,
+        period text not null,
+        start_date date not null,
+        end_date date,
+        set_by text references users on delete set null,
+        primary key (athlete_id, id)
+      );
+      create index on goals (set_by);
+
+      -- The edits that were applied and the ids that were deleted.
+      create table replay_marks (
+        athlete_id text references athletes on delete cascade,
+        mark text,
+        primary key (athlete_id, mark)
+      );
+    `.execute(db);
+  },
+};

@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { DatabaseError } from 'pg';
+import type { Repositories, Store } from '../store/store';
+import { accessRepository } from './access';
+import { athleteRepository } from './athletes';
+import { attemptRepository } from './attempts';
+import { connect, type DatabaseOptions, type Db } from './connection';
+import { migrate } from './migrate';
+import { sessionRepository } from './sessions';
+import { userRepository } from './users';
+
+const DEADLOCK = '40P01';
+const DEADLOCK_RETRIES = 2;
+
+const repositoriesOn = (db: Db): Repositories => ({
+  access: accessRepository(db),
+  athletes: athleteRepository(db),
+  attempts: attemptRepository(db),
+  sessions: sessionRepository(db),
+  users: userRepository(db),
+});
+
+/** Connects and migrates. */
+export async function openPostgresStore(options: DatabaseOptions): Promise<Store> {
+  const db = connect(options);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return {
+    ...repositoriesOn(db),
+    async transaction(work) {
+      for (let retries = DEADLOCK_RETRIES; ; retries--) {
+        try {
+          return await db.transaction().execute(tx => work(repositoriesOn(tx)));
+        } catch (error) {
+          if (retries === 0 || !(error instanceof DatabaseError && error.code === DEADLOCK)) {
+            throw error;
+          }
+        }
+      }
+    },
+    async ping() {
+      await sql`select 1`.execute(db);
+    },
+    close: () => db.destroy(),
+  };
+}

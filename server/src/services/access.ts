@@ -1,0 +1,54 @@
+import { ageOn } from '@topoff/core/dates';
+import { statusOf } from '@topoff/core/journal/profile';
+import type { WriteContext } from '@topoff/core/journal/writeContext';
+import type { Action, Subject } from '@topoff/core/permissions';
+import { Refusal } from '@topoff/core/refusal';
+import type { User } from '@topoff/core/schemas/user';
+import { wallClockIn } from '../clock';
+import type { Context } from '../context';
+import type { SubjectFacts } from '../store/access';
+
+export interface DatedSubject extends Subject {
+  /** The athlete's date. Null until they have a profile. */
+  today: string | null;
+}
+
+/** Someone whom the guard has let through. */
+export interface Caller {
+  actor: User;
+  action: Action;
+  /** Present when the action concerns an athlete. */
+  subject: DatedSubject | undefined;
+  /** Looked up for paid actions only. */
+  entitled: boolean;
+  accountRev: number;
+  tokenHash: string;
+}
+
+export function subjectOf(
+  { birthDate, timeZone, hasParent, ...facts }: SubjectFacts,
+  now: Date,
+): DatedSubject {
+  if (birthDate === null || timeZone === null) {
+    return { ...facts, today: null, age: null, locked: false };
+  }
+  const today = wallClockIn(timeZone, now).date;
+  const locked = statusOf(birthDate, today, hasParent) === 'pending_guardian';
+  return { ...facts, today, age: ageOn(birthDate, today), locked };
+}
+
+export const noProfile = () =>
+  new Refusal(404, 'no_profile', "This athlete's profile isn't set up yet.");
+
+/** For an action on an athlete who has to have a profile. */
+export function writeContextOf({ clock }: Context, { actor, subject }: Caller): WriteContext {
+  if (!subject?.today) {
+    throw noProfile();
+  }
+  return {
+    athleteId: subject.athleteId,
+    actorId: actor.id,
+    today: subject.today,
+    now: clock.now().toISOString(),
+  };
+}
