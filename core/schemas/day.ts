@@ -22,6 +22,8 @@ export const mealSlotSchema = nutrientsSchema.extend({
   placement: z.enum([
     'usual',
     'pinned',
+    'pin_in_workout',
+    'pin_before_wake',
     'before_workout',
     'after_workout',
     'clear_of_workout',
@@ -47,6 +49,8 @@ export const dayPlanSchema = dayTargetsSchema.extend({
   date: z.string(),
   kind: z.enum(DAY_KINDS),
   wakeTime: z.string(),
+  /** The part of `waterMl` that the workouts add. */
+  trainingWaterMl: z.number(),
   /** In time order. */
   meals: z.array(mealSlotSchema),
   computedAt: z.string(),
@@ -70,6 +74,10 @@ export const assignmentSchema = z.object({
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
+/** The athlete's choice of another suggested meal for a slot. */
+export const swapSchema = z.object({ slotKey: slotKeySchema, mealId: idSchema });
+export type Swap = z.infer<typeof swapSchema>;
+
 /** Everything entered for one of an athlete's days. It is the unit of sync and of phone storage. */
 export const dayRecordSchema = z.object({
   date: z.string(),
@@ -79,6 +87,7 @@ export const dayRecordSchema = z.object({
   foodLogs: z.array(foodLogSchema),
   drinkLogs: z.array(drinkLogSchema),
   assignment: assignmentSchema.nullable(),
+  swaps: z.array(swapSchema),
 });
 export type DayRecord = z.infer<typeof dayRecordSchema>;
 

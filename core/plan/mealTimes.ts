@@ -1,0 +1,94 @@
+import { toMinute } from '../dates';
+import type { PlanFacts } from '../schemas/profile';
+import { withRemainingMeals } from './remainingMeals';
+import { spansOf, wakeTimeOn, type DaySchedule, type Span } from './schedule';
+import { clearOfPins, isMain, isPinned, usualTimes, type TimedMeal } from './usualTimes';
+
+const MAIN_BEFORE_MIN = 180;
+const SNACK_BEFORE_MIN = 60;
+const RECOVERY_AFTER_MIN = 30;
+/** A gap shorter than this has room for only one meal. */
+const SHORT_GAP_MIN = 90;
+/** A main meal further ahead of a workout than this no longer counts as its fuel. */
+const FUEL_LASTS_MIN = 300;
+
+const hasPin = (meal: TimedMeal) =>
+  isPinned(meal) || meal.placement === 'pin_in_workout' || meal.placement === 'pin_before_wake';
+
+const isShortGap = (from: number, to: number) => to >= from && to - from < SHORT_GAP_MIN;
+
+/** Moves a main meal and the snack ahead of the day's first workout. Pinned meals stay. */
+function fueledFor({ workout, start }: Span, meals: TimedMeal[], wake: number): TimedMeal[] {
+  if (start < wake) {
+    return meals;
+  }
+  const early = isShortGap(wake, start);
+  const mainAt = start - MAIN_BEFORE_MIN;
+  const nearestMain = meals
+    .filter(isMain)
+    .reduce((a, b) => (Math.abs(b.minute - mainAt) < Math.abs(a.minute - mainAt) ? b : a));
+  const pinIsTheSnack = meals.some(meal => isPinned(meal) && isShortGap(meal.minute, start));
+  const before = (meal: TimedMeal, minute: number, purpose: TimedMeal['purpose']): TimedMeal => ({
+    ...meal,
+    minute,
+    purpose,
+    placement: 'before_workout',
+    workoutId: workout.id,
+  });
+
+  return meals
+    .filter(meal => !early || meal.slot !== 'breakfast' || hasPin(meal))
+    .map(meal => {
+      if (meal === nearestMain && !early && !isPinned(meal)) {
+        return before(meal, clearOfPins(meal, mainAt, meals, wake), 'pre_workout_main');
+      }
+      if (meal.slot === 'snack' && !pinIsTheSnack) {
+        return before(meal, Math.max(wake, start - SNACK_BEFORE_MIN), 'pre_workout_snack');
+      }
+      return meal;
+    });
+}
+
+function recoveryMeals(spans: readonly Span[], pinned: TimedMeal[], wake: number): TimedMeal[] {
+  return spans.map(({ workout, end }, index) => {
+    const nextStart = spans[index + 1]?.start ?? Infinity;
+    const hurried =
+      nextStart - end < SHORT_GAP_MIN || pinned.some(pin => isShortGap(end, pin.minute));
+    return {
+      key: `recovery:${workout.id}`,
+      slot: 'recovery',
+      minute: Math.max(wake, hurried ? end : end + RECOVERY_AFTER_MIN),
+      purpose: 'recovery',
+      placement: 'after_workout',
+      workoutId: workout.id,
+    };
+  });
+}
+
+/** Where pins kept the main meals from moving, the last one before the workout is its fuel. */
+function withPreWorkoutMain({ workout, start }: Span, meals: TimedMeal[]): TimedMeal[] {
+  const ahead = meals.filter(meal => isMain(meal) && meal.minute < start);
+  const last = ahead.at(-1);
+  if (!last || start - last.minute > FUEL_LASTS_MIN || ahead.some(meal => meal.workoutId)) {
+    return meals;
+  }
+  return meals.map(meal =>
+    meal === last ? { ...meal, purpose: 'pre_workout_main', workoutId: workout.id } : meal,
+  );
+}
+
+/** The day's meals in time order. Meals at the same minute keep the order they were placed in. */
+export function mealTimes(facts: PlanFacts, schedule: DaySchedule): TimedMeal[] {
+  const wake = toMinute(wakeTimeOn(facts, schedule));
+  const spans = spansOf(schedule.workouts);
+  const [first] = spans;
+  const usual = usualTimes(facts.routine, schedule.date, wake, spans);
+  const meals = first ? fueledFor(first, usual, wake) : usual;
+
+  const pinned = meals.filter(isPinned);
+  const fuel = meals.filter(meal => meal.placement === 'before_workout');
+  const fixed = [...fuel, ...recoveryMeals(spans, pinned, wake), ...pinned];
+  const waiting = meals.filter(meal => !fixed.includes(meal));
+  const timed = withRemainingMeals(fixed, waiting, spans).sort((a, b) => a.minute - b.minute);
+  return first ? withPreWorkoutMain(first, timed) : timed;
+}

@@ -1,0 +1,31 @@
+// Keeps float noise from adding 1 to a whole number, or from turning a half down.
+const NOISE = 1e-9;
+
+export const roundUp = (value: number) => Math.max(0, Math.ceil(value - NOISE));
+
+export const roundHalfUp = (value: number) => Math.round(value + NOISE);
+
+export function sumBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
+/**
+ * Shares a whole number out by weight. The parts are whole, add up exactly, and each is within 1
+ * of its exact share, because it is the running total that is rounded.
+ */
+export function shareOut<Item>(
+  total: number,
+  items: readonly Item[],
+  weightOf: (item: Item) => number,
+  give: (item: Item, part: number) => void,
+): void {
+  const totalWeight = sumBy(items, weightOf);
+  let weightSoFar = 0;
+  let given = 0;
+  for (const item of items) {
+    weightSoFar += totalWeight > 0 ? weightOf(item) / totalWeight : 1 / items.length;
+    const part = roundHalfUp(total * weightSoFar) - given;
+    given += part;
+    give(item, part);
+  }
+}

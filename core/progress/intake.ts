@@ -1,0 +1,51 @@
+import { sumNutrients, type Nutrients } from '../nutrients';
+import { sumBy } from '../plan/rounding';
+import type { DayRecord, DayTargets } from '../schemas/day';
+import { GLASS_ML } from '../units';
+
+/** A day's logs as plain sums, which SQL can produce too. Nutrients are of food and drinks together. */
+export interface Intake extends Nutrients {
+  /** Null when no drink was logged. */
+  waterMl: number | null;
+  /** Of the food logs, in any order and with or without repeats. */
+  slotKeys: readonly string[];
+}
+
+export interface DayProgress {
+  kcalPct: number;
+  waterPct: number;
+  glassesDrunk: number;
+  glassesRemaining: number;
+}
+
+export function intakeOf({
+  foodLogs,
+  drinkLogs,
+}: Pick<DayRecord, 'foodLogs' | 'drinkLogs'>): Intake {
+  return {
+    waterMl: drinkLogs.length > 0 ? sumBy(drinkLogs, log => log.waterMl) : null,
+    slotKeys: foodLogs.map(log => log.slotKey),
+    ...sumNutrients([...foodLogs, ...drinkLogs]),
+  };
+}
+
+export const NO_INTAKE = intakeOf({ foodLogs: [], drinkLogs: [] });
+
+/** Only full glasses count. */
+export const glassesIn = (waterMl: number | null) => Math.floor((waterMl ?? 0) / GLASS_ML);
+
+/** Whole, and not capped at 100. */
+export const percentOf = (value: number, target: number) => Math.round((100 * value) / target);
+
+export function progressOf(
+  targets: Pick<DayTargets, 'kcal' | 'waterGlasses'>,
+  intake: Pick<Intake, 'kcal' | 'waterMl'>,
+): DayProgress {
+  const glassesDrunk = glassesIn(intake.waterMl);
+  return {
+    kcalPct: percentOf(intake.kcal, targets.kcal),
+    waterPct: percentOf(intake.waterMl ?? 0, targets.waterGlasses * GLASS_ML),
+    glassesDrunk,
+    glassesRemaining: Math.max(0, targets.waterGlasses - glassesDrunk),
+  };
+}
