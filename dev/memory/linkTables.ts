@@ -1,29 +1,24 @@
-import type { TableSpec } from './database';
+import type { LinkRecord } from '@topoff/core/links/records';
+import type { TeamList, TeamRow } from '../../server/src/store/teams';
+import { keyOf, type TableSpec } from './database';
 import { USERS } from './users';
 
-export interface LinkRow {
-  id: string;
-  athleteId: string | null;
-  supervisorId: string | null;
-  kind: 'parent' | 'staff' | null;
-  status: 'invited' | 'active' | 'revoked';
-  code: string | null;
-  createdAt: string;
-}
-
-export const LINKS: TableSpec<LinkRow> = {
+export const LINKS: TableSpec<LinkRecord> = {
   key: link => link.id,
   references: { athleteId: [USERS, 'cascade'], supervisorId: [USERS, 'cascade'] },
 };
-
-export interface TeamRow {
-  id: string;
-  name: string;
-  ownerId: string;
-  createdAt: string;
-}
 
 export const TEAMS: TableSpec<TeamRow> = {
   key: team => team.id,
   references: { ownerId: [USERS, 'cascade'] },
 };
+
+export const TEAM_PEOPLE: TableSpec<{ teamId: string; list: TeamList; userId: string }> = {
+  key: row => keyOf(row.teamId, row.list, row.userId),
+  references: { teamId: [TEAMS, 'cascade'], userId: [USERS, 'cascade'] },
+};
+
+type Created = { id: string; createdAt: string };
+
+export const oldestFirst = (a: Created, b: Created) =>
+  a.createdAt.localeCompare(b.createdAt) || a.id.localeCompare(b.id);

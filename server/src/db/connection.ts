@@ -5,6 +5,7 @@ import {
   CompiledQuery,
   Kysely,
   PostgresDialect,
+  sql,
   type PostgresPoolClient,
 } from 'kysely';
 import { DatabaseError, Pool, TypeOverrides, types, type PoolClient } from 'pg';
@@ -33,6 +34,9 @@ export function prepared<Row>(text: string) {
   return async (db: Db, ...values: unknown[]) =>
     (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 }
+
+/** For `where(column, '=', anyOf(ids))`, which unlike `in` takes an empty list. */
+export const anyOf = (values: readonly string[]) => sql<string>`any(${values})`;
 
 /** Like psql, takes the OS account where an address names no user; pg looks only at `$USER`. */
 export function withDefaultUser(address: string): string {

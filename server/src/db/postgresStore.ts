@@ -4,9 +4,15 @@ import type { Repositories, Store } from '../store/store';
 import { accessRepository } from './access';
 import { athleteRepository } from './athletes';
 import { attemptRepository } from './attempts';
+import { codeRepository } from './codes';
 import { connect, type DatabaseOptions, type Db } from './connection';
+import { consentRepository } from './consents';
+import { linkRepository } from './links';
 import { migrate } from './migrate';
+import { resetRepository } from './resets';
 import { sessionRepository } from './sessions';
+import { teamRepository } from './teams';
+import { teamWorkoutRepository } from './teamWorkouts';
 import { userRepository } from './users';
 
 const DEADLOCK = '40P01';
@@ -16,7 +22,13 @@ const repositoriesOn = (db: Db): Repositories => ({
   access: accessRepository(db),
   athletes: athleteRepository(db),
   attempts: attemptRepository(db),
+  codes: codeRepository(db),
+  consents: consentRepository(db),
+  links: linkRepository(db),
+  resets: resetRepository(db),
   sessions: sessionRepository(db),
+  teams: teamRepository(db),
+  teamWorkouts: teamWorkoutRepository(db),
   users: userRepository(db),
 });
 

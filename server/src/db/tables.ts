@@ -3,6 +3,7 @@ import type { Generated, JSONColumnType } from 'kysely';
 import type { AttemptWindow } from '../store/attempts';
 import type { SessionRecord } from '../store/sessions';
 import type { UserRecord } from '../store/users';
+import type { PeopleTables } from './peopleTables';
 
 interface AthletesTable {
   userId: string;
@@ -17,7 +18,7 @@ interface AthletesTable {
 }
 
 /** The tables that the query builder is used on, in camel case. */
-export interface Tables {
+export interface Tables extends PeopleTables {
   athletes: AthletesTable;
   attempts: AttemptWindow;
   planBases: { athleteId: string; fromDate: string; basis: JSONColumnType<PlanBasis> };

@@ -1,7 +1,13 @@
 import type { AccessRepository } from './access';
 import type { AthleteRepository } from './athletes';
 import type { AttemptRepository } from './attempts';
+import type { CodeRepository } from './codes';
+import type { ConsentRepository } from './consents';
+import type { LinkRepository } from './links';
+import type { ResetRepository } from './resets';
 import type { SessionRepository } from './sessions';
+import type { TeamRepository } from './teams';
+import type { TeamWorkoutRepository } from './teamWorkouts';
 import type { UserRepository } from './users';
 
 /** Repositories hold no rules. Instants are ISO text and dates are `YYYY-MM-DD`. */
@@ -9,7 +15,13 @@ export interface Repositories {
   access: AccessRepository;
   athletes: AthleteRepository;
   attempts: AttemptRepository;
+  codes: CodeRepository;
+  consents: ConsentRepository;
+  links: LinkRepository;
+  resets: ResetRepository;
   sessions: SessionRepository;
+  teams: TeamRepository;
+  teamWorkouts: TeamWorkoutRepository;
   users: UserRepository;
 }
 

@@ -31,15 +31,15 @@ export const journal: Migration = {
 
       create table links (
         id text primary key,
-        athlete_id text references users on delete cascade,
-        supervisor_id text references users on delete cascade,
-        kind text check (kind in ('parent', 'staff')),
+        athlete_id text not null references users on delete cascade,
+        supervisor_id text not null references users on delete cascade,
+        kind text not null check (kind in ('parent', 'staff')),
         status text not null check (status in ('invited', 'active', 'revoked')),
-        code text,
-        created_at timestamptz not null
+        direct boolean not null,
+        team_ids text[] not null,
+        created_at timestamptz not null,
+        unique (athlete_id, supervisor_id)
       );
-      create unique index on links (athlete_id, supervisor_id) where status = 'active';
-      create index on links (athlete_id);
       create index on links (supervisor_id);
 
       create table teams (

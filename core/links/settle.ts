@@ -1,0 +1,73 @@
+import type { LinkRecord, TeamRecord } from './records';
+
+export type LinkTerms = Pick<LinkRecord, 'status' | 'direct' | 'teamIds'>;
+
+/** A team that an athlete and a member of staff have in common. */
+export interface Tie {
+  team: TeamRecord;
+  owned: boolean;
+  /** The athlete is not a member yet. */
+  joining: boolean;
+}
+
+export function tiesBetween(
+  athleteId: string,
+  supervisorId: string,
+  teams: readonly TeamRecord[],
+): Tie[] {
+  return teams.flatMap(team => {
+    const owned = team.ownerId === supervisorId;
+    const joining = owned && team.applicantIds.includes(athleteId);
+    const together = team.staffIds.includes(supervisorId) && team.memberIds.includes(athleteId);
+    return joining || together ? [{ team, owned, joining }] : [];
+  });
+}
+
+/** What somebody has just decided about a link. */
+export type Decision =
+  /** By a personal code. */
+  | 'ask'
+  | 'link'
+  /** For the teams that the two share now. */
+  | 'approve'
+  | 'ask_again'
+  | 'revoke';
+
+const NO_TERMS: LinkTerms = { status: 'invited', direct: false, teamIds: [] };
+
+function decided(terms: LinkTerms, sharedIds: string[], decision?: Decision): LinkTerms {
+  const asked = terms.status === 'revoked' ? NO_TERMS : terms;
+  switch (decision) {
+    case 'ask':
+      return terms.status === 'active' ? terms : { ...asked, direct: true };
+    case 'link':
+      return { status: 'active', direct: true, teamIds: sharedIds };
+    case 'approve':
+      return { status: 'active', direct: terms.direct, teamIds: sharedIds };
+    case 'ask_again':
+      return asked;
+    case 'revoke':
+      return { ...NO_TERMS, status: 'revoked' };
+    default:
+      return terms;
+  }
+}
+
+/**
+ * What a link becomes, given the teams as they are now. Access lasts while a reason that the
+ * athlete agreed to still holds, a shared team without agreement is only a request, and a link
+ * with no reason left is null.
+ */
+export function settledTerms(
+  current: LinkTerms | undefined,
+  ties: readonly Tie[],
+  decision?: Decision,
+): LinkTerms | null {
+  const sharedIds = ties.filter(tie => !tie.joining).map(tie => tie.team.id);
+  const { status, direct, ...terms } = decided(current ?? NO_TERMS, sharedIds, decision);
+  const teamIds = terms.teamIds.filter(id => sharedIds.includes(id));
+  if (direct || teamIds.length > 0) {
+    return { status, direct, teamIds };
+  }
+  return ties.length > 0 ? { ...NO_TERMS, status: status === 'active' ? 'invited' : status } : null;
+}
