@@ -78,7 +78,7 @@ export const beverageSchema = z.object({
 });
 export type Beverage = z.infer<typeof beverageSchema>;
 
-/** Every catalogue has this beverage, which the quick-add buttons log. */
+/** Every catalog has this beverage, which the quick-add buttons log. */
 export const WATER_ID = 'water';
 
 export const catalogSchema = z.object({

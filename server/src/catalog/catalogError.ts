@@ -1,3 +1,5 @@
+const MAX_LISTED = 50;
+
 export interface Problem {
   file: string;
   /** Absent when the whole file is at fault. */
@@ -11,11 +13,13 @@ const describe = ({ file, line, cause }: Problem) =>
 const byPlace = (a: Problem, b: Problem) =>
   a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0);
 
-/** Its message lists every problem, so that one pass through the spreadsheet fixes them all. */
+/** Its message lists the problems together, so that one pass through the spreadsheet fixes them. */
 export class CatalogError extends Error {
   constructor(problems: readonly Problem[]) {
     const count = problems.length === 1 ? '1 problem' : `${problems.length} problems`;
-    super([`The catalogue has ${count}:`, ...[...problems].sort(byPlace).map(describe)].join('\n'));
+    const listed = [...problems].sort(byPlace).slice(0, MAX_LISTED).map(describe);
+    const rest = problems.length > MAX_LISTED ? [`and ${problems.length - MAX_LISTED} more`] : [];
+    super([`The catalog has ${count}:`, ...listed, ...rest].join('\n'));
     this.name = 'CatalogError';
   }
 }

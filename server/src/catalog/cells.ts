@@ -1,11 +1,11 @@
 import { CONTENTS, type Content } from '@topoff/core/schemas/catalog';
+import { parseTypedNumber } from '@topoff/core/typedInput';
 import { z } from 'zod';
 
 const MAX_LIST_LENGTH = 30;
+const MAX_NUMBER_LENGTH = 30;
 const MAX_INGREDIENT_GRAMS = 2000;
 
-const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
-const THOUSANDS_OR_DECIMAL = /^\+?[1-9]\d{0,2}[.,]\d{3}$/;
 const INGREDIENT = /^([^\s:]+)(?: |: ?)(\S+?) ?g?$/i;
 
 const saying = (message: (value: string) => string) => ({
@@ -37,20 +37,20 @@ export const usdaCodeCell = z.string().regex(
 );
 
 export function numberCell(min: number, max: number) {
+  // "22.845" can only be a decimal as a share of 100, but "1,250" kcal may well be a slip.
+  const plausible = max <= 100 ? { min, max } : undefined;
   const outOfRange = saying(value => `${value} is not between ${min} and ${max}`);
-  return filled
-    .regex(
-      DECIMAL,
-      saying(text => `"${text}" is not a plain number such as 12.5`),
-    )
-    .refine(
-      text => !THOUSANDS_OR_DECIMAL.test(text),
-      saying(
-        text =>
-          `"${text}" could be thousands or a decimal. Write ${text.replace(/[.,]/, '')}, or round to two decimals`,
-      ),
-    )
-    .transform(text => Number(text.replace(',', '.')))
+  return textCell(MAX_NUMBER_LENGTH)
+    .transform((text, context) => {
+      const typed = parseTypedNumber(text, plausible);
+      if ('value' in typed) return typed.value;
+      context.addIssue(
+        typed.problem === 'ambiguous'
+          ? `"${text}" could be thousands or a decimal. Write ${text.replace(/[.,]/, '')}, or round to two decimals`
+          : `"${text}" is not a plain number such as 12.5`,
+      );
+      return z.NEVER;
+    })
     .pipe(z.number().min(min, outOfRange).max(max, outOfRange));
 }
 

@@ -26,7 +26,8 @@ export async function readSheet<Row>(
 
   function addRow(row: TableRow, header: TableRow) {
     const { line, cells } = row;
-    if (widthOf(row) > widthOf(header)) {
+    // Even an empty extra cell counts: a stray comma may have pushed an allergen out of its column.
+    if (cells.length > header.cells.length || widthOf(row) > widthOf(header)) {
       report('the row has more cells than the header. Put quotes around text with a comma', line);
       return;
     }

@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
 import { CsvError, parse } from 'csv-parse/sync';
 
@@ -36,10 +35,11 @@ async function readText(path: string): Promise<string> {
     throw new TableError(`the file is over the limit of ${MAX_MEGABYTES} MB`);
   }
   const bytes = await readFile(path).catch(cannotOpen);
-  if (!isUtf8(bytes) || bytes.includes(0)) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
+  } catch {
     throw new TableError('the file is not UTF-8 text. Save it as "CSV UTF-8"');
   }
-  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
 }
 
 const columnName = (heading: string) =>
@@ -81,7 +81,12 @@ function parseRows(text: string, delimiter: string, fromLine: number): TableRow[
       trim: true,
       on_record: (record, { lines }) => {
         const breaksInCells = record.join('').split('\n').length - 1;
-        const cells = record.map(cell => cell.normalize().replace(/\s+/g, ' ').trim());
+        const cells = record.map(cell =>
+          cell
+            .normalize()
+            .replace(/[\s\p{Cc}]+/gu, ' ')
+            .trim(),
+        );
         if (cells.some(Boolean)) rows.push({ line: lines - breaksInCells, cells });
         return null;
       },

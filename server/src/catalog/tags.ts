@@ -1,21 +1,19 @@
-import type { CatalogItem, Content } from '@topoff/core/schemas/catalog';
-
-const KCAL_PER_GRAM = 4;
+import { conflictsOf } from '@topoff/core/food/restrictions';
+import { KCAL_PER_G } from '@topoff/core/plan/macros';
+import type { CatalogItem, Diet } from '@topoff/core/schemas/catalog';
 
 type Facts = Pick<CatalogItem, 'kcal' | 'carbG' | 'proteinG' | 'contains'>;
 
-const suits =
-  (ruledOut: Content[]) =>
-  ({ contains }: Facts) =>
-    contains !== null && !contains.some(content => ruledOut.includes(content));
+const suits = (diet: Diet) => (facts: Facts) =>
+  conflictsOf(facts.contains, { allergens: [], diets: [diet] }).length === 0;
 
 const DERIVED_TAGS = new Map<string, (facts: Facts) => boolean>([
-  ['vegetarian', suits(['meat', 'fish', 'shellfish'])],
-  ['vegan', suits(['meat', 'fish', 'shellfish', 'milk', 'egg', 'honey'])],
-  ['high-carb', ({ carbG, kcal }) => carbG >= 20 && carbG * KCAL_PER_GRAM >= 0.6 * kcal],
+  ['vegetarian', suits('vegetarian')],
+  ['vegan', suits('vegan')],
+  ['high-carb', ({ carbG, kcal }) => carbG >= 20 && carbG * KCAL_PER_G.carb >= 0.6 * kcal],
   [
     'high-protein',
-    ({ proteinG, kcal }) => proteinG >= 15 && proteinG * KCAL_PER_GRAM >= 0.2 * kcal,
+    ({ proteinG, kcal }) => proteinG >= 15 && proteinG * KCAL_PER_G.protein >= 0.2 * kcal,
   ],
 ]);
 
