@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from './icons/Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -11,21 +12,24 @@ export interface FieldProps {
   hideLabel?: boolean;
   hint?: string;
   error?: string;
-  /** Shares the width of a Row. */
+  /** Shares the width of a FieldRow. */
   grow?: boolean;
 }
 
+interface Props extends FieldProps {
+  /** Takes a whole line of its FieldRow. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+const NARROWEST = 88;
+
 /** A label above a control, and its error or hint below. */
-export function Field({
-  label,
-  hideLabel,
-  hint,
-  error,
-  grow,
-  children,
-}: FieldProps & { children: ReactNode }) {
+export function Field({ label, hideLabel, hint, error, grow, wide, children }: Props) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = wide ? '100%' : NARROWEST * fontScale;
   return (
-    <Stack gap="sm" grow={grow}>
+    <Stack gap="sm" style={grow && [styles.grow, { flexBasis }]}>
       {!hideLabel && (
         <Text variant="captionStrong" color="soft">
           {label}
@@ -48,3 +52,5 @@ export function Field({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 } });

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatHeight } from '../i18n/formatAmounts';
 import { Field, type FieldProps } from './Field';
+import { FieldRow } from './FieldRow';
 import { NumberField, type NumberFieldProps } from './NumberField';
-import { Row } from './Row';
 import { TextField } from './TextField';
 
 type Props = FieldProps & Pick<NumberFieldProps, 'value' | 'onChange' | 'onBlur' | 'ref'>;
@@ -52,6 +52,7 @@ function FeetAndInchesField({ value = null, onChange, onBlur, ref, error, ...fie
       label: t(`forms.${part}`, { label }),
       hideLabel: true,
       grow: true,
+      invalid: !!error,
       keyboardType: 'decimal-pad',
       maxLength: 5,
       value: parts[part],
@@ -65,10 +66,10 @@ function FeetAndInchesField({ value = null, onChange, onBlur, ref, error, ...fie
 
   return (
     <Field {...field} error={error && !fits ? limits : error}>
-      <Row>
+      <FieldRow>
         <TextField {...partProps('feet')} suffix={t('units.symbols.ft')} ref={ref} />
         <TextField {...partProps('inches')} suffix={t('units.symbols.in')} />
-      </Row>
+      </FieldRow>
     </Field>
   );
 }

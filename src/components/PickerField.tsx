@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import type { PickerProps } from '../services/adapters/ui';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconShape } from './icons/Icon';
@@ -22,8 +22,10 @@ export function PickerField({ icon, text, placeholder, picker, ...field }: Props
   const { t } = useTranslation();
   const { Picker } = useUiAdapters();
   const [open, setOpen] = useState(false);
+  // Android's picker is a dialog. iOS's wheels open in place and need the whole width.
+  const inPlace = open && Platform.OS !== 'android';
   return (
-    <Field {...field}>
+    <Field {...field} wide={inPlace}>
       <Tappable
         aria-label={t('common.labeled', { label: field.label, value: text ?? placeholder })}
         aria-expanded={open}
@@ -33,7 +35,7 @@ export function PickerField({ icon, text, placeholder, picker, ...field }: Props
         }}
         style={[inputStyles.box, open && inputStyles.active, !!field.error && inputStyles.invalid]}
       >
-        <Text variant="input" grow color={text ? 'text' : 'secondary'}>
+        <Text variant="input" style={inputStyles.chosen} grow color={text ? 'text' : 'secondary'}>
           {text ?? placeholder}
         </Text>
         <Icon icon={icon} color={open ? 'mint' : 'secondary'} size={18} />

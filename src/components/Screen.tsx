@@ -43,7 +43,10 @@ export function Screen({ header, footer, scroll = true, glow, gap, scrollRef, ch
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.stretch}
           >
-            <Stack gap={gap} style={[styles.column, styles.stretch, styles.scrolled]}>
+            <Stack
+              gap={gap}
+              style={[styles.column, styles.stretch, styles.scrolled, !header && styles.headless]}
+            >
               {children}
             </Stack>
           </ScrollView>
@@ -75,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   scrolled: { paddingTop: space.xs, paddingBottom: space.xxl },
+  headless: { paddingTop: space.lg },
   footer: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  header: { paddingLeft: space.lg, paddingRight: space.xs },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
   footer: { padding: space.lg, paddingTop: space.sm },
 });

@@ -1,7 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatNumber } from '../i18n/formatAmounts';
+import { colors, size, space, tint } from '../theme/tokens';
 import { announce } from './announce';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -41,7 +43,7 @@ export function Stepper({
 
   return (
     <Field {...field}>
-      <Row role="group" aria-label={label}>
+      <Row role="group" aria-label={label} style={styles.track}>
         <IconButton
           icon={Minus}
           variant="raised"
@@ -63,3 +65,13 @@ export function Stepper({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  track: {
+    padding: space.xs,
+    borderRadius: size.target / 2 + space.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: tint('text', 0.03),
+  },
+});

@@ -14,6 +14,8 @@ export interface TextFieldProps
   onChange(value: string): void;
   /** A unit shown after the text. */
   suffix?: string;
+  /** Outlined as wrong, for a part of a field that shows the error itself. */
+  invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +26,7 @@ export function TextField({
   error,
   grow,
   suffix,
+  invalid = !!error,
   onChange,
   onFocus,
   onBlur,
@@ -41,7 +44,7 @@ export function TextField({
           inputStyles.box,
           secureTextEntry && inputStyles.endsInButton,
           focused && inputStyles.active,
-          !!error && inputStyles.invalid,
+          invalid && inputStyles.invalid,
         ]}
       >
         <TextInput

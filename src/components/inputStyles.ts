@@ -35,5 +35,6 @@ export const inputStyles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  chosen: { paddingVertical: space.md },
   multiline: { minHeight: 2 * size.control, textAlignVertical: 'top' },
 });

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { UiRoot } from '../components/UiRoot';
 
@@ -13,3 +13,12 @@ export function renderUi(element) {
   render(element, { wrapper: ({ children }) => <UiRoot adapters={adapters}>{children}</UiRoot> });
   return { haptics };
 }
+
+/** Presses a control, and lets whatever that starts without a timer finish. */
+export const tap = (name, role = 'button') =>
+  act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
+
+/** Needs `jest.useFakeTimers()`. */
+export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));

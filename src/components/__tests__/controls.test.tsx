@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { renderUi, tap } from '../../test-utils/renderUi';
+import { Button } from '../Button';
+import { ErrorState } from '../ErrorState';
+import { ProgressBar } from '../ProgressBar';
+import { Ring } from '../Ring';
+import { SearchField } from '../SearchField';
+import { Segments } from '../Segments';
+import { Stepper } from '../Stepper';
+import { SwipeRow } from '../SwipeRow';
+import { SwitchRow } from '../SwitchRow';
+import { WeekdayPicker } from '../WeekdayPicker';
+
+function Held({ control: Control, initial, ...props }) {
+  const [value, setValue] = useState(initial);
+  return <Control value={value} onChange={setValue} {...props} />;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a button is busy, and takes no tap, until its work is done', async () => {
+  const onPress = jest.fn(() => new Promise(() => undefined));
+  renderUi(<Button label="Send" onPress={onPress} />);
+  await tap('Send');
+  await tap('Send');
+  expect(screen.getByRole('button')).toBeBusy();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a repeatable button counts every tap', async () => {
+  const onPress = jest.fn().mockResolvedValue();
+  renderUi(<Button repeatable label="Glass" onPress={onPress} />);
+  await tap('Glass');
+  await tap('Glass');
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('a stepper lands exactly on its limit and stops', async () => {
+  const { haptics } = renderUi(
+    <Held
+      control={Stepper}
+      label="Protein"
+      initial={1.2}
+      min={1.2}
+      max={1.5}
+      step={0.1}
+      format={String}
+    />,
+  );
+  for (let taps = 0; taps < 4; taps++) await tap('Increase Protein');
+  expect(screen.getByText('1.5')).toBeVisible();
+  expect(screen.getByLabelText('Increase Protein')).toBeDisabled();
+  expect(haptics.step).toHaveBeenCalledTimes(3);
+});
+
+test('weekdays come out in order', async () => {
+  const onChange = jest.fn();
+  renderUi(<WeekdayPicker label="Days" value={[3, 7]} onChange={onChange} />);
+  await tap('Monday', 'checkbox');
+  expect(onChange).toHaveBeenCalledWith([1, 3, 7]);
+});
+
+test('switches and segments tell their state', async () => {
+  const options = ['Goals', 'Messages'].map(label => ({ label, value: label }));
+  renderUi(
+    <>
+      <Held control={SwitchRow} title="Water" initial={false} />
+      <Held control={Segments} label="View" initial="Goals" options={options} />
+    </>,
+  );
+  await tap('Water', 'switch');
+  await tap('Messages', 'tab');
+  expect(screen.getByRole('switch')).toBeChecked();
+  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('Messages');
+});
+
+test('a search can be cleared', async () => {
+  renderUi(<Held control={SearchField} label="Foods" initial="rice" />);
+  await tap('Clear search');
+  expect(screen.getByLabelText('Foods')).toHaveDisplayValue('');
+});
+
+test('a row that a swipe deletes has a button for it too', async () => {
+  const [onDelete, onPress] = [jest.fn(), jest.fn()];
+  renderUi(
+    <SwipeRow title="Banana" deleteLabel="Delete Banana" onDelete={onDelete} onPress={onPress} />,
+  );
+  await tap('Delete Banana');
+  expect(onDelete).toHaveBeenCalledTimes(1);
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test.each([
+  [0.62, 62],
+  [1.4, 100],
+  [0 / 0, 0],
+])('a progress of %d is read out as %d', (progress, now) => {
+  renderUi(
+    <>
+      <Ring label="Carbs" progress={progress} />
+      <ProgressBar label="Water" progress={progress} />
+    </>,
+  );
+  for (const label of ['Carbs', 'Water'])
+    expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ now });
+});
+
+test('an error state offers another try and keeps technical words to itself', async () => {
+  const onRetry = jest.fn();
+  renderUi(<ErrorState error={new TypeError('x is undefined')} onRetry={onRetry} />);
+  await tap('Try again');
+  expect(onRetry).toHaveBeenCalled();
+  expect(screen.queryByText(/undefined/)).toBeNull();
+});
