@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { devApi } from './devApi';
+import { Panel } from './Panel';
+
+const POLL_MS = 2000;
+
+export function MailPanel() {
+  const { data, error } = useQuery({
+    queryKey: ['mail'],
+    queryFn: devApi.mail,
+    refetchInterval: POLL_MS,
+  });
+  const newestFirst = data?.items.toSorted((a, b) => b.at.localeCompare(a.at));
+  return (
+    <Panel title="Mailbox" error={error}>
+      {newestFirst?.map(({ to, subject, text, at }, index) => (
+        <details key={`${at} ${to} ${text}`} open={index === 0}>
+          <summary>
+            <strong>{subject}</strong>
+            <span>
+              To {to}, {new Date(at).toLocaleTimeString([], { timeStyle: 'short' })}
+            </span>
+          </summary>
+          <p>{text}</p>
+        </details>
+      ))}
+      {newestFirst?.length === 0 && <p>Consent and password mail arrives here.</p>}
+    </Panel>
+  );
+}

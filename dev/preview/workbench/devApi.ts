@@ -1,0 +1,42 @@
+import { signIn } from '@topoff/core/api/auth';
+import type { Role, Session } from '@topoff/core/schemas/user';
+
+export interface DemoAccount {
+  label: string;
+  description: string;
+  role: Role;
+  email: string;
+  password: string;
+}
+
+export interface Faults {
+  delay: boolean;
+  fail: boolean;
+  forbid: boolean;
+  denyPush: boolean;
+}
+
+interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  at: string;
+}
+
+async function call<Reply>(method: string, path: string, body?: object): Promise<Reply> {
+  const response = await fetch(path, {
+    method,
+    ...(body && { headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) }),
+  });
+  if (!response.ok) throw new Error(`The server answered ${response.status} to ${method} ${path}.`);
+  return response.json();
+}
+
+export const devApi = {
+  accounts: () => call<{ items: DemoAccount[] }>('GET', '/dev/accounts'),
+  mail: () => call<{ items: Mail[] }>('GET', '/dev/mail'),
+  faults: () => call<Faults>('GET', '/dev/faults'),
+  setFaults: (faults: Faults) => call<Faults>('PUT', '/dev/faults', faults),
+  signIn: ({ email, password }: DemoAccount) =>
+    call<Session>(signIn.method, signIn.path, { email, password }),
+};
