@@ -7,6 +7,14 @@ import { consentRepository } from './consents';
 import { MemoryDatabase } from './database';
 import { linkRepository } from './links';
 import { resetRepository } from './resets';
+import { catalogRepository } from './catalog';
+import { dayRepository } from './days';
+import { goalRepository } from './goals';
+import { journalRepository } from './journals';
+import { logRepository } from './logs';
+import { replayRepository } from './replays';
+import { savedFoodRepository } from './savedFoods';
+import { workoutRepository } from './workouts';
 import { sessionRepository } from './sessions';
 import { teamRepository } from './teams';
 import { teamWorkoutRepository } from './teamWorkouts';
@@ -22,6 +30,14 @@ export function createMemoryStore(): Store {
     consents: consentRepository(db),
     links: linkRepository(db),
     resets: resetRepository(db),
+    catalog: catalogRepository(db),
+    days: dayRepository(db),
+    goals: goalRepository(db),
+    journals: journalRepository(db),
+    logs: logRepository(db),
+    replays: replayRepository(db),
+    savedFoods: savedFoodRepository(db),
+    workouts: workoutRepository(db),
     sessions: sessionRepository(db),
     teams: teamRepository(db),
     teamWorkouts: teamWorkoutRepository(db),

@@ -7,6 +7,7 @@ import { MAX_BODY_BYTES, parseJsonBodies } from './http/jsonBody';
 import { createApi } from './http/mount';
 import { serveOpenApi } from './http/openApi';
 import { ROUTE_GROUPS } from './routes/groups';
+import { openLiveCatalog } from './services/liveCatalog';
 
 export interface AppOptions {
   /** Addresses or CIDR ranges whose X-Forwarded-For is believed. */
@@ -41,7 +42,9 @@ export async function buildApp(ports: Ports, { trustedProxies, limitFactor = 1 }
   });
   await serveOpenApi(app);
 
-  const context: Context = { ...ports, limitFactor };
+  const catalog = await openLiveCatalog(ports.store, ports.logger);
+  app.addHook('onClose', async () => catalog.stop());
+  const context: Context = { ...ports, catalog, limitFactor };
   const api = createApi(app, context);
   for (const mountGroup of ROUTE_GROUPS) {
     await mountGroup(api);

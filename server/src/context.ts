@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './clock';
+import type { LiveCatalog } from './services/liveCatalog';
 import type { Store } from './store/store';
 
 /** Told after a commit, and never waited for. */
@@ -18,6 +19,7 @@ export interface Ports {
 
 /** What routes and services work with. */
 export interface Context extends Ports {
+  catalog: LiveCatalog;
   /** Multiplies every limit on attempts. */
   limitFactor: number;
 }

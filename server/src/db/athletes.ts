@@ -5,7 +5,7 @@ import { prepared, type Db } from './connection';
 
 const FILE_CHANGED = { rev: sql<number>`athletes.rev + 1`, fileRev: sql<number>`athletes.rev + 1` };
 
-const lockAthletes = prepared(
+export const lockAthletes = prepared(
   'select from athletes where user_id = any($1) order by user_id for no key update',
 );
 

@@ -10,6 +10,14 @@ import { consentRepository } from './consents';
 import { linkRepository } from './links';
 import { migrate } from './migrate';
 import { resetRepository } from './resets';
+import { catalogRepository } from './catalog';
+import { dayRepository } from './days';
+import { goalRepository } from './goals';
+import { journalRepository } from './journals';
+import { logRepository } from './logs';
+import { replayRepository } from './replays';
+import { savedFoodRepository } from './savedFoods';
+import { workoutRepository } from './workouts';
 import { sessionRepository } from './sessions';
 import { teamRepository } from './teams';
 import { teamWorkoutRepository } from './teamWorkouts';
@@ -26,6 +34,14 @@ const repositoriesOn = (db: Db): Repositories => ({
   consents: consentRepository(db),
   links: linkRepository(db),
   resets: resetRepository(db),
+  catalog: catalogRepository(db),
+  days: dayRepository(db),
+  goals: goalRepository(db),
+  journals: journalRepository(db),
+  logs: logRepository(db),
+  replays: replayRepository(db),
+  savedFoods: savedFoodRepository(db),
+  workouts: workoutRepository(db),
   sessions: sessionRepository(db),
   teams: teamRepository(db),
   teamWorkouts: teamWorkoutRepository(db),

@@ -1,6 +1,9 @@
+import type { Catalog } from '@topoff/core/schemas/catalog';
+import type { SavedFood } from '@topoff/core/schemas/logs';
 import type { PlanBasis, Profile } from '@topoff/core/schemas/profile';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { AttemptWindow } from '../store/attempts';
+import type { GoalRecord } from '../store/goals';
 import type { SessionRecord } from '../store/sessions';
 import type { UserRecord } from '../store/users';
 import type { PeopleTables } from './peopleTables';
@@ -21,7 +24,15 @@ interface AthletesTable {
 export interface Tables extends PeopleTables {
   athletes: AthletesTable;
   attempts: AttemptWindow;
+  catalog: { singleton: Generated<true>; version: string; content: JSONColumnType<Catalog> };
+  goals: GoalRecord;
   planBases: { athleteId: string; fromDate: string; basis: JSONColumnType<PlanBasis> };
+  savedFoods: {
+    athleteId: string;
+    id: string;
+    position: Generated<number>;
+    food: JSONColumnType<SavedFood>;
+  };
   sessions: SessionRecord;
   users: UserRecord;
 }

@@ -1,5 +1,10 @@
 import type { Api } from '../http/mount';
 import { authRoutes } from './auth';
+import { catalogRoutes } from './catalog';
+import { syncRoutes } from './sync';
+import { logRoutes } from './logs';
+import { workoutRoutes } from './workouts';
+import { targetRoutes } from './targets';
 import { healthRoutes } from './health';
 import { profileRoutes } from './profile';
 
@@ -8,4 +13,9 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   healthRoutes,
   authRoutes,
   profileRoutes,
+  targetRoutes,
+  workoutRoutes,
+  logRoutes,
+  syncRoutes,
+  catalogRoutes,
 ];

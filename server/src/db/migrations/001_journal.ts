@@ -82,10 +82,12 @@ export const journal: Migration = {
         date date,
         rev bigint not null,
         wake_time text,
+        swaps json not null default '[]',
         assigned_meals json,
         assigned_by text references users on delete set null,
         primary key (athlete_id, date)
       ) with (fillfactor = 85);
+      create index on athlete_days (athlete_id, date) where wake_time is not null;
       create index on athlete_days (assigned_by) where assigned_by is not null;
 
       create table day_plans (
@@ -134,12 +136,14 @@ export const journal: Migration = {
         check ((entry is null) = (date is null))
       );
       create index on logs (athlete_id, date)
-        include (slot_key, kcal, carb_g, protein_g, fat_g, water_ml, logged_at);
-      create index on logs (logged_by);
+        include (slot_key, kcal, carb_g, protein_g, fat_g, water_ml);
+      create index on logs (athlete_id, logged_at) where logged_at is not null;
+      create index on logs (logged_by) where logged_by is not null;
 
       create table saved_foods (
         athlete_id text references athletes on delete cascade,
         id text,
+        position bigint generated always as identity,
         food json not null,
         primary key (athlete_id, id)
       );
@@ -157,7 +161,7 @@ export const journal: Migration = {
       );
       create index on goals (set_by);
 
-      -- The edits that were applied and the ids that were deleted.
+      -- The edits that were applied and the ids that are used up.
       create table replay_marks (
         athlete_id text references athletes on delete cascade,
         mark text,

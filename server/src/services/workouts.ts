@@ -1,0 +1,133 @@
+import assert from 'node:assert';
+import { shiftDate } from '@topoff/core/dates';
+import { assertNoClash } from '@topoff/core/journal/clashes';
+import {
+  assertOwnWorkout,
+  editedOccurrences,
+  newWorkouts,
+  occurrencesInScope,
+} from '@topoff/core/journal/occurrences';
+import { notFound } from '@topoff/core/refusal';
+import type {
+  Workout,
+  WorkoutInput,
+  WorkoutPatch,
+  WorkoutScope,
+} from '@topoff/core/schemas/workout';
+import type { Context } from '../context';
+import type { Repositories } from '../store/store';
+import type { Caller } from './access';
+import { capReached, CAPS } from './caps';
+import { commitToAthlete } from './commit';
+import { isRepeatedEdit } from './replays';
+
+const LAST_DATE = '9999-12-31';
+
+/** The id has been added or deleted. */
+const usedMark = (id: string) => `workout:${id}`;
+/** That repeat and the following ones have been deleted. */
+const endedMark = (id: string) => `workouts-from:${id}`;
+
+async function saveIfFree(
+  tx: Repositories,
+  athleteId: string,
+  planned: readonly Workout[],
+): Promise<void> {
+  const dates = planned.map(workout => workout.date).sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  if (!first || !last) {
+    return;
+  }
+  const nearby = await tx.workouts.inSpans([
+    { athleteId, from: shiftDate(first, -1), to: shiftDate(last, 1) },
+  ]);
+  assertNoClash(planned, nearby);
+  const perDate = new Map<string, number>();
+  for (const date of new Map([...nearby, ...planned].map(each => [each.id, each.date])).values()) {
+    perDate.set(date, (perDate.get(date) ?? 0) + 1);
+  }
+  if (dates.some(date => (perDate.get(date) ?? 0) > CAPS['workouts in a day'])) {
+    throw capReached('workouts in a day');
+  }
+  await tx.workouts.save(planned);
+}
+
+/** Drops the repeats whose id is in use, or whose deletion arrived before they did. */
+async function stillWanted(
+  tx: Repositories,
+  athleteId: string,
+  workouts: Workout[],
+): Promise<Workout[]> {
+  const ids = workouts.map(workout => workout.id);
+  const found = await tx.replays.find([athleteId], [...ids.map(usedMark), ...ids.map(endedMark)]);
+  const marks = new Set(found.map(({ mark }) => mark));
+  const taken = new Set(
+    (await tx.workouts.findMany(athleteId, ids)).map(({ workout }) => workout.id),
+  );
+  const end = workouts.find(({ id }) => marks.has(endedMark(id)))?.date ?? LAST_DATE;
+  return workouts.filter(
+    ({ id, date }) => date < end && !taken.has(id) && !marks.has(usedMark(id)),
+  );
+}
+
+/** Without team copies, whose series id could be the same as one of the athlete's own. */
+async function laterWorkouts(tx: Repositories, { athleteId, date }: Workout, scope: WorkoutScope) {
+  const later =
+    scope === 'following'
+      ? await tx.workouts.inSpans([{ athleteId, from: date, to: LAST_DATE }])
+      : [];
+  return later.filter(workout => workout.teamId === null);
+}
+
+/** A replay answers with the first occurrence as it now stands. */
+export const planWorkout = (context: Context, caller: Caller, input: WorkoutInput) =>
+  commitToAthlete(context, caller, async (tx, write) => {
+    const { athleteId } = write;
+    const [replayed] = await tx.replays.find([athleteId], [usedMark(input.id)]);
+    // A replay was judged when it first came, and its date may have passed since.
+    const workouts = newWorkouts(input, replayed ? { ...write, today: input.date } : write);
+    if (!replayed) {
+      await saveIfFree(tx, athleteId, await stillWanted(tx, athleteId, workouts));
+      await tx.replays.add([athleteId], [usedMark(input.id)]);
+    }
+    const [first] = workouts;
+    assert(first);
+    const [stored] = await tx.workouts.findMany(athleteId, [first.id]);
+    return stored?.workout ?? first;
+  });
+
+export const changeWorkout = (context: Context, caller: Caller, id: string, patch: WorkoutPatch) =>
+  commitToAthlete(context, caller, async (tx, { athleteId, today }) => {
+    const [found] = await tx.workouts.findMany(athleteId, [id]);
+    if (found && (await isRepeatedEdit(tx, athleteId, patch.editId))) {
+      return found.workout;
+    }
+    if (!found || found.deleted) {
+      throw notFound('workout');
+    }
+    const { workout } = found;
+    assertOwnWorkout(workout);
+    const edited = editedOccurrences(
+      workout,
+      await laterWorkouts(tx, workout, patch.scope),
+      patch,
+      today,
+    );
+    await saveIfFree(tx, athleteId, edited);
+    return edited[0] ?? workout;
+  });
+
+export const cancelWorkout = (context: Context, caller: Caller, id: string, scope: WorkoutScope) =>
+  commitToAthlete(context, caller, async (tx, { athleteId }) => {
+    const marks = scope === 'following' ? [usedMark(id), endedMark(id)] : [usedMark(id)];
+    const newMarks = await tx.replays.add([athleteId], marks);
+    const [found] = await tx.workouts.findMany(athleteId, [id]);
+    // "This and the following" still counts when another phone has deleted just this one.
+    if (found && (!found.deleted || newMarks > 0)) {
+      const { workout } = found;
+      assertOwnWorkout(workout);
+      await tx.workouts.remove(
+        occurrencesInScope(workout, await laterWorkouts(tx, workout, scope), scope),
+      );
+    }
+  });

@@ -1,0 +1,62 @@
+import type { PlannedWorkout } from '@topoff/core/plan/schedule';
+import type { Intake } from '@topoff/core/progress/intake';
+import type { DayPlan, DayRecord } from '@topoff/core/schemas/day';
+import type { PlanBasis } from '@topoff/core/schemas/profile';
+import type { AthleteDay, Span } from './days';
+
+export interface JournalSpan<Day> {
+  athleteId: string;
+  /** Those in force at some time in the span, oldest first. */
+  bases: PlanBasis[];
+  /** In date order. Days that have never had an entry are left out. */
+  days: Day[];
+}
+
+export interface DayTotals {
+  date: string;
+  wakeTime: string | null;
+  workouts: (PlannedWorkout & { type: string })[];
+  intake: Intake;
+}
+
+export interface StoredPlan {
+  /** Of the inputs from which the plan was worked out. */
+  stamp: string;
+  plan: DayPlan;
+}
+
+export interface JournalDay {
+  basis: PlanBasis;
+  record: DayRecord;
+  gameTomorrow: boolean;
+  stored: StoredPlan | null;
+}
+
+/** Enough to tell whether a phone's copy of a journal is current. */
+export interface JournalHead {
+  athleteId: string;
+  /** Revs compare only within an epoch. */
+  epoch: string;
+  rev: number;
+  fileRev: number;
+  displayName: string;
+  birthDate: string;
+  timeZone: string;
+  hasParent: boolean;
+  managed: boolean;
+}
+
+/** Reads across a journal's tables, each in one statement. An athlete with no profile is left out. */
+export interface JournalRepository {
+  day(day: AthleteDay): Promise<JournalDay | undefined>;
+  savePlan(stored: StoredPlan): Promise<void>;
+  records(spans: readonly Span[]): Promise<JournalSpan<DayRecord>[]>;
+  /** Latest first. */
+  recordsOn(athleteId: string, dates: readonly string[]): Promise<DayRecord[]>;
+  /** Leaves out days with no wake time, workout or log. */
+  totals(spans: readonly Span[]): Promise<JournalSpan<DayTotals>[]>;
+  lastLogTimes(athleteIds: readonly string[]): Promise<{ athleteId: string; lastLogAt: string }[]>;
+  /** The user's own journal, or their children's. */
+  headsKeptBy(userId: string): Promise<JournalHead[]>;
+  renewEpochs(): Promise<void>;
+}
