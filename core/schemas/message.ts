@@ -8,7 +8,7 @@ export const MAX_BODY_LENGTH = 240;
 
 export const messageInputSchema = z.object({
   id: idSchema,
-  to: audienceSchema,
+  audience: audienceSchema,
   title: text('The title', MAX_TITLE_LENGTH),
   body: text('The message', MAX_BODY_LENGTH),
   /** Now if left out. */

@@ -5,7 +5,10 @@ import { attemptRepository } from './attempts';
 import { codeRepository } from './codes';
 import { consentRepository } from './consents';
 import { MemoryDatabase } from './database';
+import { entitlementRepository } from './entitlements';
+import { inboxRepository } from './inboxes';
 import { linkRepository } from './links';
+import { messageRepository } from './messages';
 import { resetRepository } from './resets';
 import { catalogRepository } from './catalog';
 import { dayRepository } from './days';
@@ -18,6 +21,7 @@ import { workoutRepository } from './workouts';
 import { sessionRepository } from './sessions';
 import { teamRepository } from './teams';
 import { teamWorkoutRepository } from './teamWorkouts';
+import { templateRepository } from './templates';
 import { userRepository } from './users';
 
 export function createMemoryStore(): Store {
@@ -28,7 +32,10 @@ export function createMemoryStore(): Store {
     attempts: attemptRepository(db),
     codes: codeRepository(db),
     consents: consentRepository(db),
+    entitlements: entitlementRepository(db),
+    inboxes: inboxRepository(db),
     links: linkRepository(db),
+    messages: messageRepository(db),
     resets: resetRepository(db),
     catalog: catalogRepository(db),
     days: dayRepository(db),
@@ -41,6 +48,7 @@ export function createMemoryStore(): Store {
     sessions: sessionRepository(db),
     teams: teamRepository(db),
     teamWorkouts: teamWorkoutRepository(db),
+    templates: templateRepository(db),
     users: userRepository(db),
   };
   return {

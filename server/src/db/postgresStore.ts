@@ -7,7 +7,10 @@ import { attemptRepository } from './attempts';
 import { codeRepository } from './codes';
 import { connect, type DatabaseOptions, type Db } from './connection';
 import { consentRepository } from './consents';
+import { entitlementRepository } from './entitlements';
+import { inboxRepository } from './inboxes';
 import { linkRepository } from './links';
+import { messageRepository } from './messages';
 import { migrate } from './migrate';
 import { resetRepository } from './resets';
 import { catalogRepository } from './catalog';
@@ -21,6 +24,7 @@ import { workoutRepository } from './workouts';
 import { sessionRepository } from './sessions';
 import { teamRepository } from './teams';
 import { teamWorkoutRepository } from './teamWorkouts';
+import { templateRepository } from './templates';
 import { userRepository } from './users';
 
 const DEADLOCK = '40P01';
@@ -32,7 +36,10 @@ const repositoriesOn = (db: Db): Repositories => ({
   attempts: attemptRepository(db),
   codes: codeRepository(db),
   consents: consentRepository(db),
+  entitlements: entitlementRepository(db),
+  inboxes: inboxRepository(db),
   links: linkRepository(db),
+  messages: messageRepository(db),
   resets: resetRepository(db),
   catalog: catalogRepository(db),
   days: dayRepository(db),
@@ -45,6 +52,7 @@ const repositoriesOn = (db: Db): Repositories => ({
   sessions: sessionRepository(db),
   teams: teamRepository(db),
   teamWorkouts: teamWorkoutRepository(db),
+  templates: templateRepository(db),
   users: userRepository(db),
 });
 

@@ -7,6 +7,7 @@ import type { GoalRecord } from '../store/goals';
 import type { SessionRecord } from '../store/sessions';
 import type { UserRecord } from '../store/users';
 import type { PeopleTables } from './peopleTables';
+import type { StaffTables } from './staffTables';
 
 interface AthletesTable {
   userId: string;
@@ -21,7 +22,7 @@ interface AthletesTable {
 }
 
 /** The tables that the query builder is used on, in camel case. */
-export interface Tables extends PeopleTables {
+export interface Tables extends PeopleTables, StaffTables {
   athletes: AthletesTable;
   attempts: AttemptWindow;
   catalog: { singleton: Generated<true>; version: string; content: JSONColumnType<Catalog> };

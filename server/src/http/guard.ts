@@ -27,9 +27,7 @@ export async function admit(
     throw validationError;
   }
   const subject = facts ? subjectOf(facts, context.clock.now()) : undefined;
-  const entitled =
-    isPaid(action) &&
-    (await isEntitled(context, actor, { path: request.routeOptions.url ?? '', params }));
+  const entitled = isPaid(action) && (await isEntitled(context, actor, action, params.id));
   assertAllowed(actor, action, { subject, entitled });
   return { actor, action, subject, entitled, accountRev, tokenHash };
 }

@@ -3,7 +3,10 @@ import type { AthleteRepository } from './athletes';
 import type { AttemptRepository } from './attempts';
 import type { CodeRepository } from './codes';
 import type { ConsentRepository } from './consents';
+import type { EntitlementRepository } from './entitlements';
+import type { InboxRepository } from './inboxes';
 import type { LinkRepository } from './links';
+import type { MessageRepository } from './messages';
 import type { ResetRepository } from './resets';
 import type { CatalogRepository } from './catalog';
 import type { DayRepository } from './days';
@@ -16,6 +19,7 @@ import type { WorkoutRepository } from './workouts';
 import type { SessionRepository } from './sessions';
 import type { TeamRepository } from './teams';
 import type { TeamWorkoutRepository } from './teamWorkouts';
+import type { TemplateRepository } from './templates';
 import type { UserRepository } from './users';
 
 /** Repositories hold no rules. Instants are ISO text and dates are `YYYY-MM-DD`. */
@@ -25,7 +29,10 @@ export interface Repositories {
   attempts: AttemptRepository;
   codes: CodeRepository;
   consents: ConsentRepository;
+  entitlements: EntitlementRepository;
+  inboxes: InboxRepository;
   links: LinkRepository;
+  messages: MessageRepository;
   resets: ResetRepository;
   catalog: CatalogRepository;
   days: DayRepository;
@@ -38,6 +45,7 @@ export interface Repositories {
   sessions: SessionRepository;
   teams: TeamRepository;
   teamWorkouts: TeamWorkoutRepository;
+  templates: TemplateRepository;
   users: UserRepository;
 }
 
