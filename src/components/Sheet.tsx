@@ -44,8 +44,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   // The library takes 0 to mean its own default.
   const duration = useReducedMotion() ? 1 : motion.sheet;
-  const { shown, endTurn } = useSheetTurn(visible);
+  const { shown, closing, endTurn } = useSheetTurn(visible);
   const [asking, setAsking] = useState(false);
+  if (!shown && !closing) return null;
+
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const bottom = asking ? (
     <DiscardPrompt onKeep={() => setAsking(false)} onDiscard={onClose} />

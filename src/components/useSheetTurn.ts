@@ -9,6 +9,7 @@ const release = (id: string) =>
 export function useSheetTurn(visible: boolean) {
   const id = useId();
   const [shown, setShown] = useState(false);
+  const closing = useClosing(({ ids }) => ids.includes(id));
   const waiting = useClosing(({ ids }) => visible && ids.length > 0);
 
   useLayoutEffect(() => {
@@ -24,5 +25,5 @@ export function useSheetTurn(visible: boolean) {
 
   useEffect(() => () => release(id), [id]);
 
-  return { shown, endTurn: () => release(id) };
+  return { shown, closing, endTurn: () => release(id) };
 }

@@ -157,10 +157,9 @@
   iframe {
     display: block;
     width: 390px;
-    height: min(844px, 100vh - 100px);
-    padding: 14px 0;
-    border: 8px solid black;
-    border-radius: 38px;
+    height: min(844px, 100vh - 88px);
+    border: 10px solid black;
+    border-radius: 34px;
     background: var(--page);
     box-shadow:
       0 0 0 2px var(--track),
