@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateRangeSchema, daySchema, daySummarySchema } from '../schemas/day';
-import { listOf, queuedFields, timeSchema } from '../schemas/fields';
+import { idSchema, listOf, queuedFields, timeSchema } from '../schemas/fields';
+import { slotKeySchema } from '../schemas/logs';
 import { defineRoute } from './route';
 
 export const getDay = defineRoute({
@@ -17,6 +18,14 @@ export const setWakeTime = defineRoute({
   summary: 'Set the wake time of one date, or return to the routine with null',
   action: 'editProfile',
   body: z.object({ wakeTime: timeSchema.nullable(), ...queuedFields }),
+});
+
+export const setSwap = defineRoute({
+  method: 'PUT',
+  path: '/v1/athletes/:id/days/:date/swaps',
+  summary: "Choose another of a slot's suggestions, or return to the first with null",
+  action: 'log',
+  body: z.object({ slotKey: slotKeySchema, mealId: idSchema.nullable(), ...queuedFields }),
 });
 
 export const getHistory = defineRoute({

@@ -1,5 +1,7 @@
-import { Client, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
 import { withDefaultUser } from '../../server/src/db/connection';
+
+const NO_SUCH_DATABASE = '3D000';
 
 const nameOf = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
 
@@ -10,32 +12,37 @@ export function siblingDatabaseUrl(address: string, name: string): string {
   return url.href;
 }
 
-async function onServerOf(url: string, work: (client: Client) => Promise<unknown>): Promise<void> {
+/** Runs one statement on a connection of its own. */
+export async function queryOnce(url: string, text: string, values?: unknown[]) {
   const client = new Client({
-    connectionString: siblingDatabaseUrl(url, 'postgres'),
+    connectionString: withDefaultUser(url),
     connectionTimeoutMillis: 10_000,
   });
   await client.connect();
   try {
-    await work(client);
+    return (await client.query(text, values)).rows;
   } finally {
     await client.end();
   }
 }
 
-export const createDatabaseIfMissing = (url: string) =>
-  onServerOf(url, async client => {
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [
-      nameOf(url),
-    ]);
-    if (rowCount === 0) {
-      await client.query(
-        `create database ${escapeIdentifier(nameOf(url))} template template0 encoding 'UTF8'`,
-      );
+export async function createDatabaseIfMissing(url: string): Promise<void> {
+  try {
+    await queryOnce(url, 'select');
+  } catch (error) {
+    if (!(error instanceof DatabaseError && error.code === NO_SUCH_DATABASE)) {
+      throw error;
     }
-  });
+    await queryOnce(
+      siblingDatabaseUrl(url, 'postgres'),
+      `create database ${escapeIdentifier(nameOf(url))} template template0 encoding 'UTF8'`,
+    );
+  }
+}
 
-export const dropDatabase = (url: string) =>
-  onServerOf(url, client =>
-    client.query(`drop database if exists ${escapeIdentifier(nameOf(url))} with (force)`),
+export async function dropDatabase(url: string): Promise<void> {
+  await queryOnce(
+    siblingDatabaseUrl(url, 'postgres'),
+    `drop database if exists ${escapeIdentifier(nameOf(url))} with (force)`,
   );
+}

@@ -4,6 +4,7 @@ import { instantSchema } from '@topoff/core/schemas/fields';
 import { fastify } from 'fastify';
 import { z } from 'zod';
 import { buildApp } from '../../server/src/app';
+import { DEFAULT_CATALOG_FOLDER, readCatalog } from '../../server/src/catalog/readCatalog';
 import { systemClock, type Clock } from '../../server/src/clock';
 import { openPostgresStore } from '../../server/src/db/postgresStore';
 import { sendError } from '../../server/src/http/errors';
@@ -38,6 +39,8 @@ export async function startDevServer({
   const store = databaseUrl
     ? await openPostgresStore({ url: databaseUrl, poolSize: 5, logger })
     : createMemoryStore();
+  // Unlike production, every start picks up edits to the seed files.
+  await store.catalog.replace(await readCatalog(DEFAULT_CATALOG_FOLDER));
   const ports = createStandInPorts({ store, clock, logger });
   const { app, context } = await buildApp(ports, { limitFactor });
   await app.ready();

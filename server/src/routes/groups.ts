@@ -5,6 +5,7 @@ import { syncRoutes } from './sync';
 import { logRoutes } from './logs';
 import { workoutRoutes } from './workouts';
 import { targetRoutes } from './targets';
+import { dayRoutes } from './days';
 import { healthRoutes } from './health';
 import { profileRoutes } from './profile';
 
@@ -13,6 +14,7 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   healthRoutes,
   authRoutes,
   profileRoutes,
+  dayRoutes,
   targetRoutes,
   workoutRoutes,
   logRoutes,

@@ -1,0 +1,4 @@
+import { runProgram } from '../server/src/program';
+import { serveDev } from './server/serveDev';
+
+runProgram(() => serveDev());
