@@ -4,6 +4,8 @@ import { KCAL_PER_G } from './macros';
 import { roundHalfUp, roundUp, shareOut, sumBy } from './rounding';
 import { isMain } from './usualTimes';
 
+type Macros = Omit<Nutrients, 'kcal'>;
+
 const MAIN_MEALS_SHARE = 0.8;
 const SNACK_PROTEIN_SHARE = 0.1;
 const RECOVERY_PROTEIN = { gPerKg: 0.3, maxShareOfMeal: 0.4, maxShareOfDay: 0.5 };
@@ -13,8 +15,8 @@ const IDEAL = { snackCarbs: 0.78, recoveryFat: 0.2 };
 const SPARING = { snackCarbs: 0.65, recoveryFat: 0.25 };
 const IDEAL_MAX_SHARE_OF_CARBS = 0.5;
 
-/** The pre-workout main meal trades fat for carbs with the other meals. */
-const LEAN_MEAL = { ofUsualFat: 0.75, maxFatShare: 0.3, maxOfOthersCarbs: 0.25 };
+/** A main meal before a workout trades fat for the other meals' carbs, less so when carbs are few. */
+const FAT_CUT = { most: 0.4, perCarbToFatRatio: 0.35, forLaterWorkouts: 0.5 };
 
 const gramsToFill = (meal: Nutrients, kcalPerG: number) => {
   const { carb, protein, fat } = KCAL_PER_G;
@@ -22,7 +24,6 @@ const gramsToFill = (meal: Nutrients, kcalPerG: number) => {
   return Math.max(0, meal.kcal - filled) / kcalPerG;
 };
 
-const byEnergy = (meal: MealSlot) => meal.kcal;
 const carbsOf = (meal: MealSlot) => meal.carbG;
 
 function share(
@@ -68,26 +69,23 @@ function fillWorkoutMeals(meals: readonly MealSlot[], day: Nutrients, weightKg: 
   }
 }
 
-function leanFatG(meal: MealSlot, left: Nutrients): number {
-  const { carb, fat } = KCAL_PER_G;
-  const part = meal.kcal / left.kcal;
-  const usualG = left.fatG * part;
-  const wantedG = Math.min(
-    usualG * LEAN_MEAL.ofUsualFat,
-    (meal.kcal * LEAN_MEAL.maxFatShare) / fat,
-  );
-  const tradableG = (left.carbG * (1 - part) * LEAN_MEAL.maxOfOthersCarbs * carb) / fat;
-  return Math.floor(Math.max(wantedG, usualG - tradableG));
+function fillFat(meals: readonly MealSlot[], left: Macros): void {
+  const carbToFat = (left.carbG * KCAL_PER_G.carb) / (left.fatG * KCAL_PER_G.fat);
+  const cut = Math.min(FAT_CUT.most, carbToFat * FAT_CUT.perCarbToFatRatio);
+  const [leanest, ...later] = meals.filter(meal => meal.purpose === 'pre_workout_main');
+  const others = meals.filter(meal => meal !== leanest);
+  const weightOf = (meal: MealSlot) =>
+    meal.kcal * (later.includes(meal) ? 1 - cut * FAT_CUT.forLaterWorkouts : 1);
+  if (leanest) {
+    const weight = leanest.kcal * (1 - cut);
+    leanest.fatG = Math.floor((left.fatG * weight) / (weight + sumBy(others, weightOf)));
+  }
+  share('fatG', left.fatG - (leanest?.fatG ?? 0), others, weightOf);
 }
 
-function fillOtherMeals(meals: readonly MealSlot[], left: Nutrients): void {
-  const lean = meals.find(meal => meal.purpose === 'pre_workout_main');
-  const others = meals.filter(meal => meal !== lean);
-  if (lean) {
-    lean.fatG = leanFatG(lean, left);
-  }
-  share('fatG', left.fatG - (lean?.fatG ?? 0), others, byEnergy);
-  share('proteinG', left.proteinG, meals, byEnergy);
+function fillOtherMeals(meals: readonly MealSlot[], left: Macros): void {
+  fillFat(meals, left);
+  share('proteinG', left.proteinG, meals, meal => meal.kcal);
   // Carbs go last, so that they take up what rounding the others left of each meal's energy.
   share('carbG', left.carbG, meals, meal => gramsToFill(meal, KCAL_PER_G.carb));
 }
@@ -105,7 +103,6 @@ export function fillMacros(meals: readonly MealSlot[], day: Nutrients, weightKg:
   const others = meals.filter(meal => !shaped.includes(meal));
   fillWorkoutMeals(shaped, day, weightKg);
   fillOtherMeals(others, {
-    kcal: sumBy(others, byEnergy),
     carbG: day.carbG - sumBy(shaped, carbsOf),
     proteinG: day.proteinG - sumBy(shaped, meal => meal.proteinG),
     fatG: day.fatG - sumBy(shaped, meal => meal.fatG),

@@ -16,12 +16,24 @@ const EMPHASIS: Record<MealSlot['purpose'] | 'breakfast', Record<FoodGroup, numb
   pre_workout_snack: { grains: 0.8, protein: 0, vegetables: 0, fruit: 2.5, dairy: 0 },
   snack: { grains: 0.8, protein: 0, vegetables: 0, fruit: 2.5, dairy: 1.6 },
   refuel: { grains: 1, protein: 0.8, vegetables: 0, fruit: 0, dairy: 1.6 },
-  recovery: { grains: 0.6, protein: 0.8, vegetables: 0, fruit: 1.2, dairy: 3 },
+  recovery: { grains: 0.8, protein: 0.8, vegetables: 0, fruit: 1.2, dairy: 3 },
 };
 
 function drawOn(group: FoodGroup, meal: MealSlot): number {
   const size = group === 'grains' || group === 'fruit' ? meal.carbG : meal.kcal;
   return size * EMPHASIS[meal.slot === 'breakfast' ? 'breakfast' : meal.purpose][group];
+}
+
+/** A small child's snack can round to nothing. It takes a step of the day's largest portion of grains. */
+function lendGrainsTo(empty: MealSlot, meals: readonly MealSlot[]): void {
+  const [largest] = meals
+    .flatMap(meal => meal.foodGroups)
+    .filter(({ group, amount }) => group === 'grains' && amount > PORTION_STEP.cup)
+    .sort((a, b) => b.amount - a.amount);
+  if (largest) {
+    largest.amount -= PORTION_STEP.cup;
+    empty.foodGroups.push({ ...largest, amount: PORTION_STEP.cup });
+  }
 }
 
 /** Deals the day's food groups to meals that already have their macros. */
@@ -41,4 +53,5 @@ export function fillPortions(meals: readonly MealSlot[], day: Nutrients): void {
       },
     );
   }
+  meals.filter(meal => meal.foodGroups.length === 0).forEach(meal => lendGrainsTo(meal, meals));
 }

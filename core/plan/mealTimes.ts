@@ -1,6 +1,6 @@
 import { toMinute } from '../dates';
 import type { PlanFacts } from '../schemas/profile';
-import { withRemainingMeals } from './remainingMeals';
+import { CLEARANCE_MIN, withRemainingMeals } from './remainingMeals';
 import { spansOf, wakeTimeOn, type DaySchedule, type Span } from './schedule';
 import { clearOfPins, isMain, isPinned, usualTimes, type TimedMeal } from './usualTimes';
 
@@ -10,7 +10,7 @@ const RECOVERY_AFTER_MIN = 30;
 /** A gap shorter than this has room for only one meal. */
 const SHORT_GAP_MIN = 90;
 /** A main meal further ahead of a workout than this no longer counts as its fuel. */
-const FUEL_LASTS_MIN = 300;
+export const FUEL_LASTS_MIN = 300;
 
 const hasPin = (meal: TimedMeal) =>
   isPinned(meal) || meal.placement === 'pin_in_workout' || meal.placement === 'pin_before_wake';
@@ -27,6 +27,10 @@ function fueledFor({ workout, start }: Span, meals: TimedMeal[], wake: number): 
   const nearestMain = meals
     .filter(isMain)
     .reduce((a, b) => (Math.abs(b.minute - mainAt) < Math.abs(a.minute - mainAt) ? b : a));
+  const movedTo = clearOfPins(nearestMain, mainAt, meals, wake);
+  const crowds = (meal: TimedMeal) =>
+    meal !== nearestMain && isMain(meal) && Math.abs(meal.minute - movedTo) < CLEARANCE_MIN;
+  const mainMoves = !early && !isPinned(nearestMain) && !meals.some(crowds);
   const pinIsTheSnack = meals.some(meal => isPinned(meal) && isShortGap(meal.minute, start));
   const before = (meal: TimedMeal, minute: number, purpose: TimedMeal['purpose']): TimedMeal => ({
     ...meal,
@@ -39,8 +43,8 @@ function fueledFor({ workout, start }: Span, meals: TimedMeal[], wake: number): 
   return meals
     .filter(meal => !early || meal.slot !== 'breakfast' || hasPin(meal))
     .map(meal => {
-      if (meal === nearestMain && !early && !isPinned(meal)) {
-        return before(meal, clearOfPins(meal, mainAt, meals, wake), 'pre_workout_main');
+      if (meal === nearestMain && mainMoves) {
+        return before(meal, movedTo, 'pre_workout_main');
       }
       if (meal.slot === 'snack' && !pinIsTheSnack) {
         return before(meal, Math.max(wake, start - SNACK_BEFORE_MIN), 'pre_workout_snack');
@@ -65,11 +69,12 @@ function recoveryMeals(spans: readonly Span[], pinned: TimedMeal[], wake: number
   });
 }
 
-/** Where pins kept the main meals from moving, the last one before the workout is its fuel. */
-function withPreWorkoutMain({ workout, start }: Span, meals: TimedMeal[]): TimedMeal[] {
+/** A main meal that stayed put is still fuel when it is the last one before a workout. */
+function withFuelMarked(meals: TimedMeal[], { workout, start }: Span): TimedMeal[] {
   const ahead = meals.filter(meal => isMain(meal) && meal.minute < start);
   const last = ahead.at(-1);
-  if (!last || start - last.minute > FUEL_LASTS_MIN || ahead.some(meal => meal.workoutId)) {
+  const fueled = ahead.some(meal => meal.workoutId === workout.id);
+  if (!last || fueled || last.workoutId || start - last.minute > FUEL_LASTS_MIN) {
     return meals;
   }
   return meals.map(meal =>
@@ -90,5 +95,5 @@ export function mealTimes(facts: PlanFacts, schedule: DaySchedule): TimedMeal[] 
   const fixed = [...fuel, ...recoveryMeals(spans, pinned, wake), ...pinned];
   const waiting = meals.filter(meal => !fixed.includes(meal));
   const timed = withRemainingMeals(fixed, waiting, spans).sort((a, b) => a.minute - b.minute);
-  return first ? withPreWorkoutMain(first, timed) : timed;
+  return spans.reduce(withFuelMarked, timed);
 }

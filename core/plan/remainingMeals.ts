@@ -4,7 +4,7 @@ import { isMain, MAIN_MEAL_GAP_MIN, pinsAround, type TimedMeal } from './usualTi
 
 type Place = Pick<TimedMeal, 'minute' | 'placement'>;
 
-const CLEARANCE_MIN = 60;
+export const CLEARANCE_MIN = 60;
 const LATEST_MOVE = toMinute('23:00');
 
 /** The first minute that is clear of every workout and meal, and what first stood in the way. */
@@ -30,7 +30,7 @@ function movedTo(from: Place, minute: number, reason: Place['placement']): Place
 /** For a main meal with no clear minute before the pinned meal that has to follow it. */
 function squeezedBefore(
   pin: number,
-  meal: TimedMeal,
+  meal: Place,
   recoveries: readonly number[],
   spans: readonly Span[],
 ): Place {
@@ -59,7 +59,9 @@ export function withRemainingMeals(
 
     let place = firstClearPlace(movedTo(meal, earliest, 'clear_of_meal'), placed, spans);
     if (place.minute > pins.next) {
-      place = squeezedBefore(pins.next, meal, recoveries, spans);
+      const inOrder: Place =
+        previousMain > meal.minute ? { minute: previousMain, placement: 'with_last_meal' } : meal;
+      place = squeezedBefore(pins.next, inOrder, recoveries, spans);
     } else if (place.minute > Math.max(meal.minute, LATEST_MOVE) && lastMeal > -Infinity) {
       place = { minute: lastMeal, placement: 'with_last_meal' };
     }

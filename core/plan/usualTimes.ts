@@ -19,14 +19,16 @@ export const isMain = ({ slot }: Pick<TimedMeal, 'slot'>) =>
 
 export const isPinned = (meal: TimedMeal) => meal.placement === 'pinned';
 
-/** The minutes of the pinned meals between which a main meal has to stay. */
-export function pinsAround(main: TimedMeal, meals: readonly TimedMeal[]) {
+/** The minutes between which pins hold a main meal, less a gap for each meal on the way to the pin. */
+export function pinsAround(main: TimedMeal, meals: readonly TimedMeal[], gapMin = 0) {
   const around = { previous: -Infinity, next: Infinity };
   for (const pin of meals.filter(isPinned)) {
-    if (MAIN_ORDER.indexOf(pin.slot) < MAIN_ORDER.indexOf(main.slot)) {
-      around.previous = Math.max(around.previous, pin.minute);
+    const mealsAfterPin = MAIN_ORDER.indexOf(main.slot) - MAIN_ORDER.indexOf(pin.slot);
+    const limit = pin.minute + mealsAfterPin * gapMin;
+    if (mealsAfterPin > 0) {
+      around.previous = Math.max(around.previous, limit);
     } else {
-      around.next = Math.min(around.next, pin.minute);
+      around.next = Math.min(around.next, limit);
     }
   }
   return around;
@@ -39,8 +41,8 @@ export function clearOfPins(
   meals: readonly TimedMeal[],
   wake: number,
 ): number {
-  const { previous, next } = pinsAround(main, meals);
-  return Math.max(wake, previous + MAIN_MEAL_GAP_MIN, Math.min(wanted, next - MAIN_MEAL_GAP_MIN));
+  const { previous, next } = pinsAround(main, meals, MAIN_MEAL_GAP_MIN);
+  return Math.max(wake, previous, Math.min(wanted, next));
 }
 
 function pinsOn({ pins }: Routine, date: string): Map<string, number> {
@@ -96,12 +98,14 @@ export function usualTimes(
       applyPin(meal, pin, wake, spans);
     }
   }
+  let earliest = wake;
   for (const main of meals.filter(meal => isMain(meal) && !isPinned(meal))) {
-    const minute = clearOfPins(main, main.minute, meals, wake);
+    const minute = clearOfPins(main, Math.max(main.minute, earliest), meals, wake);
     if (minute !== main.minute && main.placement === 'usual') {
       main.placement = 'clear_of_meal';
     }
     main.minute = minute;
+    earliest = minute + MAIN_MEAL_GAP_MIN;
   }
   return meals.sort((a, b) => a.minute - b.minute);
 }

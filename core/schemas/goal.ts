@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, numberIn } from './fields';
+import { dateSchema, idSchema, wholeNumberIn } from './fields';
 
 export const GOAL_METRICS = ['water_glasses', 'protein_g', 'kcal', 'logged_meals'] as const;
 export type GoalMetric = (typeof GOAL_METRICS)[number];
@@ -7,10 +7,12 @@ export type GoalMetric = (typeof GOAL_METRICS)[number];
 export const GOAL_PERIODS = ['daily', 'weekly'] as const;
 export type GoalPeriod = (typeof GOAL_PERIODS)[number];
 
+export const MAX_GOAL_DAYS = 366;
+
 export const goalInputSchema = z.object({
   id: idSchema,
   metric: z.enum(GOAL_METRICS),
-  target: numberIn('The target', { min: 1, max: 100_000 }),
+  target: wholeNumberIn('The target', { min: 1, max: 100_000 }),
   period: z.enum(GOAL_PERIODS),
   startDate: dateSchema,
   endDate: dateSchema.nullable().optional(),

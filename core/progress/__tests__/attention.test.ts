@@ -1,0 +1,116 @@
+import { toMinute } from '../../dates';
+import { forAnyDay } from '../../plan/__tests__/arbitraries';
+import {
+  basesWith,
+  dayWith,
+  drink,
+  food,
+  recordWith,
+  workoutsOf,
+} from '../../plan/__tests__/builders';
+import { drinkPlan, waterDueBy } from '../../plan/drinkPlan';
+import { attentionOf, underTargetDays } from '../attention';
+import { intakeOf, NO_INTAKE } from '../intake';
+import { summaryOf } from '../summary';
+
+const logsOf = kcalBySlot => Object.entries(kcalBySlot).map(([key, kcal]) => food(key, kcal));
+
+// With the default workout: breakfast 07:00, lunch 13:00, snack 15:00, recovery 17:30, dinner 18:30.
+function judge(time, ate, { drankMl = 1500, workout = '16:00 60 high', lowDays = 0 } = {}) {
+  const day = dayWith({
+    workouts: workoutsOf(workout),
+    foodLogs: logsOf(ate),
+    drinkLogs: drankMl ? [drink(drankMl)] : [],
+  });
+  return attentionOf({
+    ...day,
+    intake: intakeOf(day),
+    underTargetDays: lowDays,
+    minute: toMinute(time),
+  });
+}
+
+test('intake is judged against what was expected by now', () => {
+  expect(judge('10:00', { breakfast: 600 }, { drankMl: 500 })).toEqual({
+    state: 'ok',
+    reasons: [],
+    notLogged: [],
+    trainsAt: null,
+    expectedKcalPct: 27,
+    expectedWaterPct: 18,
+  });
+});
+
+test('training soon without fuel is flagged', () => {
+  const reasons = [{ kind: 'not_fueled', startTime: '16:00' }];
+  expect(judge('14:30', { breakfast: 600 })).toMatchObject({ state: 'needs_attention', reasons });
+  expect(judge('14:30', { breakfast: 200, lunch: 150 }).reasons).toEqual(reasons);
+  expect(judge('14:30', { lunch: 650 }).reasons).toEqual([]);
+  expect(judge('14:30', { breakfast: 300 }, { workout: '16:00 30 low' }).reasons).toEqual([]);
+});
+
+test('missed recovery is flagged until something is eaten', () => {
+  const ate = { breakfast: 650, lunch: 650, snack: 240 };
+  expect(judge('18:00', ate).reasons).toEqual([]);
+  expect(judge('18:20', ate).reasons).toEqual([{ kind: 'missed_recovery', dueTime: '17:30' }]);
+  expect(judge('18:20', { ...ate, 'recovery:w1': 100 }).reasons).toEqual([]);
+  expect(judge('19:30', { ...ate, dinner: 500 }).reasons).toEqual([]);
+});
+
+test('water is flagged only when far behind', () => {
+  const ate = { breakfast: 650, lunch: 650 };
+  expect(judge('15:50', ate, { drankMl: 250 }).reasons).toEqual([
+    { kind: 'behind_on_water', glasses: 4 },
+  ]);
+  expect(judge('14:00', ate, { drankMl: 250 }).reasons).toEqual([
+    { kind: 'behind_on_water', glasses: 3 },
+  ]);
+  expect(judge('15:50', ate, { drankMl: 750 }).reasons).toEqual([]);
+});
+
+test('only fully logged days can be under target, and it takes three', () => {
+  const past = kcalBySlot => summaryOf(basesWith(), recordWith({ foodLogs: logsOf(kcalBySlot) }));
+  const partly = { breakfast: 250, lunch: 250, recovery: 100, snack: 100 };
+  const week = [{}, partly, { ...partly, dinner: 300 }, { ...partly, dinner: 900 }].map(past);
+  expect(underTargetDays(week)).toBe(1);
+  expect(judge('06:00', {}, { lowDays: 2 }).reasons).toEqual([]);
+  expect(judge('06:00', {}, { lowDays: 3 }).reasons).toEqual([{ kind: 'under_target', days: 3 }]);
+});
+
+test('food and drinks are each judged only once they are logged', () => {
+  expect(judge('15:50', {})).toMatchObject({
+    state: 'not_logged',
+    notLogged: ['food'],
+    trainsAt: '16:00',
+  });
+  expect(judge('15:50', { lunch: 1300 }, { drankMl: 0 })).toMatchObject({
+    state: 'not_logged',
+    notLogged: ['drinks'],
+  });
+});
+
+const THROUGH_THE_DAY = [400, 650, 900, 1150, 1400];
+
+test('not logging never reads as under-eating', () => {
+  forAnyDay(day => {
+    for (const minute of THROUGH_THE_DAY) {
+      expect(attentionOf({ ...day, intake: NO_INTAKE, underTargetDays: 0, minute }).state).toBe(
+        'not_logged',
+      );
+    }
+  });
+});
+
+test('nobody is flagged who takes 70% of the plan and logs it half an hour late', () => {
+  forAnyDay(day => {
+    const stops = drinkPlan(day.plan, day.workouts);
+    for (const minute of THROUGH_THE_DAY) {
+      const due = day.plan.meals.filter(meal => meal.minute <= minute - 30);
+      const intake = intakeOf({
+        foodLogs: due.map(meal => food(meal.key, meal.kcal * 0.7)),
+        drinkLogs: [drink(waterDueBy(stops, minute - 30) * 0.7)],
+      });
+      expect(attentionOf({ ...day, intake, underTargetDays: 0, minute }).reasons).toEqual([]);
+    }
+  });
+});

@@ -1,0 +1,28 @@
+import { epochMsOf, MS_PER_MINUTE, type WallClock } from '../dates';
+import { SAFE_ML_PER_HOUR } from '../plan/drinkPlan';
+import { sumBy } from '../plan/rounding';
+import type { Day } from '../schemas/day';
+import { GLASS_ML } from '../units';
+
+export type OverDrinking = 'too_fast' | 'too_much';
+
+/** This many times the day's plan is over-drinking. */
+export const TOO_MUCH_WATER_FACTOR = 2;
+
+/** Only today can be warned about: filling in a past day says nothing of how fast it was drunk. */
+export function overDrinking(
+  day: Pick<Day, 'date' | 'plan' | 'drinkLogs'>,
+  now: WallClock,
+  utcOffsetMin: number,
+): OverDrinking | null {
+  if (day.date !== now.date) {
+    return null;
+  }
+  const limitMl = day.plan.waterGlasses * GLASS_ML * TOO_MUCH_WATER_FACTOR;
+  if (sumBy(day.drinkLogs, log => log.waterMl) >= limitMl) {
+    return 'too_much';
+  }
+  const anHourAgo = epochMsOf(now, utcOffsetMin) - 60 * MS_PER_MINUTE;
+  const recent = day.drinkLogs.filter(log => Date.parse(log.loggedAt) > anHourAgo);
+  return sumBy(recent, log => log.volumeMl) > SAFE_ML_PER_HOUR ? 'too_fast' : null;
+}

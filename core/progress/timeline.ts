@@ -1,0 +1,105 @@
+import { wallClockAt } from '../dates';
+import { drinkPlan, needsCarbsDuring } from '../plan/drinkPlan';
+import type { DrinkStop } from '../plan/drinkStops';
+import { spansOf } from '../plan/schedule';
+import type { Day } from '../schemas/day';
+import type { DrinkLog } from '../schemas/logs';
+import type { Workout } from '../schemas/workout';
+import { dealMeals, type DealtMeal } from './day';
+import { intakeOf } from './intake';
+import { openStops } from './waterPace';
+
+export interface MealEntry extends DealtMeal {
+  kind: 'meal';
+  /** To drink with it. Water around a workout is on the workout's entry. */
+  waterMl: number;
+}
+
+export interface WorkoutEntry {
+  kind: 'workout';
+  workout: Workout;
+  endMinute: number;
+  waterMl: { before: number; during: number; after: number };
+  carbsDuring: boolean;
+}
+
+/** Water planned between meals. */
+export interface WaterEntry {
+  kind: 'water';
+  waterMl: number;
+  /** Whether the day's drinks so far cover it. */
+  covered: boolean;
+}
+
+export interface DrinkEntry {
+  kind: 'drink';
+  log: DrinkLog;
+  /** False for a drink added on another date, which has no time of day and is listed last. */
+  timed: boolean;
+}
+
+export type TimelineEntry = { key: string; minute: number } & (
+  MealEntry | WorkoutEntry | WaterEntry | DrinkEntry
+);
+
+function mealEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
+  return dealMeals(day).map((dealt, index) => {
+    const { key, minute } = dealt.meal;
+    const sharesTime = day.plan.meals[index - 1]?.minute === minute;
+    const stop = stops.find(other => other.occasion === 'meal' && other.minute === minute);
+    const waterMl = stop && !sharesTime ? stop.waterMl : 0;
+    return { kind: 'meal', key: `meal:${key}`, minute, waterMl, ...dealt };
+  });
+}
+
+function workoutEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
+  return spansOf(day.workouts).map(({ workout, start, end }) => {
+    const mlAt = (occasion: DrinkStop['occasion']) =>
+      stops.find(stop => stop.workoutId === workout.id && stop.occasion === occasion)?.waterMl ?? 0;
+    return {
+      kind: 'workout',
+      key: `workout:${workout.id}`,
+      minute: start,
+      endMinute: end,
+      workout,
+      waterMl: {
+        before: mlAt('before_workout'),
+        during: mlAt('during_workout'),
+        after: mlAt('after_workout'),
+      },
+      carbsDuring: needsCarbsDuring(workout),
+    };
+  });
+}
+
+function waterEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
+  const open = openStops(stops, intakeOf(day).waterMl ?? 0);
+  return stops
+    .filter(stop => stop.occasion === 'between')
+    .map(stop => ({
+      kind: 'water',
+      key: `water:${stop.minute}`,
+      minute: stop.minute,
+      waterMl: stop.waterMl,
+      covered: !open.includes(stop),
+    }));
+}
+
+function drinkEntries(day: Day, utcOffsetMin: number): TimelineEntry[] {
+  return day.drinkLogs.map(log => {
+    const { date, minute } = wallClockAt(Date.parse(log.loggedAt), utcOffsetMin);
+    const timed = date === day.date;
+    return { kind: 'drink', key: `drink:${log.id}`, minute: timed ? minute : Infinity, log, timed };
+  });
+}
+
+/** A day's meals, workouts, planned water and logged drinks, in time order. */
+export function timelineOf(day: Day, utcOffsetMin: number): TimelineEntry[] {
+  const stops = drinkPlan(day.plan, day.workouts);
+  return [
+    ...mealEntries(day, stops),
+    ...workoutEntries(day, stops),
+    ...waterEntries(day, stops),
+    ...drinkEntries(day, utcOffsetMin),
+  ].sort((a, b) => (a.minute === b.minute ? 0 : a.minute - b.minute));
+}
