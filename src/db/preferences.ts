@@ -1,0 +1,22 @@
+import { UNIT_SYSTEMS } from '@topoff/core/units';
+import { z } from 'zod';
+import type { JsonStore } from './jsonStore';
+
+const KEY = 'preferences';
+const on = z.boolean().default(true);
+
+/** One account's choices on this phone. Each has a default, so a new one needs no migration. */
+const preferencesSchema = z.object({
+  reminders: z.object({ meals: on, snack: on, recovery: on, water: on }).prefault({}),
+  /** The date on which each food was ticked off the shopping list, by its id. */
+  shoppingTicks: z.record(z.string(), z.string()).default({}),
+  /** A parent's or staff member's. An athlete's are in the profile. */
+  units: z.enum(UNIT_SYSTEMS).default('metric'),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const readPreferences = async (own: JsonStore) =>
+  (await own.read(KEY, preferencesSchema)) ?? preferencesSchema.parse({});
+
+export const savePreferences = (own: JsonStore, preferences: Preferences) =>
+  own.write({ [KEY]: preferences });

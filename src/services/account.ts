@@ -1,0 +1,116 @@
+import { shiftDate } from '@topoff/core/dates';
+import type { Session, User } from '@topoff/core/schemas/user';
+import { readLastSync } from '../db/lastSync';
+import type { Stores } from '../db/stores';
+import type { Adapters } from './adapters';
+import { createApi } from './api/client';
+import { createQueries } from './api/queries';
+import { createCatalogCopy } from './catalog';
+import { readClock, wallClockOf } from './deviceTime';
+import { createForeground } from './foreground';
+import { journalActions } from './journal/actions';
+import { createJournals } from './journal/journals';
+import { openOutbox } from './journal/outbox';
+import { openReplica } from './journal/replica';
+import { createViews } from './journal/views';
+import { createWriter } from './journal/writer';
+import { openPreferences } from './preferences';
+import type { StoreHealth } from './storeHealth';
+import { createSync } from './sync/sync';
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;
+
+interface Surroundings {
+  adapters: Adapters;
+  stores: Stores;
+  health: StoreHealth;
+  onUser(user: User): void;
+  onUnauthorized(): void;
+}
+
+/** Wires up everything that belongs to one signed-in user. Opening needs no network. */
+export async function openAccount({ user, token }: Session, surroundings: Surroundings) {
+  const { adapters, stores, health } = surroundings;
+  const { clock } = adapters;
+
+  const [own, cache] = await Promise.all([stores.own(user.id), stores.cache(user.id)]);
+  const [outbox, preferences, lastSync] = await Promise.all([
+    openOutbox(own, clock),
+    openPreferences(own),
+    readLastSync(cache),
+  ]);
+  if (outbox.hasGarbled) {
+    health.report('lost_write');
+  }
+
+  const replica = await openReplica(cache, lastSync?.heldIds ?? [], () => {
+    health.report('damaged');
+    void sync.run();
+  });
+
+  const lifetime = new AbortController();
+  const api = createApi(adapters, {
+    token,
+    signal: lifetime.signal,
+    onRefusal({ status, code }, athleteId) {
+      if (status === 401) {
+        lifetime.abort();
+        surroundings.onUnauthorized();
+      } else if (code === 'no_link' && athleteId && athleteId !== user.id) {
+        void sync.forget([athleteId]);
+      }
+    },
+  });
+
+  const journals = createJournals(replica, outbox);
+  const queries = createQueries(cache, api);
+  const catalog = createCatalogCopy(cache, api);
+  const sync = createSync({
+    adapters,
+    api,
+    cache,
+    outbox,
+    replica,
+    queries,
+    lastSync,
+    onReply(reply) {
+      surroundings.onUser(reply.user);
+      void catalog.load(reply.catalogVersion);
+    },
+  });
+  const writer = createWriter({ user, clock, api, journals, outbox, sync });
+  const actionsFor = (athleteId: string) => journalActions(writer, athleteId);
+  const foreground = createForeground({ adapters, user, token, sync, queries, journals, writer });
+
+  // Today is there on the first render, as is tomorrow, whose game shapes today's dinner.
+  const today = wallClockOf(undefined, user.id, readClock(clock)).date;
+  await journals.load(user.id, { from: today, to: shiftDate(today, 1) });
+
+  return {
+    userId: user.id,
+    api,
+    journals,
+    views: createViews(journals),
+    actionsFor,
+    outbox,
+    sync,
+    queries,
+    catalog,
+    preferences,
+    foreground,
+
+    /** Stops all work. What is stored stays. */
+    async close() {
+      foreground.stop();
+      lifetime.abort();
+      await sync.idle();
+      queries.client.clear();
+    },
+
+    /** After `close`. The server has everything that goes, unless `everything` is to. */
+    async erase({ everything }: { everything: boolean }) {
+      await cache.erase();
+      await (everything ? own.erase() : outbox.releaseAccepted({ keepStored: false }));
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
+import { QueryClient, queryOptions, type Query } from '@tanstack/react-query';
+import { getRoster } from '@topoff/core/api/roster';
+import type { RequestOf, Route } from '@topoff/core/api/route';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@topoff/core/dates';
+import { forbidden } from '@topoff/core/permissions';
+import type { RosterRow } from '@topoff/core/schemas/roster';
+import type { JsonStore } from '../../db/jsonStore';
+import { QUERY_PREFIX, queryStorage } from '../../db/queries';
+import { athleteIdOf, urlOf, type Api, type RequestArgs } from './client';
+import { isFinal } from './failures';
+
+const FRESH_MS = 30_000;
+const KEPT_MS = 14 * MINUTES_PER_DAY * MS_PER_MINUTE;
+
+export type Queries = ReturnType<typeof createQueries>;
+
+/** A key is the athlete whom the reply concerns, if any, and then the address. */
+const keyOf = (route: Route, request: unknown) => [
+  athleteIdOf(route, request) ?? null,
+  urlOf(route, request),
+];
+
+/** One account's copies of the server's replies, in memory and in the store. */
+export function createQueries(cache: JsonStore, api: Api) {
+  const storage = queryStorage(cache);
+  const persister = createPersister({
+    storage,
+    prefix: QUERY_PREFIX,
+    maxAge: KEPT_MS,
+    refetchOnRestore: 'always',
+  });
+  const client = new QueryClient({
+    defaultOptions: {
+      // A failed query runs again after the next sync that gets through.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: FRESH_MS,
+        persister: persister.persisterFn,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  const optionsFor = <R extends Route>(route: R, request?: RequestOf<R>) =>
+    queryOptions({
+      queryKey: keyOf(route, request),
+      queryFn: () => api(route, ...([request] as RequestArgs<R>)),
+    });
+
+  const rosterKey = optionsFor(getRoster).queryKey;
+  const storeRoster = async () =>
+    client.getQueryData(rosterKey) && persister.persistQueryByKey(rosterKey, client);
+
+  function changeRoster(change: (rows: RosterRow[]) => RosterRow[]) {
+    client.setQueryData(rosterKey, roster => roster && { ...roster, items: change(roster.items) });
+  }
+
+  /** Open queries are fetched again now, and the rest when they are next opened. */
+  const refresh = (predicate?: (query: Query) => boolean) =>
+    client.invalidateQueries({ predicate });
+
+  return {
+    client,
+    optionsFor,
+    refreshAll: () => refresh(),
+    refreshFailed: () => refresh(({ state }) => state.status === 'error' && !isFinal(state.error)),
+
+    /** Whom the server's roster holds now. It shares the request of an open roster's refresh. */
+    async rosterIds() {
+      // A query with no data in memory would answer from the store.
+      const roster = client.getQueryData(rosterKey)
+        ? await client.fetchQuery({ ...optionsFor(getRoster), staleTime: 0 })
+        : await api(getRoster);
+      client.setQueryData(rosterKey, roster);
+      return roster.items.map(row => row.athleteId);
+    },
+
+    async applyRosterEvent(changed: RosterRow) {
+      changeRoster(rows => rows.map(row => (row.athleteId === changed.athleteId ? changed : row)));
+      await refresh(query => query.queryKey[0] === changed.athleteId);
+    },
+
+    /** Removes every copy that names one of these athletes. An open view of one gets the refusal. */
+    async forget(athleteIds: readonly string[]) {
+      changeRoster(rows => rows.filter(row => !athleteIds.includes(row.athleteId)));
+      const names = (value: unknown) => {
+        const text = JSON.stringify(value ?? null);
+        return athleteIds.some(id => text.includes(id));
+      };
+      const isAbout = (query: Query) => names(query.queryKey);
+      const mentions = (query: Query) => isAbout(query) || names(query.state.data);
+      await client.cancelQueries({ predicate: isAbout });
+      client.removeQueries({ type: 'inactive', predicate: mentions });
+      for (const query of client.getQueryCache().findAll({ predicate: isAbout })) {
+        query.setState({ data: undefined, status: 'error', error: forbidden('no_link') });
+      }
+      await storage.removeMentionsOf(athleteIds);
+      await storeRoster();
+      void refresh(query => names(query.state.data));
+    },
+
+    /** Stores what live events have changed, and drops what has grown old. */
+    async tidy() {
+      await storeRoster();
+      await persister.persisterGc();
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import type { User } from '@topoff/core/schemas/user';
+import type { Adapters } from './adapters';
+import { hasCode } from './api/failures';
+import type { Queries } from './api/queries';
+import { createDeviceTime } from './deviceTime';
+import { journalActions } from './journal/actions';
+import type { Journals } from './journal/journals';
+import type { Writer } from './journal/writer';
+import { createLiveStream } from './liveStream';
+import type { Sync } from './sync/sync';
+
+interface Parts {
+  adapters: Adapters;
+  user: User;
+  token: string;
+  sync: Sync;
+  queries: Queries;
+  journals: Journals;
+  writer: Writer;
+}
+
+/** What runs only while the app is on screen: the clock, the live stream and the retries. */
+export function createForeground({
+  adapters,
+  user,
+  token,
+  sync,
+  queries,
+  journals,
+  writer,
+}: Parts) {
+  const time = createDeviceTime(adapters.clock);
+  // One sync tells an athlete everything, but no cursor covers a supervisor's roster events.
+  const stream = createLiveStream(
+    adapters,
+    token,
+    user.role === 'athlete' ? sync.run : sync.refresh,
+  );
+  let subscriptions: (() => void)[] | null = null;
+  let checkedZone: string | null = null;
+
+  stream.on('sync', sync.run);
+  stream.on('roster', queries.applyRosterEvent);
+  stream.on('heartbeat', sync.noteUpToDate);
+
+  /** Only on opening or traveling, or else two phones in two zones would overrule each other forever. */
+  function keepZoneCurrent() {
+    const { timeZone } = time.store.getState();
+    const athlete = journals.file(user.id)?.athlete;
+    if (athlete && timeZone !== checkedZone) {
+      checkedZone = timeZone;
+      if (athlete.timeZone !== timeZone) {
+        journalActions(writer, user.id)
+          .editProfile({ timeZone })
+          // A full store has raised its own banner, and the next opening tries again.
+          .catch(error => hasCode(error, 'store_full') || adapters.crashReporter.report(error));
+      }
+    }
+  }
+
+  function watchNetwork() {
+    let wasOnline = true;
+    return adapters.network.subscribe(online => {
+      if (online !== wasOnline) {
+        wasOnline = online;
+        if (!online) {
+          sync.status.setState({ online });
+        }
+        // The old stream is dead either way, and only a request can tell whether the server is there.
+        stream.start();
+      }
+    });
+  }
+
+  return {
+    time: time.store,
+    onEvent: stream.on,
+
+    start() {
+      if (subscriptions) {
+        return;
+      }
+      checkedZone = null;
+      sync.setRetrying(true);
+      stream.start();
+      subscriptions = [
+        time.store.subscribe(keepZoneCurrent),
+        journals.revision.subscribe(keepZoneCurrent),
+        watchNetwork(),
+      ];
+      time.start();
+      if (!sync.status.getState().complete) {
+        void sync.run();
+      }
+    },
+
+    stop() {
+      subscriptions?.forEach(unsubscribe => unsubscribe());
+      subscriptions = null;
+      sync.setRetrying(false);
+      stream.stop();
+      time.stop();
+    },
+  };
+}

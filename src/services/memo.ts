@@ -1,0 +1,16 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { shallow } from 'zustand/vanilla/shallow';
+
+/** Works a value out again only when its inputs change, and keeps each part that came out equal. */
+export function createMemo<Value>() {
+  const results = new Map<string, { inputs: readonly unknown[]; value: Value }>();
+  return (key: string, inputs: readonly unknown[], derive: () => Value): Value => {
+    const last = results.get(key);
+    if (last && shallow(last.inputs, inputs)) {
+      return last.value;
+    }
+    const value = replaceEqualDeep(last?.value, derive());
+    results.set(key, { inputs, value });
+    return value;
+  };
+}

@@ -1,0 +1,55 @@
+import { getProfile } from '@topoff/core/api/profile';
+import type { Athlete } from '@topoff/core/schemas/profile';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { wallClockOf } from '../services/deviceTime';
+import { athleteOn } from '../services/journal/access';
+import { useAccount } from './useAccount';
+import { useApiQuery } from './useApi';
+import { useHeld, useJournals, type Loadable } from './useHeld';
+
+function useProfile(id = ''): Loadable<Athlete> {
+  const { userId } = useAccount();
+  const held = useHeld(id, null, ({ journals }) => journals.file(id)?.athlete);
+  const enabled = !held && id !== '' && id !== userId;
+  const remote = useApiQuery(getProfile, { params: { id } }, { enabled });
+  return held ?? remote;
+}
+
+function useClockPart<Part>(
+  athleteId: string | undefined,
+  pick: (clock: ReturnType<typeof wallClockOf>) => Part,
+) {
+  const { foreground, userId } = useAccount();
+  const athlete = useProfile(athleteId).data;
+  return useStore(
+    foreground.time,
+    useShallow(device => pick(wallClockOf(athlete, userId, device))),
+  );
+}
+
+/** The athlete's date and time, or with no athlete this phone's. It renders again each minute. */
+export const useWallClock = (athleteId?: string) => useClockPart(athleteId, clock => clock);
+
+/** The same date alone. It renders again at midnight. */
+export const useToday = (athleteId?: string) => useClockPart(athleteId, clock => clock.date);
+
+/** Milliseconds since the epoch, as of this minute. */
+export const useNow = () => useStore(useAccount().foreground.time, device => device.now);
+
+export function useAthlete(athleteId: string | undefined): Loadable<Athlete> {
+  const { data: athlete, error, refetch } = useProfile(athleteId);
+  const today = useToday(athleteId);
+  const data = useMemo(() => athlete && athleteOn(athlete, today), [athlete, today]);
+  return { data, error, refetch };
+}
+
+/** Those whose journals are on this phone: the athlete themself, or a parent's children, by name. */
+export const useHeldAthletes = () =>
+  useJournals(({ journals }) =>
+    journals
+      .athleteIds()
+      .flatMap(id => journals.file(id)?.athlete ?? [])
+      .sort((a, b) => a.displayName.localeCompare(b.displayName)),
+  );

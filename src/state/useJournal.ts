@@ -1,0 +1,80 @@
+import { getDay, getHistory } from '@topoff/core/api/days';
+import { listGoals } from '@topoff/core/api/goals';
+import { listWorkouts } from '@topoff/core/api/workouts';
+import { datesFromTo, shiftDate } from '@topoff/core/dates';
+import { goalsRange } from '@topoff/core/goals/goalProgress';
+import type { DateRange, Day } from '@topoff/core/schemas/day';
+import { useEffect, useMemo } from 'react';
+import { useAccount } from './useAccount';
+import { useApiQuery } from './useApi';
+import { useToday } from './useAthlete';
+import { useHeld, useJournals, type Loadable } from './useHeld';
+
+const RECENT_DAYS = 28;
+
+function itemsOf<Item>({ data, error, refetch }: Loadable<{ items: Item[] }>): Loadable<Item[]> {
+  return { data: data?.items, error, refetch };
+}
+
+export function useDay(id: string, date: string): Loadable<Day> {
+  const range = { from: date, to: shiftDate(date, 1) };
+  const held = useHeld(id, range, ({ views }) => views.day(id, date));
+  const remote = useApiQuery(getDay, { params: { id, date } }, { enabled: !held });
+  return held ?? remote;
+}
+
+export function useHistory(id: string, range: DateRange) {
+  const held = useHeld(id, range, ({ views }) => views.history(id, range));
+  const remote = useApiQuery(getHistory, { params: { id }, query: range }, { enabled: !held });
+  return held ?? itemsOf(remote);
+}
+
+export function useWorkouts(id: string, range: DateRange) {
+  const held = useHeld(id, range, ({ journals }) =>
+    journals.recordsIn(id, range)?.flatMap(day => day.workouts),
+  );
+  const remote = useApiQuery(listWorkouts, { params: { id }, query: range }, { enabled: !held });
+  return held ?? itemsOf(remote);
+}
+
+export function useGoals(id: string) {
+  const today = useToday(id);
+  const range = useJournals(({ journals }) => goalsRange(journals.file(id)?.goals ?? [], today));
+  const held = useHeld(id, range, ({ views }) => views.goals(id, today));
+  const remote = useApiQuery(listGoals, { params: { id } }, { enabled: !held });
+  return held ?? itemsOf(remote);
+}
+
+/** Every day of a range with its plan, athlete by athlete. Only for journals on this phone. */
+export function useHeldDays(athleteIds: readonly string[], { from, to }: DateRange) {
+  const { journals } = useAccount();
+  const ids = useJournals(() => athleteIds.filter(id => journals.file(id)));
+
+  useEffect(() => {
+    ids.forEach(id => journals.load(id, { from, to: shiftDate(to, 1) }));
+  }, [journals, ids, from, to]);
+
+  return useJournals(({ views }) => {
+    const days = ids.flatMap(id => datesFromTo(from, to).map(date => views.day(id, date)));
+    return days.every(day => day !== undefined) ? days : undefined;
+  });
+}
+
+/** The last four weeks', for recents. Empty while loading, and for staff. */
+export function useRecentFoodLogs(id: string) {
+  const today = useToday(id);
+  const range = { from: shiftDate(today, -RECENT_DAYS), to: today };
+  const logs = useHeld(id, range, ({ journals }) =>
+    journals.recordsIn(id, range)?.flatMap(day => day.foodLogs),
+  )?.data;
+  return useMemo(() => logs ?? [], [logs]);
+}
+
+/** By name. Empty for staff. */
+export const useSavedFoods = (id: string) =>
+  useJournals(({ journals }) => journals.file(id)?.savedFoods ?? []);
+
+export function useJournalActions(athleteId: string) {
+  const { actionsFor } = useAccount();
+  return useMemo(() => actionsFor(athleteId), [actionsFor, athleteId]);
+}

@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import type { Preferences } from '../db/preferences';
+import { useAccount } from './useAccount';
+import { useJournals } from './useHeld';
+
+/** The setter is handed the latest value, so that quick taps all count. It throws if it can't save. */
+export function usePreference<Key extends keyof Preferences>(key: Key) {
+  const { preferences } = useAccount();
+  const value = useStore(preferences.store, all => all[key]);
+  const change = useCallback(
+    (next: (current: Preferences[Key]) => Preferences[Key]) =>
+      preferences.update(all => ({ [key]: next(all[key]) })),
+    [preferences, key],
+  );
+  return [value, change] as const;
+}
+
+/** The viewer's units, whoever is on the screen. */
+export function useUnits() {
+  const [chosen] = usePreference('units');
+  return useJournals(({ journals, userId }) => journals.file(userId)?.athlete.units) ?? chosen;
+}
