@@ -6,6 +6,7 @@ import { codeRepository } from './codes';
 import { consentRepository } from './consents';
 import { MemoryDatabase } from './database';
 import { entitlementRepository } from './entitlements';
+import { followRepository } from './follows';
 import { inboxRepository } from './inboxes';
 import { linkRepository } from './links';
 import { messageRepository } from './messages';
@@ -33,6 +34,7 @@ export function createMemoryStore(): Store {
     codes: codeRepository(db),
     consents: consentRepository(db),
     entitlements: entitlementRepository(db),
+    follows: followRepository(db),
     inboxes: inboxRepository(db),
     links: linkRepository(db),
     messages: messageRepository(db),

@@ -13,6 +13,7 @@ import { loadDemoData } from '../demo/loadDemoData';
 import { createMemoryStore } from '../memory/memoryStore';
 import { createDevClock } from './devClock';
 import { createFaultSwitches, faultsSchema } from './faults';
+import { purchaseSchema } from './receipts';
 import { createRouteCaller } from './routeCaller';
 import { createStandInPorts } from './standInPorts';
 
@@ -57,9 +58,14 @@ export async function startDevServer({
   dev.setErrorHandler(sendError);
   dev.get('/dev/accounts', async () => ({ items: accounts }));
   dev.get('/dev/faults', async () => switches.faults);
-  dev.put('/dev/faults', async ({ body }) =>
-    switches.set(parseOrRefuse(faultsSchema.partial(), body)),
-  );
+  dev.put('/dev/faults', async ({ body }) => {
+    const faults = switches.set(parseOrRefuse(faultsSchema.partial(), body));
+    ports.push.denyPermission(faults.denyPush);
+    return faults;
+  });
+  dev.post('/dev/receipts', async ({ body }) => ({
+    receipt: await ports.issueReceipt(parseOrRefuse(purchaseSchema, body)),
+  }));
   dev.put('/dev/clock', async ({ body }) => {
     clock.set(parseOrRefuse(z.object({ now: instantSchema }), body).now);
     return { now: clock.now() };

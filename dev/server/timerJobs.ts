@@ -1,51 +1,51 @@
+import type { Clock } from '../../server/src/clock';
 import type { Cadence, Jobs } from '../../server/src/jobs/jobs';
 
 const EVERY_MS: Record<Cadence, number> = { minute: 60_000, hour: 3_600_000 };
+const TICK_MS = 25;
 const RETRY_MS = 5000;
-/** A longer delay overflows a timer, which then fires at once. */
-const MAX_DELAY_MS = 2 ** 31 - 1;
+
+type Work = () => Promise<void>;
 
 export interface TimerJobs extends Jobs {
   /** Does all recurring work now. */
   runRecurring(): Promise<void>;
 }
 
-/** Jobs for the in-memory server. They are lost with the process, as its data is. */
-export function createTimerJobs(): TimerJobs {
-  const waiting = new Map<string | symbol, NodeJS.Timeout>();
-  const running = new Set<Promise<unknown>>();
-  const recurring: { name: string; every: Cadence; run: () => Promise<void> }[] = [];
-  let report: ((error: unknown) => void) | undefined;
+/** Jobs that need no database and follow a clock that can be set. They are lost with the process. */
+export function createTimerJobs(clock: Clock): TimerJobs {
+  const waiting = new Map<string | symbol, { runAt: Date; run: Work }>();
+  const running = new Set<Promise<void>>();
+  const recurring: { every: Cadence; run: Work }[] = [];
+  let timers: NodeJS.Timeout[] = [];
 
-  function schedule(key: string | symbol, at: number, run: () => Promise<void>) {
-    const fire = () => {
-      waiting.delete(key);
-      if (at > Date.now()) {
-        return schedule(key, at, run);
+  const queue = (run: Work, runAt = new Date(0), key?: string) =>
+    waiting.set(key ?? Symbol(), { runAt, run });
+
+  function runDue(onError: (error: unknown) => void) {
+    for (const [key, { runAt, run }] of waiting) {
+      if (runAt <= clock.now()) {
+        waiting.delete(key);
+        const job = run()
+          .catch(error => {
+            onError(error);
+            setTimeout(() => queue(run), RETRY_MS).unref();
+          })
+          .finally(() => running.delete(job));
+        running.add(job);
       }
-      const job = run()
-        .catch(error => {
-          report?.(error);
-          schedule(key, Date.now() + RETRY_MS, run);
-        })
-        .finally(() => running.delete(job));
-      running.add(job);
-    };
-    clearTimeout(waiting.get(key));
-    const delay = Math.min(Math.max(0, at - Date.now()), MAX_DELAY_MS);
-    waiting.set(key, setTimeout(fire, delay).unref());
+    }
   }
 
   return {
     task:
       (name, payloadSchema, run) =>
-      async (payload, { runAt, key } = {}) =>
-        schedule(key ? `${name}:${key}` : Symbol(name), runAt?.getTime() ?? 0, async () =>
-          run(payloadSchema.parse(payload)),
-        ),
+      async (payload, { runAt, key } = {}) => {
+        queue(async () => run(payloadSchema.parse(payload)), runAt, key && `${name}:${key}`);
+      },
 
-    recurring(name, every, run) {
-      recurring.push({ name, every, run });
+    recurring(_name, every, run) {
+      recurring.push({ every, run });
     },
 
     async runRecurring() {
@@ -55,17 +55,15 @@ export function createTimerJobs(): TimerJobs {
     },
 
     async start(onError) {
-      report = onError;
-      for (const { name, every, run } of recurring) {
-        const timer = setInterval(() => schedule(name, 0, run), EVERY_MS[every]);
-        waiting.set(Symbol(name), timer.unref());
-      }
+      timers = [
+        setInterval(() => runDue(onError), TICK_MS),
+        ...recurring.map(({ every, run }) => setInterval(() => queue(run), EVERY_MS[every])),
+      ].map(timer => timer.unref());
     },
 
     async stop() {
+      timers.forEach(clearInterval);
       await Promise.all(running);
-      waiting.forEach(clearTimeout);
-      waiting.clear();
     },
   };
 }

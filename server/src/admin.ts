@@ -1,4 +1,5 @@
 import type { Command } from './admin/command';
+import { grant } from './admin/grant';
 import { loadCatalog } from './admin/loadCatalog';
 import { resyncPhones } from './admin/resyncPhones';
 import { openPostgresStore } from './db/postgresStore';
@@ -7,6 +8,7 @@ import { runProgram } from './program';
 import { databaseSettings, OperatorError, readSettings } from './settings';
 
 const COMMANDS = new Map<string, Command>([
+  ['grant', grant],
   ['load-catalog', loadCatalog],
   ['resync-phones', resyncPhones],
 ]);

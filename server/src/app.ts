@@ -6,6 +6,7 @@ import { refuseUnknownRoute, sendError } from './http/errors';
 import { MAX_BODY_BYTES, parseJsonBodies } from './http/jsonBody';
 import { createApi } from './http/mount';
 import { serveOpenApi } from './http/openApi';
+import { scheduleHousekeeping } from './jobs/housekeeping';
 import { ROUTE_GROUPS } from './routes/groups';
 import { openLiveCatalog } from './services/liveCatalog';
 
@@ -49,5 +50,8 @@ export async function buildApp(ports: Ports, { trustedProxies, limitFactor = 1 }
   for (const mountGroup of ROUTE_GROUPS) {
     await mountGroup(api);
   }
+  scheduleHousekeeping(ports);
+  app.addHook('onReady', () => ports.jobs.start(err => ports.logger.error({ err }, 'job failed')));
+  app.addHook('onClose', () => ports.jobs.stop());
   return { app, context, routes: api.routes };
 }

@@ -2,8 +2,11 @@ import { buildApp } from './app';
 import { systemClock } from './clock';
 import type { Ports } from './context';
 import { openPostgresStore } from './db/postgresStore';
+import { createPostgresJobs } from './jobs/postgresJobs';
+import { openPostgresEvents } from './live/postgresEvents';
 import { createLogger } from './logger';
 import { runProgram, stopOnSignal } from './program';
+import { createStreamPushGateway } from './push/streamPushGateway';
 import { readSettings, serverSettings } from './settings';
 
 /** How long requests in flight get to finish after a stop signal. */
@@ -17,10 +20,14 @@ runProgram(async () => {
     poolSize: settings.DATABASE_POOL_SIZE,
     logger,
   });
+  const events = await openPostgresEvents(settings.DATABASE_URL, logger);
   const ports: Ports = {
     store,
     clock: systemClock,
-    events: { athletesChanged() {}, accountsChanged() {} },
+    events,
+    jobs: createPostgresJobs(settings.DATABASE_URL),
+    push: createStreamPushGateway({ store, events, clock: systemClock, logger }),
+    receiptKey: settings.RECEIPT_PUBLIC_KEY,
     logger,
   };
   const { app } = await buildApp(ports, {
@@ -31,6 +38,7 @@ runProgram(async () => {
   stopOnSignal(async () => {
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
     await app.close();
+    await events.close();
     await store.close();
     logger.info('Server stopped');
   });

@@ -1,4 +1,6 @@
+import { createPublicKey } from 'node:crypto';
 import { z } from 'zod';
+import { RECEIPT } from './services/billing';
 
 /** A fault that the operator can fix, with a message that says how. */
 export class OperatorError extends Error {}
@@ -9,6 +11,21 @@ function wholeNumber(min: number, max: number) {
 }
 
 const addressRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const receiptKey = z.string().transform((pem, context) => {
+  const message = 'must be a P-256 public key in PEM form';
+  try {
+    // Many hosts keep a setting on one line.
+    const key = createPublicKey(pem.replaceAll('\\n', '\n'));
+    if (key.asymmetricKeyDetails?.namedCurve !== RECEIPT.curve) {
+      context.addIssue(`${message}, and this is another kind of key`);
+    }
+    return key;
+  } catch {
+    context.addIssue(message);
+    return z.NEVER;
+  }
+});
 
 export const databaseSettings = z.object({
   DATABASE_URL: z.url({
@@ -22,6 +39,7 @@ export const serverSettings = databaseSettings.extend({
     protocol: /^smtps?$/,
     error: "must be a mail server's address, like smtps://user:password@mail.example.com",
   }),
+  RECEIPT_PUBLIC_KEY: receiptKey.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(4000),
   TRUSTED_PROXIES: z

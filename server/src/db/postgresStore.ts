@@ -8,6 +8,7 @@ import { codeRepository } from './codes';
 import { connect, type DatabaseOptions, type Db } from './connection';
 import { consentRepository } from './consents';
 import { entitlementRepository } from './entitlements';
+import { followRepository } from './follows';
 import { inboxRepository } from './inboxes';
 import { linkRepository } from './links';
 import { messageRepository } from './messages';
@@ -37,6 +38,7 @@ const repositoriesOn = (db: Db): Repositories => ({
   codes: codeRepository(db),
   consents: consentRepository(db),
   entitlements: entitlementRepository(db),
+  follows: followRepository(db),
   inboxes: inboxRepository(db),
   links: linkRepository(db),
   messages: messageRepository(db),

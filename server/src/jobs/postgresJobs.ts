@@ -10,13 +10,15 @@ import {
   type TaskList,
   type WorkerUtils,
 } from 'graphile-worker';
+import { withDefaultUser } from '../db/connection';
 import type { Cadence, Jobs } from './jobs';
 
 const CRON: Record<Cadence, string> = { minute: '* * * * *', hour: '0 * * * *' };
 const CONCURRENCY = 2;
 const RESTART_MS = 1000;
 
-export function createPostgresJobs(connectionString: string): Jobs {
+export function createPostgresJobs(url: string): Jobs {
+  const connectionString = withDefaultUser(url);
   const taskList: TaskList = {};
   const cronItems: CronItem[] = [];
   let queue: WorkerUtils | undefined;

@@ -1,6 +1,8 @@
 import type { Api } from '../http/mount';
 import { authRoutes } from './auth';
+import { billingRoutes } from './billing';
 import { catalogRoutes } from './catalog';
+import { messageRoutes } from './messages';
 import { syncRoutes } from './sync';
 import { logRoutes } from './logs';
 import { workoutRoutes } from './workouts';
@@ -20,4 +22,6 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   logRoutes,
   syncRoutes,
   catalogRoutes,
+  messageRoutes,
+  billingRoutes,
 ];

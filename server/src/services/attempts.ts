@@ -9,6 +9,8 @@ export interface Limit {
   key: string;
   max: number;
   minutes: number;
+  /** What there were too many of, if not tries. */
+  what?: string;
 }
 
 /** Counts one use of each limit, across all processes. Call it outside any transaction. */
@@ -18,7 +20,7 @@ export async function spendAttempt(
 ): Promise<void> {
   const now = clock.now();
   // Stopping at the first full limit keeps one person's retries from using up a shared one.
-  for (const { key, max, minutes } of limits) {
+  for (const { key, max, minutes, what = 'tries' } of limits) {
     const { count, resetsAt } = await store.attempts.count(
       sha256(key),
       now.toISOString(),
@@ -27,7 +29,7 @@ export async function spendAttempt(
     if (count > max * limitFactor) {
       const waitMin = Math.ceil((Date.parse(resetsAt) - now.getTime()) / MS_PER_MINUTE);
       const wait = waitMin === 1 ? 'a minute' : `${waitMin} minutes`;
-      throw new Refusal(429, 'too_many_attempts', `Too many tries. Try again in ${wait}.`);
+      throw new Refusal(429, 'too_many_attempts', `Too many ${what}. Try again in ${wait}.`);
     }
   }
 }

@@ -4,6 +4,7 @@ import type { AttemptRepository } from './attempts';
 import type { CodeRepository } from './codes';
 import type { ConsentRepository } from './consents';
 import type { EntitlementRepository } from './entitlements';
+import type { FollowRepository } from './follows';
 import type { InboxRepository } from './inboxes';
 import type { LinkRepository } from './links';
 import type { MessageRepository } from './messages';
@@ -30,6 +31,7 @@ export interface Repositories {
   codes: CodeRepository;
   consents: ConsentRepository;
   entitlements: EntitlementRepository;
+  follows: FollowRepository;
   inboxes: InboxRepository;
   links: LinkRepository;
   messages: MessageRepository;

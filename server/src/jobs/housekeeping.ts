@@ -1,0 +1,14 @@
+import { isoAfter, MS_PER_DAY } from '../clock';
+import type { Ports } from '../context';
+
+const KEEP_UNADDRESSED_MS = 7 * MS_PER_DAY;
+
+export function scheduleHousekeeping({ jobs, store, clock }: Ports): void {
+  jobs.recurring('removeExpired', 'hour', async () => {
+    const now = clock.now();
+    await store.sessions.removeExpired(now.toISOString());
+    await store.attempts.removeExpired(now.toISOString());
+    // Their text may speak of an athlete whose account is gone.
+    await store.messages.removeUnaddressed(isoAfter(now, -KEEP_UNADDRESSED_MS));
+  });
+}

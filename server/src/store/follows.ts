@@ -1,0 +1,42 @@
+/** A user follows their own journal and those of the athletes to whom they have an active link. */
+export interface Follow {
+  userId: string;
+  athleteId: string;
+  /** The journal's. */
+  rev: number;
+}
+
+export interface SessionRevs {
+  tokenHash: string;
+  accountRev: number;
+  /** The revs of all the journals that the user follows, added up. */
+  journalRevs: number;
+}
+
+export interface RosterEntry {
+  linkId: string;
+  supervisorId: string;
+  kind: 'parent' | 'staff';
+  athleteId: string;
+  displayName: string;
+  managed: boolean;
+  hasParent: boolean;
+  /** The teams with the supervisor on the staff and the athlete as a member, in order of id. */
+  teamIds: string[];
+  /** The journal's. Null until the athlete has a profile. */
+  rev: number | null;
+}
+
+export interface FollowRepository {
+  ofUsers(userIds: readonly string[]): Promise<Follow[]>;
+  ofAthletes(athleteIds: readonly string[]): Promise<Follow[]>;
+  /** Leaves out the sessions that have ended by `now`. */
+  sessionRevs(tokenHashes: readonly string[], now: string): Promise<SessionRevs[]>;
+  /** A supervisor's active links, by the athlete's name. */
+  roster(supervisorId: string): Promise<RosterEntry[]>;
+  /** The active links between any of these supervisors and athletes. */
+  rosterEntries(
+    supervisorIds: readonly string[],
+    athleteIds: readonly string[],
+  ): Promise<RosterEntry[]>;
+}
