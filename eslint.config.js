@@ -4,7 +4,7 @@ const { importX } = require('eslint-plugin-import-x');
 
 const tests = ['**/__tests__/**', '**/test-utils/**', 'e2e/**'];
 const inSrc = (...folders) => folders.map(folder => `./src/${folder}`);
-const navigators = { from: './src/navigation', except: ['./params'] };
+const navigators = { from: './src/navigation', except: ['./params.ts'] };
 
 // Each zone names the folders that `target` must not import.
 const zones = [

@@ -1,0 +1,82 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+type OfAthlete = { athleteId: string };
+type OfAthleteDay = OfAthlete & { date: string };
+type OfTeam = { teamId: string };
+
+export type TabParams = {
+  Today: { date?: string } | undefined;
+  Schedule: undefined;
+  GoalsAndMessages: { segment?: 'goals' | 'messages' } | undefined;
+  Roster: undefined;
+  Teams: undefined;
+  Messages: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+
+  Tabs: NavigatorScreenParams<TabParams>;
+
+  ProfileSetup: undefined;
+  EditProfile: OfAthlete;
+  DeleteAccount: undefined;
+  Privacy: undefined;
+  Store: undefined;
+
+  /** A child's own Today, on a parent's phone. */
+  ChildToday: OfAthlete & { date?: string };
+  LogDrink: OfAthleteDay;
+
+  MealDetail: OfAthleteDay & { slotKey: string };
+  MyFoods: OfAthlete;
+
+  /** An athlete's calendar, for an adult. */
+  AthleteSchedule: OfAthlete;
+  AddWorkout: OfAthlete & { date?: string };
+  Routine: OfAthlete;
+  SweatTest: OfAthlete;
+
+  /** Without an athlete: oneself, or all of a parent's children. */
+  Packing: Partial<OfAthlete> | undefined;
+  Shopping: Partial<OfAthlete> | undefined;
+
+  Links: undefined;
+  AddChild: undefined;
+  Child: OfAthlete;
+
+  AthleteView: OfAthlete & { date?: string };
+  Progress: OfAthlete;
+
+  Team: OfTeam;
+  TeamWeek: OfTeam;
+  Export: OfTeam | OfAthlete;
+
+  SetGoal: OfTeam | OfAthlete;
+  Compose: { athleteIds?: string[]; teamId?: string } | undefined;
+
+  AssignMeals: OfAthleteDay;
+  Templates: undefined;
+  AssignTemplates: OfTeam | { athleteIds: string[] };
+  Adjustments: OfAthlete;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

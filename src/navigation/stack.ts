@@ -1,0 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { StackParams } from './params';
+
+export const RootStack = createNativeStackNavigator<StackParams>();

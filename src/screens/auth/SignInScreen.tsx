@@ -1,0 +1,48 @@
+import { signInSchema } from '@topoff/core/schemas/user';
+import { useTranslation } from 'react-i18next';
+import { credentialInputs } from '../../components/auth/credentialInputs';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormFields';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useSchemaForm } from '../../components/useSchemaForm';
+import type { ScreenProps } from '../../navigation/params';
+import { useSessionActions } from '../../state/useSession';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const { control, submit, saving, setFocus, getValues } = useSchemaForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: useSessionActions().signIn,
+  });
+  return (
+    <Screen
+      gap="lg"
+      header={<StackHeader title={t('auth.signInTitle')} onBack={navigation.goBack} />}
+      footer={<Button label={t('auth.signIn')} busy={saving} onPress={submit} />}
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('auth.email')}
+        {...credentialInputs.email}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        {...credentialInputs.password}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Button
+        variant="quiet"
+        label={t('auth.forgot.link')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+      />
+    </Screen>
+  );
+}

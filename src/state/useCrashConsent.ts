@@ -1,0 +1,21 @@
+import { ageOn } from '@topoff/core/dates';
+import { CONSENT_AGE } from '@topoff/core/schemas/profile';
+import { useEffect } from 'react';
+import { useAdapters } from './DataProvider';
+import { useUser } from './useAccount';
+import { useAthlete, useToday } from './useAthlete';
+
+/** Crash reports are on only while the user is known to be 13 or older. */
+export function useCrashConsent() {
+  const { crashReporter } = useAdapters();
+  const { id, role } = useUser();
+  const athlete = useAthlete(role === 'athlete' ? id : undefined).data;
+  const today = useToday();
+  const oldEnough =
+    role !== 'athlete' || (!!athlete && ageOn(athlete.birthDate, today) >= CONSENT_AGE);
+
+  useEffect(() => {
+    crashReporter.setEnabled(oldEnough);
+    return () => crashReporter.setEnabled(false);
+  }, [crashReporter, oldEnough]);
+}
