@@ -1,0 +1,34 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Adapters } from '../services/adapters';
+import { createBilling } from './billing';
+import { clock } from './clock';
+import { crashReporter } from './crashReporter';
+import { haptics } from './haptics';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { openStream } from './openStream';
+import { Picker } from './Picker';
+import { sharing } from './sharing';
+import { Skeleton } from './Skeleton';
+import { tokenVault } from './tokenVault';
+
+/** Call once, at the top of an entry file: Android delivers notification events with no screen mounted. */
+export function createNativeAdapters(serverAddress: string): Adapters {
+  const apiUrl = serverAddress.replace(/\/$/, '');
+  return {
+    apiUrl,
+    fetch,
+    openStream,
+    network: createNetwork(apiUrl),
+    openStorage: createAsyncStorage,
+    tokenVault,
+    clock,
+    notifications: createNotifications(),
+    crashReporter,
+    sharing,
+    createBilling,
+    haptics,
+    Picker,
+    Skeleton,
+  };
+}
