@@ -21,8 +21,6 @@ export function sendTimeOf(sendAt: string | undefined, now: string): string {
   return aheadMs > 0 ? new Date(at).toISOString() : now;
 }
 
-export const isMinor = (age: number | null) => age !== null && age < ADULT_AGE;
-
 /** An athlete who hasn't given a birth date yet may be a child. */
 export const sharedWithParents = (from: Role, { age, managed }: Pick<Subject, 'age' | 'managed'>) =>
-  isStaff(from) && (managed || age === null || isMinor(age));
+  isStaff(from) && (managed || age === null || age < ADULT_AGE);

@@ -17,10 +17,9 @@ export function followRepository(db: MemoryDatabase): FollowRepository {
       return [athleteId, ...supervisorIds].map(userId => ({ userId, athleteId, rev }));
     });
 
-  const entryOf = ({ id, supervisorId, kind, athleteId }: LinkRecord): RosterEntry => ({
+  const entryOf = ({ id, supervisorId, athleteId }: LinkRecord): RosterEntry => ({
     linkId: id,
     supervisorId,
-    kind,
     athleteId,
     displayName: nameOf(db, athleteId) ?? '',
     managed: db.table(USERS).get(athleteId)?.email === null,

@@ -23,7 +23,7 @@ const selectSessionRevs = prepared<SessionRevs>(`
 
 const entriesWhere = (condition: string) =>
   prepared<RosterEntry>(`
-    select link.id as link_id, supervisor_id, kind, athlete_id, display_name, athletes.rev,
+    select link.id as link_id, supervisor_id, athlete_id, display_name, athletes.rev,
       email is null as managed, ${hasParentSql('link.athlete_id')} as has_parent,
       to_json(array(
         select team_id from team_members join team_staff using (team_id)

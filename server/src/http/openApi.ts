@@ -5,7 +5,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-const errorReplySchema = z.object({
+export const errorReplySchema = z.object({
   error: z.object({
     code: z.string(),
     message: z.string(),

@@ -2,7 +2,10 @@ import type { Api } from '../http/mount';
 import { authRoutes } from './auth';
 import { billingRoutes } from './billing';
 import { catalogRoutes } from './catalog';
+import { liveRoutes } from './live';
+import { mealPlanRoutes } from './mealPlans';
 import { messageRoutes } from './messages';
+import { reportRoutes } from './reports';
 import { syncRoutes } from './sync';
 import { logRoutes } from './logs';
 import { workoutRoutes } from './workouts';
@@ -24,4 +27,7 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   catalogRoutes,
   messageRoutes,
   billingRoutes,
+  liveRoutes,
+  mealPlanRoutes,
+  reportRoutes,
 ];

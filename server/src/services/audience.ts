@@ -18,8 +18,11 @@ export interface AudienceMember extends DatedSubject, NamedAthlete {
   teamIds: string[];
 }
 
+export const athleteIdsOf = (list: readonly { athleteId: string }[]) =>
+  list.map(one => one.athleteId);
+
 /** Those of the athletes to whom the actor is linked, by name. */
-export async function linkedAmong(
+async function linkedAmong(
   { clock }: Context,
   store: Repositories,
   actor: Actor,
@@ -34,7 +37,7 @@ export async function linkedAmong(
   });
 }
 
-export async function requireStaffedTeam(store: Repositories, actor: Actor, teamId: string) {
+async function requireStaffedTeam(store: Repositories, actor: Actor, teamId: string) {
   const team = await store.teams.find(teamId);
   if (!team) {
     throw notFound('team');
@@ -45,8 +48,20 @@ export async function requireStaffedTeam(store: Repositories, actor: Actor, team
   return team;
 }
 
-export const visibleTo = (actor: Actor) => (subject: AudienceMember) =>
+const visibleTo = (actor: Actor) => (subject: AudienceMember) =>
   denialOf(actor, 'viewAthlete', { subject }) === null;
+
+/** A team's name, and its members who have a profile that the actor may see. */
+export async function viewTeam(context: Context, actor: Actor, teamId: string) {
+  const { name, memberIds } = await requireStaffedTeam(context.store, actor, teamId);
+  const linked = await linkedAmong(context, context.store, actor, memberIds);
+  const athletes = linked
+    .filter(visibleTo(actor))
+    .flatMap(({ athleteId, displayName, today }) =>
+      today ? { athleteId, displayName, today } : [],
+    );
+  return { name, athletes };
+}
 
 /**
  * The athletes whom a write is for, locked against an unlink. A team's members whom the actor may

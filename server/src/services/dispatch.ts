@@ -7,13 +7,11 @@ import { isoAfter } from '../clock';
 import type { Context } from '../context';
 import type { MessageRecord } from '../store/messages';
 import { subjectOf } from './access';
+import { athleteIdsOf } from './audience';
 import { commit } from './commit';
 
 /** A claim this old was left by a process that died. */
 const CLAIM_MS = 60_000;
-
-export const athleteIdsOf = (list: readonly { athleteId: string }[]) =>
-  list.map(one => one.athleteId);
 
 async function stillReachable(
   { store, clock }: Context,

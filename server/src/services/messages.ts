@@ -5,9 +5,8 @@ import { sendTimeOf, sharedWithParents } from '@topoff/core/staff/messages';
 import type { Context } from '../context';
 import type { MessageRecord } from '../store/messages';
 import { spendAttempt } from './attempts';
-import { assertAllowedForEach, lockAudience } from './audience';
+import { assertAllowedForEach, athleteIdsOf, lockAudience } from './audience';
 import { commit } from './commit';
-import { athleteIdsOf } from './dispatch';
 import { coverageOf } from './entitled';
 
 export const MESSAGES_PER_HOUR = 200;

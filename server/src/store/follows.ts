@@ -16,7 +16,6 @@ export interface SessionRevs {
 export interface RosterEntry {
   linkId: string;
   supervisorId: string;
-  kind: 'parent' | 'staff';
   athleteId: string;
   displayName: string;
   managed: boolean;

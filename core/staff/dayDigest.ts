@@ -1,0 +1,67 @@
+import { shiftDate, toMinute } from '../dates';
+import { basisOn } from '../journal/bases';
+import { planDay, type PlanStamp } from '../plan/planDay';
+import { spansOf, type DaySchedule, type PlannedWorkout } from '../plan/schedule';
+import { ATTENTION_DAYS, attentionOf, underTargetDays } from '../progress/attention';
+import { NO_INTAKE, progressOf, type Intake } from '../progress/intake';
+import { summaryFromSums } from '../progress/summary';
+import type { DateRange } from '../schemas/day';
+import type { PlanBasis } from '../schemas/profile';
+
+interface SummedDay extends DaySchedule {
+  workouts: readonly (PlannedWorkout & { type: string })[];
+  intake: Intake;
+}
+
+/** The dates that a digest is made from. */
+export const digestRange = (today: string): DateRange => ({
+  from: shiftDate(today, -ATTENTION_DAYS),
+  to: shiftDate(today, 1),
+});
+
+/** What a roster needs of a journal. It holds until the next write or midnight. */
+export function digestOf(
+  { bases, days }: { bases: readonly PlanBasis[]; days: readonly SummedDay[] },
+  today: string,
+  stamp: PlanStamp,
+) {
+  const day = days.find(({ date }) => date === today) ?? {
+    date: today,
+    workouts: [],
+    intake: NO_INTAKE,
+  };
+  const pastDays = days.filter(({ date }) => date < today);
+  return {
+    plan: planDay(basisOn(bases, today), day, stamp),
+    workouts: day.workouts,
+    intake: day.intake,
+    underTargetDays: underTargetDays(
+      pastDays.map(past => summaryFromSums(bases, past, past.intake)),
+    ),
+    coming: days
+      .filter(({ date }) => date >= today)
+      .flatMap(({ date, workouts }) =>
+        spansOf(workouts).map(({ workout: { startTime, type, game } }) => ({
+          date,
+          startTime,
+          type,
+          game,
+        })),
+      ),
+  };
+}
+export type DayDigest = ReturnType<typeof digestOf>;
+
+/** How the day stands at a minute of the athlete's own clock. */
+export function standingAt({ coming, ...day }: DayDigest, minute: number) {
+  const { date } = day.plan;
+  const { kcalPct, waterPct } = progressOf(day.plan, day.intake);
+  return {
+    date,
+    kcalPct,
+    waterPct,
+    nextWorkout:
+      coming.find(next => next.date > date || toMinute(next.startTime) >= minute) ?? null,
+    attention: attentionOf({ ...day, minute }),
+  };
+}

@@ -1,0 +1,20 @@
+import { exportAthleteCsv, exportTeamCsv, getTeamWeek } from '@topoff/core/api/reports';
+import type { Api } from '../http/mount';
+import { requireAthlete } from '../services/athletes';
+import { viewTeam } from '../services/audience';
+import { exportCsv } from '../services/csvExport';
+import { readTeamWeek } from '../services/teamWeek';
+
+export function reportRoutes({ mount, context }: Api): void {
+  mount(getTeamWeek, ({ actor, params, query }) =>
+    readTeamWeek(context, actor, params.id, query.from),
+  );
+  mount(exportTeamCsv, async ({ actor, params, query }) =>
+    exportCsv(context, actor.id, await viewTeam(context, actor, params.id), query),
+  );
+  mount(exportAthleteCsv, async ({ actor, params, query }) => {
+    const { displayName } = await requireAthlete(context.store, params.id);
+    const athletes = [{ athleteId: params.id, displayName }];
+    return exportCsv(context, actor.id, { name: displayName, athletes }, query);
+  });
+}

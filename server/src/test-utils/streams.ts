@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { get, type IncomingMessage } from 'node:http';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { STREAM_PATH, type StreamEvents } from '@topoff/core/schemas/stream';
+import type { FastifyInstance } from 'fastify';
+
+const PATIENCE_MS = 20_000;
+
+/** Repeats a check until it passes. */
+export async function eventually(check: () => unknown): Promise<void> {
+  const deadline = performance.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      await check();
+      return;
+    } catch (error) {
+      if (performance.now() > deadline) {
+        throw error;
+      }
+      await sleep(20);
+    }
+  }
+}
+
+/** Opens a person's event stream on a loopback port. Closing the app closes it too. */
+export async function listen({ app }: { app: FastifyInstance }, { token }: { token: string }) {
+  if (!app.server.listening) {
+    await app.listen({ host: '127.0.0.1', port: 0 });
+  }
+  const request = get(app.listeningOrigin + STREAM_PATH, {
+    headers: { authorization: `Bearer ${token}`, 'accept-encoding': 'gzip' },
+  });
+  const response: IncomingMessage = (await once(request, 'response'))[0];
+  const received: { [Name in keyof StreamEvents]: StreamEvents[Name][] } = {
+    heartbeat: [],
+    sync: [],
+    roster: [],
+    push: [],
+  };
+  const errors: Error[] = [];
+  let name = '';
+  createInterface(response)
+    .on('error', error => errors.push(error))
+    .on('line', line => {
+      name = /^event: (.+)/.exec(line)?.[1] ?? name;
+      if (line.startsWith('data: ')) {
+        received[name].push(JSON.parse(line.slice('data: '.length)));
+      }
+    });
+  const ended = new Promise(resolve => response.on('close', resolve));
+  return { ...received, errors, response, ended, close: () => request.destroy() };
+}
