@@ -1,0 +1,30 @@
+import Milk from 'lucide-react-native/icons/milk';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsRow } from '../../components/SettingsRow';
+import { formatVolume } from '../../i18n/formatAmounts';
+import { useAthlete } from '../../state/useAthlete';
+import { useUnits } from '../../state/usePreferences';
+import { BottlesSheet } from './BottlesSheet';
+
+export function BottlesRow({ athleteId }: { athleteId: string }) {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const athlete = useAthlete(athleteId).data;
+  const [editing, setEditing] = useState(false);
+  if (!athlete) return null;
+
+  const sizes = athlete.bottlesMl.map(ml => formatVolume(ml, units)).join(' · ');
+  return (
+    <>
+      <SettingsRow
+        icon={Milk}
+        color="water"
+        title={t('drinks.bottles.title')}
+        subtitle={sizes || t('drinks.bottles.none')}
+        onPress={() => setEditing(true)}
+      />
+      <BottlesSheet athlete={athlete} visible={editing} onClose={() => setEditing(false)} />
+    </>
+  );
+}
