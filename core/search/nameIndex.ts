@@ -16,12 +16,13 @@ export type NameIndex = SearchableMap<Map<number, number>>;
 
 export interface WordMatch {
   weights: ReadonlyMap<number, number>;
-  /** 1 for the very word. */
-  closeness: number;
+  score: (weight: number) => number;
 }
 
 const WEIGHT = { name: 1, otherName: 0.92, tag: 0.9, headWord: 0.15, firstWord: 0.05 };
-const CLOSENESS = { otherNumber: 0.98, prefix: 0.75, typo: 0.7 };
+const CLOSENESS = { otherNumber: 0.98, prefix: 0.8, typo: 0.7 };
+/** The weight of one word in a name of two. */
+const SHORT_NAME = 1.5;
 const TYPO_LENGTH = { one: 4, two: 6, max: 24 };
 
 export function indexNames(entries: readonly Named[]): NameIndex {
@@ -46,21 +47,29 @@ export function indexNames(entries: readonly Named[]): NameIndex {
   return index;
 }
 
-function exactly(index: NameIndex, words: string[], closeness: number): WordMatch[] {
-  return words.flatMap(word => {
-    const weights = index.get(word);
-    return weights ? [{ weights, closeness }] : [];
-  });
+const sure = (weights: WordMatch['weights'], closeness: number): WordMatch => ({
+  weights,
+  score: weight => weight * closeness,
+});
+
+/** "ch" more likely means chicken than churro, so a guess goes by how common the word is. */
+function guess(weights: WordMatch['weights'], closeness: number): WordMatch {
+  const likelihood = closeness * (1 - 1 / (4 + weights.size));
+  return {
+    weights,
+    score: weight => likelihood * Math.min(weight, SHORT_NAME + (weight - SHORT_NAME) / 4),
+  };
 }
+
+const lookUp = (index: NameIndex, words: string[]) => words.flatMap(word => index.get(word) ?? []);
 
 /** The word itself, its singular or plural, and the words that it begins. */
 export function matchesAsTyped(index: NameIndex, word: string): WordMatch[] {
   return [
-    ...exactly(index, otherNumbersOf(word), CLOSENESS.otherNumber),
-    ...Array.from(index.atPrefix(word), ([found, weights]) => ({
-      weights,
-      closeness: found === word && word.length > 1 ? 1 : CLOSENESS.prefix,
-    })),
+    ...lookUp(index, otherNumbersOf(word)).map(weights => sure(weights, CLOSENESS.otherNumber)),
+    ...Array.from(index.atPrefix(word), ([found, weights]) =>
+      found === word && word.length > 1 ? sure(weights, 1) : guess(weights, CLOSENESS.prefix),
+    ),
   ];
 }
 
@@ -70,10 +79,7 @@ export function matchesAsTypo(index: NameIndex, word: string): WordMatch[] {
   }
   const near = index.fuzzyGet(word, word.length < TYPO_LENGTH.two ? 1 : 2);
   return [
-    ...exactly(index, transpositionsOf(word), CLOSENESS.prefix),
-    ...Array.from(near.values(), ([weights, edits]) => ({
-      weights,
-      closeness: CLOSENESS.typo ** edits,
-    })),
+    ...lookUp(index, transpositionsOf(word)).map(weights => guess(weights, CLOSENESS.typo)),
+    ...Array.from(near.values(), ([weights, edits]) => guess(weights, CLOSENESS.typo ** edits)),
   ];
 }

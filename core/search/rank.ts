@@ -1,5 +1,5 @@
 import { indexNames, matchesAsTyped, matchesAsTypo, type Named, type NameIndex } from './nameIndex';
-import { otherNumbersOf, wordsOf } from './words';
+import { endsInHalfAJoiner, otherNumbersOf, wordsOf } from './words';
 
 export const MAX_RESULTS = 25;
 const MAX_QUERY_WORDS = 10;
@@ -18,7 +18,7 @@ export type Finder<Entry> = (query: string, lift?: (entry: Entry) => number) => 
 /** The query as typed, and with a space moved where that gives words we know ("hotdog", "pan cake"). */
 function readingsOf(index: NameIndex, words: string[]): string[][] {
   const known = (word: string) => [word, ...otherNumbersOf(word)].some(form => index.has(form));
-  const readings = [words];
+  const readings = endsInHalfAJoiner(words) ? [words, words.slice(0, -1)] : [words];
   words.forEach((word, at) => {
     const next = words[at + 1];
     if (next && known(word + next)) {
@@ -48,7 +48,7 @@ function tally(index: NameIndex, size: number, words: string[]) {
       match.weights.forEach((weight, position) => {
         const before = ofWord[position] ?? 0;
         const count = counts[position] ?? 0;
-        const best = Math.max(before, weight * match.closeness);
+        const best = Math.max(before, match.score(weight));
         if (count === 0) {
           found.push(position);
         }

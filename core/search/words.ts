@@ -13,6 +13,10 @@ export function wordsOf(text: string): string[] {
   return telling.length > 0 ? telling : words;
 }
 
+/** As "chicken an" does, on the way to "chicken and rice". */
+export const endsInHalfAJoiner = (words: readonly string[]) =>
+  words.length > 1 && ['an', 'wi', 'wit'].includes(words[words.length - 1] ?? '');
+
 /** The word that says what a thing is: "bread" in "Banana bread, toasted". */
 export const headWordOf = (name: string) =>
   wordsOf(name.replace(/(,| \(| with | on | in ).*/, '')).pop();
