@@ -41,3 +41,7 @@ export function sumNutrients(parts: readonly Nutrients[]): Nutrients {
   }
   return scaleNutrients(total, 1);
 }
+
+/** What logging these helpings would add to the day. */
+export const nutrientsOf = (helpings: readonly { serving: Nutrients; servings: number }[]) =>
+  sumNutrients(helpings.map(({ serving, servings }) => scaleNutrients(serving, servings)));

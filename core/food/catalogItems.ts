@@ -1,5 +1,4 @@
 import { servingOf } from '../journal/logs';
-import { scaleNutrients, sumNutrients, type Nutrients } from '../nutrients';
 import { oncePer } from '../oncePer';
 import type { Catalog, CatalogItem } from '../schemas/catalog';
 import type { Helping } from '../schemas/logs';
@@ -18,7 +17,3 @@ export const helpingOf = (item: CatalogItem, servings: number): CatalogHelping =
   servings,
   serving: servingOf(item),
 });
-
-/** What logging these would add to the day. */
-export const nutrientsOf = (helpings: readonly Helping[]): Nutrients =>
-  sumNutrients(helpings.map(({ serving, servings }) => scaleNutrients(serving, servings)));

@@ -2,7 +2,7 @@ import { oncePer } from '../oncePer';
 import { SLOTS, type Catalog, type CatalogItem, type Slot } from '../schemas/catalog';
 import { headWordOf } from '../search/words';
 import { itemsById } from './catalogItems';
-import { roleOf, rolesBeside, type Role } from './pairing';
+import { isSavory, roleOf, rolesBeside, type Role } from './pairing';
 import { placeOnWheel } from './rotation';
 
 interface Choice {
@@ -19,6 +19,8 @@ export interface SideChoice extends Choice {
 
 export interface MealChoice extends Choice {
   takes: (side: SideChoice) => boolean;
+  suitsMorning: boolean;
+  kidFriendly: boolean;
   /** The foods that it is mostly made of. */
   leadFoodIds: string[];
 }
@@ -52,6 +54,8 @@ function asMeal(meal: CatalogItem, catalog: Catalog): MealChoice {
   return {
     ...choiceOf(meal),
     takes: side => roles[side.role] && !families.has(side.family),
+    suitsMorning: meal.slots.includes('breakfast') || !isSavory(meal, foods),
+    kidFriendly: meal.tags.includes('kid-friendly'),
     leadFoodIds: leads.map(part => part.food.id),
   };
 }

@@ -1,8 +1,10 @@
 import type { Nutrients } from '../nutrients';
+import { KCAL_PER_G } from '../plan/macros';
+import { MAIN_SLOTS } from '../schemas/profile';
 import type { MenuReason, Occasion } from './occasions';
 
 // Everything that makes a suggestion worse is a cost on one scale, where 0.05 is as bad as
-// missing the slot's energy by 5%.
+// missing a meal's energy by 5%.
 
 /** Bounds on the shares of a plate's energy. */
 interface Shape {
@@ -11,6 +13,8 @@ interface Shape {
 }
 
 export interface Aim extends Nutrients, Shape {}
+
+const { carb: CARB_KCAL, protein: PROTEIN_KCAL, fat: FAT_KCAL } = KCAL_PER_G;
 
 const ANY_SHAPE: Shape = { minCarbs: 0, maxFat: 1 };
 
@@ -22,34 +26,46 @@ const SHAPES: Partial<Record<MenuReason, Shape>> = {
   rebuild: { minCarbs: 0.35, maxFat: 0.25 },
 };
 
-const WEIGHT = { energy: 20, carbs: 12, proteinShort: 70, proteinOver: 16, shape: 40 };
+const WEIGHT = { energy: 20, carbs: 24, proteinShort: 70, proteinOver: 30, shape: 40 };
+/** A miss in a small slot is judged as in one of this size, so that nobody is told to halve a bar. */
+const MIN_SCALE_KCAL = 500;
 const MAIN_MEAL_BETWEEN_GAMES = 0.7;
 const MAX_MAKE_UP = 0.15;
 
-/** The slot's targets, with more carbs where the occasion calls for them. */
-export function aimFor({ target, reason }: Occasion): Aim {
+export const TEEN_AGE = 13;
+/** Carbs by body weight can leave a small child over half of the day's energy as fat. */
+const CHILD_MIN_CARBS = 0.47;
+
+/** The slot's targets, with more carbs for a game or a child. */
+export function aimFor({ target, reason }: Occasion, age: number): Aim {
   const { minCarbs, maxFat } = SHAPES[reason] ?? ANY_SHAPE;
   const { kcal, carbG, proteinG, fatG } = target;
   const forGame = reason === 'game_tomorrow' || reason === 'between_games';
-  const raised = forGame ? Math.max(carbG, (minCarbs * kcal) / 4) : carbG;
+  const share = Math.max(forGame ? minCarbs : 0, age < TEEN_AGE ? CHILD_MIN_CARBS : 0);
+  const raised = Math.max(carbG, (share * kcal) / CARB_KCAL);
   return { kcal, carbG: raised, proteinG, fatG, minCarbs, maxFat };
 }
 
 /** A full meal sits badly between games, so the other meals make up part of it. */
 export const shareEaten = ({ target, reason }: Occasion) =>
-  reason === 'between_games' && target.purpose === 'main' ? MAIN_MEAL_BETWEEN_GAMES : 1;
+  reason === 'between_games' && MAIN_SLOTS.some(slot => slot === target.slot)
+    ? MAIN_MEAL_BETWEEN_GAMES
+    : 1;
 
 /** How much of what earlier slots fell short by, or went over by, a slot of this size takes on. */
 export const makeUp = (owed: number, size: number) =>
   Math.max(-MAX_MAKE_UP * size, Math.min(MAX_MAKE_UP * size, owed));
 
+const excess = (value: number, limit: number) => (value > limit ? value - limit : 0);
+
 /** Takes plain numbers because it runs thousands of times for one day. */
 export function misfit(aim: Aim, kcal: number, carbG: number, proteinG: number, fatG: number) {
-  const energy = (kcal - aim.kcal) / aim.kcal;
-  const carbs = (4 * (carbG - aim.carbG)) / aim.kcal;
-  const protein = (4 * (proteinG - aim.proteinG)) / aim.kcal;
+  const scale = Math.max(aim.kcal, MIN_SCALE_KCAL);
+  const energy = (kcal - aim.kcal) / scale;
+  const carbs = (CARB_KCAL * (carbG - aim.carbG)) / scale;
+  const protein = (PROTEIN_KCAL * (proteinG - aim.proteinG)) / scale;
   const shape =
-    Math.max(0, aim.minCarbs - (4 * carbG) / kcal) + Math.max(0, (9 * fatG) / kcal - aim.maxFat);
+    excess(aim.minCarbs, (CARB_KCAL * carbG) / kcal) + excess((FAT_KCAL * fatG) / kcal, aim.maxFat);
   return (
     WEIGHT.energy * energy * energy +
     WEIGHT.carbs * carbs * carbs +

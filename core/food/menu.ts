@@ -1,15 +1,14 @@
+import { nutrientsOf } from '../nutrients';
+import { keyForAssigned } from '../plan/slotKeys';
 import type { Catalog } from '../schemas/catalog';
-import type { AssignedMeal } from '../schemas/day';
-import { helpingOf, itemsById, nutrientsOf, type CatalogHelping } from './catalogItems';
+import type { DayRecord } from '../schemas/day';
+import { helpingOf, itemsById, type CatalogHelping } from './catalogItems';
 import type { Occasion, PlannedDay } from './occasions';
 import { bestPlate, type Plate } from './plates';
 import { problemsOf, type Eater, type Problem } from './restrictions';
 import { rankPlates, suggestDay, type Suggestion } from './suggestions';
 
-export interface MenuDay extends PlannedDay {
-  assignment: { meals: readonly AssignedMeal[] } | null;
-  swaps?: readonly { slotKey: string; mealId: string }[];
-}
+export type MenuDay = PlannedDay & Pick<DayRecord, 'assignment' | 'swaps'>;
 
 /** An assigned meal that can't be shown as one to eat. */
 export interface WithheldMeal {
@@ -42,7 +41,10 @@ const helpingsOn = (plate: Plate | undefined) =>
 function assignedIn(slotKey: string, catalog: Catalog, eater: Eater, day: MenuDay) {
   const helpings: CatalogHelping[] = [];
   const withheld: WithheldMeal[] = [];
-  const assigned = day.assignment?.meals.filter(meal => meal.slotKey === slotKey) ?? [];
+  const assigned =
+    day.assignment?.meals.filter(
+      meal => keyForAssigned(day.plan.meals, meal.slotKey) === slotKey,
+    ) ?? [];
   for (const { mealId, servings } of assigned) {
     const item = itemsById(catalog).get(mealId);
     const problems = problemsOf(item, eater, day.plan.date);
@@ -57,7 +59,7 @@ function assignedIn(slotKey: string, catalog: Catalog, eater: Eater, day: MenuDa
 
 /** A swap to a meal that is no longer on offer, as after a new allergy, lapses. */
 function swappedPlate({ target, offer, plate }: Suggestion, day: MenuDay): Plate | undefined {
-  const mealId = day.swaps?.find(swap => swap.slotKey === target.key)?.mealId;
+  const mealId = day.swaps.find(swap => swap.slotKey === target.key)?.mealId;
   const meal = offer.meals.find(({ choice }) => choice.item.id === mealId);
   return meal && meal.choice !== plate?.meal ? bestPlate(meal, offer.sides, offer.aim) : undefined;
 }

@@ -1,6 +1,6 @@
 import { toMinute, weekdayOf } from '../dates';
-import type { Day, DayPlan, MealSlot } from '../schemas/day';
-import type { WorkoutDetails } from '../schemas/workout';
+import { spansOf, type PlannedWorkout } from '../plan/schedule';
+import type { Day, MealSlot } from '../schemas/day';
 
 /** Why a slot gets the kind of food that it does. */
 export type MenuReason =
@@ -21,18 +21,17 @@ export interface Occasion {
   away: boolean;
 }
 
-export interface PlannedDay extends Pick<Day, 'gameTomorrow'> {
-  plan: Pick<DayPlan, 'date' | 'wakeTime' | 'meals'>;
-  workouts: readonly Pick<WorkoutDetails, 'startTime' | 'durationMin' | 'game'>[];
+export interface PlannedDay extends Pick<Day, 'plan' | 'gameTomorrow'> {
+  workouts: readonly PlannedWorkout[];
 }
 
 /** In minutes after midnight, both ends included. */
-export interface Span {
+export interface Stretch {
   from: number;
   to: number;
 }
 
-const SCHOOL: Span = { from: 8 * 60, to: 15 * 60 + 30 };
+const SCHOOL: Stretch = { from: 8 * 60, to: 15 * 60 + 30 };
 const FRIDAY = 5;
 const SHORT_GAP_MIN = 240;
 const AT_VENUE_MIN = { before: 60, after: 30 };
@@ -47,32 +46,26 @@ const REASONS: Record<MealSlot['purpose'], MenuReason> = {
   recovery: 'rebuild',
 };
 
-export const within = (spans: readonly Span[], minute: number) =>
+export const within = (spans: readonly Stretch[], minute: number) =>
   spans.some(({ from, to }) => from <= minute && minute <= to);
 
-const spansOf = (workouts: PlannedDay['workouts']): Span[] =>
-  workouts
-    .map(({ startTime, durationMin }) => {
-      const from = toMinute(startTime);
-      return { from, to: from + durationMin };
-    })
-    .sort((a, b) => a.from - b.from);
-
-function shortGapsBetweenGames({ workouts }: PlannedDay): Span[] {
+function shortGapsBetweenGames({ workouts }: PlannedDay): Stretch[] {
   const games = spansOf(workouts.filter(workout => workout.game));
   return games.flatMap((game, at) => {
     const next = games[at + 1];
-    return next && next.from - game.to <= SHORT_GAP_MIN ? [{ from: game.to, to: next.from }] : [];
+    return next && next.start - game.end <= SHORT_GAP_MIN
+      ? [{ from: game.end, to: next.start }]
+      : [];
   });
 }
 
 /** Around each workout, between close games, and at school on a weekday with a pinned lunch. */
-export function timeAway(day: PlannedDay): Span[] {
+export function timeAway(day: PlannedDay): Stretch[] {
   const { date, meals, wakeTime } = day.plan;
   const leaves = toMinute(wakeTime) + HOME_AFTER_WAKE_MIN;
-  const outings = spansOf(day.workouts).map(({ from, to }) => ({
-    from: Math.min(from, Math.max(from - AT_VENUE_MIN.before, leaves)),
-    to: to + AT_VENUE_MIN.after,
+  const outings = spansOf(day.workouts).map(({ start, end }) => ({
+    from: Math.min(start, Math.max(start - AT_VENUE_MIN.before, leaves)),
+    to: end + AT_VENUE_MIN.after,
   }));
   const atSchool =
     meals.some(meal => meal.slot === 'lunch' && meal.placement === 'pinned') &&

@@ -25,23 +25,25 @@ export function roleOf(food: CatalogItem): Role {
   return amountOf(food, 'protein') >= 1 && food.carbG < STARCHY_CARB_G ? 'protein' : 'dairy';
 }
 
+export const isSavory = (meal: CatalogItem, foods: readonly CatalogItem[]) =>
+  amountOf(meal, 'vegetables') > 0 ||
+  foods.some(food => food.aisle === 'meat_fish' || ['protein', 'dip'].includes(roleOf(food)));
+
 /** The kinds of side that a cook would put beside this meal: no rice with pasta, no peas with oatmeal. */
 export function rolesBeside(
   meal: CatalogItem,
   foods: readonly CatalogItem[],
 ): Record<Role, boolean> {
-  const savory =
-    amountOf(meal, 'vegetables') > 0 ||
-    foods.some(food => food.aisle === 'meat_fish' || ['protein', 'dip'].includes(roleOf(food)));
+  const savory = isSavory(meal, foods);
   const bread = foods.some(food => food.aisle === 'bakery');
-  const starch = foods.some(food => amountOf(food, 'grains') > 0 || roleOf(food) === 'starch');
-  const poured = foods.some(food => roleOf(food) === 'drink');
+  const starch = amountOf(meal, 'grains') > 0 || foods.some(food => roleOf(food) === 'starch');
+  const has = (role: Role) => foods.some(food => roleOf(food) === role);
   return {
-    spread: !savory && starch && !foods.some(food => food.fatG > 10),
-    dip: savory && bread,
-    nuts: !foods.some(food => roleOf(food) === 'nuts'),
-    drink: !poured,
-    snack: !savory || bread,
+    spread: !savory && starch && !has('spread'),
+    dip: savory && bread && !has('dip'),
+    nuts: !has('nuts') && !has('spread'),
+    drink: !has('drink'),
+    snack: (!savory || bread) && !has('snack'),
     fruit: amountOf(meal, 'fruit') < 1,
     starch: savory && !starch,
     vegetable: savory,

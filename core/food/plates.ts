@@ -1,5 +1,6 @@
 import type { Nutrients } from '../nutrients';
 import type { CatalogItem } from '../schemas/catalog';
+import { SERVINGS } from '../schemas/logs';
 import type { MealChoice, SideChoice } from './choices';
 import { misfit, type Aim } from './fit';
 import { MEAL_STEPS, SIDE_STEPS } from './servingSteps';
@@ -21,8 +22,8 @@ export interface Plate extends Nutrients {
   cost: number;
 }
 
-/** The meal leads the plate: it gives this share of the energy. */
-const MEAL_SHARE = { min: 0.55, max: 1.15 };
+/** The meal leads the plate: it gives at least this share of the energy. */
+const MIN_MEAL_SHARE = 0.55;
 const SECOND_SIDE_FROM_KCAL = 900;
 
 function add(plate: Plate, item: CatalogItem, servings: number, cost: number, aim: Aim): Plate {
@@ -49,6 +50,10 @@ function withBestSide(plate: Plate, sides: readonly Costed<SideChoice>[], aim: A
   let best = plate;
   for (const { servings, cost: stepCost } of SIDE_STEPS) {
     for (const { choice, cost } of sides) {
+      const partsCost = plate.partsCost + cost + stepCost;
+      if (partsCost >= best.cost) {
+        break;
+      }
       const { item } = choice;
       const miss = misfit(
         aim,
@@ -57,7 +62,7 @@ function withBestSide(plate: Plate, sides: readonly Costed<SideChoice>[], aim: A
         plate.proteinG + item.proteinG * servings,
         plate.fatG + item.fatG * servings,
       );
-      if (plate.partsCost + cost + stepCost + miss < best.cost) {
+      if (partsCost + miss < best.cost) {
         best = add(plate, item, servings, cost + stepCost, aim);
         best.sides = [...plate.sides, choice];
       }
@@ -66,28 +71,45 @@ function withBestSide(plate: Plate, sides: readonly Costed<SideChoice>[], aim: A
   return best;
 }
 
-/** The servings of a meal, and the sides, that come closest to the aim. */
+function withSides(alone: Plate, sides: readonly Costed<SideChoice>[], aim: Aim): Plate {
+  const plate = withBestSide(alone, sides, aim);
+  const [first] = plate.sides;
+  if (!first || aim.kcal < SECOND_SIDE_FROM_KCAL) {
+    return plate;
+  }
+  const ofAnotherKind = sides.filter(side => side.choice.role !== first.role);
+  return withBestSide(plate, ofAnotherKind, aim);
+}
+
+/** The servings of a meal, and the sides, that come closest to the aim, if that beats `toBeat`. */
 export function bestPlate(
   { choice: meal, cost }: Costed<MealChoice>,
   allSides: readonly Costed<SideChoice>[],
   aim: Aim,
-): Plate {
-  const nothing = { kcal: 0, carbG: 0, proteinG: 0, fatG: 0 };
-  const empty: Plate = { ...nothing, meal, sides: [], parts: [], partsCost: cost, cost };
+  toBeat = Infinity,
+): Plate | undefined {
+  const empty: Plate = {
+    kcal: 0,
+    carbG: 0,
+    proteinG: 0,
+    fatG: 0,
+    meal,
+    sides: [],
+    parts: [],
+    partsCost: cost,
+    cost,
+  };
   const sides = allSides.filter(side => meal.takes(side.choice));
-  return MEAL_STEPS.map(step => {
-    const alone = add(empty, meal.item, step.servings, step.cost, aim);
-    const share = alone.kcal / aim.kcal;
-    const largest = step === MEAL_STEPS[MEAL_STEPS.length - 1];
-    if (share > MEAL_SHARE.max || (share < MEAL_SHARE.min && !largest)) {
-      return alone;
+  const exact = aim.kcal / meal.item.kcal;
+  const fewest = Math.min(MIN_MEAL_SHARE * exact, SERVINGS.max);
+  let best: Plate | undefined;
+  for (const step of MEAL_STEPS) {
+    const limit = best?.cost ?? toBeat;
+    if (step.servings >= fewest && cost + step.cost < limit) {
+      const alone = add(empty, meal.item, step.servings, step.cost, aim);
+      const plate = step.servings < exact ? withSides(alone, sides, aim) : alone;
+      best = plate.cost < limit ? plate : best;
     }
-    const plate = withBestSide(alone, sides, aim);
-    const [first] = plate.sides;
-    if (!first || aim.kcal < SECOND_SIDE_FROM_KCAL) {
-      return plate;
-    }
-    const ofAnotherKind = sides.filter(side => side.choice.role !== first.role);
-    return withBestSide(plate, ofAnotherKind, aim);
-  }).reduce((best, plate) => (plate.cost < best.cost ? plate : best));
+  }
+  return best;
 }

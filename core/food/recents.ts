@@ -16,12 +16,8 @@ const MAX_RECENTS = 20;
 const MAX_FREQUENT = 12;
 const FREQUENT_FROM_LOGS = 2;
 
-/** Reads an earlier or saved helping against today's catalog and restrictions. */
-export function checkedToday(
-  earlier: Helping,
-  pantry: Pantry,
-  eater: Restrictions,
-): CheckedHelping {
+/** Reads an earlier helping against today's catalog and restrictions. */
+function checkedToday(earlier: Helping, pantry: Pantry, eater: Restrictions): CheckedHelping {
   const helping = helpingToday(earlier, pantry);
   return { helping, conflicts: conflictsOf(helping.serving.contains, eater) };
 }

@@ -4,7 +4,7 @@ import { daysBetween } from '../dates';
 // sooner that could bring it round again, so it all but never comes two days running. Everyone
 // shares the wheel, which lets a family cook one dinner more often.
 
-const COST_BY_DAYS_FROM_TURN = [0, 0.8, 0.2, 0.8, 0.1, 0.8, 0.2, 0.8, 0.02];
+const COST_BY_DAYS_FROM_TURN = [0, 1.5, 0.5, 1.5, 0.25, 1.5, 0.5, 1.5, 0.03];
 const WHEEL_DAYS = 16;
 const MODULUS = 2 ** 31 - 1;
 

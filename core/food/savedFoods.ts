@@ -1,8 +1,9 @@
-import { FOOD_GROUPS, type Portion } from '../nutrients';
+import { servingOf } from '../journal/logs';
+import { FOOD_GROUPS, nutrientsOf, type Portion } from '../nutrients';
+import { sumBy } from '../plan/rounding';
 import { CONTENTS, type Catalog } from '../schemas/catalog';
 import type { Helping, SavedFood, Serving } from '../schemas/logs';
-import { servingOf } from '../journal/logs';
-import { itemsById, nutrientsOf } from './catalogItems';
+import { itemsById } from './catalogItems';
 
 /** Everything that a `mealId` can name for one athlete. */
 export interface Pantry {
@@ -16,7 +17,7 @@ function foodGroupsOf(parts: readonly Helping[]): Portion[] {
   );
   return FOOD_GROUPS.flatMap(group => {
     const ofGroup = portions.filter(portion => portion.group === group);
-    const amount = ofGroup.reduce((sum, portion) => sum + portion.amount, 0);
+    const amount = sumBy(ofGroup, portion => portion.amount);
     return ofGroup[0] ? [{ ...ofGroup[0], amount: Math.round(amount * 100) / 100 }] : [];
   });
 }
@@ -28,7 +29,7 @@ function contentsOf(parts: readonly Helping[]): Serving['contains'] {
 }
 
 /** Several helpings as one serving. Its contents are unknown if any part's are. */
-export function combinedServing(name: string, parts: readonly Helping[]): Serving {
+function combinedServing(name: string, parts: readonly Helping[]): Serving {
   return {
     name,
     servingDesc: '',
@@ -39,11 +40,11 @@ export function combinedServing(name: string, parts: readonly Helping[]): Servin
 }
 
 /** One serving of a saved food. A meal's parts are read as they are today. */
-export function servingOfSaved(saved: SavedFood, { catalog, savedFoods }: Pantry): Serving {
+export function servingOfSaved(saved: SavedFood, pantry: Pantry): Serving {
   if (saved.kind === 'food') {
     return saved.serving;
   }
-  return combinedServing(saved.name, partsToday(saved, { catalog, savedFoods }, new Map()));
+  return combinedServing(saved.name, partsToday(saved, pantry, new Map()));
 }
 
 /** Servings of the saved meals met so far. Null while one is being read, should it hold itself. */

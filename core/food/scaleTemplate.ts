@@ -1,4 +1,6 @@
 import { oncePer } from '../oncePer';
+import { KCAL_PER_G } from '../plan/macros';
+import { sumBy } from '../plan/rounding';
 import { SLOTS, type Catalog, type CatalogItem, type Slot } from '../schemas/catalog';
 import type { AssignedMeal, DayPlan } from '../schemas/day';
 import { itemsById } from './catalogItems';
@@ -34,11 +36,11 @@ const UNLIKE = { size: 0.15, lostTags: 0.3, otherRole: 0.4 };
 /** Zero for the same balance of macros, size, tags and part on the plate. */
 function unlikeness(original: CatalogItem, other: CatalogItem): number {
   const apart = (macro: 'carbG' | 'proteinG') =>
-    4 * Math.abs(original[macro] / original.kcal - other[macro] / other.kcal);
+    Math.abs(original[macro] / original.kcal - other[macro] / other.kcal);
   const lostTags = original.tags.filter(tag => !other.tags.includes(tag));
   return (
-    apart('carbG') +
-    apart('proteinG') +
+    KCAL_PER_G.carb * apart('carbG') +
+    KCAL_PER_G.protein * apart('proteinG') +
     UNLIKE.size * Math.abs(Math.log(other.kcal / original.kcal)) +
     (UNLIKE.lostTags * lostTags.length) / (original.tags.length + 1) +
     (original.kind === 'food' && roleOf(original) !== roleOf(other) ? UNLIKE.otherRole : 0)
@@ -85,7 +87,7 @@ function madeSafe(catalog: Catalog, meals: readonly TemplateMeal[], eater: Eater
 }
 
 const energyOf = (parts: readonly Part[]) =>
-  parts.reduce((sum, { item, servings }) => sum + item.kcal * servings, 0);
+  sumBy(parts, ({ item, servings }) => item.kcal * servings);
 
 /** Keeps the parts' proportions. The largest is rounded last and takes up the others' rounding. */
 function scaledTo(kcal: number, parts: readonly Part[]): Part[] {

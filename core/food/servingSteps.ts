@@ -7,19 +7,19 @@ export interface Step {
 }
 
 export const MEAL_STEPS: readonly Step[] = [
-  { servings: 0.5, cost: 0.02 },
-  { servings: 0.75, cost: 0.05 },
+  { servings: 0.5, cost: 0.1 },
+  { servings: 0.75, cost: 0.17 },
   { servings: 1, cost: 0 },
-  { servings: 1.25, cost: 0.07 },
-  { servings: 1.5, cost: 0.02 },
-  { servings: 2, cost: 0.02 },
-  { servings: 2.5, cost: 0.1 },
-  { servings: 3, cost: 0.14 },
+  { servings: 1.25, cost: 0.17 },
+  { servings: 1.5, cost: 0.04 },
+  { servings: 2, cost: 0.04 },
+  { servings: 2.5, cost: 0.17 },
+  { servings: 3, cost: 0.2 },
 ];
 
 export const SIDE_STEPS: readonly Step[] = [
-  { servings: 1, cost: 0.02 },
-  { servings: 2, cost: 0.07 },
+  { servings: 1, cost: 0.04 },
+  { servings: 2, cost: 0.12 },
 ];
 
 const KITCHEN_SERVINGS = {

@@ -1,3 +1,4 @@
+import { ageOn } from '../dates';
 import type { Nutrients } from '../nutrients';
 import type { Catalog } from '../schemas/catalog';
 import { choicesIn, type MealChoice, type SideChoice } from './choices';
@@ -6,11 +7,12 @@ import { occasionsOf, type Occasion, type PlannedDay } from './occasions';
 import { bestPlate, type Costed, type Plate } from './plates';
 import { safeFor, type Eater } from './restrictions';
 import { rotationCost } from './rotation';
+import { sideSuits, unsuitedCost } from './suitability';
 
 /** All that an athlete may be offered in one slot of one day. */
 export interface Offer {
   aim: Aim;
-  /** Cheapest first. */
+  /** Both cheapest first. */
   meals: Costed<MealChoice>[];
   sides: Costed<SideChoice>[];
 }
@@ -21,19 +23,25 @@ export interface Suggestion extends Occasion {
   plate: Plate | undefined;
 }
 
-const COST = { notPackable: 5, sameMeal: 10, sameFood: 0.07, sameSide: 0.2, sameRole: 0.04 };
-const SIDE_ROTATION_WEIGHT = 0.08;
+const COST = { sameMeal: 10, sameFood: 0.12, sameSide: 0.5, sameRole: 0.04 };
+const SIDE_ROTATION_WEIGHT = 0.1;
 const MADE_UP = ['kcal', 'carbG', 'proteinG'] as const;
+
+const byCost = (a: { cost: number }, b: { cost: number }) => a.cost - b.cost;
 
 /** The best plates of an offer, each with another meal, best first. */
 export function rankPlates({ aim, meals, sides }: Offer, count: number): Plate[] {
   let best: Plate[] = [];
   for (const meal of meals) {
+    const toBeat = best[count - 1]?.cost ?? Infinity;
     // No plate costs less than its meal, so none of the rest can do better.
-    if (meal.cost >= (best[count - 1]?.cost ?? Infinity)) {
+    if (meal.cost >= toBeat) {
       break;
     }
-    best = [...best, bestPlate(meal, sides, aim)].sort((a, b) => a.cost - b.cost).slice(0, count);
+    const plate = bestPlate(meal, sides, aim, toBeat);
+    if (plate) {
+      best = [...best, plate].sort(byCost).slice(0, count);
+    }
   }
   return best;
 }
@@ -55,8 +63,8 @@ function repeatCosts(plates: readonly Plate[]) {
   };
 }
 
-function aimMakingUp(occasion: Occasion, owed: Nutrients): Aim {
-  const aim = aimFor(occasion);
+function aimMakingUp(occasion: Occasion, age: number, owed: Nutrients): Aim {
+  const aim = aimFor(occasion, age);
   for (const key of MADE_UP) {
     aim[key] = aim[key] * shareEaten(occasion) + makeUp(owed[key], aim[key]);
   }
@@ -69,6 +77,7 @@ function aimMakingUp(occasion: Occasion, owed: Nutrients): Aim {
  */
 export function suggestDay(catalog: Catalog, eater: Eater, day: PlannedDay): Suggestion[] {
   const safe = safeFor(eater, day.plan.date);
+  const age = ageOn(eater.birthDate, day.plan.date);
   const outOfTurn = rotationCost(day.plan.date);
   const owed = { kcal: 0, carbG: 0, proteinG: 0, fatG: 0 };
   const plates: Plate[] = [];
@@ -76,22 +85,22 @@ export function suggestDay(catalog: Catalog, eater: Eater, day: PlannedDay): Sug
   function offerFor(occasion: Occasion): Offer {
     const { meals, sides } = choicesIn(catalog, occasion.target.slot);
     const repeat = repeatCosts(plates);
-    const travel = (meal: MealChoice) => (occasion.away && !meal.packable ? COST.notPackable : 0);
     return {
-      aim: aimMakingUp(occasion, owed),
+      aim: aimMakingUp(occasion, age, owed),
       meals: meals
         .filter(meal => safe(meal.item))
         .map(choice => ({
           choice,
-          cost: outOfTurn(choice.place) + repeat.meal(choice) + travel(choice),
+          cost: outOfTurn(choice.place) + repeat.meal(choice) + unsuitedCost(choice, occasion, age),
         }))
-        .sort((a, b) => a.cost - b.cost),
+        .sort(byCost),
       sides: sides
-        .filter(side => (side.packable || !occasion.away) && safe(side.item))
+        .filter(side => sideSuits(side, occasion) && safe(side.item))
         .map(choice => ({
           choice,
           cost: SIDE_ROTATION_WEIGHT * outOfTurn(choice.place) + repeat.side(choice),
-        })),
+        }))
+        .sort(byCost),
     };
   }
 
@@ -99,7 +108,7 @@ export function suggestDay(catalog: Catalog, eater: Eater, day: PlannedDay): Sug
     const offer = offerFor(occasion);
     const [plate] = rankPlates(offer, 1);
     if (plate) {
-      const due = aimFor(occasion);
+      const due = aimFor(occasion, age);
       MADE_UP.forEach(key => (owed[key] += due[key] - plate[key]));
       plates.push(plate);
     }

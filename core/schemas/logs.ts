@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FOOD_GROUPS, nutrientsSchema, portionSchema } from '../nutrients';
+import { FOOD_GROUPS, nutrientsOf, nutrientsSchema, portionSchema } from '../nutrients';
 import { beverageSchema, contentsSchema, SLOTS } from './catalog';
 import {
   dateSchema,
@@ -123,6 +123,12 @@ export const drinkLogPatchSchema = drinkLogInputSchema
   .extend(queuedFields);
 export type DrinkLogPatch = z.infer<typeof drinkLogPatchSchema>;
 
+/** A saved meal is logged as one serving, so it has a serving's limits. */
+function fitsOneServing(parts: readonly Helping[]): boolean {
+  const { kcal, ...grams } = nutrientsOf(parts);
+  return kcal <= SERVING_KCAL.max && Math.max(...Object.values(grams)) <= SERVING_GRAMS.max;
+}
+
 /** An athlete's own food from a label, or a combination kept as a meal. */
 export const savedFoodSchema = z.discriminatedUnion('kind', [
   z.object({ id: idSchema, kind: z.literal('food'), serving: servingSchema }),
@@ -130,7 +136,11 @@ export const savedFoodSchema = z.discriminatedUnion('kind', [
     id: idSchema,
     kind: z.literal('meal'),
     name: text('The name', 100),
-    parts: z.array(helpingSchema).min(1).max(MAX_SAVED_MEAL_PARTS),
+    parts: z
+      .array(helpingSchema)
+      .min(1)
+      .max(MAX_SAVED_MEAL_PARTS)
+      .refine(fitsOneServing, 'That is too much food to save as one meal.'),
   }),
 ]);
 export type SavedFood = z.infer<typeof savedFoodSchema>;
