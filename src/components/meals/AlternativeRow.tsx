@@ -1,0 +1,31 @@
+import { nutrientsOf } from '@topoff/core/nutrients';
+import type { Helping } from '@topoff/core/schemas/logs';
+import { useTranslation } from 'react-i18next';
+import { formatKcal } from '../../i18n/formatAmounts';
+import { ListRow } from '../ListRow';
+import { useSinglePress } from '../useSinglePress';
+
+interface Props {
+  /** The meal, then its sides. */
+  helpings: readonly Helping[];
+  plate: boolean;
+  onPick(): unknown;
+}
+
+export function AlternativeRow({ helpings, plate, onPick }: Props) {
+  const { t } = useTranslation();
+  const { press } = useSinglePress(onPick);
+  const [meal = '', ...sides] = helpings.map(helping => helping.serving.name);
+  const facts = [
+    !plate && formatKcal(nutrientsOf(helpings).kcal),
+    sides.length > 0 && t('meals.swap.sides', { names: sides.join(', ') }),
+  ];
+  return (
+    <ListRow
+      testID="alternative"
+      title={meal}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      onPress={press}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+
+interface Props {
+  tags: readonly string[];
+  onSearch(query: string): void;
+  centered?: boolean;
+}
+
+const wordsOf = (tag: string) => tag.charAt(0).toUpperCase() + tag.slice(1).replace(/-/g, ' ');
+
+export function TagPills({ tags, onSearch, centered }: Props) {
+  return (
+    <Row wrap justify={centered ? 'center' : undefined}>
+      {tags.map(wordsOf).map(words => (
+        <Pill key={words} label={words} onPress={() => onSearch(words)} />
+      ))}
+    </Row>
+  );
+}
