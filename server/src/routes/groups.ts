@@ -11,6 +11,7 @@ import { logRoutes } from './logs';
 import { workoutRoutes } from './workouts';
 import { targetRoutes } from './targets';
 import { dayRoutes } from './days';
+import { goalRoutes } from './goals';
 import { healthRoutes } from './health';
 import { profileRoutes } from './profile';
 
@@ -19,6 +20,7 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   healthRoutes,
   authRoutes,
   profileRoutes,
+  goalRoutes,
   dayRoutes,
   targetRoutes,
   workoutRoutes,

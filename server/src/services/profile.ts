@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import type { Caller } from './access';
 import { requireAthlete, revisePlanFacts } from './athletes';
 import { commit, commitToAthlete, type Tx } from './commit';
+import { isRepeatedEdit } from './replays';
 
 export interface ProfileChange {
   athleteId: string;
@@ -66,6 +67,9 @@ export function patchProfile(
 ): Promise<ProfileChange> {
   return commitToAthlete(context, caller, async (tx, { athleteId }) => {
     const { profile: before, email } = await requireAthlete(tx, athleteId);
+    if (await isRepeatedEdit(tx, athleteId, patch.editId)) {
+      return { athleteId, before, after: before };
+    }
     const today = todayIn(context, patch.timeZone ?? before.timeZone);
     const after = editedProfile(before, patch, {
       today,

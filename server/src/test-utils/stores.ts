@@ -86,3 +86,26 @@ export async function addAthlete(
   ]);
   return user;
 }
+
+/** An active link, straight into the store. Returns its id. */
+export async function addLink(
+  store: Store,
+  athlete: { id: string },
+  adult: Pick<UserRecord, 'id' | 'role'>,
+): Promise<string> {
+  const id = randomUUID();
+  const kind = adult.role === 'parent' ? 'parent' : 'staff';
+  await store.links.save([
+    {
+      id,
+      athleteId: athlete.id,
+      supervisorId: adult.id,
+      kind,
+      status: 'active',
+      direct: true,
+      teamIds: [],
+      createdAt: NOW,
+    },
+  ]);
+  return id;
+}
