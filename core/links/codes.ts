@@ -1,5 +1,8 @@
+import { forbidden, type Actor } from '../permissions';
 import { Refusal } from '../refusal';
 import type { Role } from '../schemas/user';
+import { isGuardian, isInCare } from './authority';
+import { isActive, isLocked, linkTo, type Standing } from './records';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -56,5 +59,41 @@ export function assertTaker(purpose: CodePurpose, role: Role): void {
   const { takers, meantFor }: CodeRule = CODE_RULES[purpose];
   if (!takers.includes(role)) {
     throw codeRefusal(400, 'code_for_other_role', `That code is for ${meantFor} to enter.`);
+  }
+}
+
+interface Parties {
+  /** Who entered the code, and who made it. */
+  actor: Actor;
+  from: Actor;
+  supervisor: Actor;
+  athlete: Standing | undefined;
+}
+
+export function assertMayLink(
+  { purpose, athleteId }: CodeRecord,
+  { actor, from, supervisor, athlete }: Parties,
+): void {
+  const speaker = athleteId ? from : actor;
+  if (!athlete || !(speaker.id === athlete.athleteId || isGuardian(speaker, athlete))) {
+    throw athleteId ? unknownCode() : forbidden('not_allowed');
+  }
+  // Anyone can choose the parent role, so a child's own word doesn't make somebody their guardian.
+  const vouchedFor = purpose === 'consent' || purpose === 'guardian_to_parent';
+  if (supervisor.role === 'parent' && isInCare(athlete) && !vouchedFor) {
+    throw codeRefusal(
+      403,
+      'guardian_code_needed',
+      'For a child under 13, a parent uses the code we emailed, or one from a linked parent.',
+    );
+  }
+  if (isLocked(athlete) && !vouchedFor) {
+    throw forbidden('pending_guardian');
+  }
+  // A personal code can make a team's link outlive the team, though not on a child's word alone.
+  const link = linkTo(athlete, supervisor.id);
+  const addsNothing = link?.direct || (isInCare(athlete) && speaker.id === athlete.athleteId);
+  if (purpose !== 'team' && isActive(link) && addsNothing) {
+    throw codeRefusal(409, 'already_linked', 'That link is already in place.');
   }
 }

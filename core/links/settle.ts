@@ -23,33 +23,40 @@ export function tiesBetween(
   });
 }
 
-/** What somebody has just decided about a link. */
+/** What has just happened to a link. */
 export type Decision =
-  /** By a personal code. */
+  /** A personal code was accepted: `ask` when a guardian still has to approve. */
   | 'ask'
   | 'link'
-  /** For the teams that the two share now. */
+  /** For all the teams that the two share now. */
   | 'approve'
+  | { joinedTeamId: string }
+  /** An earlier no is forgotten. */
   | 'ask_again'
+  /** An earlier yes no longer counts. */
+  | 'suspend'
   | 'revoke';
 
 const NO_TERMS: LinkTerms = { status: 'invited', direct: false, teamIds: [] };
 
 function decided(terms: LinkTerms, sharedIds: string[], decision?: Decision): LinkTerms {
-  const asked = terms.status === 'revoked' ? NO_TERMS : terms;
   switch (decision) {
+    case undefined:
+      return terms;
     case 'ask':
-      return terms.status === 'active' ? terms : { ...asked, direct: true };
+      return terms.status === 'active' ? terms : { ...NO_TERMS, direct: true };
     case 'link':
-      return { status: 'active', direct: true, teamIds: sharedIds };
+      return { ...terms, status: 'active', direct: true };
     case 'approve':
-      return { status: 'active', direct: terms.direct, teamIds: sharedIds };
+      return { ...terms, status: 'active', teamIds: sharedIds };
     case 'ask_again':
-      return asked;
+      return terms.status === 'revoked' ? NO_TERMS : terms;
+    case 'suspend':
+      return terms.status === 'active' ? { ...NO_TERMS, direct: terms.direct } : terms;
     case 'revoke':
       return { ...NO_TERMS, status: 'revoked' };
     default:
-      return terms;
+      return { ...terms, status: 'active', teamIds: [...terms.teamIds, decision.joinedTeamId] };
   }
 }
 
@@ -65,7 +72,7 @@ export function settledTerms(
 ): LinkTerms | null {
   const sharedIds = ties.filter(tie => !tie.joining).map(tie => tie.team.id);
   const { status, direct, ...terms } = decided(current ?? NO_TERMS, sharedIds, decision);
-  const teamIds = terms.teamIds.filter(id => sharedIds.includes(id));
+  const teamIds = sharedIds.filter(id => terms.teamIds.includes(id));
   if (direct || teamIds.length > 0) {
     return { status, direct, teamIds };
   }

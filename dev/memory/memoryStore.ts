@@ -1,5 +1,6 @@
 import type { Repositories, Store } from '../../server/src/store/store';
 import { accessRepository } from './access';
+import { accountRepository } from './accounts';
 import { athleteRepository } from './athletes';
 import { attemptRepository } from './attempts';
 import { codeRepository } from './codes';
@@ -29,6 +30,7 @@ export function createMemoryStore(): Store {
   const db = new MemoryDatabase();
   const repositories: Repositories = {
     access: accessRepository(db),
+    accounts: accountRepository(db),
     athletes: athleteRepository(db),
     attempts: attemptRepository(db),
     codes: codeRepository(db),

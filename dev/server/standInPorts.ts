@@ -1,4 +1,5 @@
 import type { Ports } from '../../server/src/context';
+import { createMailbox } from './mailbox';
 import { createStreamPushGateway } from '../../server/src/push/streamPushGateway';
 import { FakePushGateway } from '../FakePushGateway';
 import { createLocalEvents } from './localEvents';
@@ -11,6 +12,7 @@ export function createStandInPorts(base: Pick<Ports, 'store' | 'clock' | 'logger
   const receipts = createReceiptIssuer(base.clock);
   return {
     ...base,
+    mailer: createMailbox(base.clock),
     events,
     jobs: createTimerJobs(base.clock),
     push: new FakePushGateway(createStreamPushGateway({ ...base, events })),

@@ -9,11 +9,13 @@ import { systemClock, type Clock } from '../../server/src/clock';
 import { openPostgresStore } from '../../server/src/db/postgresStore';
 import { sendError } from '../../server/src/http/errors';
 import { createLogger } from '../../server/src/logger';
+import { createSmtpMailer } from '../../server/src/mail/smtpMailer';
 import { loadDemoData } from '../demo/loadDemoData';
 import { createMemoryStore } from '../memory/memoryStore';
 import { createDevClock } from './devClock';
 import { createFaultSwitches, faultsSchema } from './faults';
 import { purchaseSchema } from './receipts';
+import { startLoopbackSmtp } from './loopbackSmtp';
 import { createRouteCaller } from './routeCaller';
 import { createStandInPorts } from './standInPorts';
 
@@ -43,7 +45,9 @@ export async function startDevServer({
   // Unlike production, every start picks up edits to the seed files.
   await store.catalog.replace(await readCatalog(DEFAULT_CATALOG_FOLDER));
   const ports = createStandInPorts({ store, clock, logger });
-  const { app, context } = await buildApp(ports, { limitFactor });
+  const smtp = await startLoopbackSmtp(ports.mailer);
+  const mailer = createSmtpMailer(smtp.url);
+  const { app, context } = await buildApp({ ...ports, mailer }, { limitFactor });
   await app.ready();
   const accounts = demoData ? await loadDemoData(createRouteCaller(app), context) : [];
 
@@ -57,6 +61,7 @@ export async function startDevServer({
   });
   dev.setErrorHandler(sendError);
   dev.get('/dev/accounts', async () => ({ items: accounts }));
+  dev.get('/dev/mail', async () => ({ items: ports.mailer.received }));
   dev.get('/dev/faults', async () => switches.faults);
   dev.put('/dev/faults', async ({ body }) => {
     const faults = switches.set(parseOrRefuse(faultsSchema.partial(), body));
@@ -75,6 +80,7 @@ export async function startDevServer({
   async function stop() {
     await dev.close();
     await app.close();
+    await smtp.stop();
     await store.close();
   }
   return { url, stop, app, ports, context };

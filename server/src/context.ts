@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Jobs } from './jobs/jobs';
 import type { Events } from './live/eventBus';
 import type { PushGateway } from './push/pushGateway';
+import type { Mailer } from './mail/mailer';
 import type { LiveCatalog } from './services/liveCatalog';
 import type { Store } from './store/store';
 
@@ -16,6 +17,7 @@ export interface Ports {
   push: PushGateway;
   /** The public key of whoever signs purchase receipts. With none, no receipt is accepted. */
   receiptKey: KeyObject | undefined;
+  mailer: Mailer;
   logger: FastifyBaseLogger;
 }
 

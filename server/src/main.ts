@@ -5,6 +5,7 @@ import { openPostgresStore } from './db/postgresStore';
 import { createPostgresJobs } from './jobs/postgresJobs';
 import { openPostgresEvents } from './live/postgresEvents';
 import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { runProgram, stopOnSignal } from './program';
 import { createStreamPushGateway } from './push/streamPushGateway';
 import { readSettings, serverSettings } from './settings';
@@ -24,6 +25,7 @@ runProgram(async () => {
   const ports: Ports = {
     store,
     clock: systemClock,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     events,
     jobs: createPostgresJobs(settings.DATABASE_URL),
     push: createStreamPushGateway({ store, events, clock: systemClock, logger }),

@@ -40,6 +40,7 @@ export const serverSettings = databaseSettings.extend({
     error: "must be a mail server's address, like smtps://user:password@mail.example.com",
   }),
   RECEIPT_PUBLIC_KEY: receiptKey.optional(),
+  MAIL_FROM: z.email('must be an email address, like hello@example.com').optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(4000),
   TRUSTED_PROXIES: z

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DatabaseError } from 'pg';
 import type { Repositories, Store } from '../store/store';
 import { accessRepository } from './access';
+import { accountRepository } from './accounts';
 import { athleteRepository } from './athletes';
 import { attemptRepository } from './attempts';
 import { codeRepository } from './codes';
@@ -33,6 +34,7 @@ const DEADLOCK_RETRIES = 2;
 
 const repositoriesOn = (db: Db): Repositories => ({
   access: accessRepository(db),
+  accounts: accountRepository(db),
   athletes: athleteRepository(db),
   attempts: attemptRepository(db),
   codes: codeRepository(db),

@@ -8,6 +8,7 @@ export function scheduleHousekeeping({ jobs, store, clock }: Ports): void {
     const now = clock.now();
     await store.sessions.removeExpired(now.toISOString());
     await store.attempts.removeExpired(now.toISOString());
+    await store.codes.removeExpired(now.toISOString());
     // Their text may speak of an athlete whose account is gone.
     await store.messages.removeUnaddressed(isoAfter(now, -KEEP_UNADDRESSED_MS));
   });

@@ -1,4 +1,10 @@
 import type { Api } from '../http/mount';
+import { accountRoutes } from './account';
+import { childRoutes } from './children';
+import { linkRoutes } from './links';
+import { pageRoutes } from './pages';
+import { teamRoutes } from './teams';
+import { teamWorkoutRoutes } from './teamWorkouts';
 import { authRoutes } from './auth';
 import { billingRoutes } from './billing';
 import { catalogRoutes } from './catalog';
@@ -19,6 +25,7 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   // The OpenAPI document lists them in this order.
   healthRoutes,
   authRoutes,
+  accountRoutes,
   profileRoutes,
   goalRoutes,
   dayRoutes,
@@ -27,6 +34,11 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   logRoutes,
   syncRoutes,
   catalogRoutes,
+  linkRoutes,
+  childRoutes,
+  teamRoutes,
+  teamWorkoutRoutes,
+  pageRoutes,
   messageRoutes,
   billingRoutes,
   liveRoutes,

@@ -3,20 +3,14 @@ import { editedProfile, newProfile } from '@topoff/core/journal/profile';
 import { judgedOn } from '@topoff/core/journal/writeContext';
 import type { Actor } from '@topoff/core/permissions';
 import { invalidField } from '@topoff/core/refusal';
-import type { Profile, ProfileInput, ProfilePatch } from '@topoff/core/schemas/profile';
+import type { ProfileInput, ProfilePatch } from '@topoff/core/schemas/profile';
 import { wallClockIn } from '../clock';
 import type { Context } from '../context';
 import type { Caller } from './access';
+import { trackConsent, type ProfileOutcome } from './account/consentWait';
 import { requireAthlete, revisePlanFacts } from './athletes';
 import { commit, commitToAthlete, type Tx } from './commit';
 import { isRepeatedEdit } from './replays';
-
-export interface ProfileChange {
-  athleteId: string;
-  /** Null for a first profile. */
-  before: Profile | null;
-  after: Profile;
-}
 
 function todayIn({ clock }: Context, timeZone: string): string {
   try {
@@ -34,7 +28,7 @@ export async function createProfile(
   actor: Actor,
   athleteId: string,
   input: ProfileInput,
-): Promise<ProfileChange> {
+): Promise<ProfileOutcome> {
   const user = await tx.users.find(athleteId);
   const after = newProfile(input, {
     today: todayIn(context, input.timeZone),
@@ -46,7 +40,7 @@ export async function createProfile(
     firstBasis({ ...after, sweatMlPerHour: null, adjustments: null }),
   ]);
   tx.athletesChanged([athleteId]);
-  return { athleteId, before: null, after };
+  return trackConsent(context, tx, athleteId, null, after);
 }
 
 export function putProfile(
@@ -54,7 +48,7 @@ export function putProfile(
   caller: Caller,
   athleteId: string,
   input: ProfileInput,
-): Promise<ProfileChange> {
+): Promise<ProfileOutcome> {
   return caller.subject?.today
     ? patchProfile(context, caller, input)
     : commit(context, tx => createProfile(context, tx, caller.actor, athleteId, input));
@@ -64,7 +58,7 @@ export function patchProfile(
   context: Context,
   caller: Caller,
   patch: ProfilePatch,
-): Promise<ProfileChange> {
+): Promise<ProfileOutcome> {
   return commitToAthlete(context, caller, async (tx, { athleteId }) => {
     const { profile: before, email } = await requireAthlete(tx, athleteId);
     if (await isRepeatedEdit(tx, athleteId, patch.editId)) {
@@ -78,6 +72,6 @@ export function patchProfile(
     });
     await tx.athletes.saveProfile(athleteId, after);
     await revisePlanFacts(tx, athleteId, patch, judgedOn(today, patch.madeOn));
-    return { athleteId, before, after };
+    return trackConsent(context, tx, athleteId, before, after);
   });
 }

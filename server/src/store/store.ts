@@ -1,4 +1,5 @@
 import type { AccessRepository } from './access';
+import type { AccountRepository } from './accounts';
 import type { AthleteRepository } from './athletes';
 import type { AttemptRepository } from './attempts';
 import type { CodeRepository } from './codes';
@@ -26,6 +27,7 @@ import type { UserRepository } from './users';
 /** Repositories hold no rules. Instants are ISO text and dates are `YYYY-MM-DD`. */
 export interface Repositories {
   access: AccessRepository;
+  accounts: AccountRepository;
   athletes: AthleteRepository;
   attempts: AttemptRepository;
   codes: CodeRepository;

@@ -1,0 +1,48 @@
+import { ageOn } from '@topoff/core/dates';
+import { isActive } from '@topoff/core/links/records';
+import { CONSENT_WAIT_DAYS } from '@topoff/core/schemas/account';
+import { CONSENT_AGE, type Profile } from '@topoff/core/schemas/profile';
+import { isoAfter, MS_PER_DAY, wallClockIn } from '../../clock';
+import type { Context } from '../../context';
+import type { Tx } from '../commit';
+import { settleLinks } from '../links/settleLinks';
+
+export interface ProfileOutcome {
+  athleteId: string;
+  /** A parent's address now needs a consent mail. */
+  mailDue: boolean;
+}
+
+/** Keeps consent in step with a profile that has just been saved. `before` is null for a first one. */
+export async function trackConsent(
+  context: Context,
+  tx: Tx,
+  athleteId: string,
+  before: Profile | null,
+  after: Profile,
+): Promise<ProfileOutcome> {
+  const now = context.clock.now();
+  const today = wallClockIn(after.timeZone, now).date;
+  const isChild = (profile: Profile | null) =>
+    profile !== null && ageOn(profile.birthDate, today) < CONSENT_AGE;
+  if (!isChild(after) || (isChild(before) && before?.guardianEmail === after.guardianEmail)) {
+    return { athleteId, mailDue: false };
+  }
+
+  // A code that went to an earlier address must not make its reader a guardian.
+  await tx.codes.removeOf('consent', 'athleteId', athleteId);
+  const links = await tx.links.ofAthletes([athleteId]);
+  const locked = !links.some(link => link.kind === 'parent' && isActive(link));
+  if (!isChild(before)) {
+    // Staff whom the child let in while claiming to be older now need the guardian's approval.
+    const suspensions = links
+      .filter(link => link.kind === 'staff')
+      .map(link => ({ ...link, decision: 'suspend' as const }));
+    await settleLinks(context, tx, [athleteId], suspensions);
+    if (locked) {
+      const erasesAt = isoAfter(now, CONSENT_WAIT_DAYS * MS_PER_DAY);
+      await tx.consents.beginWait({ athleteId, erasesAt });
+    }
+  }
+  return { athleteId, mailDue: locked };
+}

@@ -1,0 +1,86 @@
+import { randomInt } from 'node:crypto';
+import {
+  CODE_RULES,
+  unknownCode,
+  type CodePurpose,
+  type CodeRecord,
+} from '@topoff/core/links/codes';
+import { isLocked } from '@topoff/core/links/records';
+import { forbidden, type Actor } from '@topoff/core/permissions';
+import { CODE_ALPHABET, CODE_LENGTH, type Invite } from '@topoff/core/schemas/link';
+import { isoAfter } from '../../clock';
+import type { Context } from '../../context';
+import type { Repositories } from '../../store/store';
+import { noProfile } from '../access';
+import { limitGuesses, spendAttempt } from '../attempts';
+import { readStanding } from './standings';
+
+type CodeHolders = Partial<Pick<CodeRecord, 'issuerId' | 'athleteId' | 'teamId'>>;
+
+export const randomCode = () =>
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
+    '',
+  );
+
+export const isLive = ({ clock }: Context, record: CodeRecord) =>
+  record.expiresAt > clock.now().toISOString();
+
+export async function issueCode(
+  { clock }: Context,
+  { codes }: Repositories,
+  purpose: CodePurpose,
+  { issuerId = null, athleteId = null, teamId = null }: CodeHolders,
+): Promise<Invite> {
+  const expiresAt = isoAfter(clock.now(), CODE_RULES[purpose].lifeMs);
+  for (;;) {
+    const code = randomCode();
+    if (await codes.add({ code, purpose, issuerId, athleteId, teamId, expiresAt })) {
+      return { code, expiresAt };
+    }
+  }
+}
+
+/** Limited, since each code that is out makes a lucky guess likelier. */
+export async function invite(
+  context: Context,
+  actor: Actor,
+  purpose: CodePurpose,
+  holders?: CodeHolders,
+): Promise<Invite> {
+  await spendAttempt(context, [{ key: `invite:${actor.id}`, max: 500, minutes: 60 }]);
+  return issueCode(context, context.store, purpose, { ...holders, issuerId: actor.id });
+}
+
+export async function invitePersonally(context: Context, actor: Actor): Promise<Invite> {
+  if (actor.role !== 'athlete') {
+    return invite(context, actor, actor.role === 'parent' ? 'from_parent' : 'from_staff');
+  }
+  const athlete = await readStanding(context, context.store, actor.id);
+  if (!athlete) {
+    throw noProfile();
+  }
+  if (isLocked(athlete)) {
+    throw forbidden('pending_guardian');
+  }
+  return invite(context, actor, 'from_athlete', { athleteId: actor.id });
+}
+
+/** A wrong, used and expired code all get the same answer. */
+export function lookUpCode(
+  context: Context,
+  actor: Actor,
+  code: string,
+  ip: string,
+): Promise<CodeRecord> {
+  const limits = [
+    { key: `code:account:${actor.id}`, max: 20, minutes: 60 },
+    { key: `code:address:${ip}`, max: 400, minutes: 60 },
+  ];
+  return limitGuesses(context, limits, async () => {
+    const record = await context.store.codes.find(code);
+    if (!record || !isLive(context, record)) {
+      throw unknownCode();
+    }
+    return record;
+  });
+}

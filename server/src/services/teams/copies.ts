@@ -1,0 +1,80 @@
+import { shiftDate } from '@topoff/core/dates';
+import type { Clash } from '@topoff/core/journal/clashes';
+import type { TeamRecord } from '@topoff/core/links/records';
+import { copiesFor } from '@topoff/core/links/teamCopies';
+import { occurrenceSchema, type Occurrence, type Workout } from '@topoff/core/schemas/workout';
+import type { Repositories } from '../../store/store';
+import type { TeamWorkout } from '../../store/teamWorkouts';
+import type { Tx } from '../commit';
+
+export interface CopyPlan {
+  copies: Workout[];
+  clashes: (Clash & { athleteId: string })[];
+  /** Copies at the old time of a workout whose new time clashes. */
+  outdated: Workout[];
+}
+
+/** The athletes' workouts over these dates, and a day either side for those that cross midnight. */
+function schedulesAround(
+  { workouts }: Repositories,
+  athleteIds: readonly string[],
+  occurrences: readonly Occurrence[],
+): Promise<Workout[]> {
+  const dates = occurrences.map(({ date }) => date).sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  if (!first || !last) {
+    return Promise.resolve([]);
+  }
+  const range = { from: shiftDate(first, -1), to: shiftDate(last, 1) };
+  return workouts.inSpans(athleteIds.map(athleteId => ({ athleteId, ...range })));
+}
+
+/** `replaced` holds the workouts as they were before an edit. */
+export async function planCopies(
+  repositories: Repositories,
+  team: TeamRecord,
+  athleteIds: readonly string[],
+  workouts: readonly TeamWorkout[],
+  replaced: readonly Occurrence[] = [],
+): Promise<CopyPlan> {
+  const schedules = new Map(athleteIds.map((id): [string, Workout[]] => [id, []]));
+  for (const own of await schedulesAround(repositories, athleteIds, [...workouts, ...replaced])) {
+    schedules.get(own.athleteId)?.push(own);
+  }
+  const plan: CopyPlan = { copies: [], clashes: [], outdated: [] };
+  for (const [athleteId, schedule] of schedules) {
+    const due = workouts.flatMap(({ excusedIds, ...workout }) =>
+      excusedIds.includes(athleteId) ? [] : { ...workout, athleteId, teamName: team.name },
+    );
+    const { copies, clashes } = copiesFor(team.id, due, schedule);
+    const clashing = new Set(clashes.map(({ planned }) => planned.id));
+    plan.copies.push(...copies);
+    plan.clashes.push(...clashes.map(clash => ({ ...clash, athleteId })));
+    plan.outdated.push(...schedule.filter(own => own.teamId === team.id && clashing.has(own.id)));
+  }
+  return plan;
+}
+
+export async function removeCopies(tx: Tx, copies: readonly Workout[]): Promise<void> {
+  await tx.workouts.remove(copies);
+  tx.athletesChanged(copies.map(copy => copy.athleteId));
+}
+
+export async function saveCopies(tx: Tx, { copies, outdated }: CopyPlan): Promise<void> {
+  await removeCopies(tx, outdated);
+  await tx.workouts.save(copies);
+  tx.athletesChanged(copies.map(copy => copy.athleteId));
+}
+
+export async function findCopies(
+  repositories: Repositories,
+  teamId: string,
+  athleteIds: readonly string[],
+  occurrences: readonly Occurrence[],
+): Promise<Workout[]> {
+  const ids = new Set(occurrences.map(({ id }) => id));
+  const around = await schedulesAround(repositories, athleteIds, occurrences);
+  return around.filter(own => own.teamId === teamId && ids.has(own.id));
+}
+
+export const asOccurrence = (workout: Occurrence) => occurrenceSchema.parse(workout);

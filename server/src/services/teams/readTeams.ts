@@ -1,0 +1,54 @@
+import type { Actor } from '@topoff/core/permissions';
+import type { Team, TeamDetail } from '@topoff/core/schemas/team';
+import type { Context } from '../../context';
+import { isLive } from '../links/codes';
+import { personOf, readStandings } from '../links/standings';
+import { asOccurrence } from './copies';
+import { openTeam, viewTeam, type OpenTeam } from './openTeam';
+
+/** Loads what these teams' replies need, in as many queries for fifty as for one. */
+async function loadFacts(context: Context, actor: Actor, teams: OpenTeam[], workoutLimit?: number) {
+  const { store, clock } = context;
+  const teamIds = teams.map(team => team.id);
+  const payerIds = [actor.id, ...teams.map(team => team.ownerId)];
+  const starts = teams.map(team => ({ teamId: team.id, date: team.today }));
+  const [people, codes, entitledIds, workouts] = await Promise.all([
+    store.accounts.people(teams.flatMap(team => team.staffIds)),
+    store.codes.of('team', 'teamId', teamIds),
+    store.entitlements.entitledAmong(payerIds, clock.now().toISOString()),
+    store.teamWorkouts.from(starts, workoutLimit),
+  ]);
+
+  function describe({ id, name, ownerId, ...team }: OpenTeam): Team {
+    const invite = codes.find(record => record.teamId === id && isLive(context, record));
+    const next = workouts.find(workout => workout.teamId === id);
+    return {
+      id,
+      name,
+      ownerId,
+      code: invite?.code ?? null,
+      codeExpiresAt: invite?.expiresAt ?? null,
+      members: team.visible.map(personOf),
+      hiddenCount: team.members.length - team.visible.length,
+      joiningCount: team.applicantIds.length,
+      staff: [...new Set([ownerId, ...team.staffIds])].flatMap(userId => people.get(userId) ?? []),
+      entitled: entitledIds.includes(actor.id) || entitledIds.includes(ownerId),
+      nextWorkout: next ? asOccurrence(next) : null,
+    };
+  }
+  return { describe, workouts };
+}
+
+export async function readTeams(context: Context, actor: Actor): Promise<Team[]> {
+  const records = await context.store.teams.ofStaff(actor.id);
+  const memberIds = records.flatMap(team => team.memberIds);
+  const standings = await readStandings(context, context.store, memberIds);
+  const teams = records.map(team => viewTeam(context, actor, team, standings));
+  return teams.map((await loadFacts(context, actor, teams, 1)).describe);
+}
+
+export async function readTeam(context: Context, actor: Actor, id: string): Promise<TeamDetail> {
+  const team = await openTeam(context, context.store, actor, id);
+  const { describe, workouts } = await loadFacts(context, actor, [team]);
+  return { ...describe(team), workouts: workouts.map(asOccurrence) };
+}
