@@ -1,0 +1,44 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Adapters } from '../../src/services/adapters';
+import { FakeBilling } from '../FakeBilling';
+import { createConnection } from './connection';
+import { createNotifications } from './notifications';
+import { phoneSettings } from './phoneSettings';
+import { Picker } from './Picker';
+import { sharing } from './sharing';
+import { Skeleton } from './Skeleton';
+import { systemPrompt } from './systemPrompt';
+
+const nothing = () => undefined;
+
+export function createBrowserAdapters(phone: string): Adapters {
+  const settings = phoneSettings(phone);
+  const connection = createConnection(settings);
+  // The preview's server passes the API's routes on.
+  const apiUrl = location.origin;
+
+  return {
+    ...connection,
+    apiUrl,
+    // In a browser the library keeps its data in IndexedDB.
+    openStorage: name => createAsyncStorage(`${phone}.${name}`),
+    tokenVault: {
+      read: async () => settings.get('token'),
+      save: async token => settings.set('token', token),
+      clear: async () => settings.set('token', null),
+    },
+    clock: {
+      now: () => Date.now(),
+      timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      utcOffsetMin: at => -new Date(at).getTimezoneOffset(),
+    },
+    notifications: createNotifications(settings),
+    crashReporter: { setEnabled: nothing, report: error => console.error('Crash report:', error) },
+    haptics: { step: nothing, saved: nothing, targetMet: nothing },
+    sharing,
+    Picker,
+    Skeleton,
+    createBilling: backend =>
+      new FakeBilling(backend, { apiUrl, fetch: connection.fetch, ask: systemPrompt }),
+  };
+}
