@@ -62,7 +62,7 @@ export function patchProfile(
   return commitToAthlete(context, caller, async (tx, { athleteId }) => {
     const { profile: before, email } = await requireAthlete(tx, athleteId);
     if (await isRepeatedEdit(tx, athleteId, patch.editId)) {
-      return { athleteId, before, after: before };
+      return { athleteId, mailDue: false };
     }
     const today = todayIn(context, patch.timeZone ?? before.timeZone);
     const after = editedProfile(before, patch, {
