@@ -4,7 +4,7 @@ import { roundHalfUp } from './rounding';
 
 const DEFAULT_ML_PER_HOUR = 600;
 export const MAX_PLANNED_ML_PER_HOUR = 1000;
-const BELIEVABLE_ML_PER_HOUR = { min: 200, max: 3000 };
+export const BELIEVABLE_ML_PER_HOUR = { min: 200, max: 3000 };
 const ML_PER_KG_LOST = 1000;
 
 /** Sweat in ml an hour: the weight lost, plus what was drunk, over the time taken. */

@@ -69,3 +69,23 @@ export const workoutPatchSchema = workoutDetailsSchema
   .partial()
   .extend({ ...workoutScopeSchema.shape, ...queuedFields });
 export type WorkoutPatch = z.infer<typeof workoutPatchSchema>;
+
+const draftFields = workoutDetailsSchema.extend({ scope: workoutScopeSchema.shape.scope });
+const repeatSchema = workoutInputSchema.shape.repeat.unwrap();
+
+/** The workout form, an athlete's or a team's. It keeps its `repeat` while that is switched off. */
+export const workoutFormSchema = z
+  .discriminatedUnion('repeats', [
+    draftFields.extend({ repeats: z.literal(true), repeat: repeatSchema }),
+    draftFields.extend({
+      repeats: z.literal(false),
+      repeat: z.custom<z.input<typeof repeatSchema>>(),
+    }),
+  ])
+  .transform(({ repeats, repeat, scope, ...details }) => ({
+    details,
+    repeat: repeats ? repeat : undefined,
+    scope,
+  }));
+export type WorkoutFormValues = z.input<typeof workoutFormSchema>;
+export type WorkoutDraft = z.output<typeof workoutFormSchema>;

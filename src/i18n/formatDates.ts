@@ -32,6 +32,16 @@ export function formatWeekday(weekday: number, style: 'long' | 'short' = 'long')
   return t(style === 'long' ? `common.weekdays.${day}` : `common.weekdaysShort.${day}`);
 }
 
+/** "Every day", "Mon–Fri" or "Tue, Thu". */
+export function formatWeekdays(weekdays: readonly number[]): string {
+  if (weekdays.length === WEEKDAYS.length) return t('units.everyDay');
+  const name = (weekday: number) => formatWeekday(weekday, 'short');
+  const [first, last] = [Math.min(...weekdays), Math.max(...weekdays)];
+  return weekdays.length > 2 && weekdays.length === last - first + 1
+    ? t('units.range', { from: name(first), to: name(last) })
+    : weekdays.map(name).join(', ');
+}
+
 /** Takes `HH:mm` or minutes after midnight. */
 export function formatTime(time: string | number): string {
   return toTime(typeof time === 'string' ? toMinute(time) : time);

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Workout } from '@topoff/core/schemas/workout';
 
 type OfAthlete = { athleteId: string };
 type OfAthleteDay = OfAthlete & { date: string };
@@ -41,6 +42,7 @@ export type StackParams = {
   /** An athlete's calendar, for an adult. */
   AthleteSchedule: OfAthlete;
   AddWorkout: OfAthlete & { date?: string };
+  EditWorkout: { workout: Workout };
   Routine: OfAthlete;
   SweatTest: OfAthlete;
 

@@ -1,4 +1,9 @@
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { RoutineScreen } from '../screens/routine/RoutineScreen';
+import { SweatTestScreen } from '../screens/routine/SweatTestScreen';
+import { AddWorkoutScreen } from '../screens/schedule/AddWorkoutScreen';
+import { AthleteScheduleScreen } from '../screens/schedule/AthleteScheduleScreen';
+import { EditWorkoutScreen } from '../screens/schedule/EditWorkoutScreen';
 import { RoleTabs } from './RoleTabs';
 import { RootStack } from './stack';
 
@@ -11,6 +16,11 @@ export const signedInScreens = (
     {/* Food */}
 
     {/* Training */}
+    <RootStack.Screen name="AthleteSchedule" component={AthleteScheduleScreen} />
+    <RootStack.Screen name="AddWorkout" component={AddWorkoutScreen} />
+    <RootStack.Screen name="EditWorkout" component={EditWorkoutScreen} />
+    <RootStack.Screen name="Routine" component={RoutineScreen} />
+    <RootStack.Screen name="SweatTest" component={SweatTestScreen} />
 
     {/* Goals and messages */}
 

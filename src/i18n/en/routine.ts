@@ -3,7 +3,6 @@ export const routine = {
   titleForOther: 'Routine',
   hint: 'Wake times and fixed meals',
   saved: 'Routine saved. Plans follow it from today.',
-  everyDay: 'Every day',
   wake: {
     label: 'Wake time',
     usual: 'Most days',
@@ -18,7 +17,6 @@ export const routine = {
   },
   pins: {
     label: 'Fixed meals',
-    title: 'Same time every week?',
     message: 'Pin a meal, and the rest of the day fits around it.',
     sheet: 'Pin a meal',
     rule: 'It only moves if it falls in a workout or before waking up.',
@@ -41,8 +39,8 @@ export const routine = {
     perHour: '{{amount}} an hour',
     standard: 'The standard amount. Everyone sweats differently, and one test makes it personal.',
     measured: 'From a sweat test.',
-    capped:
-      'The test came to {{amount}} an hour. Plans stop at {{most}}, since more is hard to drink safely.',
+    capped: 'Plans stop at {{most}} an hour, since more is hard to drink safely.',
+    changes: 'What changes',
     reset: 'Back to the standard amount',
     resetTitle: 'Go back to {{amount}} an hour?',
     resetMessage: "The test's result will be forgotten.",

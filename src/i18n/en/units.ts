@@ -19,6 +19,7 @@ export const units = {
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   range: '{{from}}–{{to}}',
+  everyDay: 'Every day',
   justNow: 'just now',
   minutesAgo: '{{count}} min ago',
   hoursAgo: '{{count}} h ago',

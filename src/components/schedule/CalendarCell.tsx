@@ -1,0 +1,75 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../i18n/formatDates';
+import { colors, radius, size, tint } from '../../theme/tokens';
+import { Icon } from '../icons/Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+interface Props {
+  date: string;
+  today: string;
+  chosen: boolean;
+  workoutCount: number;
+  game: boolean;
+  onChoose(date: string): void;
+}
+
+const DISC = 34;
+
+export const CalendarCell = memo(function Cell({
+  date,
+  today,
+  chosen,
+  workoutCount,
+  game,
+  onChoose,
+}: Props) {
+  const { t } = useTranslation();
+  const past = date < today;
+  const trains = workoutCount > 0;
+  const fill = tint(game ? 'carbs' : 'mint', past ? 0.18 : 1);
+  const inks = trains ? (['soft', 'onMint'] as const) : (['secondary', 'text'] as const);
+  const words = [
+    formatDate(date, 'long'),
+    date === today && t('common.today'),
+    trains && t('schedule.calendar.workouts', { count: workoutCount }),
+    game && t('schedule.calendar.game'),
+  ];
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={words.filter(Boolean).join(', ')}
+      onPress={() => onChoose(date)}
+      style={styles.cell}
+    >
+      <View
+        style={[styles.circle, styles.ring, date === today && styles.halo, chosen && styles.chosen]}
+      >
+        <View style={[styles.circle, styles.disc, trains && { backgroundColor: fill }]}>
+          <Text capped variant={chosen ? 'button' : 'strong'} color={inks[past ? 0 : 1]}>
+            {Number(date.slice(8))}
+          </Text>
+        </View>
+        {game && (
+          <View style={[styles.circle, styles.badge]}>
+            <Icon icon={Trophy} color="carbs" size={11} bold />
+          </View>
+        )}
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, alignItems: 'center' },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  ring: { width: size.target, height: size.target },
+  halo: { backgroundColor: tint('mint', 0.28) },
+  chosen: { borderWidth: 2, borderColor: colors.text },
+  disc: { width: DISC, height: DISC },
+  badge: { position: 'absolute', top: -2, right: -2, padding: 3, backgroundColor: colors.page },
+});

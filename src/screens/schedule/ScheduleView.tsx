@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../components/Loaded';
+import { MonthCalendar } from '../../components/schedule/MonthCalendar';
+import { monthOf } from '../../components/schedule/months';
+import { Screen } from '../../components/Screen';
+import { useAthlete, useToday } from '../../state/useAthlete';
+import { useDay, useWorkouts } from '../../state/useJournal';
+import { SyncNotices } from '../sync/SyncNotices';
+import { DaySection } from './DaySection';
+import { GetReadySection } from './GetReadySection';
+
+interface Props {
+  athleteId: string;
+  renderHeader(add: { label: string; onPress(): void }): ReactNode;
+}
+
+export function ScheduleView({ athleteId, renderHeader }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday(athleteId);
+  // Until a day is chosen, the calendar follows today across midnight.
+  const [chosen, setChosen] = useState<string>();
+  const date = chosen ?? today;
+  const profile = useAthlete(athleteId);
+  const month = useWorkouts(athleteId, monthOf(date));
+  const chosenDay = useDay(athleteId, date);
+
+  const add = {
+    label: t('schedule.add'),
+    onPress: () => navigation.navigate('AddWorkout', { athleteId, date }),
+  };
+  return (
+    <Screen header={renderHeader(add)}>
+      <SyncNotices />
+      <Loaded from={profile} heights={[300, 160]}>
+        {athlete => (
+          <>
+            <MonthCalendar
+              date={date}
+              today={today}
+              workouts={month.data ?? []}
+              onChange={setChosen}
+            />
+            <Loaded from={chosenDay} heights={[160]}>
+              {day => <DaySection athlete={athlete} day={day} />}
+            </Loaded>
+            <GetReadySection athleteId={athleteId} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
