@@ -45,3 +45,12 @@ export function sumNutrients(parts: readonly Nutrients[]): Nutrients {
 /** What logging these helpings would add to the day. */
 export const nutrientsOf = (helpings: readonly { serving: Nutrients; servings: number }[]) =>
   sumNutrients(helpings.map(({ serving, servings }) => scaleNutrients(serving, servings)));
+
+/** The water that a helping adds to the day. Null for food that holds no drink. */
+export const waterIn = ({
+  serving,
+  servings,
+}: {
+  serving: { waterMl?: number };
+  servings: number;
+}) => (serving.waterMl ? Math.round(serving.waterMl * servings) : null);

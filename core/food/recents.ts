@@ -1,8 +1,8 @@
 import type { Slot } from '../schemas/catalog';
 import type { MealSlot } from '../schemas/day';
-import type { FoodLog, Helping } from '../schemas/logs';
+import type { FoodLog, Helping, SavedFood } from '../schemas/logs';
 import { conflictsOf, type Conflict, type Restrictions } from './restrictions';
-import { helpingToday, type Pantry } from './savedFoods';
+import { helpingToday, servingOfSaved, type Pantry } from './savedFoods';
 
 /** A helping to log again, and what to ask about first. */
 export interface CheckedHelping {
@@ -27,14 +27,15 @@ const oldestFirst = (a: Logged, b: Logged) =>
   Number(momentOf(a) > momentOf(b)) - Number(momentOf(a) < momentOf(b));
 
 /** Quick adds of one name count as one food. */
-const keyOf = (log: Logged) => log.mealId ?? `:${log.serving.name.toLowerCase()}`;
+export const foodKeyOf = ({ mealId, serving }: Helping) =>
+  mealId ?? `:${serving.name.toLowerCase()}`;
 
 /** Each food once, most recent first. */
 function habitsOf(logs: readonly Logged[]): { last: Logged; count: number }[] {
   const habits = new Map<string, { last: Logged; count: number }>();
   for (const log of [...logs].sort(oldestFirst).reverse()) {
-    const { last = log, count = 0 } = habits.get(keyOf(log)) ?? {};
-    habits.set(keyOf(log), { last, count: count + 1 });
+    const { last = log, count = 0 } = habits.get(foodKeyOf(log)) ?? {};
+    habits.set(foodKeyOf(log), { last, count: count + 1 });
   }
   return [...habits.values()];
 }
@@ -48,7 +49,9 @@ export function recentFoods(
 ): CheckedHelping[] {
   const lastOf = (some: readonly Logged[]) => habitsOf(some).map(habit => habit.last);
   const inSlot = lastOf(logs.filter(log => log.slot === slot)).slice(0, MAX_RECENTS / 2);
-  const others = lastOf(logs).filter(log => !inSlot.some(other => keyOf(other) === keyOf(log)));
+  const others = lastOf(logs).filter(
+    log => !inSlot.some(other => foodKeyOf(other) === foodKeyOf(log)),
+  );
   return [...inSlot, ...others].slice(0, MAX_RECENTS).map(log => checkedToday(log, pantry, eater));
 }
 
@@ -79,4 +82,17 @@ export function sameAsYesterday(
   const keys = [...new Set(logs.map(log => log.slotKey))];
   const key = keys[Math.min(turn, keys.length - 1)];
   return logs.filter(log => log.slotKey === key).map(log => checkedToday(log, pantry, eater));
+}
+
+/** One serving of an athlete's own food or meal, against their restrictions as they are now. */
+export function checkedSaved(
+  saved: SavedFood,
+  pantry: Pantry,
+  eater: Restrictions,
+): CheckedHelping {
+  const serving = servingOfSaved(saved, pantry);
+  return {
+    helping: { mealId: saved.id, servings: 1, serving },
+    conflicts: conflictsOf(serving.contains, eater),
+  };
 }

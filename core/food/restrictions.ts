@@ -34,13 +34,16 @@ const NOT_IN_DIET: Record<Diet, readonly Content[]> = {
 const sourcesOf = (allergen: Allergen): Content[] =>
   allergen === 'gluten' ? ['gluten', 'wheat'] : [allergen];
 
+export const hasRestrictions = ({ allergens, diets }: Restrictions) =>
+  allergens.length + diets.length > 0;
+
 /** Why someone can't have a food, allergies first. Empty when they can. */
 export function conflictsOf(
   contains: readonly Content[] | null,
   { allergens, diets }: Restrictions,
 ): Conflict[] {
   if (contains === null) {
-    return allergens.length + diets.length > 0 ? [{ kind: 'unknown' }] : [];
+    return hasRestrictions({ allergens, diets }) ? [{ kind: 'unknown' }] : [];
   }
   const held = (content: Content) => contains.includes(content);
   const conflicts: Conflict[] = [];

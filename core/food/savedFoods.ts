@@ -1,5 +1,5 @@
 import { servingOf } from '../journal/logs';
-import { FOOD_GROUPS, nutrientsOf, type Portion } from '../nutrients';
+import { FOOD_GROUPS, nutrientsOf, waterIn, type Portion } from '../nutrients';
 import { sumBy } from '../plan/rounding';
 import { CONTENTS, type Catalog } from '../schemas/catalog';
 import type { Helping, SavedFood, Serving } from '../schemas/logs';
@@ -35,6 +35,7 @@ function combinedServing(name: string, parts: readonly Helping[]): Serving {
     servingDesc: '',
     ...nutrientsOf(parts),
     foodGroups: foodGroupsOf(parts),
+    waterMl: sumBy(parts, part => waterIn(part) ?? 0) || undefined,
     contains: contentsOf(parts),
   };
 }

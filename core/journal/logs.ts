@@ -25,9 +25,11 @@ export function servingOf({
   proteinG,
   fatG,
   foodGroups,
+  waterMl,
   contains,
 }: Serving): Serving {
-  return { name, servingDesc, kcal, carbG, proteinG, fatG, foodGroups, contains };
+  const serving = { name, servingDesc, kcal, carbG, proteinG, fatG, foodGroups, contains };
+  return waterMl ? { ...serving, waterMl } : serving;
 }
 
 function checkedDate(date: string, madeOn: string | undefined, today: string): string {

@@ -1,6 +1,7 @@
-import { sumNutrients, type Nutrients } from '../nutrients';
+import { sumNutrients, waterIn, type Nutrients } from '../nutrients';
 import { sumBy } from '../plan/rounding';
 import type { DayRecord, DayTargets } from '../schemas/day';
+import type { DrinkLog, FoodLog } from '../schemas/logs';
 import { GLASS_ML } from '../units';
 
 /** A day's logs as plain sums, which SQL can produce too. Nutrients are of food and drinks together. */
@@ -18,14 +19,19 @@ export interface DayProgress {
   glassesRemaining: number;
 }
 
+/** Milk or juice counts once, whether it was logged as a drink or with a meal. */
+export const waterOf = (log: FoodLog | DrinkLog) => ('serving' in log ? waterIn(log) : log.waterMl);
+
 export function intakeOf({
   foodLogs,
   drinkLogs,
 }: Pick<DayRecord, 'foodLogs' | 'drinkLogs'>): Intake {
+  const logs = [...foodLogs, ...drinkLogs];
+  const drunk = logs.flatMap(log => waterOf(log) ?? []);
   return {
-    waterMl: drinkLogs.length > 0 ? sumBy(drinkLogs, log => log.waterMl) : null,
+    waterMl: drunk.length > 0 ? sumBy(drunk, ml => ml) : null,
     slotKeys: foodLogs.map(log => log.slotKey),
-    ...sumNutrients([...foodLogs, ...drinkLogs]),
+    ...sumNutrients(logs),
   };
 }
 

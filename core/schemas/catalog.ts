@@ -55,6 +55,8 @@ export const catalogItemSchema = nutrientsSchema.extend({
   servingDesc: z.string(),
   servingGrams: z.number(),
   foodGroups: z.array(portionSchema),
+  /** Only for an item that is, or comes with, something to drink. */
+  waterMl: z.number().optional(),
   contains: contentsSchema,
   caffeinated: z.boolean(),
   /** Empty for a food. */

@@ -33,6 +33,8 @@ export const servingSchema = z.object({
   proteinG: numberIn('Protein', SERVING_GRAMS, 'g'),
   fatG: numberIn('Fat', SERVING_GRAMS, 'g'),
   foodGroups: z.array(portionSchema).max(FOOD_GROUPS.length),
+  /** The water in what is drunk of it, such as a cup of milk. It counts toward the day's. */
+  waterMl: numberIn('Water', { min: 0, max: 10_000 }, 'ml').optional(),
   contains: contentsSchema,
 });
 export type Serving = z.infer<typeof servingSchema>;
@@ -129,18 +131,21 @@ function fitsOneServing(parts: readonly Helping[]): boolean {
   return kcal <= SERVING_KCAL.max && Math.max(...Object.values(grams)) <= SERVING_GRAMS.max;
 }
 
+export const savedMealSchema = z.object({
+  id: idSchema,
+  kind: z.literal('meal'),
+  name: text('The name', 100),
+  parts: z
+    .array(helpingSchema)
+    .min(1)
+    .max(MAX_SAVED_MEAL_PARTS, `A meal can have at most ${MAX_SAVED_MEAL_PARTS} items.`)
+    .refine(fitsOneServing, 'That is too much food to save as one meal.'),
+});
+
 /** An athlete's own food from a label, or a combination kept as a meal. */
 export const savedFoodSchema = z.discriminatedUnion('kind', [
   z.object({ id: idSchema, kind: z.literal('food'), serving: servingSchema }),
-  z.object({
-    id: idSchema,
-    kind: z.literal('meal'),
-    name: text('The name', 100),
-    parts: z
-      .array(helpingSchema)
-      .min(1)
-      .max(MAX_SAVED_MEAL_PARTS)
-      .refine(fitsOneServing, 'That is too much food to save as one meal.'),
-  }),
+  savedMealSchema,
 ]);
 export type SavedFood = z.infer<typeof savedFoodSchema>;
+export type SavedMeal = z.infer<typeof savedMealSchema>;

@@ -67,17 +67,26 @@ export function searchCatalog(catalog: Catalog, query: string): SearchResult<Cat
   return query.trim() === '' ? browse(catalog) : resultOf(catalog, catalogFinder(catalog)(query));
 }
 
-/** The same search with an athlete's saved foods, and the matches among `frequentIds` first. */
+export type PantryItem = CatalogItem | SavedItem | Beverage;
+
+/** The same search with beverages and an athlete's saved foods, and the matches among `frequentIds` first. */
 export function searchPantry(
   { catalog, savedFoods }: Pantry,
   query: string,
   frequentIds: readonly (string | null)[],
-): SearchResult<CatalogItem | SavedItem> {
+): SearchResult<PantryItem> {
   const frequent = new Set(frequentIds);
   const lift = ({ id }: { id: string }) => (frequent.has(id) ? LIFT.frequent : 0);
-  const hits = bestHits<CatalogItem | SavedItem>([
+  const foods = catalogFinder(catalog)(query, lift);
+  // Orange juice is both. As a food it counts toward the meal as well as the water.
+  const drinks = beverageFinder(catalog)(query).filter(
+    drink =>
+      !foods.some(food => food.entry.name === drink.entry.name && food.coverage >= drink.coverage),
+  );
+  const hits = bestHits<PantryItem>([
     ...savedFinder(catalog)(savedFoods)(query, lift),
-    ...catalogFinder(catalog)(query, lift),
+    ...foods,
+    ...drinks,
   ]);
   return resultOf(catalog, hits);
 }

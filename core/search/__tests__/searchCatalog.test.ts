@@ -82,3 +82,9 @@ test('finds beverages the same way', () => {
   expect(searchBeverages(catalog, 'watr')[0].id).toBe('water');
   expect(searchBeverages(catalog, '')).toEqual(catalog.beverages);
 });
+
+test('a search for food finds beverages too, and one that is also a food only once', () => {
+  const found = query => searchPantry({ catalog, savedFoods: [] }, query, []).items;
+  expect(found('water')[0]).toMatchObject({ name: 'Water', waterPct: 100 });
+  expect(found('oj')).toMatchObject([{ name: 'Orange juice', kind: 'food', waterMl: 216 }]);
+});

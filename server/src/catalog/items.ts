@@ -39,7 +39,18 @@ function contentsOf(parts: Part[]): CatalogItem['contains'] {
   return CONTENTS.filter(content => parts.some(({ food }) => food.contains?.includes(content)));
 }
 
-function servingOf(row: FoodRow | MealRow, parts: Part[]) {
+export const isDrink = (row: FoodRow | MealRow) => row.tags.includes('drink');
+
+/** The beverage that says how much of a drinkable food is water. */
+export const beverageOf = (food: FoodRow, beverages: readonly BeverageRow[]) =>
+  beverages.find(beverage => food.usda_code && beverage.usda_code === food.usda_code);
+
+function waterMlOf(parts: Part[], beverages: readonly BeverageRow[]): number {
+  const drinks = parts.filter(part => isDrink(part.food));
+  return Math.round(total(drinks, food => beverageOf(food, beverages)?.water_pct ?? 0));
+}
+
+function servingOf(row: FoodRow | MealRow, parts: Part[], beverages: readonly BeverageRow[]) {
   const exact = {
     kcal: total(parts, food => food.kcal),
     carbG: total(parts, food => food.carb_g),
@@ -57,22 +68,32 @@ function servingOf(row: FoodRow | MealRow, parts: Part[]) {
     servingGrams: Number(total(parts, () => 100).toFixed(1)),
     ...facts,
     foodGroups: foodGroupsOf(parts),
+    ...(isDrink(row) && { waterMl: waterMlOf(parts, beverages) }),
     caffeinated: total(parts, food => food.caffeine_mg) >= CAFFEINATED_MG_PER_SERVING,
   };
 }
 
-export function toFood(row: FoodRow): CatalogItem {
-  const serving = servingOf(row, [{ food: row, grams: row.serving_g }]);
+export function toFood(row: FoodRow, beverages: readonly BeverageRow[]): CatalogItem {
+  const serving = servingOf(row, [{ food: row, grams: row.serving_g }], beverages);
   return { ...serving, kind: 'food', ingredients: [], aisle: row.aisle };
 }
 
-export function toMeal(row: MealRow, foods: ReadonlyMap<string, FoodRow>): CatalogItem {
+export function toMeal(
+  row: MealRow,
+  foods: ReadonlyMap<string, FoodRow>,
+  beverages: readonly BeverageRow[],
+): CatalogItem {
   const parts = row.recipe.map(({ foodId, grams }) => {
     const food = foods.get(foodId);
     if (!food) throw new Error(`The recipe of ${row.id} was not checked: there is no ${foodId}`);
     return { food, grams };
   });
-  return { ...servingOf(row, parts), kind: 'meal', ingredients: row.recipe, aisle: null };
+  return {
+    ...servingOf(row, parts, beverages),
+    kind: 'meal',
+    ingredients: row.recipe,
+    aisle: null,
+  };
 }
 
 export function toBeverage(row: BeverageRow): Beverage {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { resolve } from 'node:path';
 import { WATER_ID, type Catalog } from '@topoff/core/schemas/catalog';
 import { CatalogError, type Problem } from './catalogError';
-import { toBeverage, toFood, toMeal } from './items';
+import { beverageOf, isDrink, toBeverage, toFood, toMeal } from './items';
 import {
   beverageRowSchema,
   foodRowSchema,
@@ -45,6 +45,14 @@ function checkWater(beverages: Sheet<BeverageRow>): Problem[] {
   return lacks(beverages, WATER_ID) ? [{ file: beverages.file, cause }] : [];
 }
 
+function checkDrinks(foods: Sheet<FoodRow>, beverages: Sheet<BeverageRow>): Problem[] {
+  if (beverages.problems.length > 0) return [];
+  const cause = `usda_code: a drink gets its water from the row of ${beverages.file} with the same code, and there is none`;
+  return foods.rows
+    .filter(food => isDrink(food) && !beverageOf(food, beverages.rows))
+    .map(({ line }) => ({ file: foods.file, line, cause }));
+}
+
 /** Reads a folder's three seed files, or throws a CatalogError that lists all that is wrong. */
 export async function readCatalog(folder: string): Promise<Catalog> {
   const [foods, meals, beverages] = await Promise.all([
@@ -58,12 +66,16 @@ export async function readCatalog(folder: string): Promise<Catalog> {
     ...beverages.problems,
     ...checkMeals(meals, foods),
     ...checkWater(beverages),
+    ...checkDrinks(foods, beverages),
   ];
   if (problems.length > 0) throw new CatalogError(problems);
 
   const foodsById = new Map(foods.rows.map(food => [food.id, food]));
   const content = {
-    items: [...meals.rows.map(meal => toMeal(meal, foodsById)), ...foods.rows.map(toFood)],
+    items: [
+      ...meals.rows.map(meal => toMeal(meal, foodsById, beverages.rows)),
+      ...foods.rows.map(food => toFood(food, beverages.rows)),
+    ],
     beverages: beverages.rows.map(toBeverage),
   };
   const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 16);

@@ -1,3 +1,4 @@
+import { waterOf } from '@topoff/core/progress/intake';
 import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
 import type { LogKind, LogRepository, LogsByKind } from '../store/logs';
 import { prepared, type Db } from './connection';
@@ -22,7 +23,7 @@ function valuesOf(kind: LogKind, log: FoodLog | DrinkLog): unknown[] {
     log.carbG,
     log.proteinG,
     log.fatG,
-    'waterMl' in log ? log.waterMl : null,
+    waterOf(log),
     log.loggedAt,
     own ? null : log.loggedBy,
     JSON.stringify(own ? log : { ...log, loggedBy: null }),

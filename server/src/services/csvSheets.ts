@@ -6,6 +6,7 @@ import { loggedPercentsOf } from '@topoff/core/staff/week';
 import { basisOn } from '@topoff/core/journal/bases';
 import { mealTimes } from '@topoff/core/plan/mealTimes';
 import { keyForLog } from '@topoff/core/plan/slotKeys';
+import { waterOf } from '@topoff/core/progress/intake';
 import { GLASS_ML } from '@topoff/core/units';
 import { wallClockIn } from '../clock';
 import type { Span } from '../store/days';
@@ -92,7 +93,7 @@ const logs = sheetOf<LogRow>(readLogs, {
   'Carbs (g)': ({ log }) => log.carbG,
   'Protein (g)': ({ log }) => log.proteinG,
   'Fat (g)': ({ log }) => log.fatG,
-  'Water (ml)': ({ log }) => ('waterMl' in log ? log.waterMl : null),
+  'Water (ml)': ({ log }) => waterOf(log),
   'Logged at': ({ log, timeZone }) => {
     const { date, minute } = wallClockIn(timeZone, new Date(log.loggedAt));
     return `${date} ${toTime(minute)}`;

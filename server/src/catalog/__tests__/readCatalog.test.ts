@@ -63,6 +63,21 @@ describe('what is derived', () => {
     });
   });
 
+  test('a drink takes its water from the beverage with its code, which has to exist', async () => {
+    const drinks = {
+      foods: `${foods}can,Can of cola,,1 can,200,pantry,none,drink,,92410310,42,10,0,0,9,0,0,0,0,0\n`,
+      meals: `${meals}combo,Combo,,1 tray,lunch,drink,ham 50 + can 100\nglazed,Glazed ham,,1 plate,lunch,,ham 50 + can 100\n`,
+    };
+    const { items } = await load(drinks);
+    expect(items.flatMap(({ id, waterMl }) => (waterMl ? [[id, waterMl]] : []))).toEqual([
+      ['combo', 89],
+      ['can', 178],
+    ]);
+    await expect(load({ ...drinks, beverages: beverages.replace('92410310', '') })).rejects.toThrow(
+      /usda_code: a drink gets its water/,
+    );
+  });
+
   test('a written diet tag cannot overrule the labels', async () => {
     expect(await loadItem('ham')).toMatchObject({ tags: [] });
   });

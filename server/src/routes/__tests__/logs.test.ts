@@ -1,4 +1,5 @@
 import { getCatalog, listBeverages, searchMeals } from '@topoff/core/api/catalog';
+import { getHistory } from '@topoff/core/api/days';
 import {
   deleteDrinkLog,
   deleteFoodLog,
@@ -22,6 +23,19 @@ test('500 ml of a 90% drink adds 450 ml and takes one glass off', async () => {
   expect(await sam.drink({ beverageId: 'milk-1', volumeMl: 500 })).toMatchObject({ waterMl: 450 });
   const day = await sam.day();
   expect(progressOf(day.plan, intakeOf(day)).glassesRemaining).toBe(7);
+});
+
+test('milk logged with a meal adds its water and its energy once', async () => {
+  const sam = await newJournal();
+  const summary = async () =>
+    (await sam.call(getHistory, { query: { from: TODAY, to: TODAY } })).items[0];
+  const banana = await sam.eat({ id: 'a', mealId: 'banana' });
+  expect((await summary()).waterMl).toBeNull();
+
+  const milk = await sam.eat({ id: 'b', mealId: 'milk', servings: 2 });
+  const kcal = banana.kcal + milk.kcal;
+  expect(await summary()).toMatchObject({ waterMl: 440, eaten: { kcal } });
+  expect(intakeOf(await sam.day())).toMatchObject({ waterMl: 440, kcal });
 });
 
 test('an 11-year-old cannot log without a parent', async () => {
