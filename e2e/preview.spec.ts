@@ -75,3 +75,18 @@ test('the phone and the server share a clock that a test can move', async ({
   await phone.restart();
   expect(await hours()).toEqual(['2027-06-10T13', '2027-06-10T13']);
 });
+
+test("mail arrives beside the phone, and the server's own pages open", async ({
+  api,
+  backend,
+  openPhone,
+}) => {
+  const { page } = await openPhone(null, DESKTOP);
+  const guardianEmail = 'preview.parent@example.com';
+  await api.athlete('Theo', { birthDate: '2016-01-01', guardianEmail });
+  const { subject } = await api.mailTo(guardianEmail);
+  await expect(page.getByRole('region', { name: 'Mailbox' })).toContainText(subject);
+
+  await page.goto(`${backend.previewUrl}/privacy`);
+  await expect(page).toHaveTitle(/privacy/i);
+});

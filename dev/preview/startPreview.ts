@@ -21,7 +21,12 @@ function listenOn({ port, apiUrl }: Address) {
         reply.on('error', () => response.destroy()),
       ),
   };
-  return { host: '127.0.0.1', port, strictPort: true, proxy: { '^/(v1/|dev/|health$)': toApi } };
+  return {
+    host: '127.0.0.1',
+    port,
+    strictPort: true,
+    proxy: { '^/(v1/|dev/|(health|privacy|delete-account)$)': toApi },
+  };
 }
 
 function running(server: PreviewServer | ViteDevServer): Preview {

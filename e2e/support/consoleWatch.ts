@@ -3,8 +3,8 @@ import type { BrowserContext } from '@playwright/test';
 const KNOWN = [
   // From react-native-modal.
   /^BackHandler is not supported on web/,
-  // Chromium logs every refusal, although the app handles it.
-  /^Failed to load resource: .* status of (4\d\d|503)/,
+  // Chromium logs every refusal and dropped stream, although the app handles them.
+  /^Failed to load resource: (.* status of (4\d\d|50[23])|net::ERR_INCOMPLETE_CHUNKED_ENCODING)/,
 ];
 
 export function createConsoleWatch() {

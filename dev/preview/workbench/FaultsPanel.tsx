@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { devApi, type Faults } from './devApi';
+import type { Faults } from '../../server/faults';
+import { devApi } from './devApi';
 import { Panel } from './Panel';
 import { Switch } from './Switch';
 

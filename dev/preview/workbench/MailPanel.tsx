@@ -10,10 +10,9 @@ export function MailPanel() {
     queryFn: devApi.mail,
     refetchInterval: POLL_MS,
   });
-  const newestFirst = data?.items.toSorted((a, b) => b.at.localeCompare(a.at));
   return (
     <Panel title="Mailbox" error={error}>
-      {newestFirst?.map(({ to, subject, text, at }, index) => (
+      {data?.items.map(({ to, subject, text, at }, index) => (
         <details key={`${at} ${to} ${text}`} open={index === 0}>
           <summary>
             <strong>{subject}</strong>
@@ -24,7 +23,7 @@ export function MailPanel() {
           <p>{text}</p>
         </details>
       ))}
-      {newestFirst?.length === 0 && <p>Consent and password mail arrives here.</p>}
+      {data?.items.length === 0 && <p>Consent and password mail arrives here.</p>}
     </Panel>
   );
 }

@@ -1,5 +1,6 @@
 import { signIn } from '@topoff/core/api/auth';
 import type { Role, Session } from '@topoff/core/schemas/user';
+import type { Faults } from '../../server/faults';
 
 export interface DemoAccount {
   label: string;
@@ -7,13 +8,6 @@ export interface DemoAccount {
   role: Role;
   email: string;
   password: string;
-}
-
-export interface Faults {
-  delay: boolean;
-  fail: boolean;
-  forbid: boolean;
-  denyPush: boolean;
 }
 
 interface Mail {
