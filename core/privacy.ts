@@ -25,7 +25,7 @@ export const sharedWith = (role: Role) => [...SEEN_BY_ADULTS, ...ALSO_SHARED[rol
 
 export const DELETION_EFFECTS = [
   "Your profile, logs, workouts, plans, goals and links are erased at once. This can't be undone.",
-  'Messages that you sent stay in their inboxes, without your name.',
+  'Messages that you sent stay with those who got them, without your name.',
   'Teams that you own end. Their athletes keep their own history.',
   "A subscription isn't canceled for you. Cancel it in the app store where you bought it.",
 ];
@@ -37,7 +37,7 @@ export const PRIVACY_SECTIONS = [
       'Your name, email address and role, and a scrambled form of your password.',
       'For athletes: birth date, sex, height, weight, sport, routine, time zone, allergies and diet.',
       'Workouts, plans, goals, and the meals and drinks that you log.',
-      'Your links, teams, messages and purchases, and an identifier for notifications to your phone.',
+      'Your links, teams, messages and purchases, and a key for each phone that is signed in.',
     ],
   },
   {

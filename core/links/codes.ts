@@ -2,7 +2,7 @@ import { forbidden, type Actor } from '../permissions';
 import { Refusal } from '../refusal';
 import type { Role } from '../schemas/user';
 import { isGuardian, isInCare } from './authority';
-import { isActive, isLocked, linkTo, type Standing } from './records';
+import { isActive, isLocked, linkTo, type Standing, type TeamRecord } from './records';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -59,6 +59,16 @@ export function assertTaker(purpose: CodePurpose, role: Role): void {
   const { takers, meantFor }: CodeRule = CODE_RULES[purpose];
   if (!takers.includes(role)) {
     throw codeRefusal(400, 'code_for_other_role', `That code is for ${meantFor} to enter.`);
+  }
+}
+
+/** It bounds the copies that one request for a repeating workout makes. */
+const MAX_TEAM_SIZE = 500;
+
+export function assertRoomFor(athleteId: string, { memberIds, applicantIds }: TeamRecord): void {
+  const athleteIds = [...memberIds, ...applicantIds];
+  if (athleteIds.length >= MAX_TEAM_SIZE && !athleteIds.includes(athleteId)) {
+    throw codeRefusal(409, 'team_full', `That team is full, with ${MAX_TEAM_SIZE} athletes.`);
   }
 }
 

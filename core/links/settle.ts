@@ -1,9 +1,9 @@
 import type { LinkRecord, TeamRecord } from './records';
 
-export type LinkTerms = Pick<LinkRecord, 'status' | 'direct' | 'teamIds'>;
+type LinkTerms = Pick<LinkRecord, 'status' | 'direct' | 'teamIds'>;
 
 /** A team that an athlete and a member of staff have in common. */
-export interface Tie {
+interface Tie {
   team: TeamRecord;
   owned: boolean;
   /** The athlete is not a member yet. */
@@ -55,8 +55,10 @@ function decided(terms: LinkTerms, sharedIds: string[], decision?: Decision): Li
       return terms.status === 'active' ? { ...NO_TERMS, direct: terms.direct } : terms;
     case 'revoke':
       return { ...NO_TERMS, status: 'revoked' };
-    default:
-      return { ...terms, status: 'active', teamIds: [...terms.teamIds, decision.joinedTeamId] };
+    default: {
+      const agreed = terms.status === 'active' ? terms : NO_TERMS;
+      return { ...agreed, status: 'active', teamIds: [...agreed.teamIds, decision.joinedTeamId] };
+    }
   }
 }
 

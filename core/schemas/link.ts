@@ -25,7 +25,6 @@ export const acceptanceSchema = codeEntrySchema.extend({
   /** The child for whom a guardian accepts a staff or team code. */
   athleteId: idSchema.optional(),
 });
-export type Acceptance = z.infer<typeof acceptanceSchema>;
 
 export const personSchema = z.object({
   id: z.string(),
@@ -68,7 +67,7 @@ export const acceptedSchema = z.union([
 ]);
 export type Accepted = z.infer<typeof acceptedSchema>;
 
-export const linkViewSchema = linkSchema.extend({
+const linkViewSchema = linkSchema.extend({
   athleteName: z.string(),
   supervisorName: z.string(),
   supervisorRole: z.enum(ROLES),

@@ -46,7 +46,7 @@ export const teamWorkoutInputSchema = workoutInputSchema.omit({ madeOn: true });
 export const teamWorkoutPatchSchema = workoutPatchSchema.omit({ madeOn: true, editId: true });
 export const teamWorkoutScopeSchema = workoutScopeSchema.omit({ madeOn: true });
 
-export const memberClashSchema = z.object({
+const memberClashSchema = z.object({
   athleteId: z.string(),
   displayName: z.string(),
   date: z.string(),
@@ -54,7 +54,6 @@ export const memberClashSchema = z.object({
   type: z.string(),
   startTime: z.string(),
 });
-export type MemberClash = z.infer<typeof memberClashSchema>;
 
 export const teamScheduleSchema = z.object({
   workouts: z.array(occurrenceSchema),

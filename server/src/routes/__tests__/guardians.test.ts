@@ -15,6 +15,7 @@ import { sync } from '@topoff/core/api/sync';
 import { getTeam } from '@topoff/core/api/teams';
 import { MS_PER_DAY } from '../../clock';
 import { createLogger } from '../../logger';
+import { eventually } from '../../test-utils/eventually';
 import { journalOf } from '../../test-utils/journal';
 import {
   accept,
@@ -28,6 +29,7 @@ import {
   teamOf,
 } from '../../test-utils/people';
 import { NOW } from '../../test-utils/stores';
+import { listen } from '../../test-utils/streams';
 import { PASSWORD, setUpTestApp } from '../../test-utils/testApp';
 
 const t = setUpTestApp({ ports: { logger: createLogger('silent') } });
@@ -50,7 +52,9 @@ test("the mailed code, which the child never sees, unlocks the child's phone", a
     effect: 'guardian',
     athleteName: 'Robin',
   });
+  const phone = await listen(t, child);
   await accept(t, parent, code);
+  await eventually(() => expect(phone.sync).not.toEqual([]));
   const next = await t.call(child, sync, { body: { cursors: first.journals } });
   expect(next.journals[0].file.athlete.status).toBe('active');
   expect(await refusal(on(child).drink())).toBe('allowed');

@@ -1,5 +1,6 @@
 import { getDay } from '@topoff/core/api/days';
 import { createInvite, listLinks, previewCode, unlink } from '@topoff/core/api/links';
+import { getRoster } from '@topoff/core/api/roster';
 import { sync } from '@topoff/core/api/sync';
 import { MS_PER_DAY } from '../../clock';
 import { journalOf } from '../../test-utils/journal';
@@ -81,12 +82,13 @@ test('a refusal does not use the code up', async () => {
 test('an unlink ends access at once and tells both phones (check 11)', async () => {
   const [coach, athlete] = [await t.signUp('coach'), await t.athlete()];
   const { id } = await link(t, coach, athlete);
+  expect((await t.call(coach, getRoster)).items).toHaveLength(1);
   const before = [await revOf(coach), await revOf(athlete)];
   await t.call(athlete, unlink, { params: { id } });
 
   const response = await t.send(coach, getDay, { params: { id: athlete.id, date: TODAY } });
   expect([response.statusCode, response.json().error.code]).toEqual([403, 'no_link']);
-  expect((await t.call(coach, listLinks)).items).toEqual([]);
+  expect((await t.call(coach, getRoster)).items).toEqual([]);
   expect([await revOf(coach), await revOf(athlete)]).toEqual(before.map(rev => rev + 1));
   expect(await link(t, coach, athlete)).toMatchObject({ status: 'active' });
 });

@@ -10,9 +10,11 @@ import {
   setExcused,
 } from '@topoff/core/api/teamWorkouts';
 import { deleteWorkout, listWorkouts } from '@topoff/core/api/workouts';
+import { eventually } from '../../test-utils/eventually';
 import { journalOf, WORKOUT } from '../../test-utils/journal';
 import { accept, teamOf } from '../../test-utils/people';
 import { TODAY } from '../../test-utils/stores';
+import { listen } from '../../test-utils/streams';
 import { setUpTestApp } from '../../test-utils/testApp';
 
 const t = setUpTestApp();
@@ -42,7 +44,9 @@ async function calendarOf(athlete) {
 test('a team workout reaches all three schedules and plans (check 7)', async () => {
   const { athletes, schedule } = await squad();
   expect((await journalOf(t, athletes[0]).day()).plan.waterGlasses).toBe(8);
+  const phone = await listen(t, athletes[0]);
   await schedule();
+  await eventually(() => expect(phone.sync).not.toEqual([]));
   for (const athlete of athletes) {
     const { workouts, plan } = await journalOf(t, athlete).day();
     expect(workouts).toMatchObject([{ id: 'w', teamName: 'Sharks' }]);

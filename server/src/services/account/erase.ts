@@ -18,9 +18,7 @@ async function forgetGuardianAddress(tx: Tx, email: string): Promise<void> {
 
 /** The store erases every row that refers to the user. This sees to what follows for others. */
 export async function erase(context: Context, tx: Tx, userId: string): Promise<void> {
-  const ownedIds = async () =>
-    (await tx.teams.ofStaff(userId)).filter(team => team.ownerId === userId).map(team => team.id);
-  await tx.teams.lock(await ownedIds());
+  await tx.teams.lock((await tx.teams.ofStaff(userId)).map(team => team.id));
   const athleteIds = await athleteIdsOf(tx, userId);
   await tx.athletes.lock([userId, ...athleteIds]);
   const user = await tx.users.find(userId);
@@ -32,8 +30,8 @@ export async function erase(context: Context, tx: Tx, userId: string): Promise<v
   }
 
   await refreshMentionsOf(tx, userId);
-  for (const teamId of await ownedIds()) {
-    await dissolve(context, tx, await openTeam(context, tx, user, teamId));
+  for (const { id } of (await tx.teams.ofStaff(userId)).filter(team => team.ownerId === userId)) {
+    await dissolve(context, tx, await openTeam(context, tx, user, id));
   }
   await tx.messages.dropScheduled(athleteIds.map(id => ({ athleteId: id, supervisorId: userId })));
   await tx.accounts.removeMessagesOnlyTo(userId);

@@ -34,11 +34,11 @@ export function approveRequest(context: Context, actor: Actor, id: string): Prom
       const message = "Only the athlete, or a young child's parent, can approve this.";
       throw new Refusal(403, 'not_allowed', message);
     }
-    for (const { team } of ties.filter(tie => tie.joining)) {
-      await addMember(context, tx, team, athlete);
-    }
     if (!isActive(link)) {
       await settleLinks(context, tx, [link.athleteId], [{ ...link, decision: 'approve' }]);
+    }
+    for (const { team } of ties.filter(tie => tie.joining)) {
+      await addMember(context, tx, team, athlete);
     }
   });
 }

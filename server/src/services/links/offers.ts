@@ -1,6 +1,7 @@
 import { isGuardian, mayApprove } from '@topoff/core/links/authority';
 import {
   assertMayLink,
+  assertRoomFor,
   assertTaker,
   codeRefusal,
   unknownCode,
@@ -67,6 +68,9 @@ export async function readOffer(
     throw noProfile();
   }
   assertMayLink(record, { actor, from, supervisor, athlete });
+  if (team) {
+    assertRoomFor(athleteId, team);
+  }
   return { from, team, supervisor, athlete };
 }
 

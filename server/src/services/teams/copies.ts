@@ -7,7 +7,7 @@ import type { Repositories } from '../../store/store';
 import type { TeamWorkout } from '../../store/teamWorkouts';
 import type { Tx } from '../commit';
 
-export interface CopyPlan {
+interface CopyPlan {
   copies: Workout[];
   clashes: (Clash & { athleteId: string })[];
   /** Copies at the old time of a workout whose new time clashes. */

@@ -15,7 +15,7 @@ import type { TeamWorkout } from '../../store/teamWorkouts';
 import { asOccurrence, findCopies, planCopies, removeCopies, saveCopies } from './copies';
 import { commitToTeam, openTeam, type OpenTeam } from './openTeam';
 
-export type ScheduleChange = { add: WorkoutInput } | { workoutId: string; patch: WorkoutPatch };
+type ScheduleChange = { add: WorkoutInput } | { workoutId: string; patch: WorkoutPatch };
 
 export async function requireWorkout({ teamWorkouts }: Repositories, teamId: string, id: string) {
   const workout = await teamWorkouts.find(teamId, id);
