@@ -14,7 +14,7 @@ export interface NextMeal {
 const LINGERS_MIN = 90;
 
 /** A meal gives way when the next one is due, and a workout's fuel when the workout starts. */
-function leadsUntil(meal: MealSlot, day: Day): number {
+export function leadsUntil(meal: MealSlot, day: Day): number {
   const following = day.plan.meals.find(other => other.minute > meal.minute);
   if (!following) {
     return Math.max(MINUTES_PER_DAY, meal.minute + LINGERS_MIN);

@@ -31,15 +31,8 @@ export interface WaterEntry {
   covered: boolean;
 }
 
-export interface DrinkEntry {
-  kind: 'drink';
-  log: DrinkLog;
-  /** False for a drink added on another date, which has no time of day and is listed last. */
-  timed: boolean;
-}
-
 export type TimelineEntry = { key: string; minute: number } & (
-  MealEntry | WorkoutEntry | WaterEntry | DrinkEntry
+  MealEntry | WorkoutEntry | WaterEntry
 );
 
 function mealEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
@@ -85,21 +78,18 @@ function waterEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
     }));
 }
 
-function drinkEntries(day: Day, utcOffsetMin: number): TimelineEntry[] {
-  return day.drinkLogs.map(log => {
-    const { date, minute } = wallClockAt(Date.parse(log.loggedAt), utcOffsetMin);
-    const timed = date === day.date;
-    return { kind: 'drink', key: `drink:${log.id}`, minute: timed ? minute : Infinity, log, timed };
-  });
-}
-
-/** A day's meals, workouts, planned water and logged drinks, in time order. */
-export function timelineOf(day: Day, utcOffsetMin: number): TimelineEntry[] {
+/** A day's meals, workouts and planned water, in time order. */
+export function timelineOf(day: Day): TimelineEntry[] {
   const stops = drinkPlan(day.plan, day.workouts);
   return [
     ...mealEntries(day, stops),
     ...workoutEntries(day, stops),
     ...waterEntries(day, stops),
-    ...drinkEntries(day, utcOffsetMin),
-  ].sort((a, b) => (a.minute === b.minute ? 0 : a.minute - b.minute));
+  ].sort((a, b) => a.minute - b.minute);
+}
+
+/** On the athlete's clock. Null for a log that was added on another date, and so has no time of day. */
+export function minuteLogged(log: Pick<DrinkLog, 'date' | 'loggedAt'>, utcOffsetMin: number) {
+  const { date, minute } = wallClockAt(Date.parse(log.loggedAt), utcOffsetMin);
+  return date === log.date ? minute : null;
 }

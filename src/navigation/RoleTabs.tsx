@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import { useUser } from '../state/useAccount';
 import type { TabParams } from './params';
 import { TabStrip } from './TabStrip';
@@ -13,6 +14,7 @@ export function RoleTabs() {
   const isAthlete = useUser().role === 'athlete';
   return (
     <Tab.Navigator tabBar={renderTabStrip} screenOptions={{ headerShown: false }}>
+      {isAthlete && <Tab.Screen name="Today" component={TodayScreen} />}
       {isAthlete && <Tab.Screen name="Schedule" component={ScheduleScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

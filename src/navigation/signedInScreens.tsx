@@ -1,9 +1,11 @@
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { LogDrinkScreen } from '../screens/drinks/LogDrinkScreen';
 import { RoutineScreen } from '../screens/routine/RoutineScreen';
 import { SweatTestScreen } from '../screens/routine/SweatTestScreen';
 import { AddWorkoutScreen } from '../screens/schedule/AddWorkoutScreen';
 import { AthleteScheduleScreen } from '../screens/schedule/AthleteScheduleScreen';
 import { EditWorkoutScreen } from '../screens/schedule/EditWorkoutScreen';
+import { ChildTodayScreen } from '../screens/today/ChildTodayScreen';
 import { RoleTabs } from './RoleTabs';
 import { RootStack } from './stack';
 
@@ -12,6 +14,8 @@ export const signedInScreens = (
     <RootStack.Screen name="Tabs" component={RoleTabs} />
 
     {/* The day */}
+    <RootStack.Screen name="ChildToday" component={ChildTodayScreen} />
+    <RootStack.Screen name="LogDrink" component={LogDrinkScreen} />
 
     {/* Food */}
 

@@ -23,6 +23,8 @@ export const colors = {
   protein: '#8DC28A',
   fat: '#E8845C',
   water: '#5494BB',
+  berry: '#EC8598',
+  plum: '#B79BE3',
 } as const;
 export type ColorName = keyof typeof colors;
 

@@ -1,0 +1,57 @@
+import {
+  SHELVES,
+  type BeverageShelves,
+  type ShelvedBeverage,
+} from '@topoff/core/food/beverageShelves';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { formatPercent } from '../../i18n/formatAmounts';
+import { EmptyState } from '../EmptyState';
+import { ProblemChips } from '../meals/ProblemChips';
+import { RowGroup } from '../RowGroup';
+import { rowStyles } from '../rowStyles';
+import { RowText } from '../RowText';
+import { Tappable } from '../Tappable';
+
+interface Props {
+  shelves: BeverageShelves;
+  onChoose(choice: ShelvedBeverage): void;
+}
+
+export function BeverageList({ shelves, onChoose }: Props) {
+  const { t } = useTranslation();
+  const stocked = SHELVES.filter(shelf => shelves[shelf].length > 0);
+
+  function renderRow(choice: ShelvedBeverage) {
+    const { beverage, problems } = choice;
+    // For an adult caffeine is a fact to know, not a problem.
+    const noteCaffeine = beverage.caffeinated && !problems.some(({ kind }) => kind === 'caffeine');
+    return (
+      <Tappable key={beverage.id} onPress={() => onChoose(choice)} style={rowStyles.row}>
+        <RowText
+          title={beverage.name}
+          subtitle={noteCaffeine ? t('meals.problems.caffeine') : undefined}
+          value={t('drinks.waterShare', { percent: formatPercent(beverage.waterPct) })}
+        >
+          <ProblemChips problems={problems} />
+        </RowText>
+      </Tappable>
+    );
+  }
+
+  if (stocked.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        color="water"
+        title={t('drinks.noMatch.title')}
+        message={t('drinks.noMatch.message')}
+      />
+    );
+  }
+  return stocked.map(shelf => (
+    <RowGroup key={shelf} label={t(`drinks.shelves.${shelf}`)}>
+      {shelves[shelf].map(renderRow)}
+    </RowGroup>
+  ));
+}

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { radius, space, tint } from '../../theme/tokens';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { useSinglePress } from '../useSinglePress';
+
+interface Props {
+  label: string;
+  'aria-label': string;
+  onPress(): unknown;
+}
+
+/** Every tap counts: two quick ones are two glasses. */
+export function QuickAddButton({ label, onPress, ...rest }: Props) {
+  const { press } = useSinglePress(onPress);
+  return (
+    <Tappable onPress={press} style={styles.button} {...rest}>
+      <Text variant="captionStrong" align="center">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: tint('water', 0.5),
+    backgroundColor: tint('water', 0.22),
+  },
+});

@@ -1,0 +1,110 @@
+import type { MenuSlot } from '@topoff/core/food/menu';
+import type { MealSlot } from '@topoff/core/schemas/day';
+import type { Workout } from '@topoff/core/schemas/workout';
+import { GLASS_ML } from '@topoff/core/units';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Droplet from 'lucide-react-native/icons/droplet';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatGlasses } from '../../i18n/formatAmounts';
+import { Chip } from '../Chip';
+import { Icon } from '../icons/Icon';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { UnsyncedChip } from '../UnsyncedChip';
+import { placementText } from './placementText';
+import { SLOT_ICONS, slotName } from './slots';
+import { TimelineStop } from './TimelineStop';
+
+interface Props {
+  meal: MealSlot;
+  /** Undefined until the catalog has loaded. */
+  menu: MenuSlot | undefined;
+  workouts: readonly Workout[];
+  /** The names of what was logged. Empty if nothing was. */
+  eaten: string;
+  /** Its time has gone by with nothing logged. */
+  missed: boolean;
+  waterMl: number;
+  unsynced: boolean;
+  last: boolean;
+  onOpen?(slotKey: string): void;
+}
+
+export const MealStop = memo(function ({
+  meal,
+  menu,
+  workouts,
+  eaten,
+  missed,
+  waterMl,
+  unsynced,
+  last,
+  onOpen,
+}: Props) {
+  const { t } = useTranslation();
+  const logged = eaten !== '';
+  const food = eaten || menu?.helpings.map(({ serving }) => serving.name).join(' + ');
+  const why = placementText(meal, workouts);
+  const chips = [
+    unsynced && <UnsyncedChip key="unsynced" />,
+    waterMl > 0 && (
+      <Chip key="water" icon={Droplet} color="water" label={formatGlasses(waterMl / GLASS_ML)} />
+    ),
+    !logged && menu?.source === 'assigned' && (
+      <Chip key="assigned" icon={ClipboardList} color="mint" label={t('today.timeline.assigned')} />
+    ),
+    !logged && !!menu?.withheld.length && (
+      <Chip
+        key="withheld"
+        icon={TriangleAlert}
+        color="warning"
+        label={t('today.timeline.withheld')}
+      />
+    ),
+  ].filter(Boolean);
+
+  const stop = (
+    <TimelineStop
+      minute={meal.minute}
+      icon={SLOT_ICONS[meal.slot]}
+      color={missed ? 'secondary' : 'mint'}
+      done={logged}
+      last={last}
+    >
+      <Stack gap="none">
+        <Row gap="xs">
+          <Row gap="xs" justify="space-between" grow wrap>
+            <Text variant="strong">{slotName(meal)}</Text>
+            {(logged || missed) && (
+              <Text variant="small" color={logged ? 'mint' : 'secondary'}>
+                {t(logged ? 'today.timeline.logged' : 'today.timeline.notLogged')}
+              </Text>
+            )}
+          </Row>
+          {onOpen && <Icon icon={ChevronRight} color="secondary" size={16} />}
+        </Row>
+        {food ? (
+          <Text variant="caption" color={missed ? 'secondary' : 'soft'}>
+            {food}
+          </Text>
+        ) : null}
+        {why && !logged ? (
+          <Text variant="caption" color="secondary">
+            {why}
+          </Text>
+        ) : null}
+      </Stack>
+      {chips.length > 0 && (
+        <Row gap="xs" wrap>
+          {chips}
+        </Row>
+      )}
+    </TimelineStop>
+  );
+  return onOpen ? <Tappable onPress={() => onOpen(meal.key)}>{stop}</Tappable> : stop;
+});

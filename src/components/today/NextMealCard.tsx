@@ -1,0 +1,68 @@
+import type { MenuSlot } from '@topoff/core/food/menu';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatServings } from '../../i18n/formatAmounts';
+import { formatDuration, formatTime } from '../../i18n/formatDates';
+import { Icon } from '../icons/Icon';
+import { LeadCard } from '../LeadCard';
+import { WithheldBanner } from '../meals/WithheldBanner';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { SLOT_ICONS, slotName } from './slots';
+
+interface Props {
+  slot: MenuSlot;
+  minutesUntil: number;
+  /** The dietitian behind an assigned meal. */
+  assignedBy?: string | null;
+  /** The buttons. */
+  children?: ReactNode;
+}
+
+export function NextMealCard({ slot, minutesUntil, assignedBy, children }: Props) {
+  const { t } = useTranslation();
+  const { target, withheld } = slot;
+  const [main, ...sides] = slot.helpings;
+  const pickedBy = assignedBy
+    ? t('today.next.pickedBy', { name: assignedBy })
+    : t('today.next.picked');
+  const amounts = [
+    main && formatServings(main.servings),
+    ...sides.map(({ serving: { name }, servings }) =>
+      servings === 1 ? name : t('today.next.side', { name, servings: formatServings(servings) }),
+    ),
+  ];
+
+  return (
+    <LeadCard testID="lead-card">
+      <Stack gap="xs">
+        <Row justify="space-between" wrap>
+          <Row gap="xs" style={styles.when}>
+            <Icon icon={SLOT_ICONS[target.slot]} color="mint" size={15} bold />
+            <Text variant="eyebrow" color="mint">
+              {t('today.next.eyebrow', { meal: slotName(target), time: formatTime(target.time) })}
+            </Text>
+          </Row>
+          <Text variant="captionStrong">
+            {minutesUntil > 0
+              ? t('today.next.soon', { gap: formatDuration(minutesUntil) })
+              : t('today.next.now')}
+          </Text>
+        </Row>
+        <Text variant="heading" role="heading">
+          {main?.serving.name ?? t('today.next.nothingSafe')}
+        </Text>
+        {main && <Text>{amounts.join(' + ')}</Text>}
+        <Text variant="caption" color="soft">
+          {slot.source === 'assigned' ? pickedBy : t(`meals.reasons.${slot.reason}`)}
+        </Text>
+      </Stack>
+      <WithheldBanner withheld={withheld} />
+      {children}
+    </LeadCard>
+  );
+}
+
+const styles = StyleSheet.create({ when: { flexShrink: 1 } });

@@ -1,0 +1,47 @@
+import { spansOf } from '@topoff/core/plan/schedule';
+import { dealMeals } from '@topoff/core/progress/day';
+import type { Day } from '@topoff/core/schemas/day';
+import type { ReactNode } from 'react';
+import { formatTime } from '../../i18n/formatDates';
+import { t } from '../../i18n/i18n';
+import { LeadCard } from '../LeadCard';
+
+interface Props {
+  day: Day;
+  today: string;
+  readOnly: boolean;
+  /** The buttons. */
+  children?: ReactNode;
+}
+
+function lookAhead(day: Day) {
+  const workouts = spansOf(day.workouts).map(({ workout, start }) =>
+    t('today.recap.workout', { type: workout.type, time: formatTime(start) }),
+  );
+  return {
+    eyebrow: t('today.recap.eyebrows.coming'),
+    title: workouts.join(', ') || t('today.recap.rest'),
+    message: t('today.recap.comingMessage'),
+  };
+}
+
+function lookBack(day: Day, today: string) {
+  const planned = day.plan.meals.length;
+  const logged = dealMeals(day).filter(({ logs }) => logs.length > 0).length;
+  const eyebrow = t(`today.recap.eyebrows.${day.date === today ? 'today' : 'past'}`);
+  if (logged === planned) {
+    return { eyebrow, title: t('today.recap.all'), message: t('today.recap.allMessage') };
+  }
+  const title = logged > 0 ? t('today.recap.some', { logged, planned }) : t('today.recap.none');
+  return { eyebrow, title, message: t('today.recap.someMessage') };
+}
+
+/** Leads a day that has no next meal: one that is over, or still to come. */
+export function RecapCard({ day, today, readOnly, children }: Props) {
+  const { message, ...words } = day.date > today ? lookAhead(day) : lookBack(day, today);
+  return (
+    <LeadCard testID="lead-card" {...words} message={readOnly ? undefined : message}>
+      {children}
+    </LeadCard>
+  );
+}

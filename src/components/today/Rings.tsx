@@ -1,0 +1,59 @@
+import { nutrientsSchema, type Nutrients } from '@topoff/core/nutrients';
+import { useTranslation } from 'react-i18next';
+import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
+import { nutrientColors } from '../../theme/tokens';
+import { Ring } from '../Ring';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+
+interface Props {
+  targets: Nutrients;
+  eaten: Nutrients;
+  /** Under 18 a target is a floor. */
+  atLeast: boolean;
+}
+
+const NUTRIENTS = nutrientsSchema.keyof().options;
+
+export function Rings({ targets, eaten, atLeast }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="none" align="flex-start">
+      {NUTRIENTS.map(key => {
+        const name = t(`common.nutrients.${key}`);
+        const amounts = {
+          eaten: formatNumber(eaten[key]),
+          target: formatNutrient(key, targets[key]),
+        };
+        return (
+          <Stack key={key} gap="xs" align="center" grow>
+            <Ring
+              progress={eaten[key] / targets[key]}
+              color={nutrientColors[key]}
+              label={name}
+              valueText={t(`today.targets.${atLeast ? 'spokenAtLeast' : 'spoken'}`, amounts)}
+            >
+              <Text variant="captionStrong" capped>
+                {amounts.eaten}
+              </Text>
+            </Ring>
+            <Stack gap="none" align="center" aria-hidden>
+              <Text variant="captionStrong" capped>
+                {name}
+              </Text>
+              {atLeast && (
+                <Text variant="small" color="secondary" capped>
+                  {t('today.targets.atLeast')}
+                </Text>
+              )}
+              <Text variant="small" color="secondary" align="center" capped>
+                {atLeast ? amounts.target : t('today.targets.of', amounts)}
+              </Text>
+            </Stack>
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+}

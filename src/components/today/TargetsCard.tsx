@@ -1,0 +1,47 @@
+import type { DayKind } from '@topoff/core/schemas/day';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { size, space } from '../../theme/tokens';
+import { Card } from '../Card';
+import { Icon } from '../icons/Icon';
+import { Row } from '../Row';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+interface Props {
+  kind: DayKind;
+  onOpenProgress?(): void;
+  /** The rings or the plate. */
+  children: ReactNode;
+}
+
+export function TargetsCard({ kind, onOpenProgress, children }: Props) {
+  const { t } = useTranslation();
+  const label = t(`today.kinds.${kind}`);
+  if (!onOpenProgress) return <Card label={label}>{children}</Card>;
+
+  // A thumb can tap anywhere. A screen reader gets each ring by itself, and the link.
+  const link = (
+    <Tappable onPress={onOpenProgress} style={styles.link}>
+      <Row gap="none">
+        <Text variant="captionStrong" color="mint">
+          {t('today.targets.progress')}
+        </Text>
+        <Icon icon={ChevronRight} color="mint" size={16} />
+      </Row>
+    </Tappable>
+  );
+  return (
+    <Tappable role="none" accessible={false} tabIndex={-1} onPress={onOpenProgress}>
+      <Card label={label} action={link}>
+        {children}
+      </Card>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center', marginVertical: (space.xl - size.target) / 2 },
+});

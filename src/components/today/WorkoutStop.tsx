@@ -1,0 +1,76 @@
+import { toMinute } from '@topoff/core/dates';
+import { CARBS_DURING_G_PER_HOUR } from '@topoff/core/plan/drinkPlan';
+import type { WorkoutEntry } from '@topoff/core/progress/timeline';
+import { GLASS_ML } from '@topoff/core/units';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatGlasses } from '../../i18n/formatAmounts';
+import { formatDuration } from '../../i18n/formatDates';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { UnsyncedChip } from '../UnsyncedChip';
+import { TimelineStop } from './TimelineStop';
+
+type Props = Pick<WorkoutEntry, 'workout' | 'carbsDuring'> &
+  WorkoutEntry['waterMl'] & { plate: boolean; unsynced: boolean; last: boolean };
+
+const MOMENTS = ['before', 'during', 'after'] as const;
+
+export const WorkoutStop = memo(function ({
+  workout,
+  carbsDuring,
+  plate,
+  unsynced,
+  last,
+  ...waterMl
+}: Props) {
+  const { t } = useTranslation();
+  const color = workout.game ? 'carbs' : 'fat';
+  return (
+    <TimelineStop
+      minute={toMinute(workout.startTime)}
+      icon={workout.game ? Trophy : Dumbbell}
+      color={color}
+      last={last}
+    >
+      <Stack gap="none">
+        <Text variant="strong" color={color}>
+          {workout.type}
+        </Text>
+        <Text variant="caption" color="soft">
+          {t(workout.game ? 'today.timeline.game' : 'today.timeline.effort', {
+            duration: formatDuration(workout.durationMin),
+            intensity: t(`common.intensities.${workout.intensity}`),
+          })}
+        </Text>
+        {carbsDuring && (
+          <Text variant="caption" color="secondary">
+            {plate
+              ? t('today.timeline.carbsPlate')
+              : t('today.timeline.carbs', CARBS_DURING_G_PER_HOUR)}
+          </Text>
+        )}
+      </Stack>
+      <Row gap="xs" wrap>
+        {unsynced && <UnsyncedChip />}
+        {workout.teamName ? <Chip icon={Users} label={workout.teamName} /> : null}
+        {MOMENTS.filter(moment => waterMl[moment] > 0).map(moment => (
+          <Chip
+            key={moment}
+            icon={Droplet}
+            color="water"
+            label={t(`today.timeline.${moment}`, {
+              glasses: formatGlasses(waterMl[moment] / GLASS_ML),
+            })}
+          />
+        ))}
+      </Row>
+    </TimelineStop>
+  );
+});

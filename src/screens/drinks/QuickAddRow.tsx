@@ -1,0 +1,54 @@
+import { WATER_ID } from '@topoff/core/schemas/catalog';
+import type { Athlete } from '@topoff/core/schemas/profile';
+import { GLASS_ML } from '@topoff/core/units';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { QuickAddButton } from '../../components/drinks/QuickAddButton';
+import { Row } from '../../components/Row';
+import { formatVolume } from '../../i18n/formatAmounts';
+import { useCatalog } from '../../state/useCatalog';
+import { useUnits } from '../../state/usePreferences';
+import { BottlesSheet } from './BottlesSheet';
+import { useLogDrink } from './useLogDrink';
+
+export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete; date: string }) {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const water = useCatalog().data?.beverages.find(({ id }) => id === WATER_ID);
+  const logDrink = useLogDrink(athlete.userId, date);
+  const [editing, setEditing] = useState(false);
+  if (!water) return null;
+
+  return (
+    <>
+      <Row wrap>
+        <QuickAddButton
+          label={t('drinks.glass')}
+          aria-label={t('drinks.addGlass')}
+          onPress={() => logDrink(water, GLASS_ML)}
+        />
+        {athlete.bottlesMl.map((ml, place) => {
+          const volume = formatVolume(ml, units);
+          return (
+            <QuickAddButton
+              key={place}
+              label={t('drinks.bottle', { volume })}
+              aria-label={t('drinks.addBottle', { volume })}
+              onPress={() => logDrink(water, ml)}
+            />
+          );
+        })}
+        {athlete.bottlesMl.length === 0 && (
+          <Button
+            small
+            variant="secondary"
+            label={t('drinks.bottles.add')}
+            onPress={() => setEditing(true)}
+          />
+        )}
+      </Row>
+      <BottlesSheet athlete={athlete} visible={editing} onClose={() => setEditing(false)} />
+    </>
+  );
+});

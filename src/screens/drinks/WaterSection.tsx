@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { drinkPlan } from '@topoff/core/plan/drinkPlan';
+import { intakeOf } from '@topoff/core/progress/intake';
+import { waterPace } from '@topoff/core/progress/waterPace';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { WaterSummary } from '../../components/drinks/WaterSummary';
+import { useWallClock } from '../../state/useAthlete';
+import type { AthleteDay } from '../today/LoadedDay';
+import { OverDrinkingBanner } from './OverDrinkingBanner';
+import { QuickAddRow } from './QuickAddRow';
+
+export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { date, plan, workouts } = day;
+  const now = useWallClock(athlete.userId);
+  const stops = useMemo(() => drinkPlan(plan, workouts), [plan, workouts]);
+  const drunkMl = intakeOf(day).waterMl ?? 0;
+  const logs = !readOnly && date <= now.date;
+  const open = () => navigation.navigate('LogDrink', { athleteId: athlete.userId, date });
+
+  return (
+    <Card testID="water-card">
+      <WaterSummary
+        targets={plan}
+        drunkMl={drunkMl}
+        pace={date === now.date ? waterPace(stops, drunkMl, now.minute).pace : undefined}
+        over={date < now.date}
+        action={
+          logs && <Button small variant="secondary" label={t('drinks.open')} onPress={open} />
+        }
+      />
+      {logs && <QuickAddRow athlete={athlete} date={date} />}
+      <OverDrinkingBanner day={day} />
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import { spansOf } from '@topoff/core/plan/schedule';
+import type { Athlete } from '@topoff/core/schemas/profile';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { formatTime } from '../../i18n/formatDates';
+import { useToday } from '../../state/useAthlete';
+import { WakeTimeSheet } from '../routine/WakeTimeSheet';
+import type { AthleteDay } from './LoadedDay';
+
+const isLocked = (athlete: Athlete) => athlete.status === 'pending_guardian';
+
+export function LockNotice({ athlete }: { athlete: Athlete }) {
+  const { t } = useTranslation();
+  if (!isLocked(athlete)) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={Lock}
+      title={t('today.locked.title')}
+      message={t('today.locked.message')}
+    />
+  );
+}
+
+/** Only the most pressing of the day's questions, and none while the account is locked. */
+export function DayNotice({ athlete, day }: AthleteDay) {
+  const { t } = useTranslation();
+  const today = useToday(athlete.userId);
+  const [changingWake, setChangingWake] = useState(false);
+  const { wakeTime } = day.plan;
+  const first = spansOf(day.workouts)[0]?.workout;
+
+  const earlyStart = first && first.startTime < wakeTime && day.date >= today && (
+    <Banner
+      icon={AlarmClock}
+      title={t('today.earlyStart.title', { type: first.type })}
+      message={t('today.earlyStart.message', {
+        start: formatTime(first.startTime),
+        wake: formatTime(wakeTime),
+      })}
+      action={{ label: t('today.earlyStart.action'), onPress: () => setChangingWake(true) }}
+    />
+  );
+  const notices = [earlyStart];
+
+  return (
+    <>
+      {!isLocked(athlete) && notices.find(Boolean)}
+      <WakeTimeSheet
+        athlete={athlete}
+        day={day}
+        visible={changingWake}
+        onClose={() => setChangingWake(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useShowsPlate } from '../../state/useShowsPlate';
+import { WaterSection } from '../drinks/WaterSection';
+import { BreakfastPointer } from './BreakfastPointer';
+import { DayNotice, LockNotice } from './DayNotice';
+import { LeadSection } from './LeadSection';
+import { LoadedDay } from './LoadedDay';
+import { PackPointer } from './PackPointer';
+import { TargetHaptics } from './TargetHaptics';
+import { TargetsSection } from './TargetsSection';
+import { TimelineSection } from './TimelineSection';
+
+interface Props {
+  athleteId: string;
+  date: string;
+  onShowDate(date: string): void;
+}
+
+/** A day for whoever logs it: the athlete, or the parent of a child without a phone. */
+export function OwnDay({ athleteId, date, onShowDate }: Props) {
+  const plate = useShowsPlate(athleteId);
+  return (
+    <LoadedDay athleteId={athleteId} date={date}>
+      {shown => (
+        <>
+          <LockNotice athlete={shown.athlete} />
+          <LeadSection {...shown} plate={plate} onShowDate={onShowDate} />
+          <TargetsSection {...shown} plate={plate} />
+          <WaterSection {...shown} />
+          <DayNotice {...shown} />
+          <PackPointer athleteId={athleteId} date={date} />
+          <TimelineSection {...shown} plate={plate} />
+          <BreakfastPointer {...shown} />
+          <TargetHaptics key={date} day={shown.day} />
+        </>
+      )}
+    </LoadedDay>
+  );
+}

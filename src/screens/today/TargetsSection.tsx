@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { ageOn } from '@topoff/core/dates';
+import type { Nutrients } from '@topoff/core/nutrients';
+import { intakeOf } from '@topoff/core/progress/intake';
+import { plateOf } from '@topoff/core/progress/plate';
+import type { Day } from '@topoff/core/schemas/day';
+import { ADULT_AGE } from '@topoff/core/schemas/profile';
+import { memo } from 'react';
+import { Plate } from '../../components/today/Plate';
+import { Rings } from '../../components/today/Rings';
+import { TargetsCard } from '../../components/today/TargetsCard';
+import type { AthleteDay } from './LoadedDay';
+
+interface Options {
+  plate?: boolean;
+  readOnly?: boolean;
+}
+
+type TargetsProps = Options & Nutrients & Pick<Day, 'plan' | 'foodLogs'> & { minor: boolean };
+
+// Takes the totals as plain numbers, so that a glass of water doesn't redraw it.
+const Targets = memo(function ({ plan, foodLogs, minor, plate, readOnly, ...eaten }: TargetsProps) {
+  const navigation = useNavigation();
+  const openProgress = () => navigation.navigate('Progress', { athleteId: plan.athleteId });
+  return (
+    <TargetsCard kind={plan.kind} onOpenProgress={readOnly ? undefined : openProgress}>
+      {plate ? (
+        <Plate groups={plateOf(plan.meals, foodLogs)} />
+      ) : (
+        <Rings targets={plan} eaten={eaten} atLeast={minor} />
+      )}
+    </TargetsCard>
+  );
+});
+
+export function TargetsSection({ athlete, day, ...options }: AthleteDay & Options) {
+  const { kcal, carbG, proteinG, fatG } = intakeOf(day);
+  return (
+    <Targets
+      {...options}
+      {...{ kcal, carbG, proteinG, fatG }}
+      plan={day.plan}
+      foodLogs={day.foodLogs}
+      minor={ageOn(athlete.birthDate, day.date) < ADULT_AGE}
+    />
+  );
+}
