@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { wallClockAt } from '@topoff/core/dates';
+import { MS_PER_MINUTE, wallClockAt } from '@topoff/core/dates';
 
 export interface Clock {
   now(): Date;
@@ -11,5 +11,19 @@ export const MS_PER_DAY = 86_400_000;
 
 export const isoAfter = (now: Date, ms: number) => new Date(now.getTime() + ms).toISOString();
 
+const lastOffsets = new Map<string, { minute: number; offset: number }>();
+
+/** In minutes. Intl is slow and nearly every request asks, so an answer is kept for its minute. */
+export function utcOffsetIn(timeZone: string, now: Date): number {
+  const zone = timeZone.toLowerCase();
+  const minute = Math.floor(now.getTime() / MS_PER_MINUTE);
+  let last = lastOffsets.get(zone);
+  if (last?.minute !== minute) {
+    last = { minute, offset: tzOffset(zone, now) };
+    lastOffsets.set(zone, last);
+  }
+  return last.offset;
+}
+
 export const wallClockIn = (timeZone: string, now: Date) =>
-  wallClockAt(now.getTime(), tzOffset(timeZone, now));
+  wallClockAt(now.getTime(), utcOffsetIn(timeZone, now));

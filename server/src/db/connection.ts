@@ -21,7 +21,9 @@ export interface DatabaseOptions {
 }
 
 const CONNECT_TIMEOUT_MS = 10_000;
-const QUERY_TIMEOUT_MS = 60_000;
+const QUERY_TIMEOUT_MS = 30_000;
+/** Frees the locks of a process that vanished in the middle of a transaction. */
+const ABANDONED_AFTER_MS = 60_000;
 
 /** SQLSTATE classes: connection lost, out of resources, shut down; and a demoted primary. */
 const OUTAGE_CODE = /^(08|53|57|25006)/;
@@ -75,12 +77,16 @@ function forKysely(client: PoolClient): PostgresPoolClient {
   };
 }
 
-export function connect({ url, poolSize, logger }: DatabaseOptions): Db {
+export function connect(
+  { url, poolSize, logger }: DatabaseOptions,
+  queryTimeoutMs = QUERY_TIMEOUT_MS,
+): Db {
   const pool = new Pool({
     connectionString: withDefaultUser(url),
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
     keepAlive: true,
     application_name: 'topoff',
     // Compiling a query takes longer than any of ours runs.

@@ -1,5 +1,5 @@
 import { Migrator, type Migration } from 'kysely';
-import type { Db } from './connection';
+import { connect, type DatabaseOptions } from './connection';
 import { journal } from './migrations/001_journal';
 import { people } from './migrations/002_people';
 import { staff } from './migrations/003_staff';
@@ -10,10 +10,14 @@ const MIGRATIONS: Record<string, Migration> = {
   '003_staff': staff,
 };
 
+const NO_TIMEOUT = 0;
+
 /** Kysely runs them in one transaction under an advisory lock, so processes can start together. */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(options: DatabaseOptions): Promise<void> {
+  const db = connect(options, NO_TIMEOUT);
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  await db.destroy();
   if (error) {
     throw error;
   }

@@ -62,13 +62,8 @@ const repositoriesOn = (db: Db): Repositories => ({
 
 /** Connects and migrates. */
 export async function openPostgresStore(options: DatabaseOptions): Promise<Store> {
+  await migrate(options);
   const db = connect(options);
-  try {
-    await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
   return {
     ...repositoriesOn(db),
     async transaction(work) {

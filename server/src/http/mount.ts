@@ -50,7 +50,8 @@ export function createApi(app: FastifyInstance, context: Context): Api {
           throw request.validationError;
         }
         const { params, query, body } = request;
-        reply.code(successStatusOf(route));
+        // A phone's HTTP cache would otherwise keep health data past a sign-out or an unlink.
+        reply.code(successStatusOf(route)).header('cache-control', 'no-store');
         return handle({ ...caller, params, query, body, request, reply } as Call<typeof route>);
       },
     });

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { tzOffset } from '@date-fns/tz';
 import { wallClockAt } from '@topoff/core/dates';
 import { basisOn, revisedBases } from '@topoff/core/journal/bases';
 import { statusOf } from '@topoff/core/journal/profile';
 import { isStaff, type Actor } from '@topoff/core/permissions';
 import type { Athlete, PlanFacts } from '@topoff/core/schemas/profile';
+import { utcOffsetIn } from '../clock';
 import type { Context } from '../context';
 import type { AthleteRecord } from '../store/athletes';
 import type { Repositories } from '../store/store';
@@ -14,7 +14,7 @@ export function athleteOf(
   { profile, email, hasParent, ...record }: AthleteRecord,
   now: Date,
 ): Athlete {
-  const utcOffsetMin = tzOffset(profile.timeZone, now);
+  const utcOffsetMin = utcOffsetIn(profile.timeZone, now);
   const today = wallClockAt(now.getTime(), utcOffsetMin).date;
   return {
     ...profile,

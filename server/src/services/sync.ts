@@ -1,9 +1,9 @@
-import { tzOffset } from '@date-fns/tz';
 import type { BodyOf } from '@topoff/core/api/route';
 import type { sync } from '@topoff/core/api/sync';
 import { wallClockAt } from '@topoff/core/dates';
 import { statusOf } from '@topoff/core/journal/profile';
 import type { AthleteFile, JournalUpdate, SyncReply } from '@topoff/core/schemas/sync';
+import { utcOffsetIn } from '../clock';
 import type { Context } from '../context';
 import type { JournalHead } from '../store/journals';
 import type { Repositories } from '../store/store';
@@ -34,7 +34,7 @@ async function updateOf(
 ): Promise<JournalUpdate | undefined> {
   const { athleteId, epoch } = head;
   const now = clock.now();
-  const utcOffsetMin = tzOffset(head.timeZone, now);
+  const utcOffsetMin = utcOffsetIn(head.timeZone, now);
   const today = wallClockAt(now.getTime(), utcOffsetMin).date;
   const status = statusOf(head.birthDate, today, head.hasParent);
   const standing = sha256([utcOffsetMin, status, head.managed, head.displayName].join()).slice(

@@ -1,13 +1,17 @@
 import { signIn, signOut } from '@topoff/core/api/auth';
 import { getDay } from '@topoff/core/api/days';
+import { addGoal } from '@topoff/core/api/goals';
+import { addDrinkLog, addFoodLog, saveFood } from '@topoff/core/api/logs';
+import { editProfile } from '@topoff/core/api/profile';
 import { addWorkout } from '@topoff/core/api/workouts';
 import { concernsAthlete } from '@topoff/core/permissions';
-import { WORKOUT } from '../../test-utils/journal';
-import { addLink, TODAY } from '../../test-utils/stores';
+import { SERVING, WORKOUT } from '../../test-utils/journal';
+import { addLink, NOW, PROFILE, TODAY } from '../../test-utils/stores';
 import { setUpTestApp } from '../../test-utils/testApp';
 
 const t = setUpTestApp({ limitFactor: Infinity });
 const BAD_VALUES = ['a\0b', '\ud800', '2027-02-30', 'x'.repeat(5000), -1e300, [[]], { a: {} }];
+const EDGE_VALUES = [null, '', 0, 1.5, '1900-01-01', '2199-12-31', '__proto__', '"{a,b}\\'];
 
 let sam;
 let people;
@@ -57,6 +61,46 @@ test('no route answers bad input with a server error', async () => {
     );
   }
   expect(failures).toEqual([]);
+});
+
+/** Copies of a body with one value, at any depth, replaced. */
+const spoiled = body =>
+  Object.entries(body).flatMap(([key, good]) => {
+    const inner = good?.constructor === Object ? spoiled(good) : [];
+    return [...BAD_VALUES, ...EDGE_VALUES, ...inner].map(value => ({ ...body, [key]: value }));
+  });
+
+const LOG = { date: TODAY, madeOn: TODAY, loggedAt: NOW };
+
+test.each([
+  {
+    route: addFoodLog,
+    good: { ...LOG, slot: 'lunch', slotKey: 'lunch', mealId: null, servings: 1, serving: SERVING },
+  },
+  { route: addDrinkLog, good: { ...LOG, beverageId: 'water', volumeMl: 250 } },
+  { route: saveFood, good: { food: { id: 'bar', kind: 'food', serving: SERVING } } },
+  {
+    route: addWorkout,
+    good: { ...WORKOUT, durationMin: 10, madeOn: TODAY, repeat: { weekdays: [3], until: TODAY } },
+  },
+  {
+    route: addGoal,
+    good: { metric: 'protein_g', target: 90, period: 'daily', startDate: TODAY, endDate: null },
+  },
+  { route: editProfile, good: { ...PROFILE, madeOn: TODAY } },
+])('one bad value breaks neither $route.path nor the day', async ({ route, good }) => {
+  const sender = route === addGoal ? people[1] : sam;
+  const statuses = [];
+  for (const body of [good, ...spoiled(good)]) {
+    const response = await t.send(sender, route, {
+      params: { id: sam.id },
+      body: { id: `id${statuses.length}`, ...body },
+    });
+    statuses.push(response.statusCode);
+  }
+  expect(statuses[0]).toBeLessThan(300);
+  expect(Math.max(...statuses)).toBeLessThan(500);
+  await t.call(sam, getDay, { params: paramsOf(getDay) });
 });
 
 test('every route on an athlete turns away strangers and anonymous callers', async () => {
