@@ -2,6 +2,7 @@ import { nutrientsOf } from '../nutrients';
 import { keyForAssigned } from '../plan/slotKeys';
 import type { Catalog } from '../schemas/catalog';
 import type { DayRecord } from '../schemas/day';
+import type { Helping } from '../schemas/logs';
 import { helpingOf, itemsById, type CatalogHelping } from './catalogItems';
 import type { Occasion, PlannedDay } from './occasions';
 import { bestPlate, type Plate } from './plates';
@@ -116,4 +117,15 @@ export function alternativesFor(
   const showing = ({ mealId }: Alternative) => slot.mealIds.includes(mealId);
   const next = swappedPlate(slot, day) ? ranked.findIndex(showing) + 1 : 0;
   return [...ranked.slice(next), ...ranked.slice(0, next)].filter(other => !showing(other));
+}
+
+/** The helpings that no log stands for yet. Over 3 servings of a meal come as two, and need two logs. */
+export function leftToLog(
+  helpings: readonly CatalogHelping[],
+  logs: readonly Helping[],
+): CatalogHelping[] {
+  return helpings.filter(({ mealId }, index) => {
+    const countIn = (some: readonly Helping[]) => some.filter(one => one.mealId === mealId).length;
+    return countIn(helpings.slice(0, index)) >= countIn(logs);
+  });
 }

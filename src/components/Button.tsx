@@ -4,7 +4,7 @@ import { Icon, type IconShape } from './icons/Icon';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useSinglePress } from './useSinglePress';
+import { DOUBLE_TAP_MS, useSinglePress } from './useSinglePress';
 
 const INKS = {
   primary: 'onMint',
@@ -12,8 +12,6 @@ const INKS = {
   danger: 'danger',
   quiet: 'mint',
 } as const satisfies Record<string, ColorName>;
-
-const DOUBLE_TAP_MS = 400;
 
 interface Props {
   label: string;

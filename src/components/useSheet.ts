@@ -1,10 +1,11 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useId, useState } from 'react';
 
 /**
  * The state of a sheet that is opened about something. The subject stays while the sheet slides
  * away, and `key` changes at each opening, so that a form keyed by it starts afresh.
  */
 export function useSheet<Subject>() {
+  const id = useId();
   const [state, setState] = useState<{ subject?: Subject; visible: boolean; key: number }>({
     visible: false,
     key: 0,
@@ -16,7 +17,7 @@ export function useSheet<Subject>() {
   const onClose = useCallback(() => setState(old => ({ ...old, visible: false })), []);
   return {
     subject: state.subject,
-    key: state.key,
+    key: `${id}${state.key}`,
     open,
     props: { visible: state.visible, onClose },
   };

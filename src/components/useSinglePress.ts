@@ -2,6 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { errorText } from '../i18n/errorText';
 import { useToast } from './useToast';
 
+export const DOUBLE_TAP_MS = 400;
+
 /**
  * Ignores presses while an async handler runs, and shows a failure that the handler left uncaught.
  * A save on the phone is over before a double tap is, so `restMs` ignores them for that much longer.

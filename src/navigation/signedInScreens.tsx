@@ -6,6 +6,8 @@ import { AddWorkoutScreen } from '../screens/schedule/AddWorkoutScreen';
 import { AthleteScheduleScreen } from '../screens/schedule/AthleteScheduleScreen';
 import { EditWorkoutScreen } from '../screens/schedule/EditWorkoutScreen';
 import { ChildTodayScreen } from '../screens/today/ChildTodayScreen';
+import { MealDetailScreen } from '../screens/meals/MealDetailScreen';
+import { MyFoodsScreen } from '../screens/myFoods/MyFoodsScreen';
 import { RoleTabs } from './RoleTabs';
 import { RootStack } from './stack';
 
@@ -18,6 +20,8 @@ export const signedInScreens = (
     <RootStack.Screen name="LogDrink" component={LogDrinkScreen} />
 
     {/* Food */}
+    <RootStack.Screen name="MealDetail" component={MealDetailScreen} />
+    <RootStack.Screen name="MyFoods" component={MyFoodsScreen} />
 
     {/* Training */}
     <RootStack.Screen name="AthleteSchedule" component={AthleteScheduleScreen} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/tokens';
 import { ProgressBar } from '../ProgressBar';
-import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 
@@ -14,18 +14,21 @@ interface Props {
   target: string;
 }
 
+/** Two fit across a wrapping Row. */
 export function AmountBar({ label, color, progress, eaten, target }: Props) {
   const { t } = useTranslation();
   const amount = eaten === null ? target : t('meals.targets.progress', { eaten, target });
   return (
-    <Stack gap="xs">
-      <Row gap="none" justify="space-between" wrap>
+    <Stack gap="xs" style={styles.half}>
+      <Stack gap="none">
         <Text variant="caption" color="soft">
           {label}
         </Text>
-        <Text variant="captionStrong">{amount}</Text>
-      </Row>
+        <Text variant="strong">{amount}</Text>
+      </Stack>
       <ProgressBar thin label={label} valueText={amount} progress={progress} color={color} />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ half: { width: '47%' } });

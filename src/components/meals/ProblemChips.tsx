@@ -6,12 +6,13 @@ import { problemText } from './wording';
 
 export function ProblemChips({ problems }: { problems: readonly Problem[] }) {
   if (problems.length === 0) return null;
+  const distinct = new Map(problems.map(problem => [problemText(problem), problem]));
   return (
     <Row gap="xs" wrap>
-      {problems.map(problem => (
+      {[...distinct].map(([label, problem]) => (
         <Chip
-          key={problemText(problem)}
-          label={problemText(problem)}
+          key={label}
+          label={label}
           icon={TriangleAlert}
           color={problem.kind === 'allergen' ? 'danger' : 'warning'}
         />

@@ -1,5 +1,6 @@
 import { Pill } from '../Pill';
 import { Row } from '../Row';
+import { capitalized } from './wording';
 
 interface Props {
   tags: readonly string[];
@@ -7,7 +8,7 @@ interface Props {
   centered?: boolean;
 }
 
-const wordsOf = (tag: string) => tag.charAt(0).toUpperCase() + tag.slice(1).replace(/-/g, ' ');
+const wordsOf = (tag: string) => capitalized(tag.replace(/-/g, ' '));
 
 export function TagPills({ tags, onSearch, centered }: Props) {
   return (

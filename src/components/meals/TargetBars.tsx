@@ -2,7 +2,7 @@ import type { Nutrients } from '@topoff/core/nutrients';
 import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
 import { nutrientColors } from '../../theme/tokens';
-import { Stack } from '../Stack';
+import { Row } from '../Row';
 import { AmountBar } from './AmountBar';
 import { MACROS } from './NutrientChips';
 
@@ -16,7 +16,7 @@ interface Props {
 
 export function TargetBars({ target, eaten }: Props) {
   return (
-    <Stack>
+    <Row gap="md" align="flex-end" justify="space-between" wrap>
       {NUTRIENTS.map(key => (
         <AmountBar
           key={key}
@@ -27,6 +27,6 @@ export function TargetBars({ target, eaten }: Props) {
           target={formatNutrient(key, target[key])}
         />
       ))}
-    </Stack>
+    </Row>
   );
 }

@@ -18,3 +18,5 @@ export function amountText({ servings, serving: { servingDesc } }: Helping): str
     ? servingDesc
     : t('meals.amount', { servings: formatServings(servings), serving: servingDesc });
 }
+
+export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);

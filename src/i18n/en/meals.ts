@@ -39,6 +39,64 @@ export const meals = {
   logged_one: '{{name}} logged',
   logged_other: '{{count}} items logged',
 
+  when: '{{day}} · {{time}}',
+  whose: '{{name}} · {{when}}',
+  usualTime: 'Spaced out from waking at {{time}}',
+  future: 'You can log this when the day comes.',
+
+  menu: {
+    suggested: 'Suggested',
+    swapped: 'Swapped in',
+    assigned: 'Meal plan',
+    assignedBy: 'Assigned by {{name}}',
+    log: 'Log it',
+    logRest: 'Log the rest',
+    done: 'Logged',
+    noneTitle: 'No suggestion for this meal',
+    none: 'Nothing on our menu suits every allergy and diet here. The food groups show what to aim for.',
+  },
+
+  again: {
+    label: 'Have it again',
+    yesterday: 'Same as yesterday',
+    dayBefore: 'Same as the day before',
+    more: 'See all',
+  },
+
+  log: {
+    label: 'Logged',
+    none: 'Nothing logged yet.',
+    byParent: 'Logged by a parent',
+    delete: 'Delete {{name}}',
+    deleted: '{{name}} deleted',
+    moved: 'Moved to {{meal}}',
+    meal: 'Meal',
+    mealAt: '{{meal}}, {{time}}',
+  },
+
+  portion: {
+    servings: 'Servings',
+    oneServing: 'One serving: {{serving}}',
+    contains: 'Contains {{contents}}.',
+    containsNone: 'No major allergens are listed.',
+    containsUnknown: "We don't know what's in this.",
+  },
+
+  quickAdd: {
+    title: 'Quick add',
+    name: 'What was it?',
+    amount: 'How much did you have?',
+    amounts: {
+      bites: 'A few bites',
+      half: 'Half a meal',
+      whole: 'A whole meal',
+      more: 'Seconds too',
+    },
+    groups: 'What was on the plate?',
+    estimated: 'about 1 meal, by eye',
+    unchecked: "We can't check this for allergies or diets, so check the packet.",
+  },
+
   swap: {
     action: 'Swap',
     title: 'Pick another',
@@ -57,6 +115,12 @@ export const meals = {
     label: 'Search foods',
     nothing: 'No match',
     tryTags: 'Try another word, or one of these.',
+    placeholder: 'Search foods and drinks',
     add: 'Add {{name}}',
+    frequent: 'Frequent',
+    recent: 'Recent',
+    glass: '1 glass ({{volume}})',
+    done_one: 'Done · {{count}} item',
+    done_other: 'Done · {{count}} items',
   },
 } as const;

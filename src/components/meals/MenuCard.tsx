@@ -1,0 +1,50 @@
+import type { MenuSlot } from '@topoff/core/food/menu';
+import { nutrientsOf } from '@topoff/core/nutrients';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../Banner';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { HelpingLines } from './HelpingLines';
+import { MealCard } from './MealCard';
+import { NutrientChips } from './NutrientChips';
+import { amountText } from './wording';
+
+interface Props {
+  slot: MenuSlot;
+  assignedBy: string | null;
+  lead: boolean;
+  plate: boolean;
+  children?: ReactNode;
+}
+
+export function MenuCard({ slot, assignedBy, lead, plate, children }: Props) {
+  const { t } = useTranslation();
+  const [main, ...sides] = slot.helpings;
+  if (!main) return <Banner title={t('meals.menu.noneTitle')} message={t('meals.menu.none')} />;
+  const why =
+    slot.source === 'assigned'
+      ? assignedBy && t('meals.menu.assignedBy', { name: assignedBy })
+      : t(`meals.reasons.${slot.reason}`);
+
+  return (
+    <MealCard testID="meal-menu" lead={lead} label={t(`meals.menu.${slot.source}`)}>
+      <Stack gap="xs">
+        <Text variant={lead ? 'heading' : 'subheading'} role="heading">
+          {main.serving.name}
+        </Text>
+        <Text variant="caption" color="soft">
+          {amountText(main)}
+        </Text>
+      </Stack>
+      {sides.length > 0 && <HelpingLines helpings={sides} />}
+      {!plate && <NutrientChips nutrients={nutrientsOf(slot.helpings)} />}
+      {why ? (
+        <Text variant="captionStrong" color="mint">
+          {why}
+        </Text>
+      ) : null}
+      {children}
+    </MealCard>
+  );
+}

@@ -1,0 +1,98 @@
+import type { FoodOption } from '@topoff/core/food/options';
+import { scaleNutrients, waterIn } from '@topoff/core/nutrients';
+import type { Serving } from '@topoff/core/schemas/logs';
+import type { Units } from '@topoff/core/units';
+import Droplet from 'lucide-react-native/icons/droplet';
+import { useState, type ReactNode } from 'react';
+import { formatPortion, formatVolume } from '../../i18n/formatAmounts';
+import { t } from '../../i18n/i18n';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
+import { Sheet } from '../Sheet';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { NutrientChips } from './NutrientChips';
+import { ProblemChips } from './ProblemChips';
+import { ServingsStepper } from './ServingsStepper';
+
+interface Props {
+  visible: boolean;
+  option: FoodOption;
+  plate: boolean;
+  units: Units;
+  saveLabel: string;
+  danger?: boolean;
+  onSave(servings: number): unknown;
+  onClose(): void;
+  /** More fields, under the amount. */
+  children?: ReactNode;
+}
+
+function contentsText(contains: Serving['contains']): string {
+  if (contains === null) return t('meals.portion.containsUnknown');
+  if (contains.length === 0) return t('meals.portion.containsNone');
+  const contents = contains.map(content => t(`common.allergens.${content}`)).join(', ');
+  return t('meals.portion.contains', { contents: contents.toLowerCase() });
+}
+
+export function PortionSheet({
+  option,
+  plate,
+  units,
+  saveLabel,
+  danger,
+  onSave,
+  children,
+  ...sheet
+}: Props) {
+  const { serving } = option.helping;
+  const [servings, setServings] = useState(option.helping.servings);
+  const waterMl = waterIn({ serving, servings });
+
+  return (
+    <Sheet
+      {...sheet}
+      title={serving.name}
+      footer={
+        <Button
+          variant={danger ? 'danger' : 'primary'}
+          label={saveLabel}
+          onPress={() => onSave(servings)}
+        />
+      }
+    >
+      <ProblemChips problems={option.conflicts} />
+      <ServingsStepper
+        label={t('meals.portion.servings')}
+        hint={
+          serving.servingDesc && t('meals.portion.oneServing', { serving: serving.servingDesc })
+        }
+        value={servings}
+        onChange={setServings}
+      />
+      <Stack gap="xs">
+        {!plate && <NutrientChips nutrients={scaleNutrients(serving, servings)} />}
+        <Row gap="xs" wrap>
+          {serving.foodGroups.map(({ group, amount, unit }) => (
+            <Chip
+              key={group}
+              label={`${t(`common.foodGroups.${group}`)} ${formatPortion({ amount: amount * servings, unit })}`}
+            />
+          ))}
+          {waterMl !== null && (
+            <Chip
+              icon={Droplet}
+              color="water"
+              label={t('meals.addsWater', { amount: formatVolume(waterMl, units) })}
+            />
+          )}
+        </Row>
+      </Stack>
+      {children}
+      <Text variant="caption" color="secondary">
+        {contentsText(serving.contains)} {t('meals.checkPacket')}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { ageOn } from '@topoff/core/dates';
+import { hasRestrictions } from '@topoff/core/food/restrictions';
+import { ADULT_AGE } from '@topoff/core/schemas/profile';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Icon } from '../../components/icons/Icon';
+import { Loaded } from '../../components/Loaded';
+import { MealTargetsCard } from '../../components/meals/MealTargetsCard';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { placementText } from '../../components/today/placementText';
+import { formatTime } from '../../i18n/formatDates';
+import { useCatalog } from '../../state/useCatalog';
+import { usePermissions } from '../../state/usePermissions';
+import { SyncNotices } from '../sync/SyncNotices';
+import { LockNotice } from '../today/DayNotice';
+import { AgainSection } from './AgainSection';
+import { LoggedSection } from './LoggedSection';
+import { MenuSection } from './MenuSection';
+import type { OpenMeal } from './openMeal';
+import type { MealLogger } from './useMealLogger';
+
+interface Props {
+  open: OpenMeal;
+  logger: MealLogger;
+  onSearch(): void;
+}
+
+export function OverviewSection({ open, logger, onSearch }: Props) {
+  const { t } = useTranslation();
+  const { athlete, day, today, meal, logs, plate, canLog } = open;
+  const mayLog = usePermissions({ athleteId: athlete.userId }).can('log');
+  const catalog = useCatalog();
+  // Settled on arrival, so that the cards don't trade places under a thumb that is logging.
+  const [started] = useState(logs.length > 0);
+  const future = day.date > today;
+  const minor = ageOn(athlete.birthDate, day.date) < ADULT_AGE;
+  const usualTime = t('meals.usualTime', { time: formatTime(day.plan.wakeTime) });
+
+  const menu = (
+    <Loaded from={catalog} heights={[220]}>
+      {() => <MenuSection open={open} logger={logger} lead={!started} />}
+    </Loaded>
+  );
+  const progress = (
+    <>
+      <MealTargetsCard dealt={open} lead={started} minor={minor} plate={plate} />
+      {!future && <LoggedSection open={open} />}
+    </>
+  );
+
+  return (
+    <>
+      <SyncNotices />
+      <LockNotice athlete={athlete} />
+      {future && mayLog && <Banner message={t('meals.future')} />}
+      <Row>
+        <Icon icon={Clock} color="secondary" size={15} />
+        <Text variant="caption" color="soft">
+          {placementText(meal, day.workouts) ?? usualTime}
+        </Text>
+      </Row>
+      {started ? progress : menu}
+      {canLog && catalog.data && (
+        <AgainSection open={open} catalog={catalog.data} logger={logger} onSeeAll={onSearch} />
+      )}
+      {started ? menu : progress}
+      {hasRestrictions(athlete) && (
+        <Text variant="caption" color="secondary">
+          {t('meals.checkPacket')}
+        </Text>
+      )}
+    </>
+  );
+}
