@@ -2,6 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../e2e/support/findChromium';
 
 const root = join(__dirname, '..');
 const androidRes = join(root, 'android/app/src/main/res');
@@ -45,7 +46,7 @@ function vectorDrawable(outline: string, color: string, sizeDp: number, crop: nu
 
 async function main() {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
   try {
     const page = await browser.newPage();
