@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { setHourCycle } from '../../src/i18n/formatDates';
 import type { Adapters } from '../../src/services/adapters';
 import { FakeBilling } from '../FakeBilling';
 import { createConnection } from './connection';
@@ -16,6 +17,7 @@ export function createBrowserAdapters(phone: string): Adapters {
   const connection = createConnection(settings);
   // The preview's server passes the API's routes on.
   const apiUrl = location.origin;
+  setHourCycle(settings.get('twelveHour') ? 12 : 24);
 
   return {
     ...connection,

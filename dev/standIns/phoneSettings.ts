@@ -1,4 +1,4 @@
-export type PhoneSetting = 'token' | 'airplane' | 'permission' | 'scheduled';
+export type PhoneSetting = 'token' | 'airplane' | 'twelveHour' | 'permission' | 'scheduled';
 
 /** Each simulated phone has a name, which keeps its data apart from the others'. */
 export const FIRST_PHONE = 'first';

@@ -15,6 +15,7 @@ interface PhoneOptions {
   viewport?: ViewportSize;
   timezoneId?: string;
   notifications?: NotificationPermission;
+  twelveHour?: boolean;
   path?: string;
 }
 
@@ -63,10 +64,11 @@ export const test = base.extend<Fixtures, { demoData: boolean; backend: Backend 
     await provide(
       async (
         person,
-        { notifications = 'unasked', path = `/?phone=${FIRST_PHONE}`, ...device } = {},
+        { notifications = 'unasked', twelveHour, path = `/?phone=${FIRST_PHONE}`, ...device } = {},
       ) => {
         const localStorage = [
           { name: settingKey(FIRST_PHONE, 'permission'), value: notifications },
+          ...(twelveHour ? [{ name: settingKey(FIRST_PHONE, 'twelveHour'), value: 'on' }] : []),
           ...(person ? [{ name: settingKey(FIRST_PHONE, 'token'), value: person.token }] : []),
         ];
         const origins = [{ origin: backend.previewUrl, localStorage }];

@@ -42,9 +42,19 @@ export function formatWeekdays(weekdays: readonly number[]): string {
     : weekdays.map(name).join(', ');
 }
 
+let hourCycle: 12 | 24 = 24;
+
+/** An entry point passes on the phone's own setting. */
+export function setHourCycle(hours: typeof hourCycle) {
+  hourCycle = hours;
+}
+
 /** Takes `HH:mm` or minutes after midnight. */
 export function formatTime(time: string | number): string {
-  return toTime(typeof time === 'string' ? toMinute(time) : time);
+  const clock = toTime(typeof time === 'string' ? toMinute(time) : time);
+  if (hourCycle === 24) return clock;
+  const hour = Number(clock.slice(0, 2));
+  return t(hour < 12 ? 'units.am' : 'units.pm', { time: `${hour % 12 || 12}${clock.slice(2)}` });
 }
 
 export function formatTimeRange(start: string, durationMin: number): string {

@@ -1,4 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { uses24HourClock } from 'react-native-localize';
+import { setHourCycle } from '../i18n/formatDates';
 import type { Adapters } from '../services/adapters';
 import { createBilling } from './billing';
 import { clock } from './clock';
@@ -15,6 +17,7 @@ import { tokenVault } from './tokenVault';
 /** Call once, at the top of an entry file: Android delivers notification events with no screen mounted. */
 export function createNativeAdapters(serverAddress: string): Adapters {
   const apiUrl = serverAddress.replace(/\/$/, '');
+  setHourCycle(uses24HourClock() ? 24 : 12);
   return {
     apiUrl,
     fetch,

@@ -31,6 +31,11 @@ export function Workbench() {
             <Panel title="Devices">
               <Switch label="Second phone" on={both} onChange={setBoth} />
               <Switch label="Tablet size" on={tablet} onChange={setTablet} />
+              <Switch
+                label="12-hour clock"
+                on={first.twelveHour}
+                onChange={on => [first, second].forEach(phone => phone.setTwelveHour(on))}
+              />
             </Panel>
             <FaultsPanel />
             <MailPanel />

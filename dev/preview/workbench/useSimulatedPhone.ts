@@ -5,6 +5,7 @@ export function useSimulatedPhone(name: string, label: string) {
   const settings = phoneSettings(name);
   const [airplane, setAirplane] = useState(settings.get('airplane') !== null);
   const [starts, setStarts] = useState(0);
+  const restart = () => setStarts(count => count + 1);
   return {
     name,
     label,
@@ -14,12 +15,17 @@ export function useSimulatedPhone(name: string, label: string) {
       settings.set('airplane', on ? 'on' : null);
       setAirplane(on);
     },
-    restart: () => setStarts(count => count + 1),
+    twelveHour: settings.get('twelveHour') !== null,
+    setTwelveHour(on: boolean) {
+      settings.set('twelveHour', on ? 'on' : null);
+      restart();
+    },
+    restart,
     /** The app finds the token in its vault, as it would after an earlier sign-in. */
     restartWith(token: string) {
       settings.set('token', token);
       settings.set('scheduled', null);
-      setStarts(count => count + 1);
+      restart();
     },
   };
 }

@@ -21,6 +21,7 @@ import {
   formatTime,
   formatTimeRange,
   formatWeekday,
+  setHourCycle,
 } from '../formatDates';
 
 test('numbers are rounded and grouped, and zero has no sign', () => {
@@ -74,6 +75,13 @@ test.each([
   ['2027-03-12', 'Fri, Mar 12'],
 ])('on the day of a clock change, %s is "%s"', (date, text) => {
   expect(formatDay(date, '2027-03-14')).toBe(text);
+});
+
+test('times on a phone set to twelve hours', () => {
+  setHourCycle(12);
+  const times = ['00:30', '07:05', '12:00', '16:00'].map(formatTime);
+  setHourCycle(24);
+  expect(times.join().replaceAll('\u00a0', ' ')).toBe('12:30 am,7:05 am,12:00 pm,4:00 pm');
 });
 
 test('dates, weekdays and times', () => {

@@ -18,6 +18,8 @@ export const units = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  am: '{{time}}\u00a0am',
+  pm: '{{time}}\u00a0pm',
   range: '{{from}}–{{to}}',
   everyDay: 'Every day',
   justNow: 'just now',
