@@ -73,7 +73,5 @@ export const mealPlanReportSchema = z.object({
   skippedDays: z.number(),
   /** Once for each athlete and meal, by name. */
   conflicts: z.array(planConflictSchema),
-  /** Left out, since they have no targets yet. */
-  withoutProfile: z.array(namedAthleteSchema),
 });
 export type MealPlanReport = z.infer<typeof mealPlanReportSchema>;

@@ -18,7 +18,7 @@ const weekDaySchema = z.object({
 });
 export type WeekDay = z.infer<typeof weekDaySchema>;
 
-/** The members who have a profile, by name, each with a day for each of `dates`. */
+/** The members whom the reader may see, by name, each with a day for each of `dates`. */
 export const teamWeekSchema = listOf(
   namedAthleteSchema.extend({ days: z.array(weekDaySchema) }),
 ).extend({ teamName: z.string(), dates: z.array(z.string()) });

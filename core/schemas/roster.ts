@@ -12,7 +12,7 @@ export const rosterRowSchema = namedAthleteSchema.extend({
   minor: z.boolean(),
   managed: z.boolean(),
   locked: z.boolean(),
-  // The rest is 0 or null until there is a profile, and while the account is locked.
+  // The rest is 0 or null while the account is locked.
   kcalPct: z.number(),
   waterPct: z.number(),
   lastLogAt: z.string().nullable(),

@@ -21,6 +21,5 @@ export function sendTimeOf(sendAt: string | undefined, now: string): string {
   return aheadMs > 0 ? new Date(at).toISOString() : now;
 }
 
-/** An athlete who hasn't given a birth date yet may be a child. */
 export const sharedWithParents = (from: Role, { age, managed }: Pick<Subject, 'age' | 'managed'>) =>
-  isStaff(from) && (managed || age === null || age < ADULT_AGE);
+  isStaff(from) && (managed || (age ?? 0) < ADULT_AGE);

@@ -29,7 +29,7 @@ export function followRepository(db: MemoryDatabase): FollowRepository {
       .map(row => row.teamId)
       .filter(teamId => teamPeople.get(keyOf(teamId, 'staffIds', supervisorId)))
       .sort(),
-    rev: athletes.get(athleteId)?.rev ?? null,
+    rev: athletes.get(athleteId)?.rev ?? 0,
   });
 
   const entriesWhere = (matches: (link: LinkRecord) => boolean) =>

@@ -3,7 +3,7 @@ import type { LogKind, LogRepository, LogsByKind } from '../../server/src/store/
 import { ATHLETES } from './athletes';
 import { keyOf, type MemoryDatabase } from './database';
 import { touchDay } from './days';
-import { byText, LOGS, type LogRow } from './journalTables';
+import { byText, isInSpan, LOGS, type LogRow } from './journalTables';
 
 const logOf = ({ entry, loggedBy }: LogRow) => entry && { ...entry, loggedBy };
 
@@ -56,5 +56,7 @@ export function logRepository(db: MemoryDatabase): LogRepository {
     },
     remove: async (kind, athleteId, id) => write(kind, athleteId, id, null),
     countOn: async day => countOn(day),
+    countIn: async spans =>
+      table.filter(({ entry }) => entry && spans.some(span => isInSpan(span, entry))).length,
   };
 }

@@ -2,8 +2,9 @@ import type { User } from '@topoff/core/schemas/user';
 import type { AccessRepository, SessionFacts, SubjectFacts } from '../store/access';
 import { prepared, type Db } from './connection';
 
+// Asked of many athletes at once, `exists` would be planned as a scan of every link.
 export const hasParentSql = (athleteId: string) =>
-  `exists (select from links where athlete_id = ${athleteId} and kind = 'parent' and status = 'active')`;
+  `(select count(*) > 0 from links where athlete_id = ${athleteId} and kind = 'parent' and status = 'active')`;
 
 const subjectsSql = (actorId: string, whichIds: string) => `
   select json_build_object(

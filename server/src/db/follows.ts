@@ -21,17 +21,23 @@ const selectSessionRevs = prepared<SessionRevs>(`
   from sessions join users on users.id = user_id
   where token_hash = any($1) and expires_at > $2`);
 
+// `limit 1` keeps PostgreSQL from scanning every user, so the cost follows the roster's size.
 const entriesWhere = (condition: string) =>
   prepared<RosterEntry>(`
-    select link.id as link_id, supervisor_id, athlete_id, display_name, athletes.rev,
-      email is null as managed, ${hasParentSql('link.athlete_id')} as has_parent,
-      to_json(array(
-        select team_id from team_members join team_staff using (team_id)
-        where athlete_id = link.athlete_id and user_id = supervisor_id order by 1
-      )) as team_ids
+    with memberships as materialized (
+      select supervisor_id, athlete_id, json_agg(team_id order by team_id) as team_ids
+      from team_staff staff (team_id, supervisor_id) join team_members using (team_id)
+      where ${condition} group by 1, 2
+    )
+    select link.id as link_id, supervisor_id, athlete_id, athlete.*,
+      (select rev from athletes where user_id = athlete_id),
+      ${hasParentSql('link.athlete_id')} as has_parent,
+      coalesce(memberships.team_ids, '[]') as team_ids
     from links link
-    join users on users.id = athlete_id
-    left join athletes on user_id = athlete_id
+    left join memberships using (supervisor_id, athlete_id)
+    cross join lateral (
+      select display_name, email is null as managed from users where id = athlete_id limit 1
+    ) athlete
     where status = 'active' and ${condition}
     order by lower(display_name), athlete_id`);
 

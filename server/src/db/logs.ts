@@ -2,7 +2,7 @@ import { waterOf } from '@topoff/core/progress/intake';
 import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
 import type { LogKind, LogRepository, LogsByKind } from '../store/logs';
 import { prepared, type Db } from './connection';
-import { TOUCH_CHANGED } from './days';
+import { SPANS, TOUCH_CHANGED } from './days';
 
 /** The `entry` and `logged_by` columns. */
 export type LogPair<Log> = [entry: Log, loggedBy: string | null];
@@ -72,6 +72,10 @@ const countLogs = prepared<{ count: number }>(
   'select count(*) from logs where athlete_id = $1 and date = $2',
 );
 
+const countLogsInSpans = prepared<{ count: number }>(`
+  select count(*) from ${SPANS} join logs using (athlete_id)
+  where date between span.from_date and span.to_date`);
+
 export const logRepository = (db: Db): LogRepository => ({
   add: async (kind, log, maxPerDay) =>
     (await insertLog(db, ...valuesOf(kind, log), maxPerDay)).length > 0,
@@ -86,4 +90,5 @@ export const logRepository = (db: Db): LogRepository => ({
     await tombstoneLog(db, athleteId, kind, id);
   },
   countOn: async ({ athleteId, date }) => (await countLogs(db, athleteId, date))[0]?.count ?? 0,
+  countIn: async spans => (await countLogsInSpans(db, JSON.stringify(spans)))[0]?.count ?? 0,
 });

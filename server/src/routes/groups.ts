@@ -3,6 +3,7 @@ import { accountRoutes } from './account';
 import { childRoutes } from './children';
 import { linkRoutes } from './links';
 import { pageRoutes } from './pages';
+import { teamGoalRoutes } from './teamGoals';
 import { teamRoutes } from './teams';
 import { teamWorkoutRoutes } from './teamWorkouts';
 import { authRoutes } from './auth';
@@ -44,4 +45,5 @@ export const ROUTE_GROUPS: ((api: Api) => void | Promise<void>)[] = [
   liveRoutes,
   mealPlanRoutes,
   reportRoutes,
+  teamGoalRoutes,
 ];

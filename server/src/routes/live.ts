@@ -41,7 +41,12 @@ export async function liveRoutes({ app, mount, context, routes }: Api): Promise<
       if (!reply.sse.isConnected) {
         return leave();
       }
+      const unregister = context.push.register({
+        userId: caller.actor.id,
+        deliver: push => queue.put('push', push, push.id),
+      });
       reply.sse.onClose(leave);
+      reply.sse.onClose(unregister);
       reply.header('connection', 'close');
       await reply.sse.send(queue);
     },

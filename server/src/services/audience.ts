@@ -1,17 +1,12 @@
-import {
-  assertAllowed,
-  denialOf,
-  forbidden,
-  type Action,
-  type Actor,
-} from '@topoff/core/permissions';
-import { notFound, Refusal } from '@topoff/core/refusal';
+import { assertAllowed, denialOf, type Action, type Actor } from '@topoff/core/permissions';
+import { Refusal } from '@topoff/core/refusal';
 import type { Audience, NamedAthlete } from '@topoff/core/schemas/audience';
 import type { Coverage } from '@topoff/core/schemas/billing';
 import { covers } from '@topoff/core/staff/coverage';
 import type { Context } from '../context';
 import type { Repositories } from '../store/store';
 import { subjectOf, type DatedSubject } from './access';
+import { requireTeam } from './teams/openTeam';
 
 export interface AudienceMember extends DatedSubject, NamedAthlete {
   /** Among the actor's teams. */
@@ -37,23 +32,12 @@ async function linkedAmong(
   });
 }
 
-async function requireStaffedTeam(store: Repositories, actor: Actor, teamId: string) {
-  const team = await store.teams.find(teamId);
-  if (!team) {
-    throw notFound('team');
-  }
-  if (!team.staffIds.includes(actor.id)) {
-    throw forbidden('not_allowed');
-  }
-  return team;
-}
-
 const visibleTo = (actor: Actor) => (subject: AudienceMember) =>
   denialOf(actor, 'viewAthlete', { subject }) === null;
 
-/** A team's name, and its members who have a profile that the actor may see. */
+/** A team's name, and the members whom the actor may see. */
 export async function viewTeam(context: Context, actor: Actor, teamId: string) {
-  const { name, memberIds } = await requireStaffedTeam(context.store, actor, teamId);
+  const { name, memberIds } = await requireTeam(context.store, actor, teamId);
   const linked = await linkedAmong(context, context.store, actor, memberIds);
   const athletes = linked
     .filter(visibleTo(actor))
@@ -73,7 +57,7 @@ export async function lockAudience(
   actor: Actor,
   { teamId, athleteIds: picked = [] }: Audience,
 ): Promise<AudienceMember[]> {
-  const ids = teamId ? (await requireStaffedTeam(tx, actor, teamId)).memberIds : picked;
+  const ids = teamId ? (await requireTeam(tx, actor, teamId)).memberIds : picked;
   await tx.athletes.lock(ids);
   const linked = await linkedAmong(context, tx, actor, ids);
   const byId = new Map(linked.map(member => [member.athleteId, member]));

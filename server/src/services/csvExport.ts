@@ -36,7 +36,12 @@ export async function exportCsv(
   { from, to, kind, decimal }: ExportQuery,
 ): Promise<ExportedFile> {
   const dayCount = daysBetween(from, to) + 1;
-  assertFits(athletes.length * dayCount);
+  const spanOf = ({ athleteId }: NamedAthlete) => ({ athleteId, from, to });
+  assertFits(
+    kind === 'logs'
+      ? await context.store.logs.countIn(athletes.map(spanOf))
+      : athletes.length * dayCount,
+  );
   await spendAttempt(context, [
     { key: `csv:${actorId}`, max: EXPORTS_PER_HOUR, minutes: 60, what: 'exports' },
   ]);
@@ -45,18 +50,12 @@ export async function exportCsv(
   // Without the byte-order mark, Excel misreads every accent.
   const parts = [stringify([['Athlete', ...sheet.headings]], { ...format, bom: true })];
   const batchSize = Math.ceil(DAYS_PER_READ / dayCount);
-  let rowCount = 0;
   for (let start = 0; start < athletes.length; start += batchSize) {
     const batch = athletes.slice(start, start + batchSize);
-    const rowsById = await sheet.read(
-      context.store,
-      batch.map(({ athleteId }) => ({ athleteId, from, to })),
-    );
+    const rowsById = await sheet.read(context.store, batch.map(spanOf));
     const rows = batch.flatMap(({ athleteId, displayName }) =>
       (rowsById.get(athleteId) ?? []).map(cells => [displayName, ...cells]),
     );
-    rowCount += rows.length;
-    assertFits(rowCount);
     parts.push(stringify(rows, format));
   }
   const words = name.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];

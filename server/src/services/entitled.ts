@@ -1,4 +1,3 @@
-import type { TeamRecord } from '@topoff/core/links/records';
 import type { Action, Actor } from '@topoff/core/permissions';
 import type { Coverage } from '@topoff/core/schemas/billing';
 import { covers, coversAnything } from '@topoff/core/staff/coverage';
@@ -18,16 +17,6 @@ export async function coverageOf({ store, clock }: Context, userId: string) {
   return { teams, coverage };
 }
 
-/** Returns the way to look up which of these teams an athlete is on. */
-export function membershipsIn(teams: readonly TeamRecord[]): (athleteId: string) => string[] {
-  const teamIds = new Map<string, string[]>();
-  const of = (athleteId: string) => teamIds.get(athleteId) ?? [];
-  for (const team of teams) {
-    team.memberIds.forEach(athleteId => teamIds.set(athleteId, [...of(athleteId), team.id]));
-  }
-  return of;
-}
-
 /** Whether an entitlement covers a paid action. `id` is the route's athlete or team, if any. */
 export async function isEntitled(
   context: Context,
@@ -39,5 +28,6 @@ export async function isEntitled(
   if (action === 'editTemplates') {
     return coversAnything(coverage);
   }
-  return covers(coverage, action === 'runTeams' ? [id] : membershipsIn(teams)(id));
+  const athletesTeams = teams.filter(team => team.memberIds.includes(id)).map(team => team.id);
+  return covers(coverage, action === 'runTeams' ? [id] : athletesTeams);
 }

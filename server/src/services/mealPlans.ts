@@ -65,9 +65,6 @@ async function workOut(
     replacedDays: outcomes.flatMap(outcome => outcome.replaced).length,
     skippedDays: outcomes.length * dates.length - days.length,
     conflicts: outcomes.flatMap(outcome => outcome.conflicts),
-    withoutProfile: members
-      .filter(member => member.today === null)
-      .map(({ athleteId, displayName }) => ({ athleteId, displayName })),
   };
   return { days, report };
 }

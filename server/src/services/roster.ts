@@ -35,7 +35,7 @@ function rowOf(entry: RosterEntry, athlete: AthleteFigures | undefined): RosterR
 }
 
 const revsOf = (journals: readonly Pick<RosterEntry, 'athleteId' | 'rev'>[]) =>
-  new Map(journals.flatMap(({ athleteId, rev }) => (rev === null ? [] : [[athleteId, rev]])));
+  new Map(journals.map(({ athleteId, rev }) => [athleteId, rev]));
 
 export function createRosterReader(context: Context) {
   const { store } = context;

@@ -22,8 +22,8 @@ export interface RosterEntry {
   hasParent: boolean;
   /** The teams with the supervisor on the staff and the athlete as a member, in order of id. */
   teamIds: string[];
-  /** The journal's. Null until the athlete has a profile. */
-  rev: number | null;
+  /** The journal's. */
+  rev: number;
 }
 
 export interface FollowRepository {

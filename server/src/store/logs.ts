@@ -1,5 +1,5 @@
 import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
-import type { AthleteDay } from './days';
+import type { AthleteDay, Span } from './days';
 
 export interface LogsByKind {
   food: FoodLog;
@@ -21,4 +21,5 @@ export interface LogRepository {
   /** Uses the id up even if its log hasn't arrived. */
   remove(kind: LogKind, athleteId: string, id: string): Promise<void>;
   countOn(day: AthleteDay): Promise<number>;
+  countIn(spans: readonly Span[]): Promise<number>;
 }

@@ -1,27 +1,8 @@
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import { createInterface } from 'node:readline';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { STREAM_PATH, type StreamEvents } from '@topoff/core/schemas/stream';
 import type { FastifyInstance } from 'fastify';
-
-const PATIENCE_MS = 20_000;
-
-/** Repeats a check until it passes. */
-export async function eventually(check: () => unknown): Promise<void> {
-  const deadline = performance.now() + PATIENCE_MS;
-  for (;;) {
-    try {
-      await check();
-      return;
-    } catch (error) {
-      if (performance.now() > deadline) {
-        throw error;
-      }
-      await sleep(20);
-    }
-  }
-}
 
 /** Opens a person's event stream on a loopback port. Closing the app closes it too. */
 export async function listen({ app }: { app: FastifyInstance }, { token }: { token: string }) {

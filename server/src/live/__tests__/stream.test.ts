@@ -1,8 +1,9 @@
 import { signOut } from '@topoff/core/api/auth';
 import { openStream } from '@topoff/core/api/stream';
 import { MS_PER_DAY } from '../../clock';
+import { eventually } from '../../test-utils/eventually';
 import { journalOf } from '../../test-utils/journal';
-import { eventually, listen } from '../../test-utils/streams';
+import { listen } from '../../test-utils/streams';
 import { createTestApp, setUpTestApp } from '../../test-utils/testApp';
 import { MAX_STREAMS_PER_USER } from '../streamHub';
 

@@ -8,12 +8,10 @@ describeStores('follows', store => {
   async function squad() {
     const coach = await addUser(store, { role: 'coach' });
     const zoe = await addAthlete(store, { displayName: 'Zoe' });
-    const newcomer = await addUser(store, { displayName: 'ana' });
     const former = await addAthlete(store);
     await storeLink(store, zoe, coach);
-    await storeLink(store, newcomer, coach);
     await storeLink(store, former, coach, 'revoked');
-    return { coach, zoe, newcomer, former };
+    return { coach, zoe, former };
   }
 
   test('a journal is followed by its athlete and by those with an active link', async () => {
@@ -44,7 +42,9 @@ describeStores('follows', store => {
   });
 
   test("a roster has the active links by name, with only the supervisor's teams", async () => {
-    const { coach, zoe, newcomer, former } = await squad();
+    const { coach, zoe, former } = await squad();
+    const ana = await addAthlete(store, { displayName: 'ana' });
+    await storeLink(store, ana, coach);
     const rival = await addUser(store, { role: 'coach' });
     await storeLink(store, zoe, await addUser(store, { role: 'parent' }));
     for (const { id } of [coach, rival]) {
@@ -53,7 +53,7 @@ describeStores('follows', store => {
     }
     const roster = await store.follows.roster(coach.id);
     expect(roster).toEqual([
-      expect.objectContaining({ athleteId: newcomer.id, rev: null, teamIds: [], hasParent: false }),
+      expect.objectContaining({ athleteId: ana.id, teamIds: [], hasParent: false }),
       {
         linkId: expect.any(String),
         supervisorId: coach.id,

@@ -75,6 +75,7 @@ describeStores('journals', store => {
     expect(await store.logs.find('food', athleteId, 'b')).toBeUndefined();
     expect(await store.logs.find('drink', athleteId, 'a')).toEqual(drink('a'));
     expect(await store.logs.countOn({ athleteId, date: TODAY })).toBe(1);
+    expect(await store.logs.countIn([{ athleteId, from: TODAY, to: TODAY }])).toBe(1);
   });
 
   test('each write touches just what it changes', async () => {
