@@ -76,6 +76,7 @@ export function createLiveStream(
       onOpen() {
         if (connection === mine) {
           cancel('poll');
+          after('silence', SILENCE_MS, onDrop);
           after('connect', RECYCLE_MS, connect);
           catchUp();
         }

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient, queryOptions, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
 import { getRoster } from '@topoff/core/api/roster';
 import type { RequestOf, Route } from '@topoff/core/api/route';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@topoff/core/dates';
@@ -30,7 +30,17 @@ export function createQueries(cache: JsonStore, api: Api) {
     maxAge: KEPT_MS,
     refetchOnRestore: 'always',
   });
+  const queryCache = new QueryCache({
+    // An old reply stands in while the server is out of reach, but not once it has said no.
+    onError(error, query) {
+      if (isFinal(error)) {
+        query.setState({ data: undefined });
+        void persister.removeQueries({ queryKey: query.queryKey, exact: true });
+      }
+    },
+  });
   const client = new QueryClient({
+    queryCache,
     defaultOptions: {
       // A failed query runs again after the next sync that gets through.
       queries: {
@@ -53,13 +63,26 @@ export function createQueries(cache: JsonStore, api: Api) {
   const storeRoster = async () =>
     client.getQueryData(rosterKey) && persister.persistQueryByKey(rosterKey, client);
 
+  async function fetchFirstRoster() {
+    const roster = await api(getRoster);
+    client.setQueryData(rosterKey, roster);
+    await storeRoster();
+    return roster;
+  }
+
   function changeRoster(change: (rows: RosterRow[]) => RosterRow[]) {
     client.setQueryData(rosterKey, roster => roster && { ...roster, items: change(roster.items) });
   }
 
   /** Open queries are fetched again now, and the rest when they are next opened. */
-  const refresh = (predicate?: (query: Query) => boolean) =>
-    client.invalidateQueries({ predicate });
+  async function refresh(predicate?: (query: Query) => boolean) {
+    // react-query lets a first fetch run on, although its reply may predate the change.
+    const firstFetches = queryCache
+      .findAll({ predicate, fetchStatus: 'fetching' })
+      .filter(query => query.state.data === undefined);
+    await client.invalidateQueries({ predicate });
+    await client.invalidateQueries({ predicate: query => firstFetches.includes(query) });
+  }
 
   return {
     client,
@@ -72,14 +95,22 @@ export function createQueries(cache: JsonStore, api: Api) {
       // A query with no data in memory would answer from the store.
       const roster = client.getQueryData(rosterKey)
         ? await client.fetchQuery({ ...optionsFor(getRoster), staleTime: 0 })
-        : await api(getRoster);
-      client.setQueryData(rosterKey, roster);
+        : await fetchFirstRoster();
       return roster.items.map(row => row.athleteId);
     },
 
     async applyRosterEvent(changed: RosterRow) {
-      changeRoster(rows => rows.map(row => (row.athleteId === changed.athleteId ? changed : row)));
-      await refresh(query => query.queryKey[0] === changed.athleteId);
+      const { athleteId } = changed;
+      const apply = () =>
+        changeRoster(rows => rows.map(row => (row.athleteId === athleteId ? changed : row)));
+      apply();
+      void refresh(query => query.queryKey[0] === athleteId);
+      const underWay = queryCache.find({ queryKey: rosterKey, fetchStatus: 'fetching' });
+      if (underWay) {
+        // Its reply may predate this event.
+        await Promise.allSettled([underWay.promise]);
+        apply();
+      }
     },
 
     /** Removes every copy that names one of these athletes. An open view of one gets the refusal. */
@@ -93,7 +124,7 @@ export function createQueries(cache: JsonStore, api: Api) {
       const mentions = (query: Query) => isAbout(query) || names(query.state.data);
       await client.cancelQueries({ predicate: isAbout });
       client.removeQueries({ type: 'inactive', predicate: mentions });
-      for (const query of client.getQueryCache().findAll({ predicate: isAbout })) {
+      for (const query of queryCache.findAll({ predicate: isAbout })) {
         query.setState({ data: undefined, status: 'error', error: forbidden('no_link') });
       }
       await storage.removeMentionsOf(athleteIds);

@@ -1,40 +1,14 @@
-import { oncePer } from '@topoff/core/oncePer';
 import { emptyRecord } from '@topoff/core/progress/day';
 import type { DateRange, DayRecord } from '@topoff/core/schemas/day';
 import type { AthleteFile } from '@topoff/core/schemas/sync';
 import { createStore } from 'zustand/vanilla';
-import type { DayChange, OutboxEntry } from '../../db/outbox';
 import { createMemo } from '../memo';
 import type { Outbox } from './outbox';
-import { dayWith, fileWith } from './overlay';
+import { dayWith, fileWith, idsIn, overlayOf } from './overlay';
 import type { Replica } from './replica';
-import { itemIdOf, nameOfSaved } from './writes';
+import { nameOfSaved } from './writes';
 
 export type Journals = ReturnType<typeof createJournals>;
-
-const newOverlay = () => ({
-  entries: new Array<OutboxEntry>(),
-  days: new Map<string, DayChange[]>(),
-  itemIds: new Set<string | undefined>(),
-});
-
-const idsIn = ({ workouts = [], foodLogs = [], drinkLogs = [] }: DayChange) =>
-  [...workouts, ...foodLogs, ...drinkLogs].map(item => item.id);
-
-const overlayOf = oncePer((entries: readonly OutboxEntry[]) => {
-  const byAthlete = new Map<string, ReturnType<typeof newOverlay>>();
-  for (const entry of entries.filter(({ state }) => state !== 'refused')) {
-    const overlay = byAthlete.get(entry.athleteId) ?? newOverlay();
-    byAthlete.set(entry.athleteId, overlay);
-    overlay.entries.push(entry);
-    overlay.itemIds.add(itemIdOf(entry.write));
-    for (const change of entry.changes) {
-      overlay.days.set(change.date, [...(overlay.days.get(change.date) ?? []), change]);
-      idsIn(change).forEach(id => overlay.itemIds.add(id));
-    }
-  }
-  return byAthlete;
-});
 
 /** The journals as the user sees them: the replica, with the outbox laid over it. */
 export function createJournals(replica: Replica, outbox: Outbox) {
@@ -71,10 +45,7 @@ export function createJournals(replica: Replica, outbox: Outbox) {
     // The outbox alone says where its items are, even one that another phone moved to this day.
     const overruled = day && pending ? idsIn(day).filter(id => pending.itemIds.has(id)) : [];
     return records(`${athleteId}/${date}`, [day, ...overruled, ...changes], () =>
-      dayWith(day ?? emptyRecord(date), [
-        ...overruled.map(removedId => ({ date, removedId })),
-        ...changes,
-      ]),
+      dayWith(day ?? emptyRecord(date), overruled, changes),
     );
   }
 

@@ -22,6 +22,8 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
   const nextPosition = () => (lastPosition = Math.max(lastPosition + 1, clock.now()));
   /** Entries that are finished with, but still in the store. */
   let spentIds: string[] = [];
+  /** Entries whose verdict the store had no room for. */
+  const unstored = new WeakSet<OutboxEntry>();
 
   function show(changed: readonly OutboxEntry[], goneIds = idsOf(changed)) {
     if (goneIds.length > 0) {
@@ -43,9 +45,11 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
     show(waiting);
   }
 
-  /** If the verdict can't be saved, the write is sent again after a restart, which is harmless. */
+  /** Until a verdict is stored, a restart sends its write again. */
   async function record(entry: OutboxEntry) {
-    await saveEntries(own, [entry]);
+    if (!(await saveEntries(own, [entry]))) {
+      unstored.add(entry);
+    }
     show([entry]);
   }
 
@@ -78,6 +82,13 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
 
     retry: (id: string) => enqueue(inState('refused').filter(entry => entry.id === id)),
     dismiss: (id: string) => discard(inState('refused').filter(entry => entry.id === id)),
+
+    async storeVerdicts() {
+      const some = entries().filter(entry => unstored.has(entry));
+      if (some.length > 0 && (await saveEntries(own, some))) {
+        some.forEach(entry => unstored.delete(entry));
+      }
+    },
 
     /** Lets go of accepted writes. They stay in the store while it lacks their result. */
     async releaseAccepted({ keepStored }: { keepStored: boolean }) {

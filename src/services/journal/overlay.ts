@@ -1,40 +1,69 @@
 import { revisedBases } from '@topoff/core/journal/bases';
 import { withSwap } from '@topoff/core/journal/dayChoices';
 import { definedOf } from '@topoff/core/journal/writeContext';
+import { oncePer } from '@topoff/core/oncePer';
 import type { DayRecord } from '@topoff/core/schemas/day';
+import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
 import { profileSchema } from '@topoff/core/schemas/profile';
 import type { AthleteFile } from '@topoff/core/schemas/sync';
+import type { Workout } from '@topoff/core/schemas/workout';
 import type { DayChange, OutboxEntry } from '../../db/outbox';
 
 const PROFILE_KEYS = profileSchema.keyof().options;
 
-/** One order for the server's items and the phone's, so that no row moves when it syncs. */
-function listWith<Item extends { id: string }>(
-  items: readonly Item[],
-  changes: readonly DayChange[],
-  putBy: (change: DayChange) => readonly Item[] | undefined,
-  timeOf: (item: Item) => string,
-): Item[] {
-  const byId = new Map(items.map(item => [item.id, item]));
-  for (const change of changes) {
-    if (change.removedId) {
-      byId.delete(change.removedId);
-    }
-    putBy(change)?.forEach(item => byId.set(item.id, item));
-  }
-  return [...byId.values()].sort((a, b) => (timeOf(a) + a.id < timeOf(b) + b.id ? -1 : 1));
-}
+const newOverlay = () => ({
+  entries: new Array<OutboxEntry>(),
+  days: new Map<string, DayChange[]>(),
+  /** Everything that the outbox adds, changes or deletes. */
+  itemIds: new Set<string>(),
+});
 
-export function dayWith(day: DayRecord, changes: readonly DayChange[]): DayRecord {
+export const idsIn = ({ workouts = [], foodLogs = [], drinkLogs = [], removedId }: DayChange) =>
+  removedId ? [removedId] : [...workouts, ...foodLogs, ...drinkLogs].map(item => item.id);
+
+/** What the outbox does to each athlete's journal. Only the last write to an item counts. */
+export const overlayOf = oncePer((entries: readonly OutboxEntry[]) => {
+  const byAthlete = new Map<string, ReturnType<typeof newOverlay>>();
+  for (const entry of entries.filter(({ state }) => state !== 'refused').reverse()) {
+    const overlay = byAthlete.get(entry.athleteId) ?? newOverlay();
+    byAthlete.set(entry.athleteId, overlay);
+    overlay.entries.unshift(entry);
+    for (const change of entry.changes) {
+      const ids = idsIn(change);
+      if (!ids.some(id => overlay.itemIds.has(id))) {
+        overlay.days.set(change.date, [change, ...(overlay.days.get(change.date) ?? [])]);
+        ids.forEach(id => overlay.itemIds.add(id));
+      }
+    }
+  }
+  return byAthlete;
+});
+
+/** The server's day without the items that the outbox overrules, and with the outbox's own. */
+export function dayWith(
+  day: DayRecord,
+  overruledIds: readonly string[],
+  changes: readonly DayChange[],
+): DayRecord {
+  /** In one order for the server's items and the phone's, so that no row moves when it syncs. */
+  function merged<Item extends { id: string }>(
+    listOf: (source: DayChange) => Item[] | undefined,
+    timeOf: (item: Item) => string,
+  ) {
+    const kept = listOf(day)?.filter(item => !overruledIds.includes(item.id)) ?? [];
+    return [...kept, ...changes.flatMap(change => listOf(change) ?? [])].sort((a, b) =>
+      timeOf(a) + a.id < timeOf(b) + b.id ? -1 : 1,
+    );
+  }
   const loggedAt = (log: { loggedAt: string }) => log.loggedAt;
   const startTime = (workout: { startTime: string }) => workout.startTime;
   const lastWake = changes.filter(change => change.wakeTime !== undefined).at(-1) ?? day;
   return {
     ...changes.flatMap(change => change.swap ?? []).reduce(withSwap, day),
     wakeTime: lastWake.wakeTime ?? null,
-    workouts: listWith(day.workouts, changes, change => change.workouts, startTime),
-    foodLogs: listWith(day.foodLogs, changes, change => change.foodLogs, loggedAt),
-    drinkLogs: listWith(day.drinkLogs, changes, change => change.drinkLogs, loggedAt),
+    workouts: merged<Workout>(source => source.workouts, startTime),
+    foodLogs: merged<FoodLog>(source => source.foodLogs, loggedAt),
+    drinkLogs: merged<DrinkLog>(source => source.drinkLogs, loggedAt),
   };
 }
 

@@ -42,12 +42,14 @@ function put(item: Item): DayChange {
   return 'slot' in item ? { date, foodLogs: [item] } : { date, drinkLogs: [item] };
 }
 
-function replacing(before: readonly Item[], after: readonly Item[]): Outcome {
-  const [named] = [...after, ...before];
-  return {
-    changes: [...before.map(({ id, date }) => ({ date, removedId: id })), ...after.map(put)],
-    name: named ? ('name' in named ? named.name : named.type) : null,
-  };
+const nameOf = (item?: Item) => (item ? ('name' in item ? item.name : item.type) : null);
+
+const putting = (items: Item[]): Outcome => ({ changes: items.map(put), name: nameOf(items[0]) });
+
+/** The target goes even if it isn't found, since it may have moved to another day. */
+function removing({ itemId, date }: { itemId: string; date: string }, found: Item[]): Outcome {
+  const ids = new Set([itemId, ...found.map(item => item.id)]);
+  return { changes: [...ids].map(removedId => ({ date, removedId })), name: nameOf(found[0]) };
 }
 
 async function recordsOf({ journals, athleteId }: Scene, from: string, to: string) {
@@ -93,34 +95,34 @@ export async function rehearse(write: Write, scene: Scene): Promise<Outcome> {
   const { today, user, athlete } = scene;
   switch (write.kind) {
     case 'addFoodLog':
-      return replacing([], [newFoodLog(write.body, noLookup, scene)]);
+      return putting([newFoodLog(write.body, noLookup, scene)]);
     case 'addDrinkLog':
-      return replacing([], [newDrinkLog(write.body, noLookup, scene)]);
+      return putting([newDrinkLog(write.body, noLookup, scene)]);
     case 'editFoodLog': {
       const log = present((await find(scene, write)).food, 'log');
-      return replacing([log], [editedFoodLog(log, write.body, noLookup, today)]);
+      return putting([editedFoodLog(log, write.body, noLookup, today)]);
     }
     case 'editDrinkLog': {
       const log = present((await find(scene, write)).drink, 'log');
-      return replacing([log], [editedDrinkLog(log, write.body, noLookup, today)]);
+      return putting([editedDrinkLog(log, write.body, noLookup, today)]);
     }
     case 'deleteFoodLog':
     case 'deleteDrinkLog': {
       const { food, drink } = await find(scene, write);
       const log = food ?? drink;
-      return replacing(log ? [log] : [], []);
+      return removing(write, log ? [log] : []);
     }
     case 'addWorkout':
-      return replacing([], await withoutClash(scene, newWorkouts(write.body, scene)));
+      return putting(await withoutClash(scene, newWorkouts(write.body, scene)));
     case 'editWorkout': {
       const target = present((await find(scene, write)).workout, 'workout');
       const before = await inScope(scene, target, write.body.scope);
       const after = editedOccurrences(target, before, write.body, today);
-      return replacing(before, await withoutClash(scene, after));
+      return putting(await withoutClash(scene, after));
     }
     case 'deleteWorkout': {
       const { workout } = await find(scene, write);
-      return replacing(workout ? await inScope(scene, workout, write.query.scope) : [], []);
+      return removing(write, workout ? await inScope(scene, workout, write.query.scope) : []);
     }
     case 'setWakeTime': {
       const { date, wakeTime } = withWakeTime(emptyRecord(write.date), write.body, today);

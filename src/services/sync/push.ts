@@ -5,6 +5,7 @@ import { sendWrite } from '../journal/writes';
 
 /** Sends the waiting writes in order. A refused one is set aside; any other failure stops here. */
 export async function push(api: Api, outbox: Outbox): Promise<void> {
+  await outbox.storeVerdicts();
   for (let entry = outbox.nextWaiting(); entry; entry = outbox.nextWaiting()) {
     try {
       await sendWrite(api, entry.athleteId, entry.write);
