@@ -1,5 +1,6 @@
 import type { DayPlan, MealSlot } from '@topoff/core/schemas/day';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatGlasses, formatKcal, formatNumber } from '../../i18n/formatAmounts';
 import { formatDay, formatTime } from '../../i18n/formatDates';
 import { Divider } from '../Divider';
@@ -29,7 +30,6 @@ function MealLine({ meal, was }: { meal: MealSlot; was: MealSlot | undefined }) 
     <Row accessible>
       <Icon icon={SLOT_ICONS[meal.slot]} color="soft" size={16} />
       <Row grow wrap>
-        <Text variant="strong">{formatTime(meal.time)}</Text>
         <Text>{slotName(meal)}</Text>
         {was?.time !== meal.time && (
           <Text variant="caption" color="mint">
@@ -38,6 +38,9 @@ function MealLine({ meal, was }: { meal: MealSlot; was: MealSlot | undefined }) 
               : t('schedule.preview.new')}
           </Text>
         )}
+        <Text variant="strong" style={styles.time}>
+          {formatTime(meal.time)}
+        </Text>
       </Row>
     </Row>
   );
@@ -81,3 +84,5 @@ export function PlanChangeCard({ before, after, today, plate }: Props) {
     </LeadCard>
   );
 }
+
+const styles = StyleSheet.create({ time: { marginLeft: 'auto' } });

@@ -19,7 +19,7 @@ export const routine = {
     label: 'Fixed meals',
     message: 'Pin a meal, and the rest of the day fits around it.',
     sheet: 'Pin a meal',
-    rule: 'It only moves if it falls in a workout or before waking up.',
+    rule: 'Only a workout or a later wake time moves it.',
     meal: 'Meal',
     time: 'Time',
     weekdays: 'Days',
@@ -47,7 +47,7 @@ export const routine = {
     resetConfirm: 'Use the standard amount',
     how: 'How it works',
     steps: {
-      before: 'Use the bathroom, then weigh in just before training.',
+      before: 'Use the bathroom, weigh in just before training, and write it down.',
       during: 'Train as usual, and keep track of every drink.',
       after: 'Towel off, and weigh in again in the same dry clothes.',
     },

@@ -11,6 +11,7 @@ export const schedule = {
     workouts_one: '{{count}} workout',
     workouts_other: '{{count}} workouts',
     game: 'game day',
+    failed: "This month's workouts didn't load.",
   },
   day: {
     atLeast: 'At least {{amount}}',

@@ -27,7 +27,7 @@ function RoutineEditor({ athlete, header }: { athlete: Athlete; header: ReactNod
   const toast = useToast();
   const today = useToday(athlete.userId);
   const { editProfile } = useJournalActions(athlete.userId);
-  const week = useWorkouts(athlete.userId, { from: shiftDate(today, 1), to: shiftDate(today, 7) });
+  const week = useWorkouts(athlete.userId, { from: today, to: shiftDate(today, 7) });
   const { control, setValue, submit, dirty } = useSchemaForm({
     schema,
     defaultValues: { wakeTime: athlete.wakeTime, routine: athlete.routine },

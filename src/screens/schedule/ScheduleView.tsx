@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { MonthCalendar } from '../../components/schedule/MonthCalendar';
 import { monthOf } from '../../components/schedule/months';
@@ -26,6 +27,8 @@ export function ScheduleView({ athleteId, renderHeader }: Props) {
   const profile = useAthlete(athleteId);
   const month = useWorkouts(athleteId, monthOf(date));
   const chosenDay = useDay(athleteId, date);
+  // Where the day failed too, its own error says so.
+  const monthMissing = !!month.error && !month.data && !!chosenDay.data;
 
   const add = {
     label: t('schedule.add'),
@@ -43,6 +46,13 @@ export function ScheduleView({ athleteId, renderHeader }: Props) {
               workouts={month.data ?? []}
               onChange={setChosen}
             />
+            {monthMissing && (
+              <Banner
+                tone="warning"
+                message={t('schedule.calendar.failed')}
+                action={{ label: t('common.tryAgain'), onPress: month.refetch }}
+              />
+            )}
             <Loaded from={chosenDay} heights={[160]}>
               {day => <DaySection athlete={athlete} day={day} />}
             </Loaded>
