@@ -19,6 +19,17 @@ export const digestRange = (today: string): DateRange => ({
   to: shiftDate(today, 1),
 });
 
+/** The workouts of these days, in the order in which they start. */
+export const comingOf = (days: readonly Pick<SummedDay, 'date' | 'workouts'>[]) =>
+  days.flatMap(({ date, workouts }) =>
+    spansOf(workouts).map(({ workout: { startTime, type, game } }) => ({
+      date,
+      startTime,
+      type,
+      game,
+    })),
+  );
+
 /** What a roster needs of a journal. It holds until the next write or midnight. */
 export function digestOf(
   { bases, days }: { bases: readonly PlanBasis[]; days: readonly SummedDay[] },
@@ -38,16 +49,7 @@ export function digestOf(
     underTargetDays: underTargetDays(
       pastDays.map(past => summaryFromSums(bases, past, past.intake)),
     ),
-    coming: days
-      .filter(({ date }) => date >= today)
-      .flatMap(({ date, workouts }) =>
-        spansOf(workouts).map(({ workout: { startTime, type, game } }) => ({
-          date,
-          startTime,
-          type,
-          game,
-        })),
-      ),
+    coming: comingOf(days.filter(({ date }) => date >= today)),
   };
 }
 export type DayDigest = ReturnType<typeof digestOf>;

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { RosterScreen } from '../screens/roster/RosterScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
@@ -16,6 +17,7 @@ export function RoleTabs() {
     <Tab.Navigator tabBar={renderTabStrip} screenOptions={{ headerShown: false }}>
       {isAthlete && <Tab.Screen name="Today" component={TodayScreen} />}
       {isAthlete && <Tab.Screen name="Schedule" component={ScheduleScreen} />}
+      {!isAthlete && <Tab.Screen name="Roster" component={RosterScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

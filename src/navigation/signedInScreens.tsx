@@ -1,5 +1,7 @@
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { AthleteViewScreen } from '../screens/athlete/AthleteViewScreen';
 import { LogDrinkScreen } from '../screens/drinks/LogDrinkScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { RoutineScreen } from '../screens/routine/RoutineScreen';
 import { SweatTestScreen } from '../screens/routine/SweatTestScreen';
 import { AddWorkoutScreen } from '../screens/schedule/AddWorkoutScreen';
@@ -33,6 +35,8 @@ export const signedInScreens = (
     {/* Goals and messages */}
 
     {/* Following athletes */}
+    <RootStack.Screen name="AthleteView" component={AthleteViewScreen} />
+    <RootStack.Screen name="Progress" component={ProgressScreen} />
 
     {/* Teams */}
 

@@ -1,1 +1,26 @@
-export const charts = {} as const;
+export const charts = {
+  title: 'Progress',
+  span: 'Days to show',
+  days: '{{count}} days',
+  measure: 'Chart to show',
+  average: 'Daily average',
+  heading: '{{measure}} · {{when}}',
+  over_one: 'Over {{count}} logged day',
+  over_other: 'Over {{count}} logged days',
+  withToday: '{{over}}, counting today so far',
+  nothingYet: 'Logged days will show here.',
+  unknown: "This day doesn't count toward the average.",
+  soFar: "The day isn't over yet.",
+  tapAgain: 'Tap the bar again for the average.',
+  logged: 'Logged',
+  target: 'Target',
+  notLogged: 'Not logged',
+  of: 'of {{target}}',
+  ofAtLeast: 'of at least {{target}}',
+  shares: {
+    all: 'Topped off',
+    most: 'Most of the plan',
+    half: 'About half the plan',
+    some: 'Some of the plan',
+  },
+} as const;

@@ -1,0 +1,89 @@
+import type { RosterRow } from '@topoff/core/schemas/roster';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../theme/tokens';
+import { Avatar } from '../Avatar';
+import { CheckMark } from '../CheckMark';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { PaceBars } from './PaceBars';
+import { ReasonLines } from './ReasonLines';
+import { WaitingRow } from './WaitingRow';
+import { spokenRow } from './wording';
+
+interface Props {
+  row: RosterRow;
+  lastLogAgo: string | null;
+  /** Left out unless athletes are being selected. */
+  checked?: boolean;
+  /** Open in the pane beside the list. */
+  open: boolean;
+  onOpen(athleteId: string): void;
+  onToggle(athleteId: string): void;
+}
+
+const AVATAR_SIZE = 40;
+
+export const AthleteRow = memo(function ({
+  row,
+  lastLogAgo,
+  checked,
+  open,
+  onOpen,
+  onToggle,
+}: Props) {
+  const { athleteId, displayName, attention } = row;
+  if (!attention) return <WaitingRow row={row} />;
+  const selecting = checked !== undefined;
+  return (
+    <Tappable
+      testID="athlete-row"
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      aria-label={spokenRow(row, lastLogAgo)}
+      onPress={() => (selecting ? onToggle : onOpen)(athleteId)}
+      onLongPress={() => onToggle(athleteId)}
+      style={[styles.row, (checked ?? open) && styles.outlined]}
+    >
+      <Stack align="center" justify="center" style={styles.leading}>
+        {selecting ? (
+          <CheckMark checked={checked} />
+        ) : (
+          <Avatar name={displayName} size={AVATAR_SIZE} />
+        )}
+      </Stack>
+      <Stack gap="xs" grow>
+        <Stack gap="none">
+          <Row gap="none" justify="space-between" wrap style={styles.title}>
+            <Text variant="strong">{displayName}</Text>
+            <Text variant="small" color="secondary">
+              {lastLogAgo}
+            </Text>
+          </Row>
+          <ReasonLines attention={attention} />
+        </Stack>
+        <PaceBars standing={{ ...row, attention }} />
+      </Stack>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.lg,
+    paddingBottom: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  outlined: { borderColor: colors.mint },
+  leading: { width: AVATAR_SIZE },
+  title: { columnGap: space.sm },
+});

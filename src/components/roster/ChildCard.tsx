@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { Icon, type IconShape } from '../icons/Icon';
+import { Row } from '../Row';
+import { RowText } from '../RowText';
+import { Stack } from '../Stack';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { PaceBars } from './PaceBars';
+import { PaceKey } from './PaceKey';
+import { ReasonLines } from './ReasonLines';
+import type { Standing } from './wording';
+
+export interface ComingUp {
+  icon: IconShape;
+  what: string;
+  when: string;
+}
+
+interface Props {
+  name: string;
+  about: string;
+  standing: Standing;
+  lastLog: string | undefined;
+  comingUp: readonly ComingUp[];
+  onOpen(): void;
+  /** A button. */
+  children?: ReactNode;
+}
+
+export function ChildCard({ name, about, standing, lastLog, comingUp, onOpen, children }: Props) {
+  // A thumb can tap anywhere. A screen reader gets each fact by itself, and the name as the button.
+  return (
+    <Tappable role="none" accessible={false} tabIndex={-1} onPress={onOpen} testID="child-card">
+      <Card>
+        <Tappable aria-label={`${name}. ${about}`} onPress={onOpen}>
+          <Row gap="md">
+            <Avatar name={name} size={48} />
+            <Stack gap="none" grow>
+              <Text variant="subheading">{name}</Text>
+              <Text variant="caption" color="secondary">
+                {about}
+              </Text>
+            </Stack>
+            <Icon icon={ChevronRight} color="secondary" size={18} />
+          </Row>
+        </Tappable>
+        <ReasonLines attention={standing.attention} />
+        <PaceBars roomy standing={standing} />
+        <Row gap="none" justify="space-between" wrap style={styles.footnotes}>
+          <PaceKey />
+          <Text variant="small" color="secondary" capped>
+            {lastLog}
+          </Text>
+        </Row>
+        {comingUp.length > 0 && <Divider />}
+        {comingUp.map(({ icon, what, when }) => (
+          <Row key={what + when} gap="md" accessible>
+            <Icon icon={icon} color="mint" size={18} />
+            <RowText title={what} value={when} />
+          </Row>
+        ))}
+        {children}
+      </Card>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ footnotes: { columnGap: space.md } });

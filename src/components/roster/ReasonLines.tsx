@@ -1,0 +1,47 @@
+import type { Attention } from '@topoff/core/schemas/attention';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Droplet from 'lucide-react-native/icons/droplet';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { Icon, type IconShape } from '../icons/Icon';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { SLOT_ICONS } from '../today/slots';
+import { reasonText, unloggedText } from './wording';
+
+const ICONS = {
+  not_fueled: SLOT_ICONS.snack,
+  missed_recovery: SLOT_ICONS.recovery,
+  behind_on_water: Droplet,
+  under_target: TrendingDown,
+};
+
+function Line({ icon, color, text }: { icon: IconShape; color: 'warning' | 'soft'; text: string }) {
+  return (
+    <Row gap="xs">
+      <Icon icon={icon} color={color} size={14} />
+      <Text variant="caption" color={color}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** Why an athlete needs a word, and, in a neutral tone, what they haven't logged. */
+export function ReasonLines({ attention }: { attention: Attention }) {
+  if (attention.state === 'ok') return null;
+  const unlogged = unloggedText(attention);
+  return (
+    <Stack gap="none">
+      {attention.reasons.map(reason => (
+        <Line
+          key={reason.kind}
+          icon={ICONS[reason.kind]}
+          color="warning"
+          text={reasonText(reason)}
+        />
+      ))}
+      {unlogged ? <Line icon={CircleDashed} color="soft" text={unlogged} /> : null}
+    </Stack>
+  );
+}

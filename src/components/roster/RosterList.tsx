@@ -1,0 +1,100 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { RosterRow } from '@topoff/core/schemas/roster';
+import type { Group } from '@topoff/core/staff/triage';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatAgo } from '../../i18n/formatDates';
+import { space } from '../../theme/tokens';
+import { AsleepWhenCovered } from '../AsleepWhenCovered';
+import { SectionLabel } from '../SectionLabel';
+import { Stack } from '../Stack';
+import { AthleteRow } from './AthleteRow';
+import { PaceKey } from './PaceKey';
+import type { Selection } from './useSelection';
+
+interface Props {
+  sections: readonly { group: Group; rows: RosterRow[] }[];
+  now: number;
+  openId?: string;
+  selection: Selection;
+  header: ReactElement;
+  empty: ReactElement;
+  onOpen(athleteId: string): void;
+  onTouch(): void;
+}
+
+type Line = Group | RosterRow;
+
+const keyOf = (line: Line) => (typeof line === 'string' ? line : line.athleteId);
+const typeOf = (line: Line) => (typeof line === 'string' ? 'heading' : 'athlete');
+// Otherwise the list would scroll after its top row when that moves to another group.
+const STAY_PUT = { disabled: true };
+
+export function RosterList({
+  sections,
+  now,
+  openId,
+  selection,
+  header,
+  empty,
+  onOpen,
+  onTouch,
+}: Props) {
+  const { t } = useTranslation();
+  const { ids, toggle } = selection;
+  const firstGroup = sections[0]?.group;
+
+  const renderLine = useCallback(
+    ({ item }: ListRenderItemInfo<Line>) => (
+      <View style={styles.line}>
+        {typeof item === 'string' ? (
+          <SectionLabel action={item === firstGroup && item !== 'waiting' && <PaceKey />}>
+            {t(`roster.groups.${item}`)}
+          </SectionLabel>
+        ) : (
+          <AthleteRow
+            row={item}
+            lastLogAgo={item.lastLogAt && formatAgo(item.lastLogAt, now)}
+            checked={ids?.has(item.athleteId)}
+            open={item.athleteId === openId}
+            onOpen={onOpen}
+            onToggle={toggle}
+          />
+        )}
+      </View>
+    ),
+    [t, firstGroup, now, ids, openId, onOpen, toggle],
+  );
+
+  function noteTouch() {
+    onTouch();
+    return false;
+  }
+
+  return (
+    <AsleepWhenCovered>
+      <Stack grow onStartShouldSetResponderCapture={noteTouch}>
+        <FlashList<Line>
+          data={sections.flatMap(({ group, rows }) => [group, ...rows])}
+          renderItem={renderLine}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          ListHeaderComponent={header}
+          ListHeaderComponentStyle={styles.line}
+          ListEmptyComponent={empty}
+          maintainVisibleContentPosition={STAY_PUT}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          onScroll={onTouch}
+          contentContainerStyle={styles.content}
+        />
+      </Stack>
+    </AsleepWhenCovered>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingBottom: space.sm },
+  content: { paddingBottom: space.lg },
+});

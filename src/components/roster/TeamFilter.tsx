@@ -1,0 +1,50 @@
+import type { Roster } from '@topoff/core/schemas/roster';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckRow } from '../CheckRow';
+import { Pill } from '../Pill';
+import { Sheet } from '../Sheet';
+import { Stack } from '../Stack';
+
+type Team = Roster['teams'][number];
+
+interface Props {
+  teams: readonly Team[];
+  team: Team | undefined;
+  onChange(teamId: string | undefined): void;
+}
+
+export function TeamFilter({ teams, team, onChange }: Props) {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const label = t('roster.team');
+  const all = { id: undefined, name: t('roster.allTeams') };
+  return (
+    <>
+      <Pill
+        icon={Users}
+        label={label}
+        aria-label={t('common.labeled', { label, value: (team ?? all).name })}
+        chosen={team !== undefined}
+        onPress={() => setChoosing(true)}
+      />
+      <Sheet visible={choosing} title={label} onClose={() => setChoosing(false)}>
+        <Stack gap="none" role="radiogroup" aria-label={label}>
+          {[all, ...teams].map(({ id, name }) => (
+            <CheckRow
+              key={id ?? name}
+              role="radio"
+              title={name}
+              value={id === team?.id}
+              onChange={() => {
+                onChange(id);
+                setChoosing(false);
+              }}
+            />
+          ))}
+        </Stack>
+      </Sheet>
+    </>
+  );
+}

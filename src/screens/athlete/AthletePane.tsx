@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../components/Loaded';
+import { RestrictionChips } from '../../components/meals/RestrictionChips';
+import { aboutText } from '../../components/roster/wording';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { StackHeader } from '../../components/StackHeader';
+import { DaySwitcher } from '../../components/today/DaySwitcher';
+import { hasCode } from '../../services/api/failures';
+import { useUser } from '../../state/useAccount';
+import { useAthlete } from '../../state/useAthlete';
+import { ChartsSection } from '../progress/ChartsSection';
+import { SyncNotices } from '../sync/SyncNotices';
+import { ReadOnlyDay } from '../today/ReadOnlyDay';
+import { useShownDate } from '../today/useShownDate';
+import { AttentionBanner } from './AttentionBanner';
+import { LinkEndedNotice } from './LinkEndedNotice';
+import { MainActions } from './MainActions';
+import { MoreSection } from './MoreSection';
+import { StaffActions } from './StaffActions';
+
+interface Props {
+  athleteId: string;
+  openAt?: { date?: string };
+  /** Beside the roster, which has the banners, and needs no way back. */
+  beside?: boolean;
+  onLeave(): void;
+}
+
+export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }: Props) {
+  const { t } = useTranslation();
+  const isParent = useUser().role === 'parent';
+  const profile = useAthlete(athleteId);
+  const { today, date, showDate } = useShownDate(athleteId, openAt);
+  if (hasCode(profile.error, 'no_link')) return <LinkEndedNotice onLeave={onLeave} />;
+
+  // A child whose consent was withdrawn is not shown from the offline copy either.
+  const shown = hasCode(profile.error, 'pending_guardian') ? undefined : profile.data;
+  const dayToPlan = { athleteId, date: date > today ? date : today };
+  return (
+    <Screen
+      glow={false}
+      header={
+        <StackHeader
+          title={shown?.displayName ?? t('roster.athlete.title')}
+          subtitle={shown && aboutText(shown, today)}
+          onBack={beside ? undefined : onLeave}
+        />
+      }
+      footer={shown && <MainActions {...dayToPlan} isParent={isParent} managed={shown.managed} />}
+    >
+      {!beside && <SyncNotices />}
+      <Loaded from={{ ...profile, data: shown }}>
+        {athlete => (
+          <>
+            <RestrictionChips eater={athlete} />
+            <AttentionBanner athleteId={athleteId} />
+            {!isParent && <StaffActions {...dayToPlan} />}
+            <DaySwitcher date={date} today={today} onChange={showDate} />
+            <ReadOnlyDay athleteId={athleteId} date={date} />
+            <SectionLabel>{t('charts.title')}</SectionLabel>
+            <ChartsSection athlete={athlete} />
+            <MoreSection athleteId={athleteId} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+});

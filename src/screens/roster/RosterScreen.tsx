@@ -1,0 +1,75 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { TabHeader } from '../../components/TabHeader';
+import type { TabProps } from '../../navigation/params';
+import { useUser } from '../../state/useAccount';
+import { useHeldAthletes } from '../../state/useAthlete';
+import { colors, size } from '../../theme/tokens';
+import { AthletePane } from '../athlete/AthletePane';
+import { SyncNotices } from '../sync/SyncNotices';
+import { EmptyRosterSection } from './EmptyRosterSection';
+import { FamilySection } from './FamilySection';
+import { StaffRosterPane } from './StaffRosterPane';
+import { useLiveRoster } from './useLiveRoster';
+
+export function RosterScreen({ navigation }: TabProps<'Roster'>) {
+  const { t } = useTranslation();
+  const isParent = useUser().role === 'parent';
+  const roster = useLiveRoster();
+  const children = useHeldAthletes();
+  const rows = roster.data?.items ?? [];
+  const hasAnyone = rows.length + children.length > 0;
+  const sideBySide = useWindowDimensions().width >= size.tablet && hasAnyone;
+
+  const [chosenId, setChosenId] = useState<string>();
+  const openId = sideBySide ? chosenId : undefined;
+  const close = useCallback(() => setChosenId(undefined), []);
+  const open = useCallback(
+    (athleteId: string) =>
+      sideBySide ? setChosenId(athleteId) : navigation.navigate('AthleteView', { athleteId }),
+    [sideBySide, navigation],
+  );
+  const add = { label: t('roster.add'), onPress: () => navigation.navigate('Links') };
+  const eyebrow = isParent ? t('roster.family.eyebrow') : t('roster.eyebrow');
+
+  return (
+    <Row gap="none" align="stretch" grow>
+      <View style={sideBySide ? styles.side : styles.whole}>
+        {!isParent && hasAnyone && roster.data ? (
+          <StaffRosterPane roster={roster.data} openId={openId} onOpen={open} add={add} />
+        ) : (
+          <Screen header={<TabHeader eyebrow={eyebrow} title={t('roster.title')} add={add} />}>
+            <SyncNotices />
+            {hasAnyone ? (
+              <FamilySection athletes={children} rows={rows} onOpen={open} />
+            ) : (
+              <Loaded from={roster}>{() => <EmptyRosterSection isParent={isParent} />}</Loaded>
+            )}
+          </Screen>
+        )}
+      </View>
+      {openId && <AthletePane key={openId} athleteId={openId} onLeave={close} beside />}
+      {sideBySide && !openId && (
+        <Stack grow justify="center">
+          <EmptyState
+            icon={UserRound}
+            title={t('roster.choose.title')}
+            message={t('roster.choose.message')}
+          />
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { flex: 1 },
+  side: { width: size.tablet / 2, borderRightWidth: 1, borderRightColor: colors.borderStrong },
+});
