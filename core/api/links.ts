@@ -18,6 +18,14 @@ export const createInvite = defineRoute({
   creates: true,
 });
 
+export const currentInvite = defineRoute({
+  method: 'PUT',
+  path: '/v1/links/invites/current',
+  summary: "Get one's newest unused personal code, making one if none has a day left",
+  action: 'useOwnAccount',
+  reply: inviteSchema,
+});
+
 export const createChildInvite = defineRoute({
   method: 'POST',
   path: '/v1/athletes/:id/invites',

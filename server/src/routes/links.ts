@@ -3,6 +3,7 @@ import {
   approveLink,
   createChildInvite,
   createInvite,
+  currentInvite,
   declineLink,
   getAthleteAccess,
   leaveTeam,
@@ -14,13 +15,14 @@ import { clientAddress } from '../http/clientAddress';
 import type { Api } from '../http/mount';
 import { acceptOffer } from '../services/links/accept';
 import { approveRequest, endLink } from '../services/links/answers';
-import { invite, invitePersonally, lookUpCode } from '../services/links/codes';
+import { currentPersonalCode, invite, invitePersonally, lookUpCode } from '../services/links/codes';
 import { accessTo, ownAccess } from '../services/links/listAccess';
 import { previewOffer } from '../services/links/offers';
 import { leave } from '../services/teams/membership';
 
 export function linkRoutes({ mount, context }: Api): void {
   mount(createInvite, ({ actor }) => invitePersonally(context, actor));
+  mount(currentInvite, ({ actor }) => currentPersonalCode(context, actor));
   mount(createChildInvite, ({ actor, params, body }) =>
     invite(context, actor, `guardian_to_${body.invitee}`, { athleteId: params.id }),
   );

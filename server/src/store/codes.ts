@@ -1,6 +1,6 @@
 import type { CodePurpose, CodeRecord } from '@topoff/core/links/codes';
 
-export type CodeHolder = 'athleteId' | 'teamId';
+export type CodeHolder = 'issuerId' | 'athleteId' | 'teamId';
 
 /** Reads return expired codes too. */
 export interface CodeRepository {

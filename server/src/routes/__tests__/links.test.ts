@@ -1,5 +1,11 @@
 import { getDay } from '@topoff/core/api/days';
-import { createInvite, listLinks, previewCode, unlink } from '@topoff/core/api/links';
+import {
+  createInvite,
+  currentInvite,
+  listLinks,
+  previewCode,
+  unlink,
+} from '@topoff/core/api/links';
 import { getRoster } from '@topoff/core/api/roster';
 import { sync } from '@topoff/core/api/sync';
 import { MS_PER_DAY } from '../../clock';
@@ -27,6 +33,18 @@ test.each([
   expect((await t.call(ana, listLinks)).items).toMatchObject([
     { supervisorName: adult.displayName, supervisorRole: role, canUnlink: true },
   ]);
+});
+
+test('the current code stays until it is used or nearly over', async () => {
+  const coach = await t.signUp('coach');
+  const current = async () => (await t.call(coach, currentInvite)).code;
+  const first = await current();
+  expect(await current()).toBe(first);
+  await accept(t, await t.athlete(), first);
+  const second = await current();
+  expect(second).not.toBe(first);
+  t.clock.advance(6.5 * MS_PER_DAY);
+  expect(await current()).not.toBe(second);
 });
 
 test('a preview says who asks and what is shared, and shares nothing yet', async () => {

@@ -8,7 +8,7 @@ import {
 import { isLocked } from '@topoff/core/links/records';
 import { forbidden, type Actor } from '@topoff/core/permissions';
 import { CODE_ALPHABET, CODE_LENGTH, type Invite } from '@topoff/core/schemas/link';
-import { isoAfter } from '../../clock';
+import { isoAfter, MS_PER_DAY } from '../../clock';
 import type { Context } from '../../context';
 import type { Repositories } from '../../store/store';
 import { noProfile } from '../access';
@@ -51,9 +51,9 @@ export async function invite(
   return issueCode(context, context.store, purpose, { ...holders, issuerId: actor.id });
 }
 
-export async function invitePersonally(context: Context, actor: Actor): Promise<Invite> {
+async function personalTerms(context: Context, actor: Actor): Promise<[CodePurpose, CodeHolders]> {
   if (actor.role !== 'athlete') {
-    return invite(context, actor, actor.role === 'parent' ? 'from_parent' : 'from_staff');
+    return [actor.role === 'parent' ? 'from_parent' : 'from_staff', {}];
   }
   const athlete = await readStanding(context, context.store, actor.id);
   if (!athlete) {
@@ -62,7 +62,21 @@ export async function invitePersonally(context: Context, actor: Actor): Promise<
   if (isLocked(athlete)) {
     throw forbidden('pending_guardian');
   }
-  return invite(context, actor, 'from_athlete', { athleteId: actor.id });
+  return ['from_athlete', { athleteId: actor.id }];
+}
+
+export async function invitePersonally(context: Context, actor: Actor): Promise<Invite> {
+  return invite(context, actor, ...(await personalTerms(context, actor)));
+}
+
+/** Looking at one's code again must not put another into the world. */
+export async function currentPersonalCode(context: Context, actor: Actor): Promise<Invite> {
+  const [purpose, holders] = await personalTerms(context, actor);
+  const codes = await context.store.codes.of(purpose, 'issuerId', [actor.id]);
+  const [newest] = codes.sort((a, b) => b.expiresAt.localeCompare(a.expiresAt));
+  return newest && newest.expiresAt > isoAfter(context.clock.now(), MS_PER_DAY)
+    ? { code: newest.code, expiresAt: newest.expiresAt }
+    : invite(context, actor, purpose, holders);
 }
 
 /** A wrong, used and expired code all get the same answer. */
