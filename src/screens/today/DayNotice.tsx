@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { formatTime } from '../../i18n/formatDates';
 import { useToday } from '../../state/useAthlete';
+import { useAccessPrompt } from '../links/useAccessPrompt';
 import { WakeTimeSheet } from '../routine/WakeTimeSheet';
 import type { AthleteDay } from './LoadedDay';
 
@@ -30,6 +31,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
   const { t } = useTranslation();
   const today = useToday(athlete.userId);
   const [changingWake, setChangingWake] = useState(false);
+  const access = useAccessPrompt(athlete.userId);
   const { wakeTime } = day.plan;
   const first = spansOf(day.workouts)[0]?.workout;
 
@@ -44,11 +46,12 @@ export function DayNotice({ athlete, day }: AthleteDay) {
       action={{ label: t('today.earlyStart.action'), onPress: () => setChangingWake(true) }}
     />
   );
-  const notices = [earlyStart];
+  const notices = [earlyStart, access.prompt];
 
   return (
     <>
       {!isLocked(athlete) && notices.find(Boolean)}
+      {access.sheet}
       <WakeTimeSheet
         athlete={athlete}
         day={day}

@@ -1,7 +1,8 @@
 import { useShowsPlate } from '../../state/useShowsPlate';
 import { WaterSection } from '../drinks/WaterSection';
+import { ConsentWaitSection } from '../family/ConsentWaitSection';
 import { BreakfastPointer } from './BreakfastPointer';
-import { DayNotice, LockNotice } from './DayNotice';
+import { DayNotice } from './DayNotice';
 import { LeadSection } from './LeadSection';
 import { LoadedDay } from './LoadedDay';
 import { PackPointer } from './PackPointer';
@@ -22,7 +23,9 @@ export function OwnDay({ athleteId, date, onShowDate }: Props) {
     <LoadedDay athleteId={athleteId} date={date}>
       {shown => (
         <>
-          <LockNotice athlete={shown.athlete} />
+          {shown.athlete.status === 'pending_guardian' && (
+            <ConsentWaitSection athlete={shown.athlete} />
+          )}
           <LeadSection {...shown} plate={plate} onShowDate={onShowDate} />
           <TargetsSection {...shown} plate={plate} />
           <WaterSection {...shown} />

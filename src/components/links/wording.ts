@@ -1,0 +1,27 @@
+import type { LinkView } from '@topoff/core/schemas/link';
+import { t } from '../../i18n/i18n';
+
+export const teamNames = (teams: readonly { name: string }[]) =>
+  teams.map(team => team.name).join(', ');
+
+/** The values that the sentences about a request are filled with. */
+export const requestNames = (link: LinkView) => ({
+  name: link.supervisorName,
+  athlete: link.athleteName,
+  teams: teamNames(link.teams.filter(team => team.joining)),
+});
+
+/** "Coach · Sharks" */
+export const supervisorOf = ({ supervisorName, supervisorRole, teams }: LinkView) => ({
+  name: supervisorName,
+  subtitle: [t(`common.roles.${supervisorRole}`), teamNames(teams)].filter(Boolean).join(' · '),
+});
+
+/** The athlete to their own supervisor, and the supervisor to everyone else. */
+export const otherSideOf = (link: LinkView, viewerId: string) =>
+  link.supervisorId === viewerId
+    ? { name: link.athleteName, subtitle: teamNames(link.teams) || t('common.roles.athlete') }
+    : supervisorOf(link);
+
+export const waitingText = (link: LinkView, viewerId: string) =>
+  t(link.athleteId === viewerId ? 'links.requests.waiting' : 'links.requests.waitingForFamily');

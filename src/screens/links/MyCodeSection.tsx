@@ -1,0 +1,48 @@
+import { createInvite, currentInvite } from '@topoff/core/api/links';
+import { CONSENT_AGE } from '@topoff/core/schemas/profile';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Loading } from '../../components/Loading';
+import { errorText } from '../../i18n/errorText';
+import { useUser } from '../../state/useAccount';
+import { useApiMutation, useApiQuery } from '../../state/useApi';
+import { InviteSection } from './InviteSection';
+import { useNeedsConsent } from './useNeedsConsent';
+
+const AUDIENCES = {
+  athlete: 'athlete',
+  parent: 'parent',
+  coach: 'staff',
+  dietitian: 'staff',
+} as const;
+
+/** The user's personal code. Once somebody has used it, the next one takes its place. */
+export function MyCodeSection() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const audience = useNeedsConsent(user.id) ? 'child' : AUDIENCES[user.role];
+  const { data: invite, error, refetch } = useApiQuery(currentInvite);
+  const renew = useApiMutation(createInvite);
+
+  if (invite) {
+    return (
+      <InviteSection
+        invite={invite}
+        label={t('links.code.mine')}
+        message={t(`links.code.audience.${audience}`, { age: CONSENT_AGE })}
+        invitation={t('links.code.invitation', { name: user.displayName })}
+        onRenew={() => renew.run().then(() => refetch())}
+      />
+    );
+  }
+  return error ? (
+    <Banner
+      tone="warning"
+      title={t('links.code.unavailable')}
+      message={errorText(error)}
+      action={{ label: t('common.tryAgain'), onPress: refetch }}
+    />
+  ) : (
+    <Loading heights={[240]} />
+  );
+}
