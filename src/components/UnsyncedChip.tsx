@@ -1,4 +1,4 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { Chip } from './Chip';
 import { Row } from './Row';
@@ -7,7 +7,7 @@ export function UnsyncedChip() {
   const { t } = useTranslation();
   return (
     <Row>
-      <Chip icon={CloudUpload} label={t('common.unsynced')} />
+      <Chip icon={CloudOff} label={t('common.unsynced')} />
     </Row>
   );
 }

@@ -3,10 +3,12 @@ import {
   type BeverageShelves,
   type ShelvedBeverage,
 } from '@topoff/core/food/beverageShelves';
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../../i18n/formatAmounts';
 import { EmptyState } from '../EmptyState';
+import { Icon } from '../icons/Icon';
 import { ProblemChips } from '../meals/ProblemChips';
 import { RowGroup } from '../RowGroup';
 import { rowStyles } from '../rowStyles';
@@ -35,6 +37,7 @@ export function BeverageList({ shelves, onChoose }: Props) {
         >
           <ProblemChips problems={problems} />
         </RowText>
+        <Icon icon={Plus} color="mint" size={18} bold />
       </Tappable>
     );
   }

@@ -56,4 +56,4 @@ export function WaterSummary({ targets, drunkMl, pace, over, detail, large, acti
   );
 }
 
-const styles = StyleSheet.create({ words: { flexShrink: 1 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 110 } });

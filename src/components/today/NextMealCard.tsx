@@ -7,6 +7,7 @@ import { formatDuration, formatTime } from '../../i18n/formatDates';
 import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
 import { WithheldBanner } from '../meals/WithheldBanner';
+import { amountText } from '../meals/wording';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -28,18 +29,17 @@ export function NextMealCard({ slot, minutesUntil, assignedBy, children }: Props
   const pickedBy = assignedBy
     ? t('today.next.pickedBy', { name: assignedBy })
     : t('today.next.picked');
-  const amounts = [
-    main && formatServings(main.servings),
-    ...sides.map(({ serving: { name }, servings }) =>
-      servings === 1 ? name : t('today.next.side', { name, servings: formatServings(servings) }),
-    ),
-  ];
+  const extras = sides.map(({ serving: { name }, servings }) =>
+    servings === 1
+      ? t('today.next.side', { name })
+      : t('today.next.sideServings', { name, servings: formatServings(servings) }),
+  );
 
   return (
     <LeadCard testID="lead-card">
       <Stack gap="xs">
         <Row justify="space-between" wrap>
-          <Row gap="xs" style={styles.when}>
+          <Row style={styles.when}>
             <Icon icon={SLOT_ICONS[target.slot]} color="mint" size={15} bold />
             <Text variant="eyebrow" color="mint">
               {t('today.next.eyebrow', { meal: slotName(target), time: formatTime(target.time) })}
@@ -54,11 +54,16 @@ export function NextMealCard({ slot, minutesUntil, assignedBy, children }: Props
         <Text variant="heading" role="heading">
           {main?.serving.name ?? t('today.next.nothingSafe')}
         </Text>
-        {main && <Text>{amounts.join(' + ')}</Text>}
-        <Text variant="caption" color="soft">
-          {slot.source === 'assigned' ? pickedBy : t(`meals.reasons.${slot.reason}`)}
-        </Text>
+        {main && (
+          <Text variant="caption" color="soft">
+            {amountText(main)}
+          </Text>
+        )}
+        {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
       </Stack>
+      <Text variant="captionStrong" color="mint">
+        {slot.source === 'assigned' ? pickedBy : t(`meals.reasons.${slot.reason}`)}
+      </Text>
       <WithheldBanner withheld={withheld} />
       {children}
     </LeadCard>

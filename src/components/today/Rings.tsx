@@ -34,7 +34,7 @@ export function Rings({ targets, eaten, atLeast }: Props) {
               label={name}
               valueText={t(`today.targets.${atLeast ? 'spokenAtLeast' : 'spoken'}`, amounts)}
             >
-              <Text variant="captionStrong" capped>
+              <Text variant="button" color={nutrientColors[key]} capped>
                 {amounts.eaten}
               </Text>
             </Ring>

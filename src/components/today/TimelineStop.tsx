@@ -27,12 +27,18 @@ const NODE = { large: 32, small: 22, now: 10 };
 export function TimelineStop({ minute, icon, color, done, small, last, children }: Props) {
   const width = icon ? NODE[small ? 'small' : 'large'] : NODE.now;
   const backgroundColor = done || !icon ? colors[color] : tint(color, 0.16);
+  const [clock, halfOfDay] = formatTime(minute).split(/\s/);
   return (
     <Row align="stretch">
-      <View style={styles.head}>
+      <View style={[styles.head, styles.time]}>
         <Text variant="captionStrong" color={icon ? 'soft' : color} capped>
-          {formatTime(minute)}
+          {clock}
         </Text>
+        {halfOfDay ? (
+          <Text variant="small" color={icon ? 'secondary' : color} capped>
+            {halfOfDay}
+          </Text>
+        ) : null}
       </View>
       <Stack gap="none" align="center" style={styles.rail}>
         <View style={styles.head}>
@@ -57,8 +63,10 @@ export function TimelineStop({ minute, icon, color, done, small, last, children 
 }
 
 const styles = StyleSheet.create({
-  head: { height: NODE.large, justifyContent: 'center' },
-  rail: { width: NODE.large + space.xs },
+  head: { minHeight: NODE.large, justifyContent: 'center' },
+  // As wide as five figures at their largest, so that the rail runs straight.
+  time: { width: 45, alignSelf: 'flex-start', alignItems: 'flex-end' },
+  rail: { width: NODE.large },
   node: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   line: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.track },
   // Centers the first line on the node.

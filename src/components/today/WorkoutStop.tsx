@@ -8,7 +8,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatGlasses } from '../../i18n/formatAmounts';
+import { formatFraction, formatGlasses } from '../../i18n/formatAmounts';
 import { formatDuration } from '../../i18n/formatDates';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
@@ -32,6 +32,11 @@ export const WorkoutStop = memo(function ({
 }: Props) {
   const { t } = useTranslation();
   const color = workout.game ? 'carbs' : 'fat';
+  // Only the first names the unit: "1 glass before, 2 during".
+  const pours = MOMENTS.filter(moment => waterMl[moment] > 0).map((moment, index) => {
+    const format = index === 0 ? formatGlasses : formatFraction;
+    return t(`today.timeline.${moment}`, { amount: format(waterMl[moment] / GLASS_ML) });
+  });
   return (
     <TimelineStop
       minute={toMinute(workout.startTime)}
@@ -60,16 +65,7 @@ export const WorkoutStop = memo(function ({
       <Row gap="xs" wrap>
         {unsynced && <UnsyncedChip />}
         {workout.teamName ? <Chip icon={Users} label={workout.teamName} /> : null}
-        {MOMENTS.filter(moment => waterMl[moment] > 0).map(moment => (
-          <Chip
-            key={moment}
-            icon={Droplet}
-            color="water"
-            label={t(`today.timeline.${moment}`, {
-              glasses: formatGlasses(waterMl[moment] / GLASS_ML),
-            })}
-          />
-        ))}
+        {pours.length > 0 && <Chip icon={Droplet} color="water" label={pours.join(', ')} />}
       </Row>
     </TimelineStop>
   );

@@ -1,6 +1,5 @@
 import type { Problem } from '@topoff/core/food/restrictions';
 import { poured } from '@topoff/core/journal/logs';
-import { glassesIn } from '@topoff/core/progress/intake';
 import type { DayTargets } from '@topoff/core/schemas/day';
 import { drinkLogInputSchema, volumeSchema, type BeverageFacts } from '@topoff/core/schemas/logs';
 import { GLASS_ML } from '@topoff/core/units';
@@ -76,6 +75,7 @@ export function DrinkSheet({
   // Once it is saved the day holds this drink, which must not count twice as the sheet slides away.
   const [totalBefore] = useState(otherMl);
   const totalMl = totalBefore + waterMl;
+  const goalMl = targets.waterGlasses * GLASS_ML;
   const flagged = problems.length > 0;
 
   return (
@@ -92,7 +92,7 @@ export function DrinkSheet({
         !picker && (
           <Button
             variant={flagged ? 'danger' : 'primary'}
-            label={flagged ? t('drinks.addAnyway') : saveLabel}
+            label={flagged ? t('meals.ask.confirm') : saveLabel}
             onPress={submit}
           />
         )
@@ -101,18 +101,21 @@ export function DrinkSheet({
       {picker || (
         <>
           {flagged && (
-            <Banner tone="warning" title={t('drinks.checkFirst')}>
+            <Banner tone="warning" title={t('meals.ask.title')}>
               <ProblemChips problems={problems} />
             </Banner>
           )}
           <Row gap="lg">
-            <WaterCup progress={totalMl / (targets.waterGlasses * GLASS_ML)} height={64} />
+            <WaterCup progress={totalMl / goalMl} height={64} />
             <Stack gap="none" grow aria-live="polite">
               <Text variant="subheading">
                 {t('drinks.adds', { volume: formatVolume(waterMl, units) })}
               </Text>
               <Text variant="caption" color="soft">
-                {t('drinks.makes', { drunk: glassesIn(totalMl), goal: targets.waterGlasses })}
+                {t('drinks.makes', {
+                  drunk: formatVolume(totalMl, units),
+                  goal: formatVolume(goalMl, units),
+                })}
               </Text>
             </Stack>
           </Row>

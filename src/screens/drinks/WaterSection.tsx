@@ -19,6 +19,7 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
   const now = useWallClock(athlete.userId);
   const stops = useMemo(() => drinkPlan(plan, workouts), [plan, workouts]);
   const drunkMl = intakeOf(day).waterMl ?? 0;
+  const over = date < now.date;
   const logs = !readOnly && date <= now.date;
   const open = () => navigation.navigate('LogDrink', { athleteId: athlete.userId, date });
 
@@ -28,7 +29,8 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
         targets={plan}
         drunkMl={drunkMl}
         pace={date === now.date ? waterPace(stops, drunkMl, now.minute).pace : undefined}
-        over={date < now.date}
+        over={over}
+        detail={over && drunkMl === 0 ? t('drinks.none.title') : undefined}
         action={
           logs && <Button small variant="secondary" label={t('drinks.open')} onPress={open} />
         }

@@ -27,8 +27,9 @@ export function OwnDay({ athleteId, date, onShowDate }: Props) {
             <ConsentWaitSection athlete={shown.athlete} />
           )}
           <LeadSection {...shown} plate={plate} onShowDate={onShowDate} />
-          <TargetsSection {...shown} plate={plate} />
+          {/* Any lower, and the Undo of one glass would lie over the button for the next. */}
           <WaterSection {...shown} />
+          <TargetsSection {...shown} plate={plate} />
           <DayNotice {...shown} />
           <PackPointer athleteId={athleteId} date={date} />
           <TimelineSection {...shown} plate={plate} />

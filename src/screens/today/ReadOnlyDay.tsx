@@ -20,8 +20,8 @@ export function ReadOnlyDay({ athleteId, date }: { athleteId: string; date: stri
       {shown => (
         <>
           <LeadSection {...shown} readOnly />
-          <TargetsSection {...shown} readOnly />
           <WaterSection {...shown} readOnly />
+          <TargetsSection {...shown} readOnly />
           <TimelineSection {...shown} readOnly />
           {shown.day.drinkLogs.length > 0 && (
             <RowGroup label={t('drinks.views.label')}>
