@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './fields';
 
-export const MAX_AUDIENCE = 1000;
+const MAX_AUDIENCE = 1000;
 
 /** Whom something is for: chosen athletes, or the members of a team whom the actor is linked to. */
 export const audienceSchema = z

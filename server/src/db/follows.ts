@@ -21,21 +21,21 @@ const selectSessionRevs = prepared<SessionRevs>(`
   from sessions join users on users.id = user_id
   where token_hash = any($1) and expires_at > $2`);
 
-// `limit 1` keeps PostgreSQL from scanning every user, so the cost follows the roster's size.
+// Look-ups rather than joins, which PostgreSQL would plan as scans of every user or membership.
 const entriesWhere = (condition: string) =>
   prepared<RosterEntry>(`
-    with memberships as materialized (
-      select supervisor_id, athlete_id, json_agg(team_id order by team_id) as team_ids
+    with memberships as (
+      select supervisor_id || ' ' || athlete_id as pair, array_agg(team_id order by team_id) as ids
       from team_staff staff (team_id, supervisor_id) join team_members using (team_id)
-      where ${condition} group by 1, 2
+      where ${condition} group by 1
     )
     select link.id as link_id, supervisor_id, athlete_id, athlete.*,
       (select rev from athletes where user_id = athlete_id),
       ${hasParentSql('link.athlete_id')} as has_parent,
-      coalesce(memberships.team_ids, '[]') as team_ids
-    from links link
-    left join memberships using (supervisor_id, athlete_id)
-    cross join lateral (
+      coalesce(
+        (select jsonb_object_agg(pair, ids) from memberships) -> (supervisor_id || ' ' || athlete_id),
+        '[]') as team_ids
+    from links link cross join lateral (
       select display_name, email is null as managed from users where id = athlete_id limit 1
     ) athlete
     where status = 'active' and ${condition}

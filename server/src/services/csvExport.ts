@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { spendAttempt } from './attempts';
 import { SHEETS } from './csvSheets';
 
-export const MAX_EXPORT_ROWS = 150_000;
+const MAX_EXPORT_ROWS = 150_000;
 const EXPORTS_PER_HOUR = 100;
 /** Bounds the memory that one read takes, and the time for which other requests wait. */
 const DAYS_PER_READ = 400;

@@ -21,12 +21,14 @@ export async function listen({ app }: { app: FastifyInstance }, { token }: { tok
   };
   const errors: Error[] = [];
   let name = '';
+  let data = '';
   createInterface(response)
     .on('error', error => errors.push(error))
     .on('line', line => {
       name = /^event: (.+)/.exec(line)?.[1] ?? name;
-      if (line.startsWith('data: ')) {
-        received[name].push(JSON.parse(line.slice('data: '.length)));
+      data = /^data: (.+)/.exec(line)?.[1] ?? data;
+      if (line === '') {
+        received[name].push(JSON.parse(data));
       }
     });
   const ended = new Promise(resolve => response.on('close', resolve));

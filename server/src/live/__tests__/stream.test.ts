@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { signOut } from '@topoff/core/api/auth';
 import { openStream } from '@topoff/core/api/stream';
 import { MS_PER_DAY } from '../../clock';
@@ -64,4 +65,19 @@ test('the OpenAPI document and the list of routes have the stream', async () => 
     'text/event-stream',
   ]);
   expect(t.routes).toContain(openStream);
+});
+
+test('a reader that has stopped reading is cut off', async () => {
+  const register = jest.spyOn(t.ports.push, 'register');
+  const stream = await listen(t, await t.athlete());
+  const [[token]] = register.mock.calls;
+  stream.response.pause();
+  const body = 'x'.repeat(100_000);
+  for (let id = 0; id < 3000; id++) {
+    token.deliver({ id: `${id}`, title: 'Hi', body });
+    await setImmediate();
+  }
+  stream.response.resume();
+  await stream.ended;
+  expect(stream.push.length).toBeLessThan(1000);
 });
