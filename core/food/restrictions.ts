@@ -60,6 +60,10 @@ export function conflictsOf(
   return conflicts;
 }
 
+/** Whether a food is known not to suit, rather than just unlabeled. */
+export const rulesOut = (conflicts: readonly Conflict[]) =>
+  conflicts.some(({ kind }) => kind !== 'unknown');
+
 /** Conflicts, and caffeine for a minor. Pass undefined for an item that has left the catalog. */
 export function problemsOf(item: Labels | undefined, eater: Eater, date: string): Problem[] {
   if (!item) {

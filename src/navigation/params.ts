@@ -36,7 +36,8 @@ export type StackParams = {
   ChildToday: OfAthlete & { date?: string };
   LogDrink: OfAthleteDay;
 
-  MealDetail: OfAthleteDay & { slotKey: string };
+  /** Athlete view opens it `readOnly`, which also keeps the figures for a parent who may log. */
+  MealDetail: OfAthleteDay & { slotKey: string; readOnly?: boolean };
   MyFoods: OfAthlete;
 
   /** An athlete's calendar, for an adult. */

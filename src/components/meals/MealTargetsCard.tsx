@@ -1,5 +1,5 @@
 import type { DealtMeal } from '@topoff/core/progress/day';
-import { plateOf } from '@topoff/core/progress/plate';
+import { plateOf, type GroupProgress } from '@topoff/core/progress/plate';
 import { useTranslation } from 'react-i18next';
 import { formatFraction, formatPortion } from '../../i18n/formatAmounts';
 import { Divider } from '../Divider';
@@ -15,6 +15,21 @@ interface Props {
   lead: boolean;
   minor: boolean;
   plate: boolean;
+}
+
+function GroupBar({ group, unit, planned, eaten, started }: GroupProgress & { started: boolean }) {
+  const { t } = useTranslation();
+  const met = eaten >= planned;
+  const amount = formatPortion({ amount: Math.max(planned, eaten), unit });
+  return (
+    <AmountBar
+      label={t(`common.foodGroups.${group}`)}
+      color={GROUP_LOOKS[group].color}
+      progress={eaten / planned}
+      eaten={started && !met ? formatFraction(eaten) : null}
+      target={met ? t('meals.targets.met', { amount }) : amount}
+    />
+  );
 }
 
 export function MealTargetsCard({ dealt: { meal, logs, eaten }, lead, minor, plate }: Props) {
@@ -37,14 +52,7 @@ export function MealTargetsCard({ dealt: { meal, logs, eaten }, lead, minor, pla
             {groups
               .filter(({ planned }) => planned > 0)
               .map(group => (
-                <AmountBar
-                  key={group.group}
-                  label={t(`common.foodGroups.${group.group}`)}
-                  color={GROUP_LOOKS[group.group].color}
-                  progress={group.eaten / group.planned}
-                  eaten={started ? formatFraction(group.eaten) : null}
-                  target={formatPortion({ amount: group.planned, unit: group.unit })}
-                />
+                <GroupBar key={group.group} {...group} started={started} />
               ))}
           </Row>
         </>

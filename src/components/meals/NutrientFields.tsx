@@ -13,27 +13,28 @@ export function NutrientFields() {
   const { t } = useTranslation();
   const { control } = useFormContext<Nutrients>();
   return (
-    <FieldRow>
+    <>
       <FormNumberField
         control={control}
         name="kcal"
         label={t('common.nutrients.kcal')}
         suffix={t('units.symbols.kcal')}
         range={SERVING_KCAL}
-        grow
       />
-      {MACROS.map(macro => (
-        <FormNumberField
-          key={macro}
-          control={control}
-          name={macro}
-          label={t(`common.nutrients.${macro}`)}
-          placeholder={t('common.optional')}
-          suffix={t('units.symbols.g')}
-          range={SERVING_GRAMS}
-          grow
-        />
-      ))}
-    </FieldRow>
+      <FieldRow>
+        {MACROS.map(macro => (
+          <FormNumberField
+            key={macro}
+            control={control}
+            name={macro}
+            label={t(`common.nutrients.${macro}`)}
+            placeholder={t('common.optional')}
+            suffix={t('units.symbols.g')}
+            range={SERVING_GRAMS}
+            grow
+          />
+        ))}
+      </FieldRow>
+    </>
   );
 }

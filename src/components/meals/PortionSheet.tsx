@@ -2,9 +2,8 @@ import type { FoodOption } from '@topoff/core/food/options';
 import { scaleNutrients, waterIn } from '@topoff/core/nutrients';
 import type { Serving } from '@topoff/core/schemas/logs';
 import type { Units } from '@topoff/core/units';
-import Droplet from 'lucide-react-native/icons/droplet';
 import { useState, type ReactNode } from 'react';
-import { formatPortion, formatVolume } from '../../i18n/formatAmounts';
+import { formatPortion } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -15,6 +14,7 @@ import { Text } from '../Text';
 import { NutrientChips } from './NutrientChips';
 import { ProblemChips } from './ProblemChips';
 import { ServingsStepper } from './ServingsStepper';
+import { WaterChip } from './WaterChip';
 
 interface Props {
   visible: boolean;
@@ -48,7 +48,6 @@ export function PortionSheet({
 }: Props) {
   const { serving } = option.helping;
   const [servings, setServings] = useState(option.helping.servings);
-  const waterMl = waterIn({ serving, servings });
 
   return (
     <Sheet
@@ -80,13 +79,7 @@ export function PortionSheet({
               label={`${t(`common.foodGroups.${group}`)} ${formatPortion({ amount: amount * servings, unit })}`}
             />
           ))}
-          {waterMl !== null && (
-            <Chip
-              icon={Droplet}
-              color="water"
-              label={t('meals.addsWater', { amount: formatVolume(waterMl, units) })}
-            />
-          )}
+          <WaterChip waterMl={waterIn({ serving, servings })} units={units} />
         </Row>
       </Stack>
       {children}

@@ -20,3 +20,6 @@ export function amountText({ servings, serving: { servingDesc } }: Helping): str
 }
 
 export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+
+export const namesOf = (helpings: readonly Helping[]) =>
+  helpings.map(({ serving }) => serving.name).join(', ');

@@ -26,8 +26,8 @@ export function ContentsField({ value, onChange, error }: Props) {
       label={t('myFoods.food.contains')}
       hint={t('myFoods.food.containsHint')}
       options={[
-        ...CONTENTS.map(content => ({ value: content, label: t(`common.allergens.${content}`) })),
         { value: 'none', label: t('myFoods.food.none') },
+        ...CONTENTS.map(content => ({ value: content, label: t(`common.allergens.${content}`) })),
       ]}
       value={saidNone ? ['none'] : (value ?? [])}
       onChange={answer}

@@ -10,7 +10,7 @@ export const meals = {
     game_tomorrow: "Extra carbs tonight for tomorrow's game.",
     between_games: 'Light and packable, for between games.',
   },
-  amount: '{{servings}}, each {{serving}}',
+  amount: '{{servings}} (one is {{serving}})',
   nutrient: { carbG: '{{amount}} carbs', proteinG: '{{amount}} protein', fatG: '{{amount}} fat' },
   addsWater: '+{{amount}} water',
 
@@ -41,7 +41,8 @@ export const meals = {
 
   when: '{{day}} · {{time}}',
   whose: '{{name}} · {{when}}',
-  usualTime: 'Spaced out from waking at {{time}}',
+  onWaking: 'Right after waking up',
+  afterWaking: '{{gap}} after waking up',
   future: 'You can log this when the day comes.',
 
   menu: {
@@ -57,7 +58,6 @@ export const meals = {
   },
 
   again: {
-    label: 'Have it again',
     yesterday: 'Same as yesterday',
     dayBefore: 'Same as the day before',
     more: 'See all',
@@ -93,7 +93,7 @@ export const meals = {
       more: 'Seconds too',
     },
     groups: 'What was on the plate?',
-    estimated: 'about 1 meal, by eye',
+    estimated: 'a whole meal, by eye',
     unchecked: "We can't check this for allergies or diets, so check the packet.",
   },
 
@@ -109,13 +109,13 @@ export const meals = {
     label: 'Targets',
     atLeast: 'Aim for at least',
     progress: '{{eaten}} of {{target}}',
+    met: '{{amount}} ✓',
   },
 
   search: {
     label: 'Search foods',
     nothing: 'No match',
-    tryTags: 'Try another word, or one of these.',
-    placeholder: 'Search foods and drinks',
+    tryTags: 'Try another word, pick one of these, or use Quick add.',
     add: 'Add {{name}}',
     frequent: 'Frequent',
     recent: 'Recent',

@@ -1,5 +1,6 @@
 import { shiftDate } from '@topoff/core/dates';
 import { foodKeyOf, sameAsYesterday } from '@topoff/core/food/recents';
+import { rulesOut } from '@topoff/core/food/restrictions';
 import type { Catalog } from '@topoff/core/schemas/catalog';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { AddButton } from '../../components/meals/AddButton';
 import { OptionRow } from '../../components/meals/OptionRow';
 import { ProblemChips } from '../../components/meals/ProblemChips';
+import { namesOf } from '../../components/meals/wording';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Stack } from '../../components/Stack';
 import { useDay } from '../../state/useJournal';
@@ -30,7 +32,9 @@ export function AgainSection({ open, catalog, logger, onSeeAll }: Props) {
   const { pantry, recent } = useHabits(open, catalog);
   const dayBefore = useDay(athlete.userId, shiftDate(day.date, -1)).data;
   const slot = { meals: day.plan.meals, slotKey: meal.key };
-  const same = sameAsYesterday(dayBefore?.foodLogs ?? [], pantry, athlete, slot);
+  const before = sameAsYesterday(dayBefore?.foodLogs ?? [], pantry, athlete, slot);
+  // What an allergy or a diet rules out is not offered here. The full list has it, marked.
+  const same = before.some(({ conflicts }) => rulesOut(conflicts)) ? [] : before;
   if (recent.length + same.length === 0) return null;
 
   const sameTitle = t(day.date === today ? 'meals.again.yesterday' : 'meals.again.dayBefore');
@@ -38,31 +42,31 @@ export function AgainSection({ open, catalog, logger, onSeeAll }: Props) {
   // One food alone would be listed twice over.
   const repeated = helpings.length === 1 ? helpings.map(foodKeyOf) : [];
   const others = recent.filter(({ helping }) => !repeated.includes(foodKeyOf(helping)));
+  const shown = others.filter(({ conflicts }) => !rulesOut(conflicts)).slice(0, SHOWN);
+  const more = others.length > shown.length;
 
   return (
     <Stack gap="sm">
       <SectionLabel
-        flush={others.length > SHOWN}
+        flush={more}
         action={
-          others.length > SHOWN && (
-            <Button small variant="quiet" label={t('meals.again.more')} onPress={onSeeAll} />
-          )
+          more && <Button small variant="quiet" label={t('meals.again.more')} onPress={onSeeAll} />
         }
       >
-        {t('meals.again.label')}
+        {t('meals.search.recent')}
       </SectionLabel>
       {same.length > 0 && (
         <ListRow
           testID="same-again"
           icon={RotateCcw}
           title={sameTitle}
-          subtitle={helpings.map(({ serving }) => serving.name).join(', ')}
+          subtitle={namesOf(helpings)}
           trailing={<AddButton name={sameTitle} onPress={() => logger.addAll(helpings)} />}
         >
           <ProblemChips problems={same.flatMap(({ conflicts }) => conflicts)} />
         </ListRow>
       )}
-      {others.slice(0, SHOWN).map(option => (
+      {shown.map(option => (
         <OptionRow
           key={foodKeyOf(option.helping)}
           option={option}

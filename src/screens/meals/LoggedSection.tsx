@@ -1,4 +1,5 @@
 import { conflictsOf } from '@topoff/core/food/restrictions';
+import { waterIn } from '@topoff/core/nutrients';
 import type { MealSlot } from '@topoff/core/schemas/day';
 import type { FoodLog, SavedMeal } from '@topoff/core/schemas/logs';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
@@ -8,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EditLogSheet } from '../../components/meals/EditLogSheet';
 import { HelpingRow } from '../../components/meals/HelpingRow';
+import { WaterChip } from '../../components/meals/WaterChip';
 import { SavedMealSheet } from '../../components/myFoods/SavedMealSheet';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -27,11 +29,14 @@ import type { OpenMeal } from './openMeal';
 function Marks({ log }: { log: FoodLog }) {
   const { t } = useTranslation();
   const unsynced = useUnsyncedIds().has(log.id);
+  const units = useUnits();
+  const waterMl = waterIn(log);
   // Nobody else may log for an athlete.
   const byParent = log.loggedBy !== log.athleteId;
-  if (!unsynced && !byParent) return null;
+  if (!unsynced && !byParent && !waterMl) return null;
   return (
     <Row gap="xs" wrap>
+      <WaterChip waterMl={waterMl} units={units} />
       {byParent && <Chip icon={UserRound} label={t('meals.log.byParent')} />}
       {unsynced && <UnsyncedChip />}
     </Row>

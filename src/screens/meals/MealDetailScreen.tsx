@@ -64,7 +64,6 @@ function MealDetail({ open }: { open: OpenMeal }) {
         <View style={styles.search}>
           <SearchField
             label={t('meals.search.label')}
-            placeholder={t('meals.search.placeholder')}
             value={query ?? ''}
             onChange={setQuery}
             onFocus={startSearch}
@@ -77,6 +76,7 @@ function MealDetail({ open }: { open: OpenMeal }) {
   const footer = canLog && (
     <Row wrap>
       <Button
+        small
         grow
         variant="secondary"
         icon={Pencil}
@@ -85,6 +85,7 @@ function MealDetail({ open }: { open: OpenMeal }) {
       />
       {searching ? (
         <Button
+          small
           grow
           label={
             logs.length > 0 ? t('meals.search.done', { count: logs.length }) : t('common.done')
@@ -93,6 +94,7 @@ function MealDetail({ open }: { open: OpenMeal }) {
         />
       ) : (
         <Button
+          small
           grow
           variant="secondary"
           icon={Bookmark}
@@ -129,12 +131,12 @@ function MealDetail({ open }: { open: OpenMeal }) {
 
 export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'>) {
   const { t } = useTranslation();
-  const { athleteId, date, slotKey } = route.params;
+  const { athleteId, date, slotKey, readOnly } = route.params;
   const loadingAthlete = useAthlete(athleteId);
   const loadingDay = useDay(athleteId, date);
   const today = useToday(athleteId);
-  const plate = useShowsPlate(athleteId);
-  const canLog = usePermissions({ athleteId }).can('log') && date <= today;
+  const plate = useShowsPlate(athleteId) && !readOnly;
+  const canLog = usePermissions({ athleteId }).can('log') && date <= today && !readOnly;
 
   const { data: athlete } = loadingAthlete;
   const { data: day } = loadingDay;

@@ -1,4 +1,4 @@
-import { ageOn } from '@topoff/core/dates';
+import { ageOn, toMinute } from '@topoff/core/dates';
 import { hasRestrictions } from '@topoff/core/food/restrictions';
 import { ADULT_AGE } from '@topoff/core/schemas/profile';
 import Clock from 'lucide-react-native/icons/clock';
@@ -11,7 +11,7 @@ import { MealTargetsCard } from '../../components/meals/MealTargetsCard';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { placementText } from '../../components/today/placementText';
-import { formatTime } from '../../i18n/formatDates';
+import { formatDuration } from '../../i18n/formatDates';
 import { useCatalog } from '../../state/useCatalog';
 import { usePermissions } from '../../state/usePermissions';
 import { SyncNotices } from '../sync/SyncNotices';
@@ -37,7 +37,9 @@ export function OverviewSection({ open, logger, onSearch }: Props) {
   const [started] = useState(logs.length > 0);
   const future = day.date > today;
   const minor = ageOn(athlete.birthDate, day.date) < ADULT_AGE;
-  const usualTime = t('meals.usualTime', { time: formatTime(day.plan.wakeTime) });
+  const awake = meal.minute - toMinute(day.plan.wakeTime);
+  const usualTime =
+    awake > 0 ? t('meals.afterWaking', { gap: formatDuration(awake) }) : t('meals.onWaking');
 
   const menu = (
     <Loaded from={catalog} heights={[220]}>

@@ -69,6 +69,8 @@ export function SearchSection({ open, catalog, logger, query, onSearch }: Props)
 
   return (
     <FlashList
+      // FlashList throws when a row reports its size after the list has shrunk past it.
+      key={lines.length}
       ref={list}
       data={lines}
       keyExtractor={keyOf}

@@ -1,9 +1,13 @@
+import { waterIn } from '@topoff/core/nutrients';
+import { sumBy } from '@topoff/core/plan/rounding';
 import type { MealSlot } from '@topoff/core/schemas/day';
 import type { Helping } from '@topoff/core/schemas/logs';
 import { useTranslation } from 'react-i18next';
 import { useHaptics } from '../../components/UiAdaptersProvider';
 import { useToast } from '../../components/useToast';
+import { formatVolume } from '../../i18n/formatAmounts';
 import { useJournalActions } from '../../state/useJournal';
+import { useUnits } from '../../state/usePreferences';
 
 /** Logs helpings in a slot, all or none, and offers Undo. */
 export function useLogHelpings(athleteId: string, date: string) {
@@ -11,6 +15,7 @@ export function useLogHelpings(athleteId: string, date: string) {
   const actions = useJournalActions(athleteId);
   const haptics = useHaptics();
   const toast = useToast();
+  const units = useUnits();
 
   return async ({ slot, key }: MealSlot, helpings: readonly Helping[]) => {
     const onUndo = await actions.logFood(
@@ -18,6 +23,9 @@ export function useLogHelpings(athleteId: string, date: string) {
     );
     haptics.saved();
     const name = helpings[0]?.serving.name ?? '';
-    toast.show(t('meals.logged', { count: helpings.length, name }), { onUndo });
+    const logged = t('meals.logged', { count: helpings.length, name });
+    const waterMl = sumBy(helpings, helping => waterIn(helping) ?? 0);
+    const water = t('meals.addsWater', { amount: formatVolume(waterMl, units) });
+    toast.show(waterMl > 0 ? `${logged} · ${water}` : logged, { onUndo });
   };
 }

@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { HelpingRow } from '../../components/meals/HelpingRow';
+import { namesOf } from '../../components/meals/wording';
 import { LabelSheet } from '../../components/myFoods/LabelSheet';
 import { SavedMealSheet } from '../../components/myFoods/SavedMealSheet';
 import { Screen } from '../../components/Screen';
@@ -53,6 +54,7 @@ function SavedList({ athlete, catalog, plate, onEdit, onDelete }: ListProps) {
         helping={helping}
         problems={conflicts}
         plate={plate}
+        {...(food.kind === 'meal' && { subtitle: namesOf(food.parts) })}
         onPress={() => onEdit(food)}
         removal={{
           deleteLabel: t('meals.log.delete', { name }),
