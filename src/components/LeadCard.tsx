@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, radius, space, tint } from '../theme/tokens';
@@ -14,21 +14,27 @@ interface Props {
   children?: ReactNode;
 }
 
-export function LeadCard({ eyebrow, title, message, testID, children }: Props) {
+const Wash = memo(function () {
   const gradient = useId();
   return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradient} x1="0" y1="0" x2="1" y2="1">
+            <Stop offset={0} stopColor={colors.card} />
+            <Stop offset={1} stopColor={colors.darkMint} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradient})`} />
+      </Svg>
+    </View>
+  );
+});
+
+export function LeadCard({ eyebrow, title, message, testID, children }: Props) {
+  return (
     <Stack testID={testID} style={styles.card}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id={gradient} x1="0" y1="0" x2="1" y2="1">
-              <Stop offset={0} stopColor={colors.card} />
-              <Stop offset={1} stopColor={colors.darkMint} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradient})`} />
-        </Svg>
-      </View>
+      <Wash />
       {eyebrow || title || message ? (
         <Stack gap="xs">
           {eyebrow ? (

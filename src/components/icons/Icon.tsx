@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { colors, size as sizes, type ColorName } from '../../theme/tokens';
 
@@ -12,10 +13,15 @@ interface Props {
 }
 
 /** Decoration: the text or label beside an icon carries its meaning. */
-export function Icon({ icon: Shape, color = 'soft', size = sizes.icon, bold }: Props) {
+export const Icon = memo(function ({
+  icon: Shape,
+  color = 'soft',
+  size = sizes.icon,
+  bold,
+}: Props) {
   return (
     <View aria-hidden>
       <Shape color={colors[color]} size={size} strokeWidth={bold ? 2.6 : 2} />
     </View>
   );
-}
+});

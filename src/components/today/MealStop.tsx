@@ -32,7 +32,7 @@ interface Props {
   waterMl: number;
   unsynced: boolean;
   last: boolean;
-  onOpen?(slotKey: string): void;
+  onOpen(slotKey: string): void;
 }
 
 export const MealStop = memo(function ({
@@ -68,43 +68,44 @@ export const MealStop = memo(function ({
     ),
   ].filter(Boolean);
 
-  const stop = (
-    <TimelineStop
-      minute={meal.minute}
-      icon={SLOT_ICONS[meal.slot]}
-      color={missed ? 'secondary' : 'mint'}
-      done={logged}
-      last={last}
-    >
-      <Stack gap="none">
-        <Row gap="xs">
-          <Row gap="xs" justify="space-between" grow wrap>
-            <Text variant="strong">{slotName(meal)}</Text>
-            {(logged || missed) && (
-              <Text variant="small" color={logged ? 'mint' : 'secondary'}>
-                {t(logged ? 'today.timeline.logged' : 'today.timeline.notLogged')}
-              </Text>
-            )}
+  return (
+    <Tappable onPress={() => onOpen(meal.key)}>
+      <TimelineStop
+        minute={meal.minute}
+        icon={SLOT_ICONS[meal.slot]}
+        color={missed ? 'secondary' : 'mint'}
+        done={logged}
+        last={last}
+      >
+        <Stack gap="none">
+          <Row gap="xs">
+            <Row gap="xs" justify="space-between" grow wrap>
+              <Text variant="strong">{slotName(meal)}</Text>
+              {(logged || missed) && (
+                <Text variant="small" color={logged ? 'mint' : 'secondary'}>
+                  {t(logged ? 'today.timeline.logged' : 'today.timeline.notLogged')}
+                </Text>
+              )}
+            </Row>
+            <Icon icon={ChevronRight} color="secondary" size={16} />
           </Row>
-          {onOpen && <Icon icon={ChevronRight} color="secondary" size={16} />}
-        </Row>
-        {food ? (
-          <Text variant="caption" color={missed ? 'secondary' : 'soft'}>
-            {food}
-          </Text>
-        ) : null}
-        {why && !logged ? (
-          <Text variant="caption" color="secondary">
-            {why}
-          </Text>
-        ) : null}
-      </Stack>
-      {chips.length > 0 && (
-        <Row gap="xs" wrap>
-          {chips}
-        </Row>
-      )}
-    </TimelineStop>
+          {food ? (
+            <Text variant="caption" color={missed ? 'secondary' : 'soft'}>
+              {food}
+            </Text>
+          ) : null}
+          {why && !logged ? (
+            <Text variant="caption" color="secondary">
+              {why}
+            </Text>
+          ) : null}
+        </Stack>
+        {chips.length > 0 && (
+          <Row gap="xs" wrap>
+            {chips}
+          </Row>
+        )}
+      </TimelineStop>
+    </Tappable>
   );
-  return onOpen ? <Tappable onPress={() => onOpen(meal.key)}>{stop}</Tappable> : stop;
 });

@@ -1,28 +1,56 @@
 import type { MenuSlot } from '@topoff/core/food/menu';
-import type { ReactNode } from 'react';
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatServings } from '../../i18n/formatAmounts';
 import { formatDuration, formatTime } from '../../i18n/formatDates';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
 import { WithheldBanner } from '../meals/WithheldBanner';
 import { amountText } from '../meals/wording';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
+import { TapArea } from '../TapArea';
 import { Text } from '../Text';
 import { SLOT_ICONS, slotName } from './slots';
 
-interface Props {
+export interface NextMealFacts {
   slot: MenuSlot;
   minutesUntil: number;
   /** The dietitian behind an assigned meal. */
   assignedBy?: string | null;
-  /** The buttons. */
-  children?: ReactNode;
 }
 
-export function NextMealCard({ slot, minutesUntil, assignedBy, children }: Props) {
+interface Props extends NextMealFacts {
+  /** Without them the card is only to read. */
+  actions?: { log(): Promise<void>; swap(): void; open(): void };
+}
+
+function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
+  const { t } = useTranslation();
+  if (slot.helpings.length === 0) {
+    return <Button pill icon={Search} label={t('today.next.find')} onPress={actions.open} />;
+  }
+  return (
+    <Row wrap>
+      <Button pill grow icon={Check} label={t('today.next.log')} onPress={actions.log} />
+      {slot.source !== 'assigned' && (
+        <Button pill variant="secondary" label={t('meals.swap.action')} onPress={actions.swap} />
+      )}
+      <IconButton
+        icon={Search}
+        variant="raised"
+        label={t('today.next.other')}
+        onPress={actions.open}
+      />
+    </Row>
+  );
+}
+
+export function NextMealCard({ slot, minutesUntil, assignedBy, actions }: Props) {
   const { t } = useTranslation();
   const { target, withheld } = slot;
   const [main, ...sides] = slot.helpings;
@@ -37,35 +65,37 @@ export function NextMealCard({ slot, minutesUntil, assignedBy, children }: Props
 
   return (
     <LeadCard testID="lead-card">
-      <Stack gap="xs">
-        <Row justify="space-between" wrap>
-          <Row style={styles.when}>
-            <Icon icon={SLOT_ICONS[target.slot]} color="mint" size={15} bold />
-            <Text variant="eyebrow" color="mint">
-              {t('today.next.eyebrow', { meal: slotName(target), time: formatTime(target.time) })}
+      <TapArea onPress={actions?.open}>
+        <Stack gap="xs">
+          <Row justify="space-between" wrap>
+            <Row style={styles.when}>
+              <Icon icon={SLOT_ICONS[target.slot]} color="mint" size={15} bold />
+              <Text variant="eyebrow" color="mint">
+                {t('today.next.eyebrow', { meal: slotName(target), time: formatTime(target.time) })}
+              </Text>
+            </Row>
+            <Text variant="captionStrong">
+              {minutesUntil > 0
+                ? t('today.next.soon', { gap: formatDuration(minutesUntil) })
+                : t('today.next.now')}
             </Text>
           </Row>
-          <Text variant="captionStrong">
-            {minutesUntil > 0
-              ? t('today.next.soon', { gap: formatDuration(minutesUntil) })
-              : t('today.next.now')}
+          <Text variant="heading" role="heading">
+            {main?.serving.name ?? t('today.next.nothingSafe')}
           </Text>
-        </Row>
-        <Text variant="heading" role="heading">
-          {main?.serving.name ?? t('today.next.nothingSafe')}
-        </Text>
-        {main && (
-          <Text variant="caption" color="soft">
-            {amountText(main)}
-          </Text>
-        )}
-        {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
-      </Stack>
+          {main && (
+            <Text variant="caption" color="soft">
+              {amountText(main)}
+            </Text>
+          )}
+          {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
+        </Stack>
+      </TapArea>
       <Text variant="captionStrong" color="mint">
         {slot.source === 'assigned' ? pickedBy : t(`meals.reasons.${slot.reason}`)}
       </Text>
       <WithheldBanner withheld={withheld} />
-      {children}
+      {actions && <Buttons slot={slot} actions={actions} />}
     </LeadCard>
   );
 }

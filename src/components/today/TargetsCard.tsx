@@ -7,6 +7,7 @@ import { size, space } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Icon } from '../icons/Icon';
 import { Row } from '../Row';
+import { TapArea } from '../TapArea';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
@@ -19,11 +20,7 @@ interface Props {
 
 export function TargetsCard({ kind, onOpenProgress, children }: Props) {
   const { t } = useTranslation();
-  const label = t(`today.kinds.${kind}`);
-  if (!onOpenProgress) return <Card label={label}>{children}</Card>;
-
-  // A thumb can tap anywhere. A screen reader gets each ring by itself, and the link.
-  const link = (
+  const link = onOpenProgress && (
     <Tappable onPress={onOpenProgress} style={styles.link}>
       <Row gap="none">
         <Text variant="captionStrong" color="mint">
@@ -34,11 +31,11 @@ export function TargetsCard({ kind, onOpenProgress, children }: Props) {
     </Tappable>
   );
   return (
-    <Tappable role="none" accessible={false} tabIndex={-1} onPress={onOpenProgress}>
-      <Card label={label} action={link}>
+    <TapArea onPress={onOpenProgress}>
+      <Card label={t(`today.kinds.${kind}`)} action={link}>
         {children}
       </Card>
-    </Tappable>
+    </TapArea>
   );
 }
 

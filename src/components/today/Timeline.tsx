@@ -24,7 +24,7 @@ interface Props {
   minute: number;
   plate: boolean;
   unsyncedIds: ReadonlySet<string>;
-  onOpenMeal?(slotKey: string): void;
+  onOpenMeal(slotKey: string): void;
 }
 
 interface StopProps {

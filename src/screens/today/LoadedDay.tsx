@@ -16,7 +16,7 @@ interface Props {
   children(loaded: AthleteDay): ReactNode;
 }
 
-const CARD_HEIGHTS = [190, 180, 140];
+const CARD_HEIGHTS = [210, 144, 182];
 
 export function LoadedDay({ athleteId, date, children }: Props) {
   const profile = useAthlete(athleteId);

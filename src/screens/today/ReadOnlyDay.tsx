@@ -10,7 +10,7 @@ import { LoadedDay } from './LoadedDay';
 import { TargetsSection } from './TargetsSection';
 import { TimelineSection } from './TimelineSection';
 
-/** An athlete's day as a linked adult follows it: always in numbers, with nothing to tap. */
+/** An athlete's day as a linked adult follows it: always in numbers, with nothing to log. */
 export function ReadOnlyDay({ athleteId, date }: { athleteId: string; date: string }) {
   const { t } = useTranslation();
   const { utcOffsetMin } = useWallClock(athleteId);

@@ -18,8 +18,8 @@ export function TimelineSection({ athlete, day, plate = false, readOnly }: Props
   const { date } = day;
   const now = useWallClock(athleteId);
   const openMeal = useCallback(
-    (slotKey: string) => navigation.navigate('MealDetail', { athleteId, date, slotKey }),
-    [navigation, athleteId, date],
+    (slotKey: string) => navigation.navigate('MealDetail', { athleteId, date, slotKey, readOnly }),
+    [navigation, athleteId, date, readOnly],
   );
   return (
     <Timeline
@@ -28,7 +28,7 @@ export function TimelineSection({ athlete, day, plate = false, readOnly }: Props
       minute={daysBetween(date, now.date) * MINUTES_PER_DAY + now.minute}
       plate={plate}
       unsyncedIds={useUnsyncedIds()}
-      onOpenMeal={readOnly ? undefined : openMeal}
+      onOpenMeal={openMeal}
     />
   );
 }

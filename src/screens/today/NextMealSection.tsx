@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { MenuSlot } from '@topoff/core/food/menu';
+import type { NextMeal } from '@topoff/core/progress/nextMeal';
+import { memo } from 'react';
+import { Loaded } from '../../components/Loaded';
+import { NextMealCard, type NextMealFacts } from '../../components/today/NextMealCard';
+import { useSheet } from '../../components/useSheet';
+import { useCatalog } from '../../state/useCatalog';
+import { SwapSheet } from '../meals/SwapSheet';
+import { useLogHelpings } from '../meals/useLogHelpings';
+import { useMenu } from '../meals/useMenu';
+import type { AthleteDay } from './LoadedDay';
+
+interface Props extends AthleteDay {
+  next: NextMeal;
+  plate: boolean;
+  readOnly: boolean;
+}
+
+interface LeadProps extends NextMealFacts {
+  athleteId: string;
+  date: string;
+  readOnly: boolean;
+  onSwap(slot: MenuSlot): void;
+}
+
+const CARD_HEIGHT = [210];
+
+// Takes no logs, so that a glass of water doesn't redraw it.
+const Lead = memo(function ({ athleteId, date, readOnly, onSwap, ...facts }: LeadProps) {
+  const navigation = useNavigation();
+  const logHelpings = useLogHelpings(athleteId, date);
+  const { target, helpings } = facts.slot;
+  const actions = {
+    log: () => logHelpings(target, helpings),
+    swap: () => onSwap(facts.slot),
+    open: () => navigation.navigate('MealDetail', { athleteId, date, slotKey: target.key }),
+  };
+  return <NextMealCard {...facts} actions={readOnly ? undefined : actions} />;
+});
+
+export function NextMealSection({ athlete, day, next, plate, readOnly }: Props) {
+  const catalog = useCatalog();
+  const swapping = useSheet<MenuSlot>();
+  const data = useMenu(athlete, day)?.find(({ target }) => target.key === next.meal.key);
+  return (
+    <>
+      <Loaded from={{ ...catalog, data }} heights={CARD_HEIGHT}>
+        {slot => (
+          <Lead
+            athleteId={athlete.userId}
+            date={day.date}
+            slot={slot}
+            minutesUntil={next.minutesUntil}
+            assignedBy={day.assignment?.assignedByName}
+            readOnly={readOnly}
+            onSwap={swapping.open}
+          />
+        )}
+      </Loaded>
+      {swapping.subject && (
+        <SwapSheet
+          key={swapping.key}
+          {...swapping.props}
+          athlete={athlete}
+          day={day}
+          slot={swapping.subject}
+          plate={plate}
+        />
+      )}
+    </>
+  );
+}
