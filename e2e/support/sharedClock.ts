@@ -1,6 +1,13 @@
 import type { BrowserContext } from '@playwright/test';
 import type { Backend } from './backend';
 
+function leaveAndReturn() {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** One time for the server and every phone. It runs on from where it is set, as animations need. */
 export function createSharedClock({ dev }: Backend) {
   const contexts: BrowserContext[] = [];
@@ -13,7 +20,7 @@ export function createSharedClock({ dev }: Backend) {
     await dev('PUT', 'clock', { now: now().toISOString() });
     for (const context of contexts) {
       await context.clock.setSystemTime(now());
-      for (const page of context.pages()) await page.dispatchEvent('html', 'visibilitychange');
+      for (const page of context.pages()) await page.evaluate(leaveAndReturn);
     }
   }
 
