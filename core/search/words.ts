@@ -13,6 +13,15 @@ export function wordsOf(text: string): string[] {
   return telling.length > 0 ? telling : words;
 }
 
+/** A test of whether each typed word starts a word of some text. */
+export function matcherFor(query: string): (text: string) => boolean {
+  const typed = wordsOf(query);
+  return text => {
+    const words = typed.length > 0 ? wordsOf(text) : [];
+    return typed.every(start => words.some(word => word.startsWith(start)));
+  };
+}
+
 /** As "chicken an" does, on the way to "chicken and rice". */
 export const endsInHalfAJoiner = (words: readonly string[]) =>
   words.length > 1 && ['an', 'wi', 'wit'].includes(words[words.length - 1] ?? '');

@@ -1,6 +1,6 @@
 import type { Attention } from '../schemas/attention';
 import type { RosterRow } from '../schemas/roster';
-import { wordsOf } from '../search/words';
+import { matcherFor } from '../search/words';
 
 export const STATES = ['needs_attention', 'not_logged', 'ok'] as const;
 
@@ -43,13 +43,10 @@ export function findAthletes<Row extends Pick<RosterRow, 'displayName' | 'sport'
   rows: readonly Row[],
   { query, teamId }: { query: string; teamId?: string },
 ): Row[] {
-  const typed = wordsOf(query);
-  function isNamed(row: Row) {
-    const words = wordsOf(`${row.displayName} ${row.sport ?? ''}`);
-    return typed.every(start => words.some(word => word.startsWith(start)));
-  }
+  const matches = matcherFor(query);
   return rows.filter(
-    row => (!teamId || row.teamIds.includes(teamId)) && (typed.length === 0 || isNamed(row)),
+    row =>
+      (!teamId || row.teamIds.includes(teamId)) && matches(`${row.displayName} ${row.sport ?? ''}`),
   );
 }
 

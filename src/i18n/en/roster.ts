@@ -64,7 +64,8 @@ export const roster = {
   family: {
     eyebrow: 'Your family',
     emptyTitle: 'No children yet',
-    emptyMessage: 'Share your code with a child who has Topoff, or add one who has no phone.',
+    emptyMessage:
+      'Got a code from our email? Enter it. Or share yours, or add a child who has no phone.',
     logFor: 'Log for {{name}}',
     when: '{{day}}, {{time}}',
     pack: 'Pack for tomorrow',

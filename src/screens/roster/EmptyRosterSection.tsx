@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { MyCodeSection } from '../links/MyCodeSection';
 
-export function EmptyRosterSection({ isParent }: { isParent: boolean }) {
+interface Props {
+  isParent: boolean;
+  onEnterCode(): void;
+}
+
+export function EmptyRosterSection({ isParent, onEnterCode }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -14,6 +21,13 @@ export function EmptyRosterSection({ isParent }: { isParent: boolean }) {
         icon={Users}
         title={t(isParent ? 'roster.family.emptyTitle' : 'roster.empty.title')}
         message={t(isParent ? 'roster.family.emptyMessage' : 'roster.empty.message')}
+      />
+      <MyCodeSection />
+      <Button
+        variant="secondary"
+        icon={KeyRound}
+        label={t('links.enter.action')}
+        onPress={onEnterCode}
       />
       {isParent && (
         <Button

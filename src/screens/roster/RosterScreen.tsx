@@ -13,6 +13,8 @@ import { useUser } from '../../state/useAccount';
 import { useHeldAthletes } from '../../state/useAthlete';
 import { colors, size } from '../../theme/tokens';
 import { AthletePane } from '../athlete/AthletePane';
+import { EnterCodeSheet } from '../links/EnterCodeSheet';
+import { useAccessPrompt } from '../links/useAccessPrompt';
 import { SyncNotices } from '../sync/SyncNotices';
 import { EmptyRosterSection } from './EmptyRosterSection';
 import { FamilySection } from './FamilySection';
@@ -28,6 +30,8 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
   const hasAnyone = rows.length + children.length > 0;
   const sideBySide = useWindowDimensions().width >= size.tablet && hasAnyone;
 
+  const access = useAccessPrompt();
+  const [entering, setEntering] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
   const openId = sideBySide ? chosenId : undefined;
   const close = useCallback(() => setChosenId(undefined), []);
@@ -47,10 +51,15 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
         ) : (
           <Screen header={<TabHeader eyebrow={eyebrow} title={t('roster.title')} add={add} />}>
             <SyncNotices />
+            {access.prompt}
             {hasAnyone ? (
               <FamilySection athletes={children} rows={rows} onOpen={open} />
             ) : (
-              <Loaded from={roster}>{() => <EmptyRosterSection isParent={isParent} />}</Loaded>
+              <Loaded from={roster}>
+                {() => (
+                  <EmptyRosterSection isParent={isParent} onEnterCode={() => setEntering(true)} />
+                )}
+              </Loaded>
             )}
           </Screen>
         )}
@@ -65,6 +74,8 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
           />
         </Stack>
       )}
+      {access.sheet}
+      <EnterCodeSheet visible={entering} onClose={() => setEntering(false)} />
     </Row>
   );
 }
