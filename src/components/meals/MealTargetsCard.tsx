@@ -1,12 +1,11 @@
 import type { DealtMeal } from '@topoff/core/progress/day';
 import { plateOf, type GroupProgress } from '@topoff/core/progress/plate';
-import { useTranslation } from 'react-i18next';
 import { formatFraction, formatPortion } from '../../i18n/formatAmounts';
-import { Divider } from '../Divider';
+import { t } from '../../i18n/i18n';
+import { Chip } from '../Chip';
 import { Row } from '../Row';
 import { GROUP_LOOKS } from '../today/foodGroups';
 import { Plate } from '../today/Plate';
-import { AmountBar } from './AmountBar';
 import { MealCard } from './MealCard';
 import { TargetBars } from './TargetBars';
 
@@ -17,46 +16,40 @@ interface Props {
   plate: boolean;
 }
 
-function GroupBar({ group, unit, planned, eaten, started }: GroupProgress & { started: boolean }) {
-  const { t } = useTranslation();
-  const met = eaten >= planned;
+function portionText({ unit, planned, eaten }: GroupProgress): string {
   const amount = formatPortion({ amount: Math.max(planned, eaten), unit });
+  if (eaten >= planned) return t('meals.targets.met', { amount });
+  return eaten > 0
+    ? t('meals.targets.progress', { eaten: formatFraction(eaten), target: amount })
+    : amount;
+}
+
+function GroupChips({ groups }: { groups: readonly GroupProgress[] }) {
   return (
-    <AmountBar
-      label={t(`common.foodGroups.${group}`)}
-      color={GROUP_LOOKS[group].color}
-      progress={eaten / planned}
-      eaten={started && !met ? formatFraction(eaten) : null}
-      target={met ? t('meals.targets.met', { amount }) : amount}
-    />
+    <Row gap="xs" wrap>
+      {groups
+        .filter(({ planned }) => planned > 0)
+        .map(progress => (
+          <Chip
+            key={progress.group}
+            {...GROUP_LOOKS[progress.group]}
+            label={`${t(`common.foodGroups.${progress.group}`)} ${portionText(progress)}`}
+          />
+        ))}
+    </Row>
   );
 }
 
 export function MealTargetsCard({ dealt: { meal, logs, eaten }, lead, minor, plate }: Props) {
-  const { t } = useTranslation();
-  const started = logs.length > 0;
-  const groups = plateOf([meal], logs);
+  const Groups = plate && lead ? Plate : GroupChips;
   return (
     <MealCard
       testID="meal-targets"
       lead={lead}
       label={t(minor ? 'meals.targets.atLeast' : 'meals.targets.label')}
     >
-      {plate ? (
-        <Plate groups={groups} />
-      ) : (
-        <>
-          <TargetBars target={meal} eaten={started ? eaten : null} />
-          <Divider />
-          <Row gap="md" align="flex-end" justify="space-between" wrap>
-            {groups
-              .filter(({ planned }) => planned > 0)
-              .map(group => (
-                <GroupBar key={group.group} {...group} started={started} />
-              ))}
-          </Row>
-        </>
-      )}
+      {!plate && <TargetBars target={meal} eaten={logs.length > 0 ? eaten : null} />}
+      <Groups groups={plateOf([meal], logs)} />
     </MealCard>
   );
 }

@@ -15,6 +15,7 @@ import { NutrientChips } from './NutrientChips';
 import { ProblemChips } from './ProblemChips';
 import { ServingsStepper } from './ServingsStepper';
 import { WaterChip } from './WaterChip';
+import { amountText } from './wording';
 
 interface Props {
   visible: boolean;
@@ -64,9 +65,7 @@ export function PortionSheet({
       <ProblemChips problems={option.conflicts} />
       <ServingsStepper
         label={t('meals.portion.servings')}
-        hint={
-          serving.servingDesc && t('meals.portion.oneServing', { serving: serving.servingDesc })
-        }
+        hint={serving.servingDesc && amountText({ ...option.helping, servings })}
         value={servings}
         onChange={setServings}
       />

@@ -1,31 +1,58 @@
 import type { Nutrients } from '@topoff/core/nutrients';
+import { useTranslation } from 'react-i18next';
 import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
-import { t } from '../../i18n/i18n';
 import { nutrientColors } from '../../theme/tokens';
+import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
-import { AmountBar } from './AmountBar';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
 import { MACROS } from './NutrientChips';
 
 const NUTRIENTS = ['kcal', ...MACROS] as const;
 
 interface Props {
   target: Nutrients;
-  /** Null while nothing is logged. */
+  /** Null while nothing is logged, which leaves the targets alone. */
   eaten: Nutrients | null;
 }
 
-export function TargetBars({ target, eaten }: Props) {
+function Bar({ nutrient, target, eaten }: Props & { nutrient: keyof Nutrients }) {
+  const { t } = useTranslation();
+  const label = t(`common.nutrients.${nutrient}`);
+  const aim = formatNutrient(nutrient, target[nutrient]);
+  const amount = eaten ? formatNumber(eaten[nutrient]) : aim;
+  const outOf = eaten && t('today.targets.of', { target: aim });
   return (
-    <Row gap="md" align="flex-end" justify="space-between" wrap>
-      {NUTRIENTS.map(key => (
-        <AmountBar
-          key={key}
-          label={t(`common.nutrients.${key}`)}
-          color={nutrientColors[key]}
-          progress={(eaten?.[key] ?? 0) / Math.max(target[key], 1)}
-          eaten={eaten && formatNumber(eaten[key])}
-          target={formatNutrient(key, target[key])}
-        />
+    <Stack gap="xs" justify="space-between" grow>
+      <Stack gap="none">
+        <Text variant="small" color="soft" capped>
+          {label}
+        </Text>
+        <Text variant={eaten ? 'subheading' : 'captionStrong'} capped>
+          {amount}
+        </Text>
+        {outOf && (
+          <Text variant="small" color="soft" capped>
+            {outOf}
+          </Text>
+        )}
+      </Stack>
+      <ProgressBar
+        thin
+        label={label}
+        valueText={outOf ? `${amount} ${outOf}` : amount}
+        progress={(eaten?.[nutrient] ?? 0) / Math.max(target[nutrient], 1)}
+        color={nutrientColors[nutrient]}
+      />
+    </Stack>
+  );
+}
+
+export function TargetBars(props: Props) {
+  return (
+    <Row align="stretch">
+      {NUTRIENTS.map(nutrient => (
+        <Bar key={nutrient} nutrient={nutrient} {...props} />
       ))}
     </Row>
   );

@@ -1,6 +1,7 @@
 import type { Problem } from '@topoff/core/food/restrictions';
+import { scaledServing } from '@topoff/core/food/scaledServing';
 import type { Helping } from '@topoff/core/schemas/logs';
-import { formatServings } from '../../i18n/formatAmounts';
+import { formatFraction, formatServings } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
 
 export function problemText(problem: Problem): string {
@@ -11,12 +12,14 @@ export function problemText(problem: Problem): string {
   return t(`meals.problems.${problem.kind === 'diet' ? problem.diet : problem.kind}`);
 }
 
-/** "1 cup", or "1½ servings, each 1 cup". */
+/** What is on the plate, such as "3 eggs and 1½ cups rice". */
 export function amountText({ servings, serving: { servingDesc } }: Helping): string {
   if (!servingDesc) return formatServings(servings);
-  return servings === 1
-    ? servingDesc
-    : t('meals.amount', { servings: formatServings(servings), serving: servingDesc });
+  if (servings === 1) return servingDesc;
+  return (
+    scaledServing(servingDesc, servings) ??
+    t('meals.amount', { servings: formatFraction(servings), serving: servingDesc })
+  );
 }
 
 export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);

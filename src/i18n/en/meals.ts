@@ -10,7 +10,7 @@ export const meals = {
     game_tomorrow: "Extra carbs tonight for tomorrow's game.",
     between_games: 'Light and packable, for between games.',
   },
-  amount: '{{servings}} (one is {{serving}})',
+  amount: '{{servings}} × {{serving}}',
   nutrient: { carbG: '{{amount}} carbs', proteinG: '{{amount}} protein', fatG: '{{amount}} fat' },
   addsWater: '+{{amount}} water',
 
@@ -76,7 +76,6 @@ export const meals = {
 
   portion: {
     servings: 'Servings',
-    oneServing: 'One serving: {{serving}}',
     contains: 'Contains {{contents}}.',
     containsNone: 'No major allergens are listed.',
     containsUnknown: "We don't know what's in this.",
@@ -93,7 +92,7 @@ export const meals = {
       more: 'Seconds too',
     },
     groups: 'What was on the plate?',
-    estimated: 'a whole meal, by eye',
+    estimated: '1 meal, by eye',
     unchecked: "We can't check this for allergies or diets, so check the packet.",
   },
 

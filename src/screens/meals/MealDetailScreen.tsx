@@ -73,7 +73,7 @@ function MealDetail({ open }: { open: OpenMeal }) {
     </>
   );
 
-  const footer = canLog && (
+  const buttons = canLog && (
     <Row wrap>
       <Button
         small
@@ -107,7 +107,7 @@ function MealDetail({ open }: { open: OpenMeal }) {
 
   return (
     <>
-      <Screen header={header} footer={footer} scroll={!searching}>
+      <Screen header={header} footer={searching && buttons} scroll={!searching}>
         {searching ? (
           <Loaded from={catalog}>
             {data => (
@@ -121,7 +121,9 @@ function MealDetail({ open }: { open: OpenMeal }) {
             )}
           </Loaded>
         ) : (
-          <OverviewSection open={open} logger={logger} onSearch={startSearch} />
+          <OverviewSection open={open} logger={logger} onSearch={startSearch}>
+            {buttons}
+          </OverviewSection>
         )}
       </Screen>
       {logger.sheets}

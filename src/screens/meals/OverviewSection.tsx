@@ -2,7 +2,7 @@ import { ageOn, toMinute } from '@topoff/core/dates';
 import { hasRestrictions } from '@topoff/core/food/restrictions';
 import { ADULT_AGE } from '@topoff/core/schemas/profile';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/icons/Icon';
@@ -26,9 +26,11 @@ interface Props {
   open: OpenMeal;
   logger: MealLogger;
   onSearch(): void;
+  /** The other ways to add, which follow the recents. */
+  children: ReactNode;
 }
 
-export function OverviewSection({ open, logger, onSearch }: Props) {
+export function OverviewSection({ open, logger, onSearch, children }: Props) {
   const { t } = useTranslation();
   const { athlete, day, today, meal, logs, plate, canLog } = open;
   const mayLog = usePermissions({ athleteId: athlete.userId }).can('log');
@@ -46,12 +48,8 @@ export function OverviewSection({ open, logger, onSearch }: Props) {
       {() => <MenuSection open={open} logger={logger} lead={!started} />}
     </Loaded>
   );
-  const progress = (
-    <>
-      <MealTargetsCard dealt={open} lead={started} minor={minor} plate={plate} />
-      {!future && <LoggedSection open={open} />}
-    </>
-  );
+  const targets = <MealTargetsCard dealt={open} lead={started} minor={minor} plate={plate} />;
+  const logged = !future && <LoggedSection open={open} />;
 
   return (
     <>
@@ -64,11 +62,13 @@ export function OverviewSection({ open, logger, onSearch }: Props) {
           {placementText(meal, day.workouts) ?? usualTime}
         </Text>
       </Row>
-      {started ? progress : menu}
+      {started ? targets : menu}
+      {started ? logged : targets}
       {canLog && catalog.data && (
         <AgainSection open={open} catalog={catalog.data} logger={logger} onSeeAll={onSearch} />
       )}
-      {started ? menu : progress}
+      {children}
+      {started ? menu : logged}
       {hasRestrictions(athlete) && (
         <Text variant="caption" color="secondary">
           {t('meals.checkPacket')}
