@@ -23,12 +23,24 @@ const ALSO_SHARED: Record<Role, string[]> = {
 /** What a link lets an adult of this role see and do. */
 export const sharedWith = (role: Role) => [...SEEN_BY_ADULTS, ...ALSO_SHARED[role]];
 
+const ERASED =
+  "Your profile, logs, workouts, plans, goals and links are erased at once. This can't be undone.";
+const ACCESS_ENDS = 'You leave your teams, and parents and staff can no longer see your days.';
+const CHILD_LOCKS = `A child under ${CONSENT_AGE} with no other parent can't log until one links again.`;
+const MESSAGES_STAY = 'Messages that you sent stay with those who got them, without your name.';
+
 export const DELETION_EFFECTS = [
-  "Your profile, logs, workouts, plans, goals and links are erased at once. This can't be undone.",
-  'Messages that you sent stay with those who got them, without your name.',
+  ERASED,
+  MESSAGES_STAY,
   'Teams that you own end. Their athletes keep their own history.',
   "A subscription isn't canceled for you. Cancel it in the app store where you bought it.",
 ];
+
+/** Only staff have teams or a subscription, and athletes send no messages. */
+export function deletionEffectsFor(role: Role): string[] {
+  if (role === 'athlete') return [ERASED, ACCESS_ENDS];
+  return role === 'parent' ? [ERASED, MESSAGES_STAY, CHILD_LOCKS] : DELETION_EFFECTS;
+}
 
 export const PRIVACY_SECTIONS = [
   {

@@ -15,3 +15,10 @@ export const lbToKg = (lb: number) => Math.round(lb * KG_PER_LB * 1000) / 1000;
 export const kgToLb = (kg: number) => kg / KG_PER_LB;
 export const inchesToCm = (inches: number) => Math.round(inches * CM_PER_INCH * 100) / 100;
 export const cmToInches = (cm: number) => cm / CM_PER_INCH;
+
+const US_ZONES =
+  /^(US\/|Pacific\/Honolulu|America\/(New_York|Detroit|Chicago|Menominee|Denver|Boise|Phoenix|Los_Angeles|Anchorage|Juneau|Sitka|Metlakatla|Yakutat|Nome|Adak|Indiana|Kentucky|Louisville|North_Dakota))/;
+
+/** The units to offer first on a phone that is set to this IANA zone. */
+export const usualUnitsIn = (timeZone: string): Units =>
+  US_ZONES.test(timeZone) ? 'imperial' : 'metric';

@@ -44,8 +44,26 @@ export function assertAgeInRange(birthDate: string, today: string): void {
   }
 }
 
-function assertGuardianAddress({ birthDate, guardianEmail }: Profile, editor: ProfileEditor): void {
-  if (editor.byParent || ageOn(birthDate, editor.today) >= CONSENT_AGE) {
+/** A parent can make a profile only for a minor. */
+export function assertMinor(birthDate: string, today: string): void {
+  if (ageOn(birthDate, today) >= ADULT_AGE) {
+    const message = `From ${ADULT_AGE}, athletes make their own account.`;
+    throw invalidField('birthDate', 'child_is_adult', message);
+  }
+}
+
+/** Many turn 18 in their last school year. */
+export const isSchoolAge = (birthDate: string, today: string) =>
+  ageOn(birthDate, today) <= ADULT_AGE;
+
+export const needsGuardianAddress = (birthDate: string, { byParent, today }: ProfileEditor) =>
+  !byParent && ageOn(birthDate, today) < CONSENT_AGE;
+
+export function assertGuardianAddress(
+  { birthDate, guardianEmail }: Pick<Profile, 'birthDate' | 'guardianEmail'>,
+  editor: ProfileEditor,
+): void {
+  if (!needsGuardianAddress(birthDate, editor)) {
     return;
   }
   if (guardianEmail === null) {

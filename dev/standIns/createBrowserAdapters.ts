@@ -35,7 +35,10 @@ export function createBrowserAdapters(phone: string): Adapters {
       utcOffsetMin: at => -new Date(at).getTimezoneOffset(),
     },
     notifications: createNotifications(settings),
-    crashReporter: { setEnabled: nothing, report: error => console.error('Crash report:', error) },
+    crashReporter: {
+      setEnabled: enabled => settings.set('crashReports', enabled ? 'on' : null),
+      report: error => console.error('Crash report:', error),
+    },
     haptics: { step: nothing, saved: nothing, targetMet: nothing },
     sharing,
     Picker,

@@ -1,4 +1,5 @@
-export type PhoneSetting = 'token' | 'airplane' | 'twelveHour' | 'permission' | 'scheduled';
+export type PhoneSetting =
+  'token' | 'airplane' | 'twelveHour' | 'permission' | 'scheduled' | 'crashReports';
 
 /** Each simulated phone has a name, which keeps its data apart from the others'. */
 export const FIRST_PHONE = 'first';

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import type { ColorName } from '../theme/tokens';
+import { Badge } from './Badge';
 import { Icon, type IconShape } from './icons/Icon';
 import { IconTile } from './icons/IconTile';
 import { rowStyles } from './rowStyles';
@@ -14,11 +15,13 @@ interface Props {
   value?: string;
   icon?: IconShape;
   color?: ColorName;
+  /** How many things wait behind the row. */
+  badge?: number;
   danger?: boolean;
   onPress?(): unknown;
 }
 
-export function SettingsRow({ icon, color, danger, onPress, ...words }: Props) {
+export function SettingsRow({ icon, color, badge = 0, danger, onPress, ...words }: Props) {
   const { press, running } = useSinglePress(() => onPress?.());
   const content = (
     <>
@@ -30,6 +33,7 @@ export function SettingsRow({ icon, color, danger, onPress, ...words }: Props) {
   return (
     <Tappable aria-busy={running} disabled={running} onPress={press} style={rowStyles.row}>
       {content}
+      <Badge count={badge} />
       <Icon icon={ChevronRight} color="secondary" size={18} />
     </Tappable>
   );

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { invalidInput, Refusal, type FieldMessages } from '@topoff/core/refusal';
+import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { t } from '../i18n/i18n';
@@ -34,6 +35,14 @@ export function useSchemaForm<Values extends FieldValues, Output>({
   });
   const fields = fieldsOnScreen(form.control);
   const isOnScreen = (name: string): name is FieldPath<Values> => fields.has(name);
+
+  // The library rechecks on each change only after a submit, but a step's errors come sooner.
+  const { watch, getFieldState, trigger } = form;
+  const { isSubmitted } = form.formState;
+  useEffect(() => {
+    if (isSubmitted) return;
+    return watch((_, { name }) => name && getFieldState(name).invalid && trigger(name)).unsubscribe;
+  }, [isSubmitted, watch, getFieldState, trigger]);
 
   /** Makes sure that no error goes unseen, whether it has no field or is scrolled out of view. */
   function pointOut(messages: FieldMessages = {}) {

@@ -3,6 +3,7 @@ import { StartingScreen } from '../screens/auth/StartingScreen';
 import { useSession } from '../state/useSession';
 import { colors } from '../theme/tokens';
 import { AccountEffects } from './AccountEffects';
+import { setupScreens } from './setupScreens';
 import { signedInScreens } from './signedInScreens';
 import { signedOutScreens } from './signedOutScreens';
 import { RootStack } from './stack';
@@ -26,9 +27,16 @@ export function AppNavigator() {
       </NavigationContainer>
     );
   }
+  const { user, needsProfile } = session;
   return (
-    <NavigationContainer key={session.user.id} theme={theme} documentTitle={{ enabled: false }}>
-      <RootStack.Navigator screenOptions={screenOptions}>{signedInScreens}</RootStack.Navigator>
+    <NavigationContainer
+      key={`${user.id} ${needsProfile}`}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <RootStack.Navigator screenOptions={screenOptions}>
+        {needsProfile ? setupScreens : signedInScreens}
+      </RootStack.Navigator>
       <AccountEffects />
     </NavigationContainer>
   );

@@ -28,6 +28,7 @@ export type StackParams = {
 
   ProfileSetup: undefined;
   EditProfile: OfAthlete;
+  Account: undefined;
   DeleteAccount: undefined;
   Privacy: undefined;
   Store: undefined;

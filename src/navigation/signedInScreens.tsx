@@ -1,7 +1,11 @@
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { AthleteViewScreen } from '../screens/athlete/AthleteViewScreen';
 import { LogDrinkScreen } from '../screens/drinks/LogDrinkScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { AddChildScreen } from '../screens/profile/AddChildScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { RoutineScreen } from '../screens/routine/RoutineScreen';
 import { SweatTestScreen } from '../screens/routine/SweatTestScreen';
 import { AddWorkoutScreen } from '../screens/schedule/AddWorkoutScreen';
@@ -45,6 +49,10 @@ export const signedInScreens = (
     {/* Links and family */}
 
     {/* Profile and account */}
+    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+    <RootStack.Screen name="AddChild" component={AddChildScreen} />
+    <RootStack.Screen name="Account" component={AccountScreen} />
+    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <RootStack.Screen name="Privacy" component={PrivacyScreen} />
   </>
 );

@@ -1,6 +1,6 @@
 export const account = {
   title: 'Account',
-  hint: 'Password, export and deletion',
+  hint: 'Password, export, delete account',
   privacy: 'Privacy',
   yourPassword: 'Your password',
   groups: { signIn: 'Signing in', data: 'Your data' },
@@ -33,10 +33,10 @@ export const account = {
     effects: 'What happens',
     start: 'Delete my account',
     title: 'Delete your account?',
-    message: "This erases {{email}} and can't be undone. Enter your password to confirm.",
+    message: "This can't be undone. Enter your password to confirm.",
     confirm: 'Delete for good',
     lastParent: "Your account wasn't deleted",
-    children: 'Children you log for',
+    first: 'Before you go',
     childHint: 'Hand over, add a parent or delete',
   },
 } as const;

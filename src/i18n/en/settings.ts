@@ -1,1 +1,37 @@
-export const settings = {} as const;
+export const settings = {
+  eyebrow: 'Make it yours',
+  people: {
+    athlete: 'My people',
+    parent: 'My family',
+    coach: 'My athletes',
+    dietitian: 'My athletes',
+  },
+  groups: {
+    plan: 'My plan',
+    logging: 'Logging',
+    display: 'Display',
+    general: 'General',
+  },
+  progress: 'Progress',
+  progressHint: 'The last 7 and 28 days',
+  myFoodsHint: 'Foods and meals you saved',
+  plateView: 'Plate view',
+  plateViewHint: 'Portions on a plate, in place of numbers',
+  unitExamples: { metric: 'kg, cm, ml', imperial: 'lb, ft, fl oz' },
+  links: 'Invite / Link',
+  linksHints: {
+    athlete: 'Who has access',
+    parent: 'Your children, and who has access',
+    coach: 'The athletes you follow',
+    dietitian: 'The athletes you follow',
+  },
+  waiting_one: 'A request is waiting for you',
+  waiting_other: 'Requests are waiting for you',
+  addChildHint: 'For a child with no phone or email',
+  templates: 'Meal-plan templates',
+  templatesHint: 'Build a day once, assign it to many',
+  store: 'Store',
+  storeHint: 'Team features for staff',
+  guidance:
+    'Plans are general guidance, not medical advice. For a health condition, ask a doctor or dietitian.',
+} as const;

@@ -1,3 +1,4 @@
+import { invalidField } from '@topoff/core/refusal';
 import { signInSchema } from '@topoff/core/schemas/user';
 import { useTranslation } from 'react-i18next';
 import { credentialInputs } from '../../components/auth/credentialInputs';
@@ -7,14 +8,22 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useSchemaForm } from '../../components/useSchemaForm';
 import type { ScreenProps } from '../../navigation/params';
+import { hasCode } from '../../services/api/failures';
 import { useSessionActions } from '../../state/useSession';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const { signIn } = useSessionActions();
   const { control, submit, saving, setFocus, getValues } = useSchemaForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: useSessionActions().signIn,
+    onSubmit: credentials =>
+      signIn(credentials).catch(error => {
+        // Beside the field it stays in view while the password is typed again.
+        throw hasCode(error, 'wrong_credentials')
+          ? invalidField('password', error.code, error.message)
+          : error;
+      }),
   });
   return (
     <Screen

@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../components/useSchemaForm';
 import type { ScreenProps } from '../../navigation/params';
 import { useSessionActions } from '../../state/useSession';
+import { PrivacyButton } from '../account/PrivacyButton';
 
 const DETAILS = ['displayName', 'email', 'password'] as const;
 
@@ -87,11 +88,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
           returnKeyType="next"
           onSubmitEditing={chooseRole}
         />
-        <Button
-          variant="quiet"
-          label={t('auth.privacy')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
+        <PrivacyButton />
       </Stack>
       {choosingRole && <RoleCards value={role} onChange={chosen => setValue('role', chosen)} />}
       {choosingRole && role && role !== 'athlete' && (

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { ageOn } from '@topoff/core/dates';
+import { assertMinor } from '@topoff/core/journal/profile';
 import type { Actor } from '@topoff/core/permissions';
-import { invalidField, Refusal } from '@topoff/core/refusal';
+import { Refusal } from '@topoff/core/refusal';
 import type { HandOver, NewChild } from '@topoff/core/schemas/account';
-import { ADULT_AGE } from '@topoff/core/schemas/profile';
 import { wallClockIn } from '../../clock';
 import type { Context } from '../../context';
 import type { Caller } from '../access';
@@ -41,10 +40,7 @@ export async function createChild(
     const link = { athleteId, supervisorId: parent.id, kind: 'parent', decision: 'link' } as const;
     await settleLinks(context, tx, [athleteId], [link]);
     await createProfile(context, tx, parent, athleteId, profile);
-    if (ageOn(profile.birthDate, wallClockIn(profile.timeZone, now).date) >= ADULT_AGE) {
-      const message = `From ${ADULT_AGE}, athletes make their own account.`;
-      throw invalidField('birthDate', 'child_is_adult', message);
-    }
+    assertMinor(profile.birthDate, wallClockIn(profile.timeZone, now).date);
   });
   return athleteId;
 }

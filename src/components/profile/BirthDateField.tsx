@@ -1,0 +1,56 @@
+import { ageOn } from '@topoff/core/dates';
+import type { ProfileFormValues } from '@topoff/core/schemas/profileForm';
+import { typedDateSchema, type TypedDate } from '@topoff/core/schemas/typedDate';
+import { useRef, type RefObject } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { formatDate } from '../../i18n/formatDates';
+import { Field } from '../Field';
+import { FieldRow } from '../FieldRow';
+import { TextField } from '../TextField';
+import { useTypedBinding } from '../useBinding';
+
+/** Typed, because a picker would need a preset date and hundreds of swipes to leave it. */
+export function BirthDateField({ today }: { today: string }) {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ProfileFormValues>();
+  const value = useWatch({ control, name: 'birthDate' });
+  const { onChange, onBlur, ref, error } = useTypedBinding({ control, name: 'birthDate' });
+  const dayBox = useRef<TextInput>(null);
+  const yearBox = useRef<TextInput>(null);
+
+  const date = typedDateSchema.safeParse(value).data;
+  const readBack =
+    date && date < today
+      ? t('profile.born', { date: formatDate(date, 'full'), age: ageOn(date, today) })
+      : t('profile.dateOrder');
+
+  const boxProps = (part: keyof TypedDate, next?: RefObject<TextInput | null>) =>
+    ({
+      label: t(`profile.dateParts.${part}`),
+      placeholder: t(`profile.datePlaceholders.${part}`),
+      hideLabel: true,
+      grow: true,
+      invalid: !!error,
+      keyboardType: 'number-pad',
+      selectTextOnFocus: true,
+      maxLength: 10,
+      value: value[part],
+      onBlur,
+      onChange(text: string) {
+        onChange({ ...value, [part]: text });
+        if (/^\d\d$/.test(text)) next?.current?.focus();
+      },
+    }) as const;
+
+  return (
+    <Field label={t('profile.birthDate')} hint={readBack} error={error}>
+      <FieldRow>
+        <TextField {...boxProps('month', dayBox)} ref={ref} />
+        <TextField {...boxProps('day', yearBox)} ref={dayBox} />
+        <TextField {...boxProps('year')} ref={yearBox} />
+      </FieldRow>
+    </Field>
+  );
+}

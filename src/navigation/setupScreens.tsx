@@ -1,0 +1,15 @@
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { RootStack } from './stack';
+
+/** All that an athlete can reach until they have a profile. */
+export const setupScreens = (
+  <>
+    <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+    <RootStack.Screen name="Account" component={AccountScreen} />
+    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+  </>
+);

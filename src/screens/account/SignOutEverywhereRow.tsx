@@ -1,0 +1,36 @@
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useSessionActions } from '../../state/useSession';
+import { useSyncStatus } from '../../state/useSyncStatus';
+
+export function SignOutEverywhereRow() {
+  const { t } = useTranslation();
+  const { signOutEverywhere } = useSessionActions();
+  const { unsyncedCount: count } = useSyncStatus();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <SettingsRow
+        icon={TabletSmartphone}
+        color="soft"
+        title={t('account.everywhere.action')}
+        subtitle={t('account.everywhere.hint')}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        visible={asking}
+        title={t('account.everywhere.title')}
+        message={t('account.everywhere.message')}
+        confirmLabel={t('account.everywhere.action')}
+        onConfirm={signOutEverywhere}
+        onClose={() => setAsking(false)}
+      >
+        {count > 0 && <Banner tone="warning" message={t('account.signOut.unsynced', { count })} />}
+      </ConfirmSheet>
+    </>
+  );
+}

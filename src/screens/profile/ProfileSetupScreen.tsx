@@ -1,0 +1,30 @@
+import { saveProfile } from '@topoff/core/api/profile';
+import { usualUnitsIn } from '@topoff/core/units';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import type { ScreenProps } from '../../navigation/params';
+import { useAdapters } from '../../state/DataProvider';
+import { useUser } from '../../state/useAccount';
+import { useApiMutation } from '../../state/useApi';
+import { SetupFlow } from './SetupFlow';
+
+export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) {
+  const { t } = useTranslation();
+  const { clock } = useAdapters();
+  const { id } = useUser();
+  const { run } = useApiMutation(saveProfile);
+  return (
+    <SetupFlow
+      units={usualUnitsIn(clock.timeZone())}
+      action={
+        <Button
+          small
+          variant="quiet"
+          label={t('account.title')}
+          onPress={() => navigation.navigate('Account')}
+        />
+      }
+      onSave={({ profile }) => run({ params: { id }, body: profile })}
+    />
+  );
+}
