@@ -1,14 +1,15 @@
-import { nutrientsSchema } from '@topoff/core/nutrients';
-import { plateOf } from '@topoff/core/progress/plate';
+import type { Nutrients } from '@topoff/core/nutrients';
+import { plateOf, type GroupProgress } from '@topoff/core/progress/plate';
 import type { DayPlan } from '@topoff/core/schemas/day';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatGlasses, formatNutrient, formatPortion } from '../../i18n/formatAmounts';
 import { formatTime } from '../../i18n/formatDates';
-import { colors, nutrientColors, space } from '../../theme/tokens';
+import { colors, nutrientColors, space, type ColorName } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
+import { MACROS } from '../meals/NutrientChips';
 import { Row } from '../Row';
 import { RowText } from '../RowText';
 import { Stack } from '../Stack';
@@ -24,41 +25,53 @@ interface Props {
   atLeast: boolean;
 }
 
+interface TargetProps {
+  name: string;
+  amount: string;
+  color: ColorName;
+  narrow?: boolean;
+}
+
+function Target({ name, amount, color, narrow }: TargetProps) {
+  const edge = { borderLeftColor: colors[color] };
+  return (
+    <Stack accessible gap="none" style={[styles.target, narrow && styles.narrow, edge]}>
+      <Text variant={narrow ? 'subheading' : 'value'}>{amount}</Text>
+      <Text variant="caption" color="soft">
+        {name}
+      </Text>
+    </Stack>
+  );
+}
+
 export function PlanPreview({ plan, plate, atLeast }: Props) {
   const { t } = useTranslation();
-  const food = plate
-    ? plateOf(plan.meals, []).map(({ group, unit, planned }) => ({
-        name: t(`common.foodGroups.${group}`),
-        amount: formatPortion({ amount: planned, unit }),
-        color: GROUP_LOOKS[group].color,
-      }))
-    : nutrientsSchema.keyof().options.map(key => ({
-        name: t(`common.nutrients.${key}`),
-        amount: formatNutrient(key, plan[key]),
-        color: nutrientColors[key],
-      }));
+  const portion = ({ group, unit, planned }: GroupProgress) => ({
+    name: t(`common.foodGroups.${group}`),
+    amount: formatPortion({ amount: planned, unit }),
+    color: GROUP_LOOKS[group].color,
+  });
+  const figure = (key: keyof Nutrients) => ({
+    name: t(`common.nutrients.${key}`),
+    amount: formatNutrient(key, plan[key]),
+    color: nutrientColors[key],
+    narrow: key !== 'kcal',
+  });
   const water = {
     name: t('common.nutrients.water'),
     amount: formatGlasses(plan.waterGlasses),
     color: nutrientColors.water,
   };
+  const targets = plate
+    ? [...plateOf(plan.meals, []).map(portion), water]
+    : [figure('kcal'), water, ...MACROS.map(figure)];
 
   return (
     <>
       <LeadCard eyebrow={t(atLeast ? 'profile.preview.eyebrowAtLeast' : 'profile.preview.eyebrow')}>
-        <Row gap="none" wrap style={styles.targets}>
-          {[...food, water].map(({ name, amount, color }) => (
-            <Stack
-              key={name}
-              accessible
-              gap="none"
-              style={[styles.target, { borderLeftColor: colors[color] }]}
-            >
-              <Text variant="value">{amount}</Text>
-              <Text variant="caption" color="soft">
-                {name}
-              </Text>
-            </Stack>
+        <Row gap="none" wrap>
+          {targets.map(target => (
+            <Target key={target.name} {...target} />
           ))}
         </Row>
       </LeadCard>
@@ -75,6 +88,12 @@ export function PlanPreview({ plan, plate, atLeast }: Props) {
 }
 
 const styles = StyleSheet.create({
-  targets: { rowGap: space.lg },
-  target: { minWidth: '50%', paddingHorizontal: space.md, borderLeftWidth: 3 },
+  target: {
+    minWidth: '50%',
+    marginVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderLeftWidth: 3,
+  },
+  narrow: { minWidth: '33%' },
 });

@@ -30,6 +30,8 @@ export const profile = {
     baseball: 'Baseball',
     tennis: 'Tennis',
     gymnastics: 'Gymnastics',
+    hockey: 'Hockey',
+    dance: 'Dance',
   },
   level: 'Level',
   levels: { recreational: 'Recreational', competitive: 'Competitive', elite: 'Elite' },
@@ -41,7 +43,7 @@ export const profile = {
   wakeTime: 'Usual wake time',
   lunch: {
     title: 'School lunch',
-    hint: 'Keep lunch at a set time, Monday to Friday',
+    hint: 'At a set time, Monday to Friday',
     time: 'Lunch time',
   },
   food: {
@@ -53,7 +55,7 @@ export const profile = {
   },
   guardian: {
     email: "Parent's email",
-    hint: 'You can look at your plan right away, and log once they say yes.',
+    hint: 'You can start logging once they say yes.',
   },
   childName: "Child's name",
   consent: {
@@ -73,7 +75,7 @@ export const profile = {
       title: "Let's start with you",
       title_child: "Who's the athlete?",
       message: 'A few quick answers, and your first plan is ready.',
-      message_child: 'They need no phone or email. You log for them on yours.',
+      message_child: 'No phone needed. You log for them on yours.',
     },
     body: {
       title: 'Your height and weight',
@@ -105,7 +107,7 @@ export const profile = {
     preview: {
       title: 'Your plan is ready',
       title_child: 'Their plan is ready',
-      message: 'Add a workout, and the plan grows and shifts to fuel it.',
+      message: 'Add a workout, and it grows to fuel it.',
     },
   },
   preview: {
