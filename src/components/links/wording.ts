@@ -17,11 +17,14 @@ export const supervisorOf = ({ supervisorName, supervisorRole, teams }: LinkView
   subtitle: [t(`common.roles.${supervisorRole}`), teamNames(teams)].filter(Boolean).join(' · '),
 });
 
+export const athleteOf = ({ athleteName, teams }: LinkView) => ({
+  name: athleteName,
+  subtitle: teamNames(teams) || t('common.roles.athlete'),
+});
+
 /** The athlete to their own supervisor, and the supervisor to everyone else. */
 export const otherSideOf = (link: LinkView, viewerId: string) =>
-  link.supervisorId === viewerId
-    ? { name: link.athleteName, subtitle: teamNames(link.teams) || t('common.roles.athlete') }
-    : supervisorOf(link);
+  link.supervisorId === viewerId ? athleteOf(link) : supervisorOf(link);
 
 export const waitingText = (link: LinkView, viewerId: string) =>
   t(link.athleteId === viewerId ? 'links.requests.waiting' : 'links.requests.waitingForFamily');

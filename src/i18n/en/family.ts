@@ -15,4 +15,62 @@ export const family = {
     kept: "Everything you've logged is still here.",
     restart: 'Delete and start again',
   },
+  child: {
+    title: 'Access and account',
+    managed: 'On your phone',
+    signsIn: 'Has their own sign-in',
+    guardian: {
+      title: 'You decide who sees it',
+      message: "No coach, dietitian or team sees {{name}}'s plan or logs until a parent says yes.",
+    },
+    follower: {
+      title: "You're following along",
+      message: 'From age {{age}}, {{name}} decides who has access.',
+    },
+    profile: 'Profile',
+    link: 'Link',
+    yourAccess: 'Your access',
+    yourAccessHint: 'See what is shared, or unlink',
+  },
+  invite: {
+    label: 'Add someone',
+    enter: "Enter a coach's or team's code",
+    code: 'Invite code',
+    invitation: 'Follow {{name}} on Topoff.',
+    parent: {
+      title: 'Invite another parent',
+      message: 'They create a parent account and enter it.',
+      gives:
+        "Whoever enters it becomes {{name}}'s guardian too, and can approve coaches, export the data and delete the account. Send it only to them.",
+    },
+    staff: {
+      title: 'Invite a coach or dietitian',
+      message: 'They enter it in their own Topoff.',
+      gives:
+        "The coach or dietitian who enters it sees {{name}}'s profile, plan and logs right away. You can unlink them at any time.",
+    },
+  },
+  handOver: {
+    action: 'Give them their own account',
+    hint: 'For when they get a phone',
+    title: "{{name}}'s own account",
+    message: "Choose what they'll sign in with. Everything so far comes along.",
+    email: "Child's email",
+    password: "Child's password",
+    signsIn: 'They sign in as',
+    keeps: 'Every log, workout, goal and team stays.',
+    logs: '{{name}} does the logging from now on. You still see each day.',
+    guardian: 'Until age {{age}}, you still approve each coach and team.',
+    final: "This can't be undone, so check the address.",
+    confirm: 'Hand it over',
+    done: 'They can sign in now',
+  },
+  export: { action: 'Export their data', hint: 'Everything Topoff keeps, in one file' },
+  delete: {
+    action: 'Delete their account',
+    title: "Delete {{name}}'s account?",
+    message:
+      "Their profile, logs, workouts and goals are erased at once, for everyone linked to them. This can't be undone. Enter your own password to confirm.",
+    done: 'Their account has been deleted',
+  },
 } as const;

@@ -18,7 +18,7 @@ export const links = {
         'Give it to a parent, coach or dietitian you trust. They will see your plan and logs.',
       child: 'Give it to your coach or dietitian. A parent approves before anything is shared.',
       parent: 'For an athlete who is {{age}} or older. They enter it on their own phone.',
-      staff: 'An athlete, or a young child’s parent, enters it on their own phone.',
+      staff: "An athlete, or a young child's parent, enters it on their own phone.",
     },
   },
   enter: {
@@ -71,13 +71,18 @@ export const links = {
   athletes: {
     label_one: '{{count}} linked athlete',
     label_other: '{{count}} linked athletes',
-    children: 'Your children',
     search: 'Search by name or team',
-    noMatch: 'Nobody matches that',
-    noMatchHint: 'Try part of a name or a team.',
-    addChild: 'Add a child without a phone',
-    addChildHint: 'You set up the profile and log for them',
-    youngChild:
+    noMatch: { title: 'Nobody matches that', message: 'Try part of a name or a team.' },
+    none: {
+      title: 'Nobody is linked yet',
+      message: "Share your code, or enter an athlete's. A team's code links a whole group.",
+    },
+  },
+  children: {
+    label: 'Your children',
+    add: 'Add a child without a phone',
+    addHint: 'You set up the profile and log for them',
+    young:
       'A child under {{age}} with a phone gives your email when signing up. We send you a code to enter here.',
   },
   requests: {
@@ -109,10 +114,15 @@ export const links = {
     confirm: 'Yes, unlink',
     keep: 'Keep the link',
     done: 'Unlinked {{name}}',
-    youLose: "You stop seeing {{athlete}}'s profile, plan and logs right away.",
-    theyLose: '{{name}} stops seeing the profile, plan and logs right away.',
+    access: {
+      supervisor: "You stop seeing {{name}}'s profile, plan and logs right away.",
+      family: '{{name}} stops seeing the profile, plan and logs right away.',
+    },
+    teams: {
+      supervisor: '{{name}} also leaves {{teams}}.',
+      family: 'It also means leaving {{teams}}, and the team workouts still to come.',
+    },
     messages: 'Scheduled messages are canceled.',
-    teams: 'It also means leaving {{teams}}, and the team workouts still to come.',
     locks: 'With no parent linked, the account locks until one agrees again.',
     history: 'Everything already logged is kept.',
     lastParent:

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EmailLine } from '../../components/family/EmailLine';
 import { GuardianEmailSheet } from '../../components/family/GuardianEmailSheet';
 import { IconTile } from '../../components/icons/IconTile';
 import { Row } from '../../components/Row';
@@ -50,16 +51,7 @@ export function ConsentWaitSection({ athlete }: { athlete: Athlete }) {
         </Text>
       </Row>
       <Text color="soft">{t('family.wait.message')}</Text>
-      {email && (
-        <Stack gap="none" accessible>
-          <Text variant="caption" color="secondary">
-            {status}
-          </Text>
-          <Text variant="strong" capped>
-            {email}
-          </Text>
-        </Stack>
-      )}
+      {email && <EmailLine label={status} email={email} />}
       <Row wrap>
         {email && (
           <Button
