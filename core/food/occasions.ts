@@ -59,20 +59,21 @@ function shortGapsBetweenGames({ workouts }: PlannedDay): Stretch[] {
   });
 }
 
-/** Around each workout, between close games, and at school on a weekday with a pinned lunch. */
+/** A weekday with a pinned lunch. */
+export const isSchoolDay = ({ plan }: PlannedDay) =>
+  plan.meals.some(meal => meal.slot === 'lunch' && meal.placement === 'pinned') &&
+  weekdayOf(plan.date) <= FRIDAY;
+
+/** Around each workout, between close games, and at school. */
 export function timeAway(day: PlannedDay): Stretch[] {
-  const { date, meals, wakeTime } = day.plan;
-  const leaves = toMinute(wakeTime) + HOME_AFTER_WAKE_MIN;
+  const leaves = toMinute(day.plan.wakeTime) + HOME_AFTER_WAKE_MIN;
   const outings = spansOf(day.workouts).map(({ start, end }) => ({
     from: Math.min(start, Math.max(start - AT_VENUE_MIN.before, leaves)),
     to: end + AT_VENUE_MIN.after,
   }));
-  const atSchool =
-    meals.some(meal => meal.slot === 'lunch' && meal.placement === 'pinned') &&
-    weekdayOf(date) <= FRIDAY;
   // Morning practice leads straight on to school.
   const school = { ...SCHOOL, from: Math.min(SCHOOL.from, ...outings.map(span => span.from)) };
-  return [...outings, ...shortGapsBetweenGames(day), ...(atSchool ? [school] : [])];
+  return [...outings, ...shortGapsBetweenGames(day), ...(isSchoolDay(day) ? [school] : [])];
 }
 
 /** One for each slot of the plan, in its order. */

@@ -3,6 +3,9 @@ import { itemsById } from './catalogItems';
 import type { MenuSlot } from './menu';
 import { shopAmountOf, type ShopAmount } from './shopAmounts';
 
+/** From today on. */
+export const SHOPPING_DAYS = 7;
+
 export interface ShoppingAisle {
   aisle: Aisle;
   /** By name. */

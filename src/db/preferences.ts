@@ -4,12 +4,14 @@ import type { JsonStore } from './jsonStore';
 
 const KEY = 'preferences';
 const on = z.boolean().default(true);
+/** The date on which each line of a list was checked off. */
+const ticks = z.record(z.string(), z.string()).default({});
 
 /** One account's choices on this phone. Each has a default, so a new one needs no migration. */
 const preferencesSchema = z.object({
   reminders: z.object({ meals: on, snack: on, recovery: on, water: on }).prefault({}),
-  /** The date on which each food was ticked off the shopping list, by its id. */
-  shoppingTicks: z.record(z.string(), z.string()).default({}),
+  packingTicks: ticks,
+  shoppingTicks: ticks,
   /** A parent's or staff member's. An athlete's are in the profile. */
   units: z.enum(UNIT_SYSTEMS).default('metric'),
 });

@@ -14,6 +14,10 @@ import { EditWorkoutScreen } from '../screens/schedule/EditWorkoutScreen';
 import { ChildTodayScreen } from '../screens/today/ChildTodayScreen';
 import { MealDetailScreen } from '../screens/meals/MealDetailScreen';
 import { MyFoodsScreen } from '../screens/myFoods/MyFoodsScreen';
+import { ChildScreen } from '../screens/family/ChildScreen';
+import { LinksScreen } from '../screens/links/LinksScreen';
+import { PackingScreen } from '../screens/prep/PackingScreen';
+import { ShoppingScreen } from '../screens/prep/ShoppingScreen';
 import { RoleTabs } from './RoleTabs';
 import { RootStack } from './stack';
 
@@ -47,6 +51,10 @@ export const signedInScreens = (
     {/* Meal plans */}
 
     {/* Links and family */}
+    <RootStack.Screen name="Links" component={LinksScreen} />
+    <RootStack.Screen name="Child" component={ChildScreen} />
+    <RootStack.Screen name="Packing" component={PackingScreen} />
+    <RootStack.Screen name="Shopping" component={ShoppingScreen} />
 
     {/* Profile and account */}
     <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
