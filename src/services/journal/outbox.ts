@@ -33,12 +33,8 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
     }
   }
 
-  async function enqueue(some: readonly (NewEntry & { id: string })[]) {
-    const waiting = some.map((entry): OutboxEntry => ({
-      ...entry,
-      position: nextPosition(),
-      state: 'waiting',
-    }));
+  async function enqueue(some: readonly Omit<OutboxEntry, 'state'>[]) {
+    const waiting = some.map((entry): OutboxEntry => ({ ...entry, state: 'waiting' }));
     if (!(await saveEntries(own, waiting))) {
       throw storeFull();
     }
@@ -66,7 +62,8 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
     nextWaiting: () => entries().find(entry => entry.state === 'waiting'),
 
     /** Saves all or none, and only then shows them. */
-    add: (some: readonly NewEntry[]) => enqueue(some.map(entry => ({ ...entry, id: newId() }))),
+    add: (some: readonly NewEntry[]) =>
+      enqueue(some.map(entry => ({ ...entry, id: newId(), position: nextPosition() }))),
 
     async markAccepted(entry: OutboxEntry) {
       if (isDelete(entry.write)) {
@@ -80,6 +77,7 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
     markRefused: (entry: OutboxEntry, { status, code, message }: Refusal) =>
       record({ ...entry, state: 'refused', refusal: { status, code, message } }),
 
+    /** It keeps its place, ahead of any later edit or delete of the same item. */
     retry: (id: string) => enqueue(inState('refused').filter(entry => entry.id === id)),
     dismiss: (id: string) => discard(inState('refused').filter(entry => entry.id === id)),
 

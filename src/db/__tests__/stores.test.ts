@@ -1,0 +1,53 @@
+import { createDisk } from '../../test-utils/phone/disk';
+import { readCatalog, saveCatalog } from '../catalog';
+import { readLongText, removeLongText, saveLongText } from '../longTexts';
+import { migrate } from '../migrations';
+import { createStores } from '../stores';
+
+test('a migration and its version stamp are saved together, and it runs once', async () => {
+  const disk = createDisk();
+  const store = disk.open('test');
+  const append = (letter: string) => async old => ({
+    word: `${(await old.getItem('word')) ?? ''}${letter}`,
+  });
+  const migrations = [append('a'), append('b'), append('c')];
+
+  disk.writesLeft = 1;
+  await expect(migrate(store, migrations)).rejects.toThrow();
+  expect(await store.getMany(['word', 'version'])).toEqual({ word: 'a', version: '1' });
+
+  disk.writesLeft = Infinity;
+  await migrate(store, migrations);
+  await migrate(store, migrations);
+  expect(await store.getMany(['word', 'version'])).toEqual({ word: 'abc', version: '3' });
+});
+
+describe('values past what Android can read', () => {
+  async function openCache() {
+    const disk = createDisk();
+    return { disk, cache: await createStores(disk.open, jest.fn()).cache('sam') };
+  }
+
+  test('a long text reads back whole, and leaves nothing behind', async () => {
+    const { disk, cache } = await openCache();
+    const text = `x${'🏊'.repeat(700_000)}`;
+    await saveLongText(cache, 'roster', text);
+    expect((await readLongText(cache, 'roster')) === text).toBe(true);
+
+    await saveLongText(cache, 'roster', 'short');
+    expect(await readLongText(cache, 'roster')).toBe('short');
+    await removeLongText(cache, 'roster');
+    expect(disk.dump()).not.toContain('roster');
+  });
+
+  test('a catalog of 7,000 foods reads back whole, or not at all', async () => {
+    const { disk, cache } = await openCache();
+    const items = Array.from({ length: 7000 }, (_, id) => ({ id, name: 'food '.repeat(80) }));
+    const catalog = { version: '1', items, beverages: [] };
+    await saveCatalog(cache, catalog);
+    expect(await readCatalog(cache)).toEqual(catalog);
+
+    disk.damage(/catalog\/500$/, null);
+    expect(await readCatalog(cache)).toBeUndefined();
+  });
+});

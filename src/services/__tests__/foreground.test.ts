@@ -1,0 +1,123 @@
+import { getProfile } from '@topoff/core/api/profile';
+import { HEARTBEAT_MS } from '@topoff/core/schemas/stream';
+import { TODAY } from '../../../server/src/test-utils/stores';
+import { drink } from '../../test-utils/phone/drafts';
+import { setUpPhones } from '../../test-utils/phone/setUpPhones';
+import { errorReply } from '../../test-utils/phone/wire';
+
+const { server, phoneOf } = setUpPhones();
+let athlete, phone;
+
+const stream = () => [...phone.streams][0];
+
+/** Lets time pass a second at a time, and says how many requests it brought. */
+async function requestsIn(seconds: number) {
+  const { idle } = phone.account().sync;
+  await idle();
+  for (let second = 0; second < seconds; second++) {
+    jest.advanceTimersByTime(1000);
+    await idle();
+  }
+  return phone.requests.splice(0).length;
+}
+
+beforeEach(async () => {
+  athlete = await server.athlete();
+  phone = await phoneOf(athlete);
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  phone.sessions().setOnScreen(true);
+  stream().onOpen();
+  expect(await requestsIn(12)).toBe(1);
+});
+afterEach(() => jest.useRealTimers());
+
+test("a sync event brings another phone's log", async () => {
+  const other = await phoneOf(athlete);
+  await other.actions().logDrink(drink(TODAY));
+  await other.sync();
+  stream().onEvent('sync', '{}');
+  await requestsIn(0);
+  expect((await phone.day(TODAY)).drinkLogs).toHaveLength(1);
+});
+
+test('a push reaches its subscriber until it stops listening', () => {
+  const heard = jest.fn();
+  const stop = phone.account().foreground.onEvent('push', heard);
+  stream().onEvent('push', '{"id":"1"}');
+  stop();
+  stream().onEvent('push', '{"id":"2"}');
+  expect(heard.mock.calls).toEqual([[{ id: '1' }]]);
+});
+
+test('a dropped stream is polled for every 10 s, and caught up when it is back', async () => {
+  stream().onDrop();
+  expect(await requestsIn(30)).toBe(3);
+  stream().onOpen();
+  expect(await requestsIn(30)).toBe(1);
+});
+
+test('reconnects back off', () => {
+  let attempts = 0;
+  for (let second = 0; second < 120; second++) {
+    attempts += phone.streams.size;
+    stream()?.onDrop(503);
+    jest.advanceTimersByTime(1000);
+  }
+  expect(attempts).toBeGreaterThan(5);
+  expect(attempts).toBeLessThan(11);
+});
+
+test('heartbeats keep a stream, and silence replaces it', async () => {
+  const first = stream();
+  for (let beat = 0; beat < 5; beat++) {
+    first.onEvent('heartbeat', '{}');
+    jest.advanceTimersByTime(HEARTBEAT_MS);
+  }
+  expect(stream()).toBe(first);
+  await requestsIn(30);
+  expect(phone.streams.size).toBe(1);
+  expect(stream()).not.toBe(first);
+});
+
+test('nothing runs in the background', async () => {
+  phone.sessions().setOnScreen(false);
+  expect(await requestsIn(120)).toBe(0);
+  expect(phone.streams.size).toBe(0);
+});
+
+test('a write that the server fails on is retried ever more slowly, until it gets through', async () => {
+  phone.carry = async () => errorReply(500);
+  await phone.actions().logDrink(drink(TODAY));
+  expect(await requestsIn(60)).toBeGreaterThan(await requestsIn(60));
+
+  phone.carry = phone.deliver;
+  await requestsIn(60);
+  expect(phone.account().outbox.entries()).toEqual([]);
+});
+
+test('a request that hangs is given up on', async () => {
+  phone.carry = () => new Promise(() => undefined);
+  await phone.actions().logDrink(drink(TODAY));
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(phone.account().sync.status.getState().online).toBe(false);
+  expect(phone.outbox('waiting')).toHaveLength(1);
+});
+
+test('the outbox empties as soon as the network returns', async () => {
+  phone.setOnline(false);
+  await phone.actions().logDrink(drink(TODAY));
+  await requestsIn(300);
+  phone.setOnline(true);
+  await requestsIn(2);
+  expect(phone.account().outbox.entries()).toEqual([]);
+});
+
+test('the zone follows the phone that traveled, and the one at home lets it', async () => {
+  const traveler = await phoneOf(athlete);
+  traveler.timeZone = 'Europe/Berlin';
+  traveler.sessions().setOnScreen(true);
+  for (const each of [traveler, traveler, phone, phone]) await each.sync();
+  await requestsIn(90);
+  const { timeZone } = await server.call(athlete, getProfile, { params: { id: athlete.id } });
+  expect(timeZone).toBe('Europe/Berlin');
+});

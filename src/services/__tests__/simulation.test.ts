@@ -1,0 +1,12 @@
+import { simulate } from '../../test-utils/simulation/simulate';
+
+test('under seeded faults, no saved write is lost, doubled or brought back', async () => {
+  const tally = await simulate(40);
+  for (const event of ['writes', 'repeats', 'refusals', 'lose', 'kill', 'signIn', 'travel']) {
+    expect(tally[event]).toBeGreaterThan(0);
+  }
+});
+
+test('a retried write does not bring back what was deleted since', async () => {
+  expect((await simulate(1, 496)).answerRefusal).toBeGreaterThan(0);
+});
