@@ -31,7 +31,8 @@ export type StackParams = {
   Account: undefined;
   DeleteAccount: undefined;
   Privacy: undefined;
-  Store: undefined;
+  /** Opened `fromGate`, it goes back by itself once the team features are unlocked. */
+  Store: { fromGate?: boolean } | undefined;
 
   /** A child's own Today, on a parent's phone. */
   ChildToday: OfAthlete & { date?: string };
