@@ -27,6 +27,8 @@ interface Props {
   dirty?: boolean;
   /** Stays in view above the keyboard: the main button. */
   footer?: ReactNode;
+  /** Turn off around a FlashList. The sheet is then as tall as it can be. */
+  scroll?: boolean;
   children?: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function Sheet({
   onClosed,
   dirty,
   footer,
+  scroll = true,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -79,11 +82,11 @@ export function Sheet({
             aria-hidden
             tabIndex={-1}
             onPress={requestClose}
-            style={[styles.above, { minHeight: insets.top + space.xxl }]}
+            style={[styles.above, scroll && styles.grow, { minHeight: insets.top + space.xxl }]}
           />
           {visible && <ToastOutlet />}
           <View
-            style={[styles.panel, { paddingBottom: insets.bottom }]}
+            style={[styles.panel, !scroll && styles.fill, { paddingBottom: insets.bottom }]}
             onAccessibilityEscape={requestClose}
           >
             <SheetGrip onPullDown={requestClose}>
@@ -101,13 +104,17 @@ export function Sheet({
                 <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
               </Row>
             </SheetGrip>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            {scroll ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.list}>{children}</View>
+            )}
             {bottom ? (
               <Stack gap="sm" style={styles.footer}>
                 {bottom}
@@ -125,7 +132,8 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
   leaving: { pointerEvents: 'box-only' },
-  above: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  grow: { flexGrow: 1 },
+  above: { outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -137,5 +145,6 @@ const styles = StyleSheet.create({
   },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  list: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.sm },
   footer: { padding: space.lg, paddingTop: space.sm },
 });

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
-export interface Binding<Values extends FieldValues, Output> {
+export interface Binding<Values extends FieldValues, Output, Name = FieldPath<Values>> {
   control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
+  name: Name;
 }
 
 /** A typed field takes the focus when it is wrong, which scrolls it into view. */
@@ -18,7 +18,10 @@ export function fieldsOnScreen(control: object): Map<string, FieldKind> {
   return fields;
 }
 
-function useField<V extends FieldValues, O>({ control, name }: Binding<V, O>, kind: FieldKind) {
+function useField<V extends FieldValues, O, N extends FieldPath<V>>(
+  { control, name }: Binding<V, O, N>,
+  kind: FieldKind,
+) {
   useEffect(() => {
     const fields = fieldsOnScreen(control).set(name, kind);
     return () => {
@@ -31,12 +34,16 @@ function useField<V extends FieldValues, O>({ control, name }: Binding<V, O>, ki
 }
 
 /** The props that tie a text input to a form. */
-export function useTypedBinding<V extends FieldValues, O>(binding: Binding<V, O>) {
+export function useTypedBinding<V extends FieldValues, O, N extends FieldPath<V>>(
+  binding: Binding<V, O, N>,
+) {
   return useField(binding, 'typed');
 }
 
 /** The props that tie any other control to a form. */
-export function useBinding<V extends FieldValues, O>(binding: Binding<V, O>) {
+export function useBinding<V extends FieldValues, O, N extends FieldPath<V>>(
+  binding: Binding<V, O, N>,
+) {
   const { value, onChange, error } = useField(binding, 'chosen');
   return { value, onChange, error };
 }
