@@ -8,11 +8,12 @@ export const GOAL_PERIODS = ['daily', 'weekly'] as const;
 export type GoalPeriod = (typeof GOAL_PERIODS)[number];
 
 export const MAX_GOAL_DAYS = 366;
+export const GOAL_TARGET = { min: 1, max: 100_000 };
 
 export const goalInputSchema = z.object({
   id: idSchema,
   metric: z.enum(GOAL_METRICS),
-  target: wholeNumberIn('The target', { min: 1, max: 100_000 }),
+  target: wholeNumberIn('The target', GOAL_TARGET),
   period: z.enum(GOAL_PERIODS),
   startDate: dateSchema,
   endDate: dateSchema.nullable().optional(),

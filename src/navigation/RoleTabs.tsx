@@ -1,9 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { GoalsAndMessagesScreen } from '../screens/goals/GoalsAndMessagesScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { RosterScreen } from '../screens/roster/RosterScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { useUser } from '../state/useAccount';
+import { useUnreadCount } from '../state/useInbox';
 import type { TabParams } from './params';
 import { TabStrip } from './TabStrip';
 
@@ -13,11 +16,16 @@ const renderTabStrip = (props: BottomTabBarProps) => <TabStrip {...props} />;
 
 export function RoleTabs() {
   const isAthlete = useUser().role === 'athlete';
+  const unread = { tabBarBadge: useUnreadCount() };
   return (
     <Tab.Navigator tabBar={renderTabStrip} screenOptions={{ headerShown: false }}>
       {isAthlete && <Tab.Screen name="Today" component={TodayScreen} />}
       {isAthlete && <Tab.Screen name="Schedule" component={ScheduleScreen} />}
       {!isAthlete && <Tab.Screen name="Roster" component={RosterScreen} />}
+      {isAthlete && (
+        <Tab.Screen name="GoalsAndMessages" component={GoalsAndMessagesScreen} options={unread} />
+      )}
+      {!isAthlete && <Tab.Screen name="Messages" component={MessagesScreen} options={unread} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

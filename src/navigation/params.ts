@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Workout } from '@topoff/core/schemas/workout';
+import type { Focus } from '@topoff/core/staff/triage';
 
 type OfAthlete = { athleteId: string };
 type OfAthleteDay = OfAthlete & { date: string };
@@ -65,7 +66,9 @@ export type StackParams = {
   Export: OfTeam | OfAthlete;
 
   SetGoal: OfTeam | OfAthlete;
-  Compose: { athleteIds?: string[]; teamId?: string } | undefined;
+  /** `topic` chooses a ready-made text. */
+  Compose: { athleteIds?: string[]; teamId?: string; topic?: Focus } | undefined;
+  SentMessage: { messageId: string };
 
   AssignMeals: OfAthleteDay;
   Templates: undefined;

@@ -3,6 +3,9 @@ import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { AthleteViewScreen } from '../screens/athlete/AthleteViewScreen';
 import { LogDrinkScreen } from '../screens/drinks/LogDrinkScreen';
+import { SetGoalScreen } from '../screens/goals/SetGoalScreen';
+import { ComposeScreen } from '../screens/messages/ComposeScreen';
+import { SentMessageScreen } from '../screens/messages/SentMessageScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { AddChildScreen } from '../screens/profile/AddChildScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
@@ -41,6 +44,9 @@ export const signedInScreens = (
     <RootStack.Screen name="SweatTest" component={SweatTestScreen} />
 
     {/* Goals and messages */}
+    <RootStack.Screen name="SetGoal" component={SetGoalScreen} />
+    <RootStack.Screen name="Compose" component={ComposeScreen} />
+    <RootStack.Screen name="SentMessage" component={SentMessageScreen} />
 
     {/* Following athletes */}
     <RootStack.Screen name="AthleteView" component={AthleteViewScreen} />

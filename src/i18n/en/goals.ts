@@ -1,1 +1,91 @@
-export const goals = {} as const;
+export const goals = {
+  title: 'Goals',
+  eyebrow: 'In your corner',
+  metrics: {
+    water_glasses: 'Water',
+    protein_g: 'Protein',
+    kcal: 'Energy',
+    logged_meals: 'Meals logged',
+  },
+  units: { water_glasses: 'glasses', protein_g: 'g', kcal: 'kcal', logged_meals: 'meals' },
+  meals_one: '{{count}} meal',
+  meals_other: '{{count}} meals',
+  progress: '{{value}} of {{target}}',
+  progressAtLeast: '{{value}} of at least {{target}}',
+  share: '{{percent}} of the way',
+  setBy: 'Set by {{name}}',
+  starts: 'Starts {{date}}',
+  until: 'Until {{date}}',
+  finished: 'Finished',
+  status: { met: 'Goal met', expired: 'Ended' },
+
+  daily: {
+    name: 'Every day',
+    current: 'Today',
+    done: 'Met today',
+    per: '{{amount}} a day',
+    record_one: 'Met {{met}} of {{count}} day',
+    record_other: 'Met {{met}} of {{count}} days',
+  },
+  weekly: {
+    name: 'Every week',
+    current: 'This week',
+    done: 'Met this week',
+    per: '{{amount}} a week',
+    record_one: 'Met {{met}} of {{count}} week',
+    record_other: 'Met {{met}} of {{count}} weeks',
+  },
+
+  lead: {
+    eyebrow: 'So far',
+    none_one: '{{count}} goal to go for',
+    none_other: '{{count}} goals to go for',
+    some: '{{met}} of {{count}} goals met',
+    all_one: 'You met your goal!',
+    all_other: 'You met every goal!',
+    keepGoing: 'Everything you log on Today counts here.',
+    wellDone: 'Nice work. Keep following your plan.',
+  },
+
+  empty: {
+    title: 'No goals yet',
+    message: 'A coach or dietitian can set goals for you. Until then, follow your plan on Today.',
+    link: 'Link a coach',
+    forStaff: 'No goals yet. "Set goal" above adds one.',
+  },
+
+  remove: {
+    label: 'Remove goal: {{name}}',
+    title: 'Remove this goal?',
+    message: '{{name}}. Its progress goes too, and the logs stay.',
+  },
+
+  form: {
+    title: 'Set goal',
+    teamTitle: 'Set team goal',
+    metric: 'Goal',
+    period: 'How often',
+    weekHint: 'A week runs from Monday to Sunday.',
+    target: 'Target',
+    planned: 'The plan asks for {{amount}}.',
+    plannedForMinor: "The plan asks for {{amount}}. Under 18, an energy goal can't be lower.",
+    teamHint: "It's checked against each athlete's own plan.",
+    teamEnergyHint:
+      "Under 18, an energy goal can't be below the athlete's own plan. You'll see who was left out.",
+    start: 'Starts',
+    end: 'Ends',
+    noEnd: 'No end',
+    clearEnd: 'Remove the end date',
+    save: 'Save goal',
+    saved: 'Goal set for {{name}}',
+  },
+
+  team: {
+    set_zero: 'Not set for anyone',
+    set_one: 'Goal set for {{count}} athlete',
+    set_other: 'Goal set for {{count}} athletes',
+    refused_one: "It doesn't suit {{count}} athlete, who can have a goal of their own.",
+    refused_other: "It doesn't suit {{count}} athletes, who can each have a goal of their own.",
+    change: 'Change the goal',
+  },
+} as const;

@@ -10,6 +10,7 @@ import { DaySwitcher } from '../../components/today/DaySwitcher';
 import { hasCode } from '../../services/api/failures';
 import { useUser } from '../../state/useAccount';
 import { useAthlete } from '../../state/useAthlete';
+import { AthleteGoalsSection } from '../goals/AthleteGoalsSection';
 import { ChartsSection } from '../progress/ChartsSection';
 import { SyncNotices } from '../sync/SyncNotices';
 import { ReadOnlyDay } from '../today/ReadOnlyDay';
@@ -61,6 +62,7 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
             <ReadOnlyDay athleteId={athleteId} date={date} />
             <SectionLabel>{t('charts.title')}</SectionLabel>
             <ChartsSection athlete={athlete} />
+            <AthleteGoalsSection athleteId={athleteId} />
             <MoreSection athleteId={athleteId} />
           </>
         )}

@@ -1,0 +1,60 @@
+import { MS_PER_MINUTE, toMinute, toTime, type WallClock } from '@topoff/core/dates';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../components/DateField';
+import { Field } from '../../components/Field';
+import { FieldRow } from '../../components/FieldRow';
+import { Pills } from '../../components/Pills';
+import { TimeField } from '../../components/TimeField';
+import { useNow, useToday } from '../../state/useAthlete';
+import { useLocalTime } from '../../state/useLocalTime';
+
+interface Props {
+  /** A timestamp, or null for now. */
+  value: string | null;
+  onChange(value: string | null): void;
+  error?: string;
+}
+
+const HOUR_MS = 60 * MS_PER_MINUTE;
+
+export function SendTimeField({ value, onChange, error }: Props) {
+  const { t } = useTranslation();
+  const { toWallClock, toEpochMs } = useLocalTime();
+  const today = useToday();
+  const comingHour = new Date((Math.round(useNow() / HOUR_MS) + 1) * HOUR_MS).toISOString();
+  const at = value && toWallClock(Date.parse(value));
+  const moveTo = (time: WallClock) => onChange(new Date(toEpochMs(time)).toISOString());
+  const label = t('messages.compose.when');
+
+  return (
+    <Field hideLabel label={label} error={error}>
+      <Pills
+        label={label}
+        options={[
+          { value: 'now', label: t('messages.compose.now') },
+          { value: 'later', label: t('messages.compose.later') },
+        ]}
+        value={value ? 'later' : 'now'}
+        onChange={when => onChange(when === 'now' ? null : (value ?? comingHour))}
+      />
+      {at ? (
+        <FieldRow>
+          <DateField
+            grow
+            label={t('messages.compose.date')}
+            today={today}
+            minDate={today}
+            value={at.date}
+            onChange={date => moveTo({ ...at, date })}
+          />
+          <TimeField
+            grow
+            label={t('messages.compose.time')}
+            value={toTime(at.minute)}
+            onChange={time => moveTo({ ...at, minute: toMinute(time) })}
+          />
+        </FieldRow>
+      ) : null}
+    </Field>
+  );
+}
