@@ -86,11 +86,13 @@ export function editedOccurrences<O extends Occurrence>(
   assertPlannable(date, madeOn);
   const movedDays = daysBetween(target.date, date);
   const changes = definedOf(patch, ['startTime', 'durationMin', 'type', 'intensity', 'game']);
-  return occurrencesInScope(target, others, patch.scope).map(occurrence => ({
-    ...occurrence,
-    ...changes,
-    date: shiftDate(occurrence.date, movedDays),
-  }));
+  return occurrencesInScope(target, others, patch.scope)
+    .map(occurrence => ({
+      ...occurrence,
+      ...changes,
+      date: shiftDate(occurrence.date, movedDays),
+    }))
+    .filter(edited => !patch.skipDates?.includes(edited.date));
 }
 
 function assertNotOver(occurrence: Occurrence, madeOn: string): void {

@@ -6,27 +6,25 @@ import type { PlanFacts } from '../schemas/profile';
 import type { Occurrence, WorkoutDraft } from '../schemas/workout';
 import { editedOccurrences, newOccurrences } from './occurrences';
 
-interface Edit {
-  target: Occurrence;
-  /** Must hold the target's later repeats, if the draft reaches them. */
-  others: readonly Occurrence[];
-}
+/** A new workout's id, or the one being changed with the others that may be its later repeats. */
+type Subject = { id: string } | { target: Occurrence; others: readonly Occurrence[] };
 
 /** What saving a draft would put on the calendar, earliest first. Nothing, if it would be refused. */
 export function draftOccurrences(
   { details, repeat, scope }: WorkoutDraft,
   today: string,
-  edit?: Edit,
+  subject: Subject,
 ): Occurrence[] {
   try {
-    const planned = edit
-      ? editedOccurrences(
-          edit.target,
-          edit.others,
-          { ...changesTo(edit.target, details), scope },
-          today,
-        )
-      : newOccurrences({ ...details, repeat, id: 'draft' }, today);
+    const planned =
+      'id' in subject
+        ? newOccurrences({ ...details, repeat, id: subject.id }, today)
+        : editedOccurrences(
+            subject.target,
+            subject.others,
+            { ...changesTo(subject.target, details), scope },
+            today,
+          );
     return planned.sort((a, b) => a.date.localeCompare(b.date));
   } catch (error) {
     if (error instanceof Refusal) {

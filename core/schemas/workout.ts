@@ -44,6 +44,8 @@ export const workoutSchema = occurrenceSchema.extend({
 });
 export type Workout = z.infer<typeof workoutSchema>;
 
+const skipDatesSchema = z.array(dateSchema).max(MAX_SERIES_DAYS).optional();
+
 export const workoutInputSchema = workoutDetailsSchema.partial({ game: true }).extend({
   // Leaves room for the date that each repeat adds.
   id: idSchema.max(64),
@@ -52,7 +54,7 @@ export const workoutInputSchema = workoutDetailsSchema.partial({ game: true }).e
     .object({
       weekdays: weekdaysSchema,
       until: dateSchema,
-      skipDates: z.array(dateSchema).max(MAX_SERIES_DAYS).optional(),
+      skipDates: skipDatesSchema,
     })
     .optional(),
 });
@@ -65,9 +67,12 @@ export const workoutScopeSchema = z.object({
 });
 export type WorkoutScope = z.infer<typeof workoutScopeSchema>['scope'];
 
-export const workoutPatchSchema = workoutDetailsSchema
-  .partial()
-  .extend({ ...workoutScopeSchema.shape, ...queuedFields });
+export const workoutPatchSchema = workoutDetailsSchema.partial().extend({
+  ...workoutScopeSchema.shape,
+  ...queuedFields,
+  /** A repeat that would land on one of these dates stays as it is. */
+  skipDates: skipDatesSchema,
+});
 export type WorkoutPatch = z.infer<typeof workoutPatchSchema>;
 
 const draftFields = workoutDetailsSchema.extend({ scope: workoutScopeSchema.shape.scope });

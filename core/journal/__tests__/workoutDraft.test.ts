@@ -10,21 +10,22 @@ const SWIM = {
   intensity: 'moderate',
   game: false,
 } as const;
+const NEW = { id: 'new' };
 const WEEKLY = { repeats: true, repeat: { weekdays: [3], until: '2027-03-24' } };
 
 const draftOf = (values: object) => workoutFormSchema.parse({ ...SWIM, ...WEEKLY, ...values });
 
 test('a repeat that is switched off is ignored, even if it is unfinished', () => {
   const draft = draftOf({ repeats: false, repeat: { weekdays: [], until: '' } });
-  expect(draftOccurrences(draft, TODAY)).toMatchObject([{ date: TODAY, seriesId: null }]);
+  expect(draftOccurrences(draft, TODAY, NEW)).toMatchObject([{ date: TODAY, seriesId: null }]);
 });
 
 test('a draft that would be refused plans nothing', () => {
-  expect(draftOccurrences(draftOf({ date: '2027-03-09' }), TODAY)).toEqual([]);
+  expect(draftOccurrences(draftOf({ date: '2027-03-09' }), TODAY, NEW)).toEqual([]);
 });
 
 test('clashes are looked for a day either side of the series', () => {
-  const series = draftOccurrences(draftOf({}), TODAY);
+  const series = draftOccurrences(draftOf({}), TODAY, NEW);
   expect(rangeAround(series, TODAY)).toEqual({ from: '2027-03-09', to: '2027-03-25' });
 });
 

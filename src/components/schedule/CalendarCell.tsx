@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   halo: { backgroundColor: tint('mint', 0.28) },
   chosen: { borderWidth: 2, borderColor: colors.text },
   disc: { width: DISC, height: DISC },
-  badge: { position: 'absolute', top: -2, right: -2, padding: 3, backgroundColor: colors.page },
+  badge: { position: 'absolute', top: -4, right: -4, padding: 3, backgroundColor: colors.page },
 });

@@ -68,7 +68,7 @@ export const schedule = {
     title_other: 'Overlaps on {{count}} dates',
     line: '{{date}} · {{type}}, {{times}}',
     showAll: 'Show all {{count}}',
-    skip: 'Pick another time, or save the rest and skip these.',
+    skip: 'Pick another time, or save just the dates that fit.',
     move: 'Pick another time, or change the other workout first.',
   },
   preview: {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { changesTo } from '@topoff/core/journal/workoutDraft';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { workoutFormSchema, type Workout, type WorkoutDraft } from '@topoff/core/schemas/workout';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -14,7 +14,6 @@ import { useHaptics } from '../../components/UiAdaptersProvider';
 import { useSchemaForm } from '../../components/useSchemaForm';
 import { useToast } from '../../components/useToast';
 import { formatDate, formatTimeRange } from '../../i18n/formatDates';
-import { newId } from '../../services/newId';
 import { useToday } from '../../state/useAthlete';
 import { useJournalActions } from '../../state/useJournal';
 import { OfflineBanner } from '../sync/OfflineBanner';
@@ -38,13 +37,12 @@ export function WorkoutEditor({ athlete, header, editing, date }: Props) {
   const today = useToday(athlete.userId);
   const { addWorkout, editWorkout } = useJournalActions(athlete.userId);
   const choices = useTypeChoices(athlete);
-  const [id] = useState(newId);
   const form = useSchemaForm({
     schema: workoutFormSchema,
     defaultValues: formValuesOf(editing ?? newWorkoutOn(date ?? today, athlete.sport)),
     onSubmit: save,
   });
-  const { fitting, clashes, skipDates } = usePlannedWorkouts(
+  const { id, fitting, clashes, skipDates } = usePlannedWorkouts(
     athlete.userId,
     useWorkoutDraft(form),
     editing,
@@ -53,9 +51,12 @@ export function WorkoutEditor({ athlete, header, editing, date }: Props) {
   const count = Math.max(1, fitting.length);
 
   async function save({ details, repeat, scope }: WorkoutDraft): Promise<void> {
-    await (editing
-      ? editWorkout(editing, changesTo(editing, details), scope)
-      : addWorkout({ ...details, repeat: repeat && { ...repeat, skipDates } }, id));
+    if (editing) {
+      const patch = { ...changesTo(editing, details), skipDates };
+      await editWorkout(editing, patch, scope);
+    } else {
+      await addWorkout({ ...details, repeat: repeat && { ...repeat, skipDates } }, id);
+    }
     haptics.saved();
     toast.show(
       t('schedule.form.saved', {

@@ -17,6 +17,7 @@ import {
   workoutPatchSchema,
   type WorkoutDetails,
   type WorkoutInput,
+  type WorkoutPatch,
   type WorkoutScope,
 } from '@topoff/core/schemas/workout';
 import type { Write } from '../../db/outbox';
@@ -112,7 +113,11 @@ export function journalActions(writer: Writer, athleteId: string) {
         body: parseOrRefuse(workoutInputSchema, { ...input, id, madeOn }),
       })),
 
-    editWorkout: (workout: Item, patch: Partial<WorkoutDetails>, scope?: WorkoutScope) =>
+    editWorkout: (
+      workout: Item,
+      patch: Partial<WorkoutDetails> & Pick<WorkoutPatch, 'skipDates'>,
+      scope?: WorkoutScope,
+    ) =>
       write(at => ({
         kind: 'editWorkout',
         ...targetOf(workout),
