@@ -32,7 +32,7 @@ function GroupChips({ groups }: { groups: readonly GroupProgress[] }) {
         .map(progress => (
           <Chip
             key={progress.group}
-            {...GROUP_LOOKS[progress.group]}
+            color={GROUP_LOOKS[progress.group].color}
             label={`${t(`common.foodGroups.${progress.group}`)} ${portionText(progress)}`}
           />
         ))}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { HelpingLines } from './HelpingLines';
 import { MealCard } from './MealCard';
 import { NutrientChips } from './NutrientChips';
 import { amountText } from './wording';
@@ -36,14 +35,19 @@ export function MenuCard({ slot, assignedBy, lead, plate, children }: Props) {
         <Text variant="caption" color="soft">
           {amountText(main)}
         </Text>
+        {sides.map((side, index) => (
+          <Text key={index} variant="caption" color="soft">
+            <Text variant="captionStrong">{t('meals.menu.side', { name: side.serving.name })}</Text>{' '}
+            {amountText(side)}
+          </Text>
+        ))}
+        {why ? (
+          <Text variant="captionStrong" color="mint">
+            {why}
+          </Text>
+        ) : null}
       </Stack>
-      {sides.length > 0 && <HelpingLines helpings={sides} />}
       {!plate && <NutrientChips nutrients={nutrientsOf(slot.helpings)} />}
-      {why ? (
-        <Text variant="captionStrong" color="mint">
-          {why}
-        </Text>
-      ) : null}
       {children}
     </MealCard>
   );

@@ -50,6 +50,7 @@ export const meals = {
     swapped: 'Swapped in',
     assigned: 'Meal plan',
     assignedBy: 'Assigned by {{name}}',
+    side: '+ {{name}}:',
     log: 'Log it',
     logRest: 'Log the rest',
     done: 'Logged',

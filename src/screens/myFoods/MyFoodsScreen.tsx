@@ -1,4 +1,5 @@
 import { checkedSaved } from '@topoff/core/food/recents';
+import { helpingToday } from '@topoff/core/food/savedFoods';
 import type { Catalog } from '@topoff/core/schemas/catalog';
 import type { SavedFood, SavedMeal, Serving } from '@topoff/core/schemas/logs';
 import type { Athlete } from '@topoff/core/schemas/profile';
@@ -44,8 +45,13 @@ function SavedList({ athlete, catalog, plate, onEdit, onDelete }: ListProps) {
   const savedFoods = useSavedFoods(athlete.userId);
   const unsynced = useUnsyncedIds();
 
-  function rowOf(food: SavedFood) {
-    const { helping, conflicts } = checkedSaved(food, { catalog, savedFoods }, athlete);
+  function rowOf(saved: SavedFood) {
+    const pantry = { catalog, savedFoods };
+    const food =
+      saved.kind === 'meal'
+        ? { ...saved, parts: saved.parts.map(part => helpingToday(part, pantry)) }
+        : saved;
+    const { helping, conflicts } = checkedSaved(food, pantry, athlete);
     const { name } = helping.serving;
     return (
       <HelpingRow
