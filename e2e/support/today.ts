@@ -6,6 +6,7 @@ import type { WorkoutInput } from '@topoff/core/schemas/workout';
 import { randomUUID } from 'node:crypto';
 import type { Api, Person } from './api';
 import type { Phone } from './Phone';
+import { workoutBody } from './schedule';
 import { TODAY } from './test';
 
 export const GLASS = 'Add a glass of water';
@@ -27,7 +28,7 @@ export function journalOf(api: Api, person: Person, id = person.id) {
     train: (workout: Partial<WorkoutInput> = {}) =>
       api.call(person, addWorkout, {
         params: { id },
-        body: { id: randomUUID(), ...SWIM, ...workout },
+        body: workoutBody({ ...SWIM, ...workout }),
       }),
     drink: (beverageId: string, volumeMl: number, date = TODAY) =>
       api.call(person, addDrinkLog, {

@@ -1,0 +1,223 @@
+import { expect } from '@playwright/test';
+import { signOutEverywhere } from '@topoff/core/api/account';
+import { signIn, signOut } from '@topoff/core/api/auth';
+
+import { deleteWorkout } from '@topoff/core/api/workouts';
+import { PASSWORD, type Api, type Person } from './support/api';
+import { checkScreen } from './support/checkScreen';
+import type { Phone } from './support/Phone';
+import { test, TODAY } from './support/test';
+import { expectDay, expectGlasses, GLASS, journalOf } from './support/today';
+import { fillWorkout } from './support/workoutForm';
+
+async function drinkOffline(phone: Phone, glasses: number) {
+  await expect(phone.control('button', GLASS)).toBeVisible();
+  await phone.goOffline();
+  for (let drunk = 1; drunk <= glasses; drunk++) {
+    await phone.tap(GLASS);
+    await expectGlasses(phone, drunk);
+  }
+}
+
+async function signInAs(phone: Phone, { email }: Person) {
+  await phone.tap('Sign in');
+  await phone.type('Email', email);
+  await phone.page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await phone.tap('Sign in');
+}
+
+/** Ends the phone's session on the server, and gives the test a new one. */
+async function expireSession(api: Api, person: Person): Promise<Person> {
+  await api.call(person, signOut);
+  const { token } = await api.call(null, signIn, {
+    body: { email: person.email, password: PASSWORD },
+  });
+  return { ...person, token };
+}
+
+/** Overwrites every stored value whose key ends like this. */
+function garble(phone: Phone, keyEnd: string) {
+  return phone.page.evaluate(async end => {
+    const result = <T>(request: IDBRequest<T>) =>
+      new Promise<T>(resolve => (request.onsuccess = () => resolve(request.result)));
+    for (const { name } of await indexedDB.databases()) {
+      const db = await result(indexedDB.open(name));
+      for (const table of db.objectStoreNames) {
+        const store = db.transaction(table, 'readwrite').objectStore(table);
+        for (const key of await result(store.getAllKeys())) {
+          if (String(key).endsWith(end)) await result(store.put('{"torn', key));
+        }
+      }
+    }
+  }, keyEnd);
+}
+
+test('check 9: two drinks logged offline outlast a restart and sync once', async ({
+  api,
+  openPhone,
+}) => {
+  const maya = await api.athlete();
+  const journal = journalOf(api, maya);
+  const phone = await openPhone(maya);
+  await drinkOffline(phone, 1);
+
+  await phone.restart();
+  await expect(phone.text('1,877 kcal')).toBeVisible();
+  await expect(phone.text('Offline · 1 change waiting to sync')).toBeVisible();
+  await checkScreen(phone.page, 'today-offline');
+  await phone.tap('+ Drink');
+  await phone.type('Search drinks', 'school milk');
+  await phone.tap(/^1% milk/);
+  await phone.tap('Add drink');
+  await phone.tap('+ Drink');
+  await phone.tap('Logged (2)', 'tab');
+  await expect(phone.text('Not synced yet')).toHaveCount(2);
+  await checkScreen(phone.page, 'log-drink-offline');
+  expect(await journal.waterMl()).toEqual([]);
+
+  await phone.goOnline();
+  await expect(phone.text(/Not synced yet|^Offline/)).toHaveCount(0);
+  expect(await journal.waterMl()).toEqual([250, 225]);
+  await expect(phone.text('475 ml of 2,000 ml')).toBeVisible();
+});
+
+test('resuming offline the next morning shows the new day, with nothing logged', async ({
+  api,
+  openPhone,
+  clock,
+}) => {
+  const maya = await api.athlete();
+  const phone = await openPhone(maya);
+  await drinkOffline(phone, 6);
+  await phone.tap('Previous day');
+
+  await clock.set('2027-06-10T07:10-05:00');
+  await expectDay(phone, 'Today, Thu, Jun 10');
+  await expectGlasses(phone, 0);
+  await phone.tap('Log it');
+  await expect(phone.control('button', /Breakfast Logged.*Not synced yet/)).toBeVisible();
+
+  await phone.goOnline();
+  await expect.poll(journalOf(api, maya).waterMl).toHaveLength(6);
+});
+
+test('a double tap on Add, whose reply is lost, makes one log', async ({
+  api,
+  openPhone,
+  consoleErrors,
+}) => {
+  const maya = await api.athlete();
+  const phone = await openPhone(maya);
+  consoleErrors.allow(/ERR_FAILED/);
+  let posts = 0;
+  await phone.page.route('**/drink-logs', async route => {
+    const response = await route.fetch();
+    await (++posts === 1 ? route.abort() : route.fulfill({ response }));
+  });
+
+  await phone.tap('+ Drink');
+  await phone.tap('Water 100% water');
+  await phone.control('button', 'Add drink').dblclick();
+  await expect.poll(() => posts).toBe(2);
+  await expectDay(phone, 'Today, Wed, Jun 9');
+  await expectGlasses(phone, 1);
+  expect(await journalOf(api, maya).waterMl()).toEqual([250]);
+});
+
+test('queued drinks outlast a 401 and a restart, and are never shown to or sent by another user', async ({
+  api,
+  openPhone,
+}) => {
+  let maya = await api.athlete();
+  const sam = await api.athlete('Sam', { weightKg: 70 });
+  const phone = await openPhone(maya);
+  await drinkOffline(phone, 2);
+  maya = await expireSession(api, maya);
+  await phone.goOnline();
+  await expect(phone.text(/^You've been signed out/)).toBeVisible();
+
+  await phone.restart();
+  await signInAs(phone, sam);
+  await expectGlasses(phone, 0, 10);
+  await phone.tap(GLASS);
+  await expect.poll(journalOf(api, sam).waterMl).toEqual([250]);
+  expect(await journalOf(api, maya).waterMl()).toEqual([]);
+
+  await api.call(sam, signOutEverywhere);
+  await expect(phone.text(/^You've been signed out/)).toBeVisible();
+  await phone.restart();
+  await signInAs(phone, maya);
+  await expectGlasses(phone, 2);
+  await expect.poll(journalOf(api, maya).waterMl).toEqual([250, 250]);
+});
+
+test("a workout that the server refuses says why, and doesn't hold up the drink behind it", async ({
+  api,
+  openPhone,
+}) => {
+  const maya = await api.athlete();
+  const journal = journalOf(api, maya);
+  const phone = await openPhone(maya);
+  await drinkOffline(phone, 0);
+  const clash = await journal.train();
+  await phone.tap('Schedule', 'tab');
+  for (const start of ['16:00', '16:45']) {
+    await phone.tap('Add workout');
+    await fillWorkout(phone, { start, minutes: 45 });
+    await phone.tap('Save');
+  }
+  await phone.tap('Today', 'tab');
+  await expect(phone.page.getByTestId('timeline').getByText('Not synced yet')).toHaveCount(2);
+  await phone.tap(GLASS);
+
+  await phone.goOnline();
+  await expect.poll(journal.waterMl).toEqual([250]);
+  const refusal = phone.page.getByRole('alert').filter({ hasText: "A workout wasn't saved" });
+  await expect(refusal).toContainText(/overlaps.*Swim practice/);
+  await expect(phone.text('1 more')).toBeVisible();
+  await checkScreen(phone.page, 'today-refused');
+
+  await phone.tap('Dismiss');
+  await expect(phone.text('1 more')).toBeHidden();
+  await api.call(maya, deleteWorkout, { params: { id: maya.id, itemId: clash.id }, query: {} });
+  await phone.tap('Try again');
+  await expect
+    .poll(async () => (await journal.day()).workouts)
+    .toMatchObject([{ startTime: '16:45' }]);
+  await expect(refusal).toBeHidden();
+});
+
+test('a full store says so and loses nothing; a damaged one refills', async ({
+  api,
+  openPhone,
+}) => {
+  const maya = await api.athlete();
+  const journal = journalOf(api, maya);
+  await journal.drink('water', 500);
+  const phone = await openPhone(maya);
+  await expect(phone.control('button', GLASS)).toBeVisible();
+  await phone.goOffline();
+  await phone.tap(GLASS);
+  await expectGlasses(phone, 3);
+
+  await phone.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('No room', 'QuotaExceededError');
+    };
+  });
+  await phone.tap(GLASS);
+  await expect(phone.text('This phone is out of space')).toBeVisible();
+  await expectGlasses(phone, 3);
+  await checkScreen(phone.page, 'today-store-full');
+
+  await phone.restart();
+  await garble(phone, TODAY);
+  await phone.restart();
+  await expect(phone.text('Some data on this phone was damaged')).toBeVisible();
+  await expectGlasses(phone, 1);
+  await phone.goOnline();
+  await expectGlasses(phone, 3);
+  await expect.poll(journal.waterMl).toEqual([500, 250]);
+  await phone.tap('Got it');
+  await expect(phone.text('Some data on this phone was damaged')).toBeHidden();
+});
