@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { space, type ColorName } from '../theme/tokens';
+import type { ColorName } from '../theme/tokens';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -18,7 +17,7 @@ export function RowText({ title, subtitle, value, color, children }: Props) {
   return (
     <Stack gap="sm" grow>
       <Stack gap="none">
-        <Row gap="none" justify="space-between" wrap style={styles.line}>
+        <Row justify="space-between" wrap lineGap="none">
           <Text variant="strong" color={color}>
             {title}
           </Text>
@@ -38,5 +37,3 @@ export function RowText({ title, subtitle, value, color, children }: Props) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ line: { columnGap: space.sm } });
