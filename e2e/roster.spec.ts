@@ -1,4 +1,7 @@
 import { expect } from '@playwright/test';
+import { addChild } from '@topoff/core/api/children';
+import { getDay } from '@topoff/core/api/days';
+import { randomUUID } from 'node:crypto';
 import type { Api } from './support/api';
 import { checkScreen } from './support/checkScreen';
 import { eat, openAthlete, rosterRow } from './support/roster';
@@ -38,4 +41,145 @@ test('check 6: a meal that the athlete logs reaches the open roster', async ({
   await expect(staff.control('button', /^(Assign meal plan|Log it|Edit profile)$/)).toHaveCount(0);
   await staff.tap('Back');
   await expect(row).toBeVisible();
+});
+
+test('check 10: a parent sees each child at a glance, and can only add a workout or send a note', async ({
+  api,
+  openPhone,
+  clock,
+}) => {
+  const parent = await api.account('parent', 'Ada Okafor');
+  const phone = await openPhone(parent, { twelveHour: true });
+  await expect(phone.text('No children yet')).toBeVisible();
+  await checkScreen(phone.page, 'roster-family-empty');
+
+  const maya = await api.athlete('Maya Okafor', { allergens: ['peanut'] });
+  await api.link(parent, maya);
+  const profile = {
+    birthDate: '2018-03-01',
+    sex: 'm',
+    heightCm: 133,
+    weightKg: 29,
+    sport: 'Soccer',
+    level: 'recreational',
+    wakeTime: '07:00',
+    timeZone: 'America/Chicago',
+  } as const;
+  await api.call(parent, addChild, {
+    body: { id: randomUUID(), displayName: 'Sam', profile, consent: true },
+  });
+  await journalOf(api, maya).train();
+  await journalOf(api, maya).drink('water', 1000);
+  await eat(api, maya, 'breakfast', 400);
+  await clock.set(`${TODAY}T14:40-05:00`);
+
+  const [mayas, sams] = [0, 1].map(index => phone.page.getByTestId('child-card').nth(index));
+  await expect(mayas).toContainText(/Trains at 4:00.pm and hasn't fueled/);
+  await expect(mayas).toContainText(/Energy snack3:00.pmSwim practice4:00.pm/);
+  await expect(sams).toContainText('Has not logged today');
+  await expect(phone.control('button', /^(Select|Log for Maya Okafor)$/)).toHaveCount(0);
+  await checkScreen(phone.page, 'roster-family');
+
+  await openAthlete(phone, 'Maya Okafor');
+  await expect(phone.control('button', /^(Add workout|Send note|Edit profile)$/)).toHaveCount(3);
+  await expect(
+    phone.control('button', /^(Assign meal plan|Set goal|Send notification|Log it)$/),
+  ).toHaveCount(0);
+  await checkScreen(phone.page, 'athlete-view-parent');
+  await phone.tap('Back');
+  await eat(api, maya, 'lunch', 800);
+  await expect(mayas).toContainText('On track');
+
+  await phone.goOffline();
+  await phone.tap('Log for Sam');
+  await phone.tap(GLASS);
+  await phone.tap('Back');
+  await expect(sams).toContainText('Water20%');
+  await expect(sams).toContainText('Last log just now');
+  await openAthlete(phone, 'Sam');
+  await expect(phone.control('button', 'Access and account')).toBeVisible();
+  await expect(phone.control('button', 'Send note')).toHaveCount(0);
+});
+
+test('check 11: when the athlete unlinks, the open view leaves and the row is gone', async ({
+  api,
+  openPhone,
+}) => {
+  const { coach, maya } = await coachAndMaya(api);
+  const staff = await openPhone(coach);
+  await openAthlete(staff, 'Maya Okafor');
+  await expect(staff.text('Rest day plan')).toBeVisible();
+
+  const athlete = await openPhone(maya);
+  await athlete.tap('Settings', 'tab');
+  await athlete.tap(/^Invite \/ Link/);
+  await athlete.tap(/Coach Reyes/);
+  await athlete.tap('Unlink');
+  await athlete.tap('Yes, unlink');
+
+  await expect(staff.text("You're no longer linked to this athlete.")).toBeVisible();
+  await expect(staff.page.getByTestId('invite-code')).toHaveText(/^[A-Z\d]{6}$/);
+  await expect(staff.text(/Maya/)).toHaveCount(0);
+  const response = await api.send(coach, getDay, { params: { id: maya.id, date: TODAY } });
+  expect(response.statusCode).toBe(403);
+  await checkScreen(staff.page, 'roster-empty');
+});
+
+test('without its stream the roster polls, and offline it survives a restart', async ({
+  api,
+  openPhone,
+  clock,
+}) => {
+  const { coach, maya } = await coachAndMaya(api);
+  const phone = await openPhone(coach);
+  const row = rosterRow(phone, 'Maya Okafor');
+  await expect(row).toBeVisible();
+  await phone.page.route('**/v1/stream', route => route.fulfill({ status: 503 }));
+  await phone.restart();
+  await eat(api, maya, 'breakfast', 469);
+  await expect(row).toContainText('Energy25%', { timeout: 15_000 });
+  // Opening the app may have fetched the first. Only a poll can bring this one.
+  await journalOf(api, maya).drink('water', 1000);
+  await expect(row).toContainText('Water50%', { timeout: 15_000 });
+
+  await phone.goOffline();
+  await clock.advance(20);
+  await phone.restart();
+  await expect(phone.text('Offline · Last synced 20 min ago')).toBeVisible();
+  await expect(row).toContainText('Energy25%Water50%');
+  await checkScreen(phone.page, 'roster-offline');
+  await row.click();
+  await expect(phone.control('button', 'Try again')).toBeVisible();
+  await checkScreen(phone.page, 'athlete-view-error');
+  await phone.goOnline();
+  await expect(phone.text('Rest day plan')).toBeVisible();
+});
+
+test('a 403 removes the athlete from view', async ({ api, openPhone }) => {
+  const { coach } = await coachAndMaya(api);
+  await api.link(coach, await api.athlete('Leo Brandt'));
+  const phone = await openPhone(coach);
+  await expect(phone.text('2 athletes')).toBeVisible();
+
+  await api.setFaults({ forbid: true });
+  await openAthlete(phone, 'Maya Okafor');
+  await expect(phone.text("You're no longer linked to this athlete.")).toBeVisible();
+  await expect(rosterRow(phone, 'Leo Brandt')).toBeVisible();
+  await expect(rosterRow(phone, 'Maya Okafor')).toHaveCount(0);
+});
+
+test('reasons keep up with the clock while nobody logs', async ({ api, openPhone, backend }) => {
+  const { coach, maya } = await coachAndMaya(api);
+  await journalOf(api, maya).train();
+  await eat(api, maya, 'breakfast', 300);
+  const phone = await openPhone(coach);
+  const row = rosterRow(phone, 'Maya Okafor');
+  await expect(row).toContainText('Has not logged drinks');
+  await journalOf(api, maya).drink('water', 100);
+  await expect(row).toContainText(/Water\d%/);
+
+  // Only the server's clock moves, since moving the phone's is a return to the foreground.
+  await backend.dev('PUT', 'clock', { now: `${TODAY}T19:30:00.000Z` });
+  await phone.page.clock.fastForward('01:00');
+  await expect(row).toContainText("Trains at 16:00 and hasn't fueled");
 });

@@ -50,9 +50,15 @@ export function findAthletes<Row extends Pick<RosterRow, 'displayName' | 'sport'
   );
 }
 
+function urgencyOf(attention: Attention | null) {
+  const reason = attention?.reasons[0];
+  return reason ? CONCERNS.indexOf(reason.kind) : CONCERNS.length;
+}
+
 /**
- * Those who need a word come first. Within a group the order of names is kept, so that nobody is
- * ranked. A row that is also in `placedAs` goes where that earlier version of it would.
+ * Those who need a word come first, by the kind of reason. Beyond that the order of names is kept,
+ * so that nobody is ranked by their figures. A row that is also in `placedAs` goes where that
+ * earlier version of it would.
  */
 export function triage<Row extends Judged>(
   rows: readonly Row[],
@@ -64,6 +70,8 @@ export function triage<Row extends Judged>(
   const shown = focus ? rows.filter(row => focusesOf(attentionOf(row)).includes(focus)) : rows;
   return GROUPS.map(group => ({
     group,
-    rows: shown.filter(row => (attentionOf(row)?.state ?? 'waiting') === group),
+    rows: shown
+      .filter(row => (attentionOf(row)?.state ?? 'waiting') === group)
+      .sort((a, b) => urgencyOf(attentionOf(a)) - urgencyOf(attentionOf(b))),
   })).filter(section => section.rows.length > 0);
 }

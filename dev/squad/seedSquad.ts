@@ -19,6 +19,7 @@ import type { RouteCaller } from '../server/routeCaller';
 import { athleteNumber, inTurn, teamNumber } from './squadPeople';
 
 const TEAM_SIZE = 30;
+const MOST_LOGS = 20;
 
 interface Squad {
   /** A coach or dietitian with an entitlement. */
@@ -76,14 +77,14 @@ async function logDaySoFar(context: Context, tx: Tx, member: Member, workouts: O
   };
 
   for (const { slot, key: slotKey, ...meal } of plan.meals) {
-    if (habit.eats && meal.minute <= minute) {
+    if (habit.eats && meal.minute <= minute && !(habit.skipsLunch && slot === 'lunch')) {
       const dish = inTurn(
         catalog.items.filter(({ kind, slots }) => kind === 'meal' && slots.includes(slot)),
         member.index,
       );
       const servings = nearestServings(dish.kind, (meal.kcal * habit.eats) / dish.kcal);
       const input = { ...around(meal.minute), slot, slotKey, mealId: dish.id, servings };
-      await tx.logs.add('food', newFoodLog(input, item, write), plan.meals.length);
+      await tx.logs.add('food', newFoodLog(input, item, write), MOST_LOGS);
     }
   }
   const { expectedMl } = waterPace(drinkPlan(plan, workouts), 0, minute);
@@ -96,13 +97,13 @@ async function logDaySoFar(context: Context, tx: Tx, member: Member, workouts: O
         DRINK_ML.min * Math.ceil((expectedMl * habit.drinks) / DRINK_ML.min),
       ),
     };
-    await tx.logs.add('drink', newDrinkLog(input, beverage, write), plan.meals.length + 1);
+    await tx.logs.add('drink', newDrinkLog(input, beverage, write), MOST_LOGS);
   }
 }
 
 /**
  * Gives someone teams of 30, with today's training and logs up to now. Most athletes are on track,
- * and about one in 23 each eats little, drinks little, logs no drinks or logs nothing. They are
+ * and about one in 23 each skips lunch, drinks little, logs no drinks or logs nothing. They are
  * written straight to the store and have no password, since hashing one is what makes sign-up slow.
  */
 export async function seedSquad(

@@ -30,10 +30,11 @@ const TEAMS = [
 interface Habit {
   eats: number | null;
   drinks: number | null;
+  skipsLunch?: boolean;
 }
 
 const HABITS: Habit[] = [
-  { eats: 0.25, drinks: 0.9 },
+  { eats: 0.6, drinks: 0.9, skipsLunch: true },
   { eats: null, drinks: null },
   { eats: 0.95, drinks: 0.1 },
   { eats: 1.1, drinks: null },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, space, type ColorName } from '../../theme/tokens';
+import { colors, type ColorName } from '../../theme/tokens';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
@@ -9,7 +9,7 @@ const MARKS = ['logged', 'target', 'notLogged'] as const;
 export function ChartKey({ color }: { color: ColorName }) {
   const { t } = useTranslation();
   return (
-    <Row gap="xs" wrap aria-hidden style={styles.key}>
+    <Row gap="lg" wrap lineGap="xs" aria-hidden>
       {MARKS.map(mark => (
         <Row key={mark}>
           <View style={[styles[mark], mark === 'logged' && { backgroundColor: colors[color] }]} />
@@ -25,7 +25,6 @@ export function ChartKey({ color }: { color: ColorName }) {
 const swatch = { width: 12, height: 12, borderRadius: 3 };
 
 const styles = StyleSheet.create({
-  key: { columnGap: space.lg },
   logged: swatch,
   target: { ...swatch, height: 2, backgroundColor: colors.text },
   notLogged: { ...swatch, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.secondary },

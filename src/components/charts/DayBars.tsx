@@ -17,7 +17,7 @@ interface Props {
   onChoose(date: string | undefined): void;
 }
 
-const HEIGHT = 140;
+const HEIGHT = 160;
 const WEEK = 7;
 
 export function DayBars({ trend: { measure, days }, voice, chosenDate, onChoose }: Props) {
@@ -57,7 +57,7 @@ export function DayBars({ trend: { measure, days }, voice, chosenDate, onChoose 
           <Text
             key={date}
             variant="small"
-            color="secondary"
+            color={date === (chosenDate ?? days.at(-1)?.date) ? 'text' : 'secondary'}
             align={byWeek ? 'left' : 'center'}
             grow
             capped

@@ -1,9 +1,8 @@
 import type { Trend } from '@topoff/core/progress/trend';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { formatDay } from '../../i18n/formatDates';
 import { t } from '../../i18n/i18n';
-import { nutrientColors, space } from '../../theme/tokens';
+import { nutrientColors } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -46,7 +45,7 @@ export function TrendCard({ trend, today, voice }: Props) {
             when: day ? formatDay(day.date, today) : t('charts.average'),
           })}
         </Text>
-        <Row gap="none" align="baseline" wrap style={styles.amounts}>
+        <Row align="baseline" wrap lineGap="none">
           <Text variant="value">{amount}</Text>
           <Text variant="caption" color="soft">
             {target}
@@ -61,5 +60,3 @@ export function TrendCard({ trend, today, voice }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ amounts: { columnGap: space.sm } });

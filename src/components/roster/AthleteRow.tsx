@@ -56,7 +56,7 @@ export const AthleteRow = memo(function ({
       </Stack>
       <Stack gap="xs" grow>
         <Stack gap="none">
-          <Row gap="none" justify="space-between" wrap style={styles.title}>
+          <Row justify="space-between" wrap lineGap="none">
             <Text variant="strong">{displayName}</Text>
             <Text variant="small" color="secondary">
               {lastLogAgo}
@@ -85,5 +85,4 @@ const styles = StyleSheet.create({
   },
   outlined: { borderColor: colors.mint },
   leading: { width: AVATAR_SIZE },
-  title: { columnGap: space.sm },
 });

@@ -1,7 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
@@ -50,9 +48,9 @@ export function ChildCard({ name, about, standing, lastLog, comingUp, onOpen, ch
             <Icon icon={ChevronRight} color="secondary" size={18} />
           </Row>
         </Tappable>
-        <ReasonLines attention={standing.attention} />
+        <ReasonLines reassure attention={standing.attention} />
         <PaceBars roomy standing={standing} />
-        <Row gap="none" justify="space-between" wrap style={styles.footnotes}>
+        <Row justify="space-between" wrap lineGap="none">
           <PaceKey />
           <Text variant="small" color="secondary" capped>
             {lastLog}
@@ -70,5 +68,3 @@ export function ChildCard({ name, about, standing, lastLog, comingUp, onOpen, ch
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({ footnotes: { columnGap: space.md } });

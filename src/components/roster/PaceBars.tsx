@@ -11,11 +11,15 @@ export function PaceBars({ standing, roomy }: { standing: Standing; roomy?: bool
     <Row gap="lg" align="flex-end">
       {pacesOf(standing).map(({ measure, label, pct, expectedPct, written, spoken }) => (
         <Stack key={measure} gap={roomy ? 'sm' : 'xs'} grow>
-          <Row gap="xs" align="baseline" justify="space-between" aria-hidden>
+          <Row align="baseline" wrap lineGap="none" aria-hidden>
             <Text variant={roomy ? 'caption' : 'small'} color="secondary" capped>
               {label}
             </Text>
-            <Text variant={roomy ? 'value' : 'captionStrong'} capped>
+            <Text
+              variant={roomy ? 'value' : 'captionStrong'}
+              color={pct > 0 ? 'text' : 'secondary'}
+              capped
+            >
               {written}
             </Text>
           </Row>

@@ -1,13 +1,22 @@
 import type { Attention } from '@topoff/core/schemas/attention';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Droplet from 'lucide-react-native/icons/droplet';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { t } from '../../i18n/i18n';
+import type { ColorName } from '../../theme/tokens';
 import { Icon, type IconShape } from '../icons/Icon';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { SLOT_ICONS } from '../today/slots';
 import { reasonText, unloggedText } from './wording';
+
+interface Props {
+  attention: Attention;
+  /** Says so when all is well, where no heading does. */
+  reassure?: boolean;
+}
 
 const ICONS = {
   not_fueled: SLOT_ICONS.snack,
@@ -16,7 +25,7 @@ const ICONS = {
   under_target: TrendingDown,
 };
 
-function Line({ icon, color, text }: { icon: IconShape; color: 'warning' | 'soft'; text: string }) {
+function Line({ icon, color, text }: { icon: IconShape; color: ColorName; text: string }) {
   return (
     <Row gap="xs">
       <Icon icon={icon} color={color} size={14} />
@@ -28,8 +37,10 @@ function Line({ icon, color, text }: { icon: IconShape; color: 'warning' | 'soft
 }
 
 /** Why an athlete needs a word, and, in a neutral tone, what they haven't logged. */
-export function ReasonLines({ attention }: { attention: Attention }) {
-  if (attention.state === 'ok') return null;
+export function ReasonLines({ attention, reassure }: Props) {
+  if (attention.state === 'ok') {
+    return reassure && <Line icon={CircleCheck} color="mint" text={t('roster.groups.ok')} />;
+  }
   const unlogged = unloggedText(attention);
   return (
     <Stack gap="none">

@@ -86,3 +86,11 @@ test('an athlete who unlinks drops out of the selection', async () => {
   await tap('Message 1');
   expect(onMessage).toHaveBeenCalledWith(['a1'], 'needs_attention');
 });
+
+test('a child who waits for consent is listed, but can be neither opened nor selected', async () => {
+  showRoster().update([ROWS[0], { ...ROWS[1], locked: true, attention: null }]);
+  expect(screen.getByText('Waiting for parent link')).toBeVisible();
+  expect(row(1)).toBeNull();
+  await tap('Select');
+  expect(screen.getByRole('button', { name: 'Select all 1' })).toBeVisible();
+});
