@@ -1,3 +1,4 @@
+import { Refusal } from '@topoff/core/refusal';
 import { handOverSchema, type HandOver } from '@topoff/core/schemas/account';
 import { CONSENT_AGE } from '@topoff/core/schemas/profile';
 import Check from 'lucide-react-native/icons/check';
@@ -26,12 +27,23 @@ export function HandOverSheet({ name, staysGuardian, onHandOver, ...sheet }: Pro
   const { t } = useTranslation();
   // Read back before it is sent, since a mistyped address can't be changed afterward.
   const [signIn, setSignIn] = useState<HandOver>();
-  const { control, submit, dirty, setFocus } = useSchemaForm({
+  const { control, submit, dirty, getValues, setError, setFocus } = useSchemaForm({
     schema: handOverSchema,
     defaultValues: { email: '', password: '' },
     onSubmit: setSignIn,
   });
   const title = t('family.handOver.title', { name });
+
+  async function handOver(values: HandOver) {
+    try {
+      await onHandOver(values);
+      sheet.onClose();
+    } catch (error) {
+      if (!(error instanceof Refusal && error.fields?.email)) throw error;
+      setSignIn(undefined);
+      setError('email', { message: error.fields.email });
+    }
+  }
 
   if (signIn) {
     return (
@@ -39,15 +51,7 @@ export function HandOverSheet({ name, staysGuardian, onHandOver, ...sheet }: Pro
         {...sheet}
         title={title}
         dirty
-        footer={
-          <Button
-            label={t('family.handOver.confirm')}
-            onPress={async () => {
-              await onHandOver(signIn);
-              sheet.onClose();
-            }}
-          />
-        }
+        footer={<Button label={t('family.handOver.confirm')} onPress={() => handOver(signIn)} />}
       >
         <Row justify="space-between" wrap>
           <EmailLine label={t('family.handOver.signsIn')} email={signIn.email} />
@@ -81,7 +85,7 @@ export function HandOverSheet({ name, staysGuardian, onHandOver, ...sheet }: Pro
     <Sheet
       {...sheet}
       title={title}
-      dirty={dirty}
+      dirty={dirty || getValues('email') !== ''}
       footer={<Button label={t('common.continue')} onPress={submit} />}
     >
       <Text color="soft">{t('family.handOver.message')}</Text>

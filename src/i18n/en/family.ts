@@ -2,7 +2,7 @@ export const family = {
   wait: {
     message: 'Your parent enters the code from our email in their own Topoff. Then you can log.',
     sent: 'Sent {{ago}} to',
-    notSent: 'No code is waiting yet. Send one to',
+    notSent: 'Ready to send to',
     send: 'Send email',
     resend: 'Send again',
     mailed: 'Email sent',
@@ -20,13 +20,14 @@ export const family = {
     managed: 'On your phone',
     signsIn: 'Has their own sign-in',
     guardian: {
-      title: 'You decide who sees it',
+      title: 'You decide who has access',
       message: "No coach, dietitian or team sees {{name}}'s plan or logs until a parent says yes.",
     },
     follower: {
       title: "You're following along",
       message: 'From age {{age}}, {{name}} decides who has access.',
     },
+    accessUnknown: "We couldn't check who has access",
     profile: 'Profile',
     link: 'Link',
     yourAccess: 'Your access',

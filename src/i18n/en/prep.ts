@@ -26,15 +26,14 @@ export const prep = {
     home: 'Home all day',
     empty: {
       title: 'Nothing to pack',
-      message:
-        'Every meal is at home. Add a workout, or a school lunch in the routine, and the list fills in.',
+      message: 'Every meal is at home. Add a workout or a school lunch to fill the list.',
     },
   },
   shopping: {
     title: 'Shopping list',
     count: '{{done}} of {{total}} checked off',
     done: 'Got it all',
-    about: 'For {{meals}} meals and snacks. Check off what you already have.',
+    about: 'The ingredients of {{meals}} meals and snacks',
     aisles: {
       produce: 'Fruit and vegetables',
       bakery: 'Bakery',

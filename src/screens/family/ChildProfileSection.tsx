@@ -11,7 +11,6 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { useSheet } from '../../components/useSheet';
 import { useApiMutation } from '../../state/useApi';
 import { usePermissions } from '../../state/usePermissions';
-import { BottlesRow } from '../drinks/BottlesRow';
 import { AllergiesRow } from '../settings/AllergiesRow';
 import { PlateViewRow } from '../settings/PlateViewRow';
 
@@ -47,7 +46,6 @@ export function ChildProfileSection({ child }: { child: Athlete }) {
           subtitle={t('routine.hint')}
           onPress={() => navigation.navigate('Routine', { athleteId })}
         />
-        <BottlesRow athleteId={athleteId} />
         <PlateViewRow athlete={child} />
       </RowGroup>
       {name.subject !== undefined && (

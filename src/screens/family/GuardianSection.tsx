@@ -30,7 +30,7 @@ export function GuardianSection({ child, onHandOver, onDelete, ...openers }: Pro
   const links = useApiQuery(getAthleteAccess, { params });
   return (
     <>
-      <Loaded from={links} heights={[64, 64]}>
+      <Loaded from={links} heights={[64, 64]} errorTitle={t('family.child.accessUnknown')}>
         {access => (
           <>
             <RequestsSection requests={access.requests} onOpen={openers.openRequest} />

@@ -48,7 +48,7 @@ export function AccessSection({ athlete, access, openLink, openRequest }: Props)
         ))}
         {access.items.length > 0 ? (
           <Text variant="caption" color="secondary">
-            {t('links.access.note')}
+            {t(athlete.status === 'active' ? 'links.access.note' : 'links.access.paused')}
           </Text>
         ) : (
           <ListRow

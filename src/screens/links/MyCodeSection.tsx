@@ -3,6 +3,7 @@ import { CONSENT_AGE } from '@topoff/core/schemas/profile';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Loading } from '../../components/Loading';
+import { useToast } from '../../components/useToast';
 import { errorText } from '../../i18n/errorText';
 import { useUser } from '../../state/useAccount';
 import { useApiMutation, useApiQuery } from '../../state/useApi';
@@ -19,10 +20,16 @@ const AUDIENCES = {
 /** The user's personal code. Once somebody has used it, the next one takes its place. */
 export function MyCodeSection() {
   const { t } = useTranslation();
+  const toast = useToast();
   const user = useUser();
   const audience = useNeedsConsent(user.id) ? 'child' : AUDIENCES[user.role];
   const { data: invite, error, refetch } = useApiQuery(currentInvite);
-  const renew = useApiMutation(createInvite);
+  const making = useApiMutation(createInvite);
+
+  async function renew() {
+    await making.run();
+    toast.show(t('links.code.renewed'));
+  }
 
   if (invite) {
     return (
@@ -31,7 +38,7 @@ export function MyCodeSection() {
         label={t('links.code.mine')}
         message={t(`links.code.audience.${audience}`, { age: CONSENT_AGE })}
         invitation={t('links.code.invitation', { name: user.displayName })}
-        onRenew={() => renew.run().then(() => refetch())}
+        onRenew={renew}
       />
     );
   }

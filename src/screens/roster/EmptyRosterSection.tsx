@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
 import { MyCodeSection } from '../links/MyCodeSection';
 
 interface Props {
@@ -22,21 +23,25 @@ export function EmptyRosterSection({ isParent, onEnterCode }: Props) {
         title={t(isParent ? 'roster.family.emptyTitle' : 'roster.empty.title')}
         message={t(isParent ? 'roster.family.emptyMessage' : 'roster.empty.message')}
       />
-      <MyCodeSection />
-      <Button
-        variant="secondary"
-        icon={KeyRound}
-        label={t('links.enter.action')}
-        onPress={onEnterCode}
-      />
-      {isParent && (
+      <Row wrap>
         <Button
+          grow
           variant="secondary"
-          icon={UserPlus}
-          label={t('roster.family.addChild')}
-          onPress={() => navigation.navigate('AddChild')}
+          icon={KeyRound}
+          label={t('links.enter.action')}
+          onPress={onEnterCode}
         />
-      )}
+        {isParent && (
+          <Button
+            grow
+            variant="secondary"
+            icon={UserPlus}
+            label={t('roster.family.addChild')}
+            onPress={() => navigation.navigate('AddChild')}
+          />
+        )}
+      </Row>
+      <MyCodeSection />
     </>
   );
 }
