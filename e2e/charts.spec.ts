@@ -3,7 +3,7 @@ import { shiftDate } from '@topoff/core/dates';
 import { checkScreen } from './support/checkScreen';
 import type { Phone } from './support/Phone';
 import { eat, openAthlete, rosterRow } from './support/roster';
-import { test, TODAY } from './support/test';
+import { test } from './support/test';
 import { expectDay, journalOf } from './support/today';
 
 const barsOf = (phone: Phone) => phone.page.getByTestId('day-bars').getByRole('button');

@@ -27,7 +27,7 @@ interface Props {
   /** Must keep its identity, or every row renders again. */
   onOpen(athleteId: string): void;
   add: { label: string; onPress(): void };
-  onMessage(athleteIds: string[], about: Focus | null): void;
+  onMessage(athleteIds: string[], topic: Focus | undefined): void;
   onAssign?(athleteIds: string[]): void;
 }
 
@@ -90,7 +90,7 @@ export function StaffRoster({ roster, notices, add, onMessage, onAssign, ...list
       athleteIds={ids ? reachableIds(roster.items).filter(id => ids.has(id)) : shownIds}
       shownIds={shownIds}
       selection={selection}
-      onMessage={athleteIds => onMessage(athleteIds, filter.focus)}
+      onMessage={athleteIds => onMessage(athleteIds, filter.focus ?? undefined)}
       onAssign={onAssign}
     />
   );

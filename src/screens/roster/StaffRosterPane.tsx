@@ -18,7 +18,7 @@ export function StaffRosterPane(props: Props) {
       {...props}
       now={now}
       notices={<SyncNotices />}
-      onMessage={athleteIds => navigation.navigate('Compose', { athleteIds })}
+      onMessage={(athleteIds, topic) => navigation.navigate('Compose', { athleteIds, topic })}
       onAssign={hasTemplates ? assign : undefined}
     />
   );
