@@ -6,6 +6,16 @@ import { KCAL_PER_G } from './macros';
 
 const HIGH_FAT_SHARE = 0.45;
 
+export const NO_ADJUSTMENTS: Adjustments = {
+  extraKcal: 0,
+  carbGPerKg: { rest: null, moderate: null, hard: null },
+  proteinGPerKg: null,
+  extraWaterMl: 0,
+};
+
+export const adjustsAnything = ({ carbGPerKg, ...others }: Adjustments) =>
+  Object.values({ ...carbGPerKg, ...others }).some(Boolean);
+
 export const fatShareOf = ({ kcal, fatG }: Nutrients) => (fatG * KCAL_PER_G.fat) / kcal;
 
 /** Whether a day's plan leaves so much of its energy to fat that a dietitian should raise its carbs. */

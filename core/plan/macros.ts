@@ -6,7 +6,8 @@ import type { Effort } from './schedule';
 /** Atwater's general factors. */
 export const KCAL_PER_G = { carb: 4, protein: 4, fat: 9 };
 
-export type TrainingLoad = keyof Adjustments['carbGPerKg'];
+export const TRAINING_LOADS = ['rest', 'moderate', 'hard'] as const;
+export type TrainingLoad = (typeof TRAINING_LOADS)[number];
 
 export const DEFAULT_CARB_G_PER_KG: Record<TrainingLoad, number> = {
   rest: 4,

@@ -30,16 +30,18 @@ export type TemplateInput = z.infer<typeof templateInputSchema>;
 export const templateSchema = templateInputSchema.extend({ id: z.string() });
 export type Template = z.infer<typeof templateSchema>;
 
-export const mealPlanInputSchema = dateRangeSchema
-  .safeExtend({
-    audience: audienceSchema,
-    /** At most one for each kind of day. */
-    templateIds: z.array(idSchema).min(1, 'Pick at least one template.').max(DAY_KINDS.length),
-  })
+/** Who gets a meal plan, and on which days. */
+export const mealPlanScopeSchema = dateRangeSchema
+  .safeExtend({ audience: audienceSchema })
   .refine(({ from, to }) => !(daysBetween(from, to) >= MAX_PLAN_DAYS), {
     path: ['to'],
     error: `Assign at most ${MAX_PLAN_DAYS} days at a time.`,
   });
+
+export const mealPlanInputSchema = mealPlanScopeSchema.safeExtend({
+  /** At most one for each kind of day. */
+  templateIds: z.array(idSchema).min(1, 'Pick at least one template.').max(DAY_KINDS.length),
+});
 export type MealPlanInput = z.infer<typeof mealPlanInputSchema>;
 
 const problemSchema = z.discriminatedUnion('kind', [

@@ -26,6 +26,12 @@ export function pickTemplates(all: readonly Template[], ids: readonly string[]):
   return { game: picked.training, ...picked };
 }
 
+/** Those that could fill one kind of day, with the same fallback for a game day. */
+export function templatesFor(all: readonly Template[], kind: DayKind): Template[] {
+  const own = all.filter(template => template.kind === kind);
+  return own.length === 0 && kind === 'game' ? templatesFor(all, 'training') : own;
+}
+
 /** One athlete's days as the templates fill them. A day that they leave empty is left out. */
 export function applyTemplates(
   catalog: Catalog,

@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { adjustments } from './en/adjustments';
 import { auth } from './en/auth';
 import { charts } from './en/charts';
 import { common } from './en/common';
@@ -28,6 +29,7 @@ import { units } from './en/units';
 
 export const english = {
   account,
+  adjustments,
   auth,
   charts,
   common,

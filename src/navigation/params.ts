@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Template } from '@topoff/core/schemas/mealPlan';
 import type { Workout } from '@topoff/core/schemas/workout';
 import type { Focus } from '@topoff/core/staff/triage';
 
@@ -72,8 +73,11 @@ export type StackParams = {
 
   AssignMeals: OfAthleteDay;
   Templates: undefined;
+  /** Without an `id`, a new template that starts from whatever is given. */
+  EditTemplate: Partial<Template> | undefined;
   AssignTemplates: OfTeam | { athleteIds: string[] };
-  Adjustments: OfAthlete;
+  /** `date` is the first day to show the change on. */
+  Adjustments: OfAthlete & { date?: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

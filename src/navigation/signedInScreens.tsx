@@ -1,6 +1,7 @@
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { AdjustmentsScreen } from '../screens/adjustments/AdjustmentsScreen';
 import { AthleteViewScreen } from '../screens/athlete/AthleteViewScreen';
 import { LogDrinkScreen } from '../screens/drinks/LogDrinkScreen';
 import { SetGoalScreen } from '../screens/goals/SetGoalScreen';
@@ -15,6 +16,10 @@ import { AddWorkoutScreen } from '../screens/schedule/AddWorkoutScreen';
 import { AthleteScheduleScreen } from '../screens/schedule/AthleteScheduleScreen';
 import { EditWorkoutScreen } from '../screens/schedule/EditWorkoutScreen';
 import { ChildTodayScreen } from '../screens/today/ChildTodayScreen';
+import { AssignMealsScreen } from '../screens/mealPlans/AssignMealsScreen';
+import { AssignTemplatesScreen } from '../screens/mealPlans/AssignTemplatesScreen';
+import { EditTemplateScreen } from '../screens/mealPlans/EditTemplateScreen';
+import { TemplatesScreen } from '../screens/mealPlans/TemplatesScreen';
 import { MealDetailScreen } from '../screens/meals/MealDetailScreen';
 import { MyFoodsScreen } from '../screens/myFoods/MyFoodsScreen';
 import { ChildScreen } from '../screens/family/ChildScreen';
@@ -55,6 +60,11 @@ export const signedInScreens = (
     {/* Teams */}
 
     {/* Meal plans */}
+    <RootStack.Screen name="AssignMeals" component={AssignMealsScreen} />
+    <RootStack.Screen name="Templates" component={TemplatesScreen} />
+    <RootStack.Screen name="EditTemplate" component={EditTemplateScreen} />
+    <RootStack.Screen name="AssignTemplates" component={AssignTemplatesScreen} />
+    <RootStack.Screen name="Adjustments" component={AdjustmentsScreen} />
 
     {/* Links and family */}
     <RootStack.Screen name="Links" component={LinksScreen} />

@@ -10,6 +10,8 @@ import { DaySwitcher } from '../../components/today/DaySwitcher';
 import { hasCode } from '../../services/api/failures';
 import { useUser } from '../../state/useAccount';
 import { useAthlete } from '../../state/useAthlete';
+import { AdjustmentsSection } from '../adjustments/AdjustmentsSection';
+import { FatPointer } from '../adjustments/FatPointer';
 import { AthleteGoalsSection } from '../goals/AthleteGoalsSection';
 import { ChartsSection } from '../progress/ChartsSection';
 import { SyncNotices } from '../sync/SyncNotices';
@@ -59,10 +61,12 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
             <AttentionBanner athleteId={athleteId} />
             {!isParent && <StaffActions {...dayToPlan} />}
             <DaySwitcher date={date} today={today} onChange={showDate} />
+            <FatPointer athlete={athlete} date={date} />
             <ReadOnlyDay athleteId={athleteId} date={date} />
             <SectionLabel>{t('charts.title')}</SectionLabel>
             <ChartsSection athlete={athlete} />
             <AthleteGoalsSection athleteId={athleteId} />
+            <AdjustmentsSection athlete={athlete} />
             <MoreSection athleteId={athleteId} />
           </>
         )}

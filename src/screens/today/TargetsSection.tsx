@@ -4,8 +4,9 @@ import type { Nutrients } from '@topoff/core/nutrients';
 import { intakeOf } from '@topoff/core/progress/intake';
 import { plateOf } from '@topoff/core/progress/plate';
 import type { Day } from '@topoff/core/schemas/day';
-import { ADULT_AGE } from '@topoff/core/schemas/profile';
+import { ADULT_AGE, type Athlete } from '@topoff/core/schemas/profile';
 import { memo } from 'react';
+import { AdjustedNote } from '../../components/adjustments/AdjustedNote';
 import { Plate } from '../../components/today/Plate';
 import { Rings } from '../../components/today/Rings';
 import { TargetsCard } from '../../components/today/TargetsCard';
@@ -16,10 +17,21 @@ interface Options {
   readOnly?: boolean;
 }
 
-type TargetsProps = Options & Nutrients & Pick<Day, 'plan' | 'foodLogs'> & { minor: boolean };
+type TargetsProps = Options &
+  Nutrients &
+  Pick<Day, 'plan' | 'foodLogs'> &
+  Pick<Athlete, 'adjustedBy'> & { minor: boolean };
 
 // Takes the totals as plain numbers, so that a glass of water doesn't redraw it.
-const Targets = memo(function ({ plan, foodLogs, minor, plate, readOnly, ...eaten }: TargetsProps) {
+const Targets = memo(function ({
+  plan,
+  foodLogs,
+  adjustedBy,
+  minor,
+  plate,
+  readOnly,
+  ...eaten
+}: TargetsProps) {
   const navigation = useNavigation();
   const openProgress = () => navigation.navigate('Progress', { athleteId: plan.athleteId });
   return (
@@ -29,6 +41,7 @@ const Targets = memo(function ({ plan, foodLogs, minor, plate, readOnly, ...eate
       ) : (
         <Rings targets={plan} eaten={eaten} atLeast={minor} />
       )}
+      <AdjustedNote adjustedBy={adjustedBy} date={plan.date} />
     </TargetsCard>
   );
 });
@@ -41,6 +54,7 @@ export function TargetsSection({ athlete, day, ...options }: AthleteDay & Option
       {...{ kcal, carbG, proteinG, fatG }}
       plan={day.plan}
       foodLogs={day.foodLogs}
+      adjustedBy={athlete.adjustedBy}
       minor={ageOn(athlete.birthDate, day.date) < ADULT_AGE}
     />
   );

@@ -1,0 +1,77 @@
+import { DAY_KINDS, type DateRange } from '@topoff/core/schemas/day';
+import type { MealPlanReport } from '@topoff/core/schemas/mealPlan';
+import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../i18n/formatAmounts';
+import { formatDate } from '../../i18n/formatDates';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Stack } from '../Stack';
+import { StatStrip } from '../StatStrip';
+import { Text } from '../Text';
+import { SwapList } from './SwapList';
+
+interface Props {
+  visible: boolean;
+  range: DateRange;
+  report: MealPlanReport;
+  onConfirm(): unknown;
+  onClose(): void;
+  onClosed(): void;
+}
+
+const counted = (count: number) => ({ count, days: formatNumber(count) });
+
+export function PlanPreviewSheet({ range, report, onConfirm, ...sheet }: Props) {
+  const { t } = useTranslation();
+  const { athleteCount, assignedDays, replacedDays, skippedDays, conflicts } = report;
+  const dates = t('mealPlans.preview.range', {
+    from: formatDate(range.from, 'short'),
+    to: formatDate(range.to, 'short'),
+  });
+
+  if (athleteCount === 0) {
+    return (
+      <Sheet
+        {...sheet}
+        title={t('mealPlans.preview.nothing')}
+        subtitle={dates}
+        footer={<Button label={t('mealPlans.preview.change')} onPress={sheet.onClose} />}
+      >
+        <Text color="soft">{t('mealPlans.preview.nothingHint')}</Text>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      {...sheet}
+      title={t('mealPlans.preview.title')}
+      subtitle={dates}
+      footer={
+        <Button
+          label={t('mealPlans.preview.confirm', { count: athleteCount })}
+          onPress={onConfirm}
+        />
+      }
+    >
+      <Stack gap="sm">
+        <StatStrip
+          stats={DAY_KINDS.map(kind => ({
+            label: t(`mealPlans.kindsPlural.${kind}`),
+            value: formatNumber(assignedDays[kind]),
+          }))}
+        />
+        <Text variant="caption" color="soft">
+          {t('mealPlans.preview.scaled')}
+        </Text>
+        {replacedDays > 0 && (
+          <Banner tone="warning" message={t('mealPlans.preview.replaces', counted(replacedDays))} />
+        )}
+        {skippedDays > 0 && (
+          <Banner message={t('mealPlans.preview.skipped', counted(skippedDays))} />
+        )}
+      </Stack>
+      <SwapList conflicts={conflicts} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { itemsById } from '@topoff/core/food/catalogItems';
+import type { Catalog } from '@topoff/core/schemas/catalog';
+import type { Template } from '@topoff/core/schemas/mealPlan';
+import { MAIN_SLOTS } from '@topoff/core/schemas/profile';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Sofa from 'lucide-react-native/icons/sofa';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { SwipeRow } from '../SwipeRow';
+
+interface Props {
+  template: Template;
+  catalog: Catalog | undefined;
+  onPress(): void;
+  onDelete(): void;
+}
+
+const LOOKS = {
+  rest: { icon: Sofa, color: 'soft' },
+  training: { icon: Dumbbell, color: 'mint' },
+  game: { icon: Trophy, color: 'carbs' },
+} as const;
+
+const mainDishes = (catalog: Catalog, { meals }: Template) =>
+  MAIN_SLOTS.flatMap(slot => meals.find(meal => meal.slot === slot) ?? [])
+    .flatMap(({ mealId }) => itemsById(catalog).get(mealId)?.name ?? [])
+    .join(' · ');
+
+export function TemplateRow({ template, catalog, ...actions }: Props) {
+  const { t } = useTranslation();
+  return (
+    <SwipeRow
+      {...LOOKS[template.kind]}
+      {...actions}
+      title={template.name}
+      subtitle={catalog && mainDishes(catalog, template)}
+      deleteLabel={t('mealPlans.templates.delete', { name: template.name })}
+    />
+  );
+}

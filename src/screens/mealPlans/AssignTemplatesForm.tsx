@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Audience } from '@topoff/core/schemas/audience';
+import { DAY_KINDS, type DateRange, type DayKind } from '@topoff/core/schemas/day';
+import { mealPlanScopeSchema, type Template } from '@topoff/core/schemas/mealPlan';
+import type { Roster } from '@topoff/core/schemas/roster';
+import { membersOf } from '@topoff/core/staff/audience';
+import { covers } from '@topoff/core/staff/coverage';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AudienceField } from '../../components/audience/AudienceField';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FieldRow } from '../../components/FieldRow';
+import { FormDateField } from '../../components/FormFields';
+import { SpanPills, spansAfter } from '../../components/mealPlans/SpanPills';
+import { TemplatePills } from '../../components/mealPlans/TemplatePills';
+import { Screen } from '../../components/Screen';
+import { useBinding } from '../../components/useBinding';
+import { useSchemaForm } from '../../components/useSchemaForm';
+import { useToday } from '../../state/useAthlete';
+import { TeamGate } from '../store/TeamGate';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { usePlanPreview } from './usePlanPreview';
+
+interface Props {
+  header: ReactNode;
+  roster: Roster;
+  templates: readonly Template[];
+  openFor: Audience;
+}
+
+/** Null is a choice of none. */
+type Choices = Partial<Record<DayKind, string | null>>;
+
+/** The first of its kind stands in until one is chosen, and when the chosen one is deleted. */
+function chosenId(templates: readonly Template[], choices: Choices, kind: DayKind) {
+  if (choices[kind] === null) return null;
+  const ids = templates.flatMap(template => (template.kind === kind ? template.id : []));
+  return ids.find(id => id === choices[kind]) ?? ids[0] ?? null;
+}
+
+export function AssignTemplatesForm({ header, roster, templates, openFor }: Props) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const { preview, previewSheet } = usePlanPreview();
+  const [choices, setChoices] = useState<Choices>({});
+  const templateIds = DAY_KINDS.flatMap(kind => chosenId(templates, choices, kind) ?? []);
+  const { control, submit, watch, setValue } = useSchemaForm({
+    schema: mealPlanScopeSchema,
+    defaultValues: { audience: openFor, ...spansAfter(today).coming },
+    onSubmit: scope => preview({ ...scope, templateIds }),
+  });
+  const audience = useBinding({ control, name: 'audience' });
+  const range = { from: watch('from'), to: watch('to') };
+  const gated = membersOf(roster.items, audience.value).some(
+    row => !covers(roster.coverage, row.teamIds),
+  );
+
+  function changeRange({ from, to }: DateRange) {
+    setValue('from', from);
+    setValue('to', to, { shouldValidate: true });
+  }
+
+  const manage = (
+    <Button
+      small
+      variant="quiet"
+      label={t('mealPlans.many.manage')}
+      onPress={() => navigate('Templates')}
+    />
+  );
+  return (
+    <Screen
+      gap="lg"
+      header={header}
+      footer={<Button label={t('mealPlans.many.preview')} disabled={gated} onPress={submit} />}
+    >
+      <OfflineBanner />
+      <AudienceField {...audience} label={t('mealPlans.many.audience')} roster={roster} />
+      {gated && <TeamGate compact feature="mealPlans" />}
+      <FieldRow>
+        <FormDateField
+          grow
+          control={control}
+          name="from"
+          label={t('mealPlans.many.from')}
+          today={today}
+          minDate={today}
+        />
+        <FormDateField
+          grow
+          control={control}
+          name="to"
+          label={t('mealPlans.many.to')}
+          today={today}
+          minDate={range.from}
+        />
+      </FieldRow>
+      <SpanPills today={today} value={range} onChange={changeRange} />
+      <Card label={t('mealPlans.templates.title')} action={manage}>
+        {DAY_KINDS.map(kind => (
+          <TemplatePills
+            key={kind}
+            kind={kind}
+            templates={templates}
+            value={chosenId(templates, choices, kind)}
+            onChange={id => setChoices({ ...choices, [kind]: id })}
+          />
+        ))}
+      </Card>
+      {previewSheet}
+    </Screen>
+  );
+}
