@@ -17,11 +17,13 @@ export function useTriage({ items, teams }: Roster) {
   const places = useHeldValue(items);
   const team = teams.find(({ id }) => id === filter.teamId);
   const found = findAthletes(items, { query: filter.query, teamId: team?.id });
+  // The counts decide which filters show, so they too keep still while someone types or taps.
+  const counted = findAthletes(places.held ?? items, { query: '', teamId: team?.id });
 
   return {
     filter,
     team,
-    counts: countByFocus(found),
+    counts: countByFocus(counted),
     sections: triage(found, filter.focus, places.held),
     touch: places.touch,
     changeFilter(change: Partial<Filter>) {
