@@ -7,6 +7,8 @@ import { getISODay } from 'date-fns/getISODay';
 
 export const MINUTES_PER_DAY = 1440;
 export const MS_PER_MINUTE = 60_000;
+/** Closes a range that has no end. */
+export const END_OF_TIME = '9999-12-31';
 
 /** A moment on somebody's wall clock. */
 export interface WallClock {

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { NAMING_THE_FIELD } from './issueWording';
 
 /** Messages by the dotted path of the field that they concern. */
 export type FieldMessages = Record<string, string>;
@@ -29,18 +30,14 @@ export function invalidInput(issues: readonly { path: PropertyKey[]; message: st
   for (const { path, message } of issues.slice(0, 20)) {
     fields[path.join('.') || 'body'] ??= message;
   }
-  const summary = Object.entries(fields).map(([field, message]) =>
-    // Our own messages are sentences that name their subject; zod's defaults are neither.
-    message.endsWith('.') ? message : `${field}: ${message}.`,
-  );
-  return new Refusal(400, 'invalid_input', summary.join(' '), fields);
+  return new Refusal(400, 'invalid_input', [...new Set(Object.values(fields))].join(' '), fields);
 }
 
 export function parseOrRefuse<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, NAMING_THE_FIELD);
   if (!result.success) {
     throw invalidInput(result.error.issues);
   }

@@ -65,7 +65,7 @@ test('clashing dates are listed before saving, and can be skipped', async ({ api
 
   await expect(phone.text('Overlaps another workout')).toBeVisible();
   await phone.tap('Save');
-  await expect(phone.text('This overlaps Gym at 16:00 by more than 15 minutes.')).toBeVisible();
+  await expect(phone.text('This overlaps Gym by more than 15 minutes.')).toBeVisible();
 
   await fillWorkout(phone, { start: '16:30', weekdays: [1, 5], until: '2027-07-16' });
   await expect(phone.text('Overlaps on 5 dates')).toBeVisible();

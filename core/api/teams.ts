@@ -62,6 +62,13 @@ export const removeMember = defineRoute({
   action: 'readTeams',
 });
 
+export const removeHiddenMembers = defineRoute({
+  method: 'DELETE',
+  path: '/v1/teams/:id/hidden-members',
+  summary: "Remove the members whom the owner can't see, and so can't name",
+  action: 'readTeams',
+});
+
 export const inviteColleague = defineRoute({
   method: 'POST',
   path: '/v1/teams/:id/staff/invites',

@@ -45,9 +45,8 @@ export function assertNoClash(
 ): void {
   const [first, ...rest] = findClashes(planned, existing);
   if (first) {
-    const { type, startTime } = first.existing;
     const howOften = rest.length > 0 ? `, on ${rest.length + 1} dates` : '';
-    const message = `This overlaps ${type} at ${startTime} by more than ${MAX_OVERLAP_MIN} minutes${howOften}.`;
+    const message = `This overlaps ${first.existing.type} by more than ${MAX_OVERLAP_MIN} minutes${howOften}.`;
     throw new Refusal(409, 'workout_clash', message, { startTime: message });
   }
 }

@@ -1,4 +1,4 @@
-import { ageOn } from '../dates';
+import { ageOn, shiftDate } from '../dates';
 import { invalidField, Refusal } from '../refusal';
 import {
   ADULT_AGE,
@@ -12,6 +12,7 @@ import {
 import { definedOf } from './writeContext';
 
 const PROFILE_KEYS = profileSchema.keyof().options;
+const SOON_DAYS = 90;
 
 export interface ProfileEditor {
   /** The athlete's date. */
@@ -101,6 +102,13 @@ export function newProfile(input: ProfileInput, editor: ProfileEditor): Profile 
   return profile;
 }
 
+/** Moving a birthday to next week escapes a rule as surely as moving it to last week. */
+function escapesAgeRule(birthDate: string, edited: string, today: string): boolean {
+  const age = ageOn(birthDate, today);
+  const adultSoon = ageOn(edited, shiftDate(today, SOON_DAYS)) >= ADULT_AGE;
+  return edited < birthDate && (age < CONSENT_AGE || (age < ADULT_AGE && adultSoon));
+}
+
 export function editedProfile<P extends Profile>(
   current: P,
   patch: Partial<Profile>,
@@ -109,12 +117,7 @@ export function editedProfile<P extends Profile>(
   const edited = { ...current, ...definedOf(patch, PROFILE_KEYS) };
   if (edited.birthDate !== current.birthDate) {
     assertAgeInRange(edited.birthDate, editor.today);
-    const before = ageOn(current.birthDate, editor.today);
-    const after = ageOn(edited.birthDate, editor.today);
-    const escapes = [CONSENT_AGE, ADULT_AGE].some(limit => before < limit && after >= limit);
-    // A locked child could otherwise move their 13th birthday to tomorrow.
-    const hastensUnlock = before < CONSENT_AGE && edited.birthDate < current.birthDate;
-    if ((escapes || hastensUnlock) && !editor.byParent) {
+    if (!editor.byParent && escapesAgeRule(current.birthDate, edited.birthDate, editor.today)) {
       const message = 'Only a linked parent can make this change to your birth date.';
       throw new Refusal(403, 'parent_needed', message, { birthDate: message });
     }

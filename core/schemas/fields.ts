@@ -18,7 +18,7 @@ export const timeSchema = z
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time from 00:00 to 23:59, written as HH:mm.');
 
 export const instantSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, error: 'Use a real date and time, like 2027-06-09T16:00:00Z.' })
   .refine(instant => instant >= '2000' && instant < '2200', 'Use a time between 2000 and 2199.');
 
 /** 1 is Monday and 7 is Sunday. */

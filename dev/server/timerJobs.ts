@@ -1,7 +1,7 @@
 import type { Clock } from '../../server/src/clock';
-import type { Cadence, Jobs } from '../../server/src/jobs/jobs';
+import { PATROL_MS, type Jobs } from '../../server/src/jobs/jobs';
 
-const EVERY_MS: Record<Cadence, number> = { minute: 60_000, hour: 3_600_000 };
+const HOUR_MS = 3_600_000;
 const TICK_MS = 25;
 const RETRY_MS = 5000;
 
@@ -16,7 +16,7 @@ export interface TimerJobs extends Jobs {
 export function createTimerJobs(clock: Clock): TimerJobs {
   const waiting = new Map<string | symbol, { runAt: Date; run: Work }>();
   const running = new Set<Promise<void>>();
-  const recurring: { every: Cadence; run: Work }[] = [];
+  const recurring: { everyMs: number; run: Work }[] = [];
   let timers: NodeJS.Timeout[] = [];
 
   const queue = (run: Work, runAt = new Date(0), key?: string) =>
@@ -44,8 +44,12 @@ export function createTimerJobs(clock: Clock): TimerJobs {
         queue(async () => run(payloadSchema.parse(payload)), runAt, key && `${name}:${key}`);
       },
 
-    recurring(_name, every, run) {
-      recurring.push({ every, run });
+    hourly(_name, run) {
+      recurring.push({ everyMs: HOUR_MS, run });
+    },
+
+    patrol(run) {
+      recurring.push({ everyMs: PATROL_MS, run });
     },
 
     async runRecurring() {
@@ -57,7 +61,7 @@ export function createTimerJobs(clock: Clock): TimerJobs {
     async start(onError) {
       timers = [
         setInterval(() => runDue(onError), TICK_MS),
-        ...recurring.map(({ every, run }) => setInterval(() => queue(run), EVERY_MS[every])),
+        ...recurring.map(({ everyMs, run }) => setInterval(() => queue(run), everyMs)),
       ].map(timer => timer.unref());
     },
 

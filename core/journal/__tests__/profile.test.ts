@@ -35,6 +35,7 @@ describe('profiles', () => {
 
   test.each([
     [input, '2005-01-01'],
+    [input, '2009-06-13'],
     [childInput, '2012-01-01'],
     [childInput, '2014-06-13'],
   ])('let only a parent move a birth date past an age rule %#', (start, birthDate) => {
@@ -43,6 +44,11 @@ describe('profiles', () => {
     expect(editedProfile(profile, { birthDate }, { ...self, byParent: true }).birthDate).toBe(
       birthDate,
     );
+  });
+
+  test('let a teenager correct a birth date that escapes nothing', () => {
+    const patch = { birthDate: '2010-01-01' };
+    expect(editedProfile(newProfile(input, self), patch, self)).toMatchObject(patch);
   });
 
   test('are locked until a parent links or the 13th birthday', () => {

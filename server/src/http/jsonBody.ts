@@ -1,6 +1,7 @@
 import { Refusal } from '@topoff/core/refusal';
 import type { FastifyInstance } from 'fastify';
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
 export const MAX_BODY_BYTES = 256 * 1024;
 const MAX_DEPTH = 16;
 

@@ -1,4 +1,6 @@
+import type { Readable } from 'node:stream';
 import type { BodyOf, ParamsOf, QueryOf, ReplyOf, Route } from '@topoff/core/api/route';
+import { NAMING_THE_FIELD } from '@topoff/core/issueWording';
 import { invalidInput } from '@topoff/core/refusal';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
@@ -18,7 +20,8 @@ export type Call<R extends Route> = (R['action'] extends 'public' ? unknown : Ca
 
 /** What a file in routes/ is handed. */
 export interface Api {
-  mount<R extends Route>(route: R, handle: (call: Call<R>) => Promise<ReplyOf<R>>): void;
+  /** A reply too large to hold can be a stream of its JSON. */
+  mount<R extends Route>(route: R, handle: (call: Call<R>) => Promise<ReplyOf<R> | Readable>): void;
   context: Context;
   /** For what a JSON contract can't describe, such as a stream or a web page. */
   app: FastifyInstance;
@@ -28,7 +31,7 @@ export interface Api {
 
 export function createApi(app: FastifyInstance, context: Context): Api {
   app.setValidatorCompiler<z.ZodType>(({ schema }) => input => {
-    const result = schema.safeParse(input);
+    const result = schema.safeParse(input, NAMING_THE_FIELD);
     return result.success ? { value: result.data } : { error: invalidInput(result.error.issues) };
   });
   // Replies are checked by their types and by the route tests, not again on every request.

@@ -4,7 +4,7 @@ import type { Ports } from '../context';
 const KEEP_UNADDRESSED_MS = 7 * MS_PER_DAY;
 
 export function scheduleHousekeeping({ jobs, store, clock }: Ports): void {
-  jobs.recurring('removeExpired', 'hour', async () => {
+  jobs.hourly('removeExpired', async () => {
     const now = clock.now();
     await store.sessions.removeExpired(now.toISOString());
     await store.attempts.removeExpired(now.toISOString());

@@ -9,7 +9,7 @@ export interface JobOptions {
 
 export type Enqueue<Payload> = (payload: Payload, options?: JobOptions) => Promise<void>;
 
-export type Cadence = 'minute' | 'hour';
+export const PATROL_MS = 2000;
 
 /** Work that is done later. A job that throws is tried again, so each must be safe to repeat. */
 export interface Jobs {
@@ -19,8 +19,10 @@ export interface Jobs {
     payloadSchema: z.ZodType<Payload>,
     run: (payload: Payload) => Promise<void>,
   ): Enqueue<Payload>;
-  /** Declares work that one of the processes does each minute or hour. */
-  recurring(name: string, every: Cadence, run: () => Promise<void>): void;
+  /** Declares work that one of the processes does each hour. */
+  hourly(name: string, run: () => Promise<void>): void;
+  /** Declares work that every process does each PATROL_MS, outside the queue and its locks. */
+  patrol(run: () => Promise<void>): void;
   start(onError: (error: unknown) => void): Promise<void>;
   /** Waits for the jobs that are running. */
   stop(): Promise<void>;

@@ -11,9 +11,8 @@ import {
   type WorkerUtils,
 } from 'graphile-worker';
 import { withDefaultUser } from '../db/connection';
-import type { Cadence, Jobs } from './jobs';
+import { PATROL_MS, type Jobs } from './jobs';
 
-const CRON: Record<Cadence, string> = { minute: '* * * * *', hour: '0 * * * *' };
 const CONCURRENCY = 2;
 const RESTART_MS = 1000;
 
@@ -21,6 +20,9 @@ export function createPostgresJobs(url: string): Jobs {
   const connectionString = withDefaultUser(url);
   const taskList: TaskList = {};
   const cronItems: CronItem[] = [];
+  const patrols: (() => Promise<void>)[] = [];
+  let round: Promise<unknown> | undefined;
+  let nextRound: NodeJS.Timeout | undefined;
   let queue: WorkerUtils | undefined;
   let supervision: Promise<void> | undefined;
   let stopping = false;
@@ -44,6 +46,14 @@ export function createPostgresJobs(url: string): Jobs {
     }
   }
 
+  function keepPatrolling(onError: (error: unknown) => void) {
+    nextRound = setTimeout(() => {
+      round = Promise.all(patrols.map(perform => perform().catch(onError))).then(
+        () => stopping || keepPatrolling(onError),
+      );
+    }, PATROL_MS);
+  }
+
   return {
     task(name, payloadSchema, perform) {
       taskList[name] = payload => perform(payloadSchema.parse(payload));
@@ -55,9 +65,13 @@ export function createPostgresJobs(url: string): Jobs {
       };
     },
 
-    recurring(name, every, perform) {
+    hourly(name, perform) {
       taskList[name] = () => perform();
-      cronItems.push({ task: name, match: CRON[every], options: { jobKey: name } });
+      cronItems.push({ task: name, match: '0 * * * *', options: { jobKey: name } });
+    },
+
+    patrol(perform) {
+      patrols.push(perform);
     },
 
     async start(onError) {
@@ -78,12 +92,14 @@ export function createPostgresJobs(url: string): Jobs {
       };
       queue = await makeWorkerUtils({ connectionString, logger, maxPoolSize: 1 });
       supervision = supervise(await run(options), options, onError);
+      keepPatrolling(onError);
     },
 
     async stop() {
       stopping = true;
       requestStop();
-      await supervision;
+      clearTimeout(nextRound);
+      await Promise.all([supervision, round]);
       await queue?.release();
     },
   };

@@ -2,6 +2,7 @@ import { getCatalog, listBeverages, searchMeals } from '@topoff/core/api/catalog
 import type { ReplyOf } from '@topoff/core/api/route';
 import { oncePer } from '@topoff/core/oncePer';
 import { searchCatalog } from '@topoff/core/search/searchCatalog';
+import { JSON_TYPE } from '../http/jsonBody';
 import type { Api } from '../http/mount';
 
 // Catalog entries never change, and writing them out costs more than finding them.
@@ -15,7 +16,7 @@ export function catalogRoutes({ mount, context }: Api): void {
   mount(getCatalog, async () => current());
   mount(listBeverages, async () => ({ items: current().beverages }));
   mount(searchMeals, async ({ query, reply }) => {
-    reply.type('application/json; charset=utf-8').serializer(resultsJson);
+    reply.type(JSON_TYPE).serializer(resultsJson);
     return searchCatalog(current(), query.q ?? '');
   });
 }

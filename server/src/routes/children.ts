@@ -34,5 +34,5 @@ export function childRoutes({ mount, context }: Api): void {
     await commitToAthlete(context, call, tx => erase(context, tx, call.params.id));
   });
 
-  context.jobs.recurring('eraseUnconsented', 'hour', () => eraseUnconsented(context));
+  context.jobs.hourly('eraseUnconsented', () => eraseUnconsented(context));
 }

@@ -1,7 +1,8 @@
 import { exportAthleteCsv, exportTeamCsv, getTeamWeek } from '@topoff/core/api/reports';
+import { JSON_TYPE } from '../http/jsonBody';
 import type { Api } from '../http/mount';
 import { requireAthlete } from '../services/athletes';
-import { viewTeam } from '../services/audience';
+import { visibleMembersOf } from '../services/audience';
 import { exportCsv } from '../services/csvExport';
 import { readTeamWeek } from '../services/teamWeek';
 
@@ -9,12 +10,14 @@ export function reportRoutes({ mount, context }: Api): void {
   mount(getTeamWeek, ({ actor, params, query }) =>
     readTeamWeek(context, actor, params.id, query.from),
   );
-  mount(exportTeamCsv, async ({ actor, params, query }) =>
-    exportCsv(context, actor.id, await viewTeam(context, actor, params.id), query),
-  );
-  mount(exportAthleteCsv, async ({ actor, params, query }) => {
+  mount(exportTeamCsv, async ({ actor, params, query, reply }) => {
+    reply.type(JSON_TYPE);
+    return exportCsv(context, actor, await visibleMembersOf(context, actor, params.id), query);
+  });
+  mount(exportAthleteCsv, async ({ actor, params, query, reply }) => {
     const { displayName } = await requireAthlete(context.store, params.id);
     const athletes = [{ athleteId: params.id, displayName }];
-    return exportCsv(context, actor.id, { name: displayName, athletes }, query);
+    reply.type(JSON_TYPE);
+    return exportCsv(context, actor, { name: displayName, athletes }, query);
   });
 }

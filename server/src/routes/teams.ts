@@ -6,6 +6,7 @@ import {
   inviteColleague,
   listTeams,
   removeColleague,
+  removeHiddenMembers,
   removeMember,
   renameTeam,
   renewTeamCode,
@@ -14,6 +15,7 @@ import type { Api } from '../http/mount';
 import { readTeam, readTeams } from '../services/teams/readTeams';
 import {
   dismissColleague,
+  dismissHiddenMembers,
   dismissMember,
   endTeam,
   handOn,
@@ -34,6 +36,9 @@ export function teamRoutes({ mount, context }: Api): void {
   mount(renewTeamCode, ({ actor, params }) => renewCode(context, actor, params.id));
   mount(removeMember, ({ actor, params }) =>
     dismissMember(context, actor, params.id, params.athleteId),
+  );
+  mount(removeHiddenMembers, ({ actor, params }) =>
+    dismissHiddenMembers(context, actor, params.id),
   );
   mount(inviteColleague, ({ actor, params }) => inviteToStaff(context, actor, params.id));
   mount(removeColleague, ({ actor, params }) =>

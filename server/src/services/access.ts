@@ -1,7 +1,7 @@
 import { ageOn } from '@topoff/core/dates';
 import { statusOf } from '@topoff/core/journal/profile';
 import type { WriteContext } from '@topoff/core/journal/writeContext';
-import type { Action, Subject } from '@topoff/core/permissions';
+import { denialOf, type Action, type Actor, type Subject } from '@topoff/core/permissions';
 import { Refusal } from '@topoff/core/refusal';
 import type { User } from '@topoff/core/schemas/user';
 import { wallClockIn } from '../clock';
@@ -35,6 +35,24 @@ export function subjectOf(
   const today = wallClockIn(timeZone, now).date;
   const locked = statusOf(birthDate, today, hasParent) === 'pending_guardian';
   return { ...facts, today, age: ageOn(birthDate, today), locked };
+}
+
+export const athleteIdsOf = (list: readonly { athleteId: string }[]) =>
+  list.map(one => one.athleteId);
+
+/** Those of the athletes on whom the actor may take the action now. */
+export async function allowedAmong<Athlete extends { athleteId: string }>(
+  { store, clock }: Context,
+  actor: Actor,
+  action: Action,
+  athletes: readonly Athlete[],
+): Promise<Athlete[]> {
+  const found = await store.access.subjects(actor.id, athleteIdsOf(athletes));
+  const allowed = found.filter(
+    facts => !denialOf(actor, action, { subject: subjectOf(facts, clock.now()) }),
+  );
+  const allowedIds = new Set(athleteIdsOf(allowed));
+  return athletes.filter(({ athleteId }) => allowedIds.has(athleteId));
 }
 
 export const noProfile = () =>

@@ -2,9 +2,10 @@ import { planDay } from '@topoff/core/plan/planDay';
 import type { AssignmentInput } from '@topoff/core/schemas/mealPlan';
 import { assertDayNotOver, checkedMeals } from '@topoff/core/staff/assignment';
 import type { Context } from '../context';
-import { noProfile, type Caller } from './access';
+import type { Caller } from './access';
 import { requireAthlete } from './athletes';
 import { commitToAthlete } from './commit';
+import { requireDay } from './days';
 
 /** Null returns the day to the suggestions. */
 export function setAssignment(
@@ -16,10 +17,7 @@ export function setAssignment(
   return commitToAthlete(context, caller, async (tx, { athleteId, actorId, today, now }) => {
     assertDayNotOver(date, today);
     const { profile } = await requireAthlete(tx, athleteId);
-    const day = await tx.journals.day({ athleteId, date });
-    if (!day) {
-      throw noProfile();
-    }
+    const day = await requireDay(tx, { athleteId, date });
     const plan = planDay(day.basis, day.record, { athleteId, computedAt: now });
     const meals = input && checkedMeals(input, context.catalog.current().item, profile, plan);
     await tx.days.assign([{ athleteId, date, meals, assignedBy: meals && actorId }]);

@@ -13,9 +13,6 @@ export interface AudienceMember extends DatedSubject, NamedAthlete {
   teamIds: string[];
 }
 
-export const athleteIdsOf = (list: readonly { athleteId: string }[]) =>
-  list.map(one => one.athleteId);
-
 /** Those of the athletes to whom the actor is linked, by name. */
 async function linkedAmong(
   { clock }: Context,
@@ -36,7 +33,7 @@ const visibleTo = (actor: Actor) => (subject: AudienceMember) =>
   denialOf(actor, 'viewAthlete', { subject }) === null;
 
 /** A team's name, and the members whom the actor may see. */
-export async function viewTeam(context: Context, actor: Actor, teamId: string) {
+export async function visibleMembersOf(context: Context, actor: Actor, teamId: string) {
   const { name, memberIds } = await requireTeam(context.store, actor, teamId);
   const linked = await linkedAmong(context, context.store, actor, memberIds);
   const athletes = linked

@@ -1,16 +1,20 @@
-import { daysBetween } from '@topoff/core/dates';
+import { Readable } from 'node:stream';
+import { daysBetween, shiftDate } from '@topoff/core/dates';
+import type { Actor } from '@topoff/core/permissions';
 import { invalidField } from '@topoff/core/refusal';
 import type { NamedAthlete } from '@topoff/core/schemas/audience';
+import type { DateRange } from '@topoff/core/schemas/day';
 import type { ExportedFile, ExportQuery } from '@topoff/core/schemas/report';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Context } from '../context';
+import { allowedAmong } from './access';
 import { spendAttempt } from './attempts';
 import { SHEETS } from './csvSheets';
 
 const MAX_EXPORT_ROWS = 150_000;
 const EXPORTS_PER_HOUR = 100;
 /** Bounds the memory that one read takes, and the time for which other requests wait. */
-const DAYS_PER_READ = 400;
+const DAYS_PER_READ = 50;
 
 function assertFits(rowCount: number): void {
   if (rowCount > MAX_EXPORT_ROWS) {
@@ -18,6 +22,11 @@ function assertFits(rowCount: number): void {
     throw invalidField('to', 'export_too_large', message);
   }
 }
+
+const dayCountOf = ({ from, to }: DateRange) => daysBetween(from, to) + 1;
+
+const spansOf = (athletes: readonly NamedAthlete[], { from, to }: DateRange) =>
+  athletes.map(({ athleteId }) => ({ athleteId, from, to }));
 
 const formatFor = (decimal: ExportQuery['decimal']): Options => ({
   record_delimiter: 'windows',
@@ -29,39 +38,73 @@ const formatFor = (decimal: ExportQuery['decimal']): Options => ({
   }),
 });
 
-export async function exportCsv(
+/** In the file's order: a few athletes over the whole range, or one over a part of it. */
+function* readsFor(athletes: readonly NamedAthlete[], range: DateRange) {
+  const perRead = Math.ceil(DAYS_PER_READ / dayCountOf(range));
+  for (let start = 0; start < athletes.length; start += perRead) {
+    for (let { from } = range; from <= range.to; from = shiftDate(from, DAYS_PER_READ)) {
+      const last = shiftDate(from, DAYS_PER_READ - 1);
+      yield {
+        batch: athletes.slice(start, start + perRead),
+        from,
+        to: last < range.to ? last : range.to,
+      };
+    }
+  }
+}
+
+async function* csvParts(
   context: Context,
-  actorId: string,
-  { name, athletes }: { name: string; athletes: readonly NamedAthlete[] },
-  { from, to, kind, decimal }: ExportQuery,
-): Promise<ExportedFile> {
-  const dayCount = daysBetween(from, to) + 1;
-  const spanOf = ({ athleteId }: NamedAthlete) => ({ athleteId, from, to });
-  assertFits(
-    kind === 'logs'
-      ? await context.store.logs.countIn(athletes.map(spanOf))
-      : athletes.length * dayCount,
-  );
-  await spendAttempt(context, [
-    { key: `csv:${actorId}`, max: EXPORTS_PER_HOUR, minutes: 60, what: 'exports' },
-  ]);
-  const sheet = SHEETS[kind];
-  const format = formatFor(decimal);
+  actor: Actor,
+  athletes: readonly NamedAthlete[],
+  query: ExportQuery,
+) {
+  const sheet = SHEETS[query.kind];
+  const format = formatFor(query.decimal);
   // Without the byte-order mark, Excel misreads every accent.
-  const parts = [stringify([['Athlete', ...sheet.headings]], { ...format, bom: true })];
-  const batchSize = Math.ceil(DAYS_PER_READ / dayCount);
-  for (let start = 0; start < athletes.length; start += batchSize) {
-    const batch = athletes.slice(start, start + batchSize);
-    const rowsById = await sheet.read(context.store, batch.map(spanOf));
-    const rows = batch.flatMap(({ athleteId, displayName }) =>
+  yield stringify([['Athlete', ...sheet.headings]], { ...format, bom: true });
+  for (const { batch, ...range } of readsFor(athletes, query)) {
+    const rowsById = await sheet.read(context.store, spansOf(batch, range));
+    // The reader sets the pace, so a download can outlast a link.
+    const linked = await allowedAmong(context, actor, 'viewAthlete', batch);
+    const rows = linked.flatMap(({ athleteId, displayName }) =>
       (rowsById.get(athleteId) ?? []).map(cells => [displayName, ...cells]),
     );
-    parts.push(stringify(rows, format));
+    yield stringify(rows, format);
   }
+}
+
+/** A failure partway leaves JSON that doesn't parse, so nobody is handed half a file. */
+async function* fileJson(details: Omit<ExportedFile, 'content'>, content: AsyncIterable<string>) {
+  yield `${JSON.stringify(details).slice(0, -1)},"content":"`;
+  for await (const part of content) {
+    yield JSON.stringify(part).slice(1, -1);
+  }
+  yield '"}';
+}
+
+/** Resolves to an `ExportedFile` as JSON, which is read from the store as it is sent. */
+export async function exportCsv(
+  context: Context,
+  actor: Actor,
+  { name, athletes }: { name: string; athletes: readonly NamedAthlete[] },
+  query: ExportQuery,
+): Promise<Readable> {
+  const { from, to, kind } = query;
+  assertFits(
+    kind === 'logs'
+      ? await context.store.logs.countIn(spansOf(athletes, query))
+      : athletes.length * dayCountOf(query),
+  );
+  await spendAttempt(context, [
+    { key: `csv:${actor.id}`, max: EXPORTS_PER_HOUR, minutes: 60, what: 'exports' },
+  ]);
   const words = name.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return {
+  const details = {
     name: `${['topoff', ...words, kind, from, 'to', to].join('-')}.csv`,
     mimeType: 'text/csv',
-    content: parts.join(''),
   };
+  return Readable.from(fileJson(details, csvParts(context, actor, athletes, query)), {
+    objectMode: false,
+  });
 }

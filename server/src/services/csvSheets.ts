@@ -11,7 +11,7 @@ import { GLASS_ML } from '@topoff/core/units';
 import { wallClockIn } from '../clock';
 import type { Span } from '../store/days';
 import type { Repositories } from '../store/store';
-import { athleteIdsOf } from './audience';
+import { athleteIdsOf } from './access';
 import { summarize } from './history';
 
 /** What wasn't logged is an empty cell, which a spreadsheet's average leaves out. */

@@ -18,7 +18,7 @@ function stampOf({ basis, record }: JournalDay): string {
   return sha256(JSON.stringify([PLAN_RULES_VERSION, basis, wakeTime, workouts, assignment?.meals]));
 }
 
-async function requireDay({ journals }: Repositories, day: AthleteDay): Promise<JournalDay> {
+export async function requireDay({ journals }: Repositories, day: AthleteDay): Promise<JournalDay> {
   const found = await journals.day(day);
   if (!found) {
     throw noProfile();

@@ -1,32 +1,25 @@
 import { isActive } from '@topoff/core/links/records';
-import { denialOf } from '@topoff/core/permissions';
 import { idSchema } from '@topoff/core/schemas/fields';
 import type { Recipient } from '@topoff/core/schemas/message';
 import { z } from 'zod';
 import { isoAfter } from '../clock';
 import type { Context } from '../context';
 import type { MessageRecord } from '../store/messages';
-import { subjectOf } from './access';
-import { athleteIdsOf } from './audience';
+import { allowedAmong, athleteIdsOf } from './access';
 import { commit } from './commit';
 
-/** A claim this old was left by a process that died. */
-const CLAIM_MS = 60_000;
+/** A claim this old was left by a process that died. If it was only slow, phones ignore its repeat. */
+const CLAIM_MS = 10_000;
 
 async function stillReachable(
-  { store, clock }: Context,
+  context: Context,
   { id, fromId, fromRole }: MessageRecord,
 ): Promise<Recipient[]> {
   if (fromId === null) {
     return [];
   }
-  const recipients = await store.messages.recipients(id);
-  const subjects = await store.access.subjects(fromId, athleteIdsOf(recipients));
-  const allowed = subjects
-    .map(facts => subjectOf(facts, clock.now()))
-    .filter(subject => !denialOf({ id: fromId, role: fromRole }, 'sendMessage', { subject }));
-  const allowedIds = new Set(athleteIdsOf(allowed));
-  return recipients.filter(one => allowedIds.has(one.athleteId));
+  const recipients = await context.store.messages.recipients(id);
+  return allowedAmong(context, { id: fromId, role: fromRole }, 'sendMessage', recipients);
 }
 
 async function parentsCopied({ store }: Context, recipients: Recipient[]): Promise<string[]> {
@@ -81,8 +74,8 @@ export function createDispatch(context: Context): Dispatch {
     sendOnce(context, id),
   );
   // Picks up after a process that died between saving a message and sending it.
-  jobs.recurring('sendOverdueMessages', 'minute', async () => {
-    for (const id of await store.messages.due(clock.now().toISOString())) {
+  jobs.patrol(async () => {
+    for (const id of await store.messages.due(isoAfter(clock.now(), -CLAIM_MS))) {
       await sendOnce(context, id);
     }
   });

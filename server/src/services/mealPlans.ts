@@ -9,7 +9,8 @@ import { applyTemplates, pickTemplates } from '@topoff/core/staff/applyTemplates
 import { assertDayNotOver } from '@topoff/core/staff/assignment';
 import type { Context } from '../context';
 import type { Repositories } from '../store/store';
-import { assertAllowedForEach, athleteIdsOf, lockAudience } from './audience';
+import { athleteIdsOf } from './access';
+import { assertAllowedForEach, lockAudience } from './audience';
 import { commit } from './commit';
 import { coverageOf } from './entitled';
 

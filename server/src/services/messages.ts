@@ -4,8 +4,9 @@ import type { MessageInput, MessageReport } from '@topoff/core/schemas/message';
 import { sendTimeOf, sharedWithParents } from '@topoff/core/staff/messages';
 import type { Context } from '../context';
 import type { MessageRecord } from '../store/messages';
+import { athleteIdsOf } from './access';
 import { spendAttempt } from './attempts';
-import { assertAllowedForEach, athleteIdsOf, lockAudience } from './audience';
+import { assertAllowedForEach, lockAudience } from './audience';
 import { commit } from './commit';
 import { coverageOf } from './entitled';
 

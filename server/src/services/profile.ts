@@ -40,7 +40,7 @@ export async function createProfile(
     firstBasis({ ...after, sweatMlPerHour: null, adjustments: null }),
   ]);
   tx.athletesChanged([athleteId]);
-  return trackConsent(context, tx, athleteId, null, after);
+  return trackConsent(context, tx, actor, athleteId, null, after);
 }
 
 export function putProfile(
@@ -72,6 +72,6 @@ export function patchProfile(
     });
     await tx.athletes.saveProfile(athleteId, after);
     await revisePlanFacts(tx, athleteId, patch, judgedOn(today, patch.madeOn));
-    return trackConsent(context, tx, athleteId, before, after);
+    return trackConsent(context, tx, caller.actor, athleteId, before, after);
   });
 }

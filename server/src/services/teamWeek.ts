@@ -4,7 +4,7 @@ import type { TeamWeek } from '@topoff/core/schemas/report';
 import { weekDayOf } from '@topoff/core/staff/week';
 import { wallClockIn } from '../clock';
 import type { Context } from '../context';
-import { viewTeam } from './audience';
+import { visibleMembersOf } from './audience';
 import { summarize } from './history';
 
 export async function readTeamWeek(
@@ -13,7 +13,7 @@ export async function readTeamWeek(
   teamId: string,
   firstDate?: string,
 ): Promise<TeamWeek> {
-  const { name, athletes } = await viewTeam(context, actor, teamId);
+  const { name, athletes } = await visibleMembersOf(context, actor, teamId);
   const todays = athletes.map(athlete => athlete.today).sort();
   const latestToday = todays.at(-1) ?? wallClockIn('UTC', context.clock.now()).date;
   const from = firstDate ?? shiftDate(latestToday, -6);

@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { shiftDate } from '@topoff/core/dates';
+import { END_OF_TIME, shiftDate } from '@topoff/core/dates';
 import { assertNoClash } from '@topoff/core/journal/clashes';
 import {
   assertOwnWorkout,
@@ -9,6 +9,7 @@ import {
 } from '@topoff/core/journal/occurrences';
 import { notFound } from '@topoff/core/refusal';
 import type {
+  Occurrence,
   Workout,
   WorkoutInput,
   WorkoutPatch,
@@ -21,32 +22,38 @@ import { capReached, CAPS } from './caps';
 import { commitToAthlete } from './commit';
 import { isRepeatedEdit } from './replays';
 
-const LAST_DATE = '9999-12-31';
-
 /** The id has been added or deleted. */
 const usedMark = (id: string) => `workout:${id}`;
 /** That repeat and the following ones have been deleted. */
 const endedMark = (id: string) => `workouts-from:${id}`;
+
+/** The athletes' workouts over these dates, and a day either side for those that cross midnight. */
+export function schedulesAround(
+  { workouts }: Repositories,
+  athleteIds: readonly string[],
+  occurrences: readonly Occurrence[],
+): Promise<Workout[]> {
+  const dates = occurrences.map(({ date }) => date).sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  if (!first || !last) {
+    return Promise.resolve([]);
+  }
+  const range = { from: shiftDate(first, -1), to: shiftDate(last, 1) };
+  return workouts.inSpans(athleteIds.map(athleteId => ({ athleteId, ...range })));
+}
 
 async function saveIfFree(
   tx: Repositories,
   athleteId: string,
   planned: readonly Workout[],
 ): Promise<void> {
-  const dates = planned.map(workout => workout.date).sort();
-  const [first, last] = [dates[0], dates.at(-1)];
-  if (!first || !last) {
-    return;
-  }
-  const nearby = await tx.workouts.inSpans([
-    { athleteId, from: shiftDate(first, -1), to: shiftDate(last, 1) },
-  ]);
+  const nearby = await schedulesAround(tx, [athleteId], planned);
   assertNoClash(planned, nearby);
   const perDate = new Map<string, number>();
   for (const date of new Map([...nearby, ...planned].map(each => [each.id, each.date])).values()) {
     perDate.set(date, (perDate.get(date) ?? 0) + 1);
   }
-  if (dates.some(date => (perDate.get(date) ?? 0) > CAPS['workouts in a day'])) {
+  if (planned.some(({ date }) => (perDate.get(date) ?? 0) > CAPS['workouts in a day'])) {
     throw capReached('workouts in a day');
   }
   await tx.workouts.save(planned);
@@ -64,7 +71,7 @@ async function stillWanted(
   const taken = new Set(
     (await tx.workouts.findMany(athleteId, ids)).map(({ workout }) => workout.id),
   );
-  const end = workouts.find(({ id }) => marks.has(endedMark(id)))?.date ?? LAST_DATE;
+  const end = workouts.find(({ id }) => marks.has(endedMark(id)))?.date ?? END_OF_TIME;
   return workouts.filter(
     ({ id, date }) => date < end && !taken.has(id) && !marks.has(usedMark(id)),
   );
@@ -74,7 +81,7 @@ async function stillWanted(
 async function laterWorkouts(tx: Repositories, { athleteId, date }: Workout, scope: WorkoutScope) {
   const later =
     scope === 'following'
-      ? await tx.workouts.inSpans([{ athleteId, from: date, to: LAST_DATE }])
+      ? await tx.workouts.inSpans([{ athleteId, from: date, to: END_OF_TIME }])
       : [];
   return later.filter(workout => workout.teamId === null);
 }

@@ -8,6 +8,7 @@ export interface UserRecord {
   email: string | null;
   passwordHash: string | null;
   authSubject: string | null;
+  /** For a gateway whose tokens outlive a connection. The stream gateway's don't. */
   pushToken: string | null;
   createdAt: string;
   /** Grows when the user's links, teams, messages or entitlements change. */

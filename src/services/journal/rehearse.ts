@@ -1,4 +1,4 @@
-import { shiftDate } from '@topoff/core/dates';
+import { END_OF_TIME, shiftDate } from '@topoff/core/dates';
 import { assertNoClash } from '@topoff/core/journal/clashes';
 import { withWakeTime } from '@topoff/core/journal/dayChoices';
 import { editedDrinkLog, editedFoodLog, newDrinkLog, newFoodLog } from '@topoff/core/journal/logs';
@@ -28,8 +28,6 @@ interface Scene extends WriteContext {
   athlete: Athlete;
   user: User;
 }
-
-const END_OF_TIME = '9999-12-31';
 
 // The phone's writes carry their own snapshots, so nothing is looked up in the catalog.
 const noLookup = () => undefined;

@@ -190,3 +190,19 @@ test("staff let in under a wrong birth date need the guardian's approval afterwa
   await approveAll(t, parent);
   expect(await refusal(on(child, coach).day())).toBe('allowed');
 });
+
+test("a parent whom a child let in while claiming 16 isn't made a guardian by the child's correction", async () => {
+  const [child, pretender, parent] = [
+    await t.athlete(),
+    await t.signUp('parent'),
+    await t.signUp('parent'),
+  ];
+  await link(t, child, pretender);
+  const body = { birthDate: CHILD_BIRTH_DATE, guardianEmail: parent.email };
+  expect(await t.call(child, editProfile, { params: child, body })).toMatchObject({
+    status: 'pending_guardian',
+  });
+  await accept(t, parent, mailedCode(t, parent.email));
+  await journalOf(t, child).drink();
+  await expect(journalOf(t, child, pretender).day()).rejects.toMatchObject({ code: 'no_link' });
+});

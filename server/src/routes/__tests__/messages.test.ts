@@ -158,7 +158,7 @@ describe('a scheduled message', () => {
     t.clock.set(LATER);
     await t.ports.jobs.runRecurring();
     expect(pushesOf(sent)).toEqual([]);
-    t.clock.advance(61_000);
+    t.clock.advance(11_000);
     await t.ports.jobs.runRecurring();
     await eventually(() => expect(pushesOf(sent)).toHaveLength(1));
   });

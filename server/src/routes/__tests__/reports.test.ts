@@ -1,9 +1,12 @@
+import { json } from 'node:stream/consumers';
+import { unlink } from '@topoff/core/api/links';
 import { exportAthleteCsv, exportTeamCsv, getTeamWeek } from '@topoff/core/api/reports';
 import { getRoster } from '@topoff/core/api/roster';
+import { datesFromTo } from '@topoff/core/dates';
 import { parse } from 'csv-parse/sync';
 import { exportCsv } from '../../services/csvExport';
 import { journalOf, SERVING } from '../../test-utils/journal';
-import { approveAll, joinStaff, teamOf } from '../../test-utils/people';
+import { approveAll, joinStaff, link, teamOf } from '../../test-utils/people';
 import { TODAY } from '../../test-utils/stores';
 import { setUpTestApp } from '../../test-utils/testApp';
 
@@ -72,6 +75,18 @@ test('a colleague gets only the members who approved them, and a stranger nothin
 test('an export past the limit is refused', async () => {
   const league = { name: 'League', athletes: Array(300).fill({ athleteId: zoe.id }) };
   await expect(
-    exportCsv(t.context, coach.id, league, { from: '2025-07-01', to: TODAY, kind: 'totals' }),
+    exportCsv(t.context, coach, league, { from: '2025-07-01', to: TODAY, kind: 'totals' }),
   ).rejects.toThrow('at most 150,000 rows');
+});
+
+test('a long export has each day once, and nothing of an athlete who unlinks during it', async () => {
+  const [ana, bo] = [await t.athlete({}, 'Ana'), await t.athlete({}, 'Bo')];
+  const [, leaving] = [await link(t, ana, coach), await link(t, bo, coach)];
+  const athletes = [ana, bo].map(({ id, displayName }) => ({ athleteId: id, displayName }));
+  const query = { from: '2027-02-01', to: TODAY, kind: 'totals' };
+  const download = await exportCsv(t.context, coach, { name: 'Pair', athletes }, query);
+  await t.call(bo, unlink, { params: leaving });
+  expect(rowsOf(await json(download)).map(row => `${row.Athlete} ${row.Date}`)).toEqual(
+    datesFromTo(query.from, TODAY).map(date => `Ana ${date}`),
+  );
 });

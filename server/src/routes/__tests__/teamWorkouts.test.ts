@@ -109,7 +109,9 @@ test('an excuse holds through edits, and can be undone once the time is free', a
   await call(editTeamWorkout, { itemId: 'w', body: { startTime: '16:15' } });
   expect(await calendarOf(bo)).toEqual([]);
   const own = await journalOf(t, bo).train();
-  await expect(excuse(false)).rejects.toMatchObject({ message: 'Bo already has Swim at 16:00.' });
+  await expect(excuse(false)).rejects.toMatchObject({
+    message: 'Bo already has Swim at that time.',
+  });
   await journalOf(t, bo).call(deleteWorkout, { itemId: own.id });
   await excuse(false);
   expect(await calendarOf(bo)).toEqual(['09 16:15']);

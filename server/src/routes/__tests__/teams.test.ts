@@ -7,6 +7,7 @@ import {
   inviteColleague,
   listTeams,
   removeColleague,
+  removeHiddenMembers,
   removeMember,
   renameTeam,
   renewTeamCode,
@@ -168,6 +169,19 @@ test('handing a team on gives no access, and declining the new owner leaves it',
     members: [{ id: ana.id }],
     hiddenCount: 0,
   });
+});
+
+test('an owner can remove the members who never approved them', async () => {
+  const { owner, colleague, ana, bo, call } = await sharedTeam();
+  await call(owner, addTeamWorkout, { body: { ...WORKOUT, id: 'w' } });
+  await call(owner, handOnTeam, { body: { userId: colleague.id } });
+  await call(colleague, removeHiddenMembers);
+  expect(await call(colleague, getTeam)).toMatchObject({
+    members: [{ id: ana.id }],
+    hiddenCount: 0,
+  });
+  expect((await journalOf(t, bo).day()).workouts).toEqual([]);
+  expect(await sees(owner, bo)).toBe(false);
 });
 
 test('after the entitlement lapses a team can be read and wound up, but not planned for', async () => {

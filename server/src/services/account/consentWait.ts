@@ -1,11 +1,12 @@
 import { ageOn } from '@topoff/core/dates';
 import { isActive } from '@topoff/core/links/records';
+import type { Actor } from '@topoff/core/permissions';
 import { CONSENT_WAIT_DAYS } from '@topoff/core/schemas/account';
 import { CONSENT_AGE, type Profile } from '@topoff/core/schemas/profile';
 import { isoAfter, MS_PER_DAY, wallClockIn } from '../../clock';
 import type { Context } from '../../context';
 import type { Tx } from '../commit';
-import { settleLinks } from '../links/settleLinks';
+import { settleLinks, type LinkDecision } from '../links/settleLinks';
 
 export interface ProfileOutcome {
   athleteId: string;
@@ -13,10 +14,25 @@ export interface ProfileOutcome {
   mailDue: boolean;
 }
 
+/**
+ * Staff whom a child let in while claiming to be older now need a guardian's approval. Anyone can
+ * choose the parent role, so the child's own correction makes none of their parents a guardian.
+ */
+async function undoChildsWord(context: Context, tx: Tx, editor: Actor, athleteId: string) {
+  const decisions = (await tx.links.ofAthletes([athleteId]))
+    .filter(link => link.kind === 'staff' || editor.id === athleteId)
+    .map((link): LinkDecision => ({
+      ...link,
+      decision: link.kind === 'staff' ? 'suspend' : 'revoke',
+    }));
+  return settleLinks(context, tx, [athleteId], decisions);
+}
+
 /** Keeps consent in step with a profile that has just been saved. `before` is null for a first one. */
 export async function trackConsent(
   context: Context,
   tx: Tx,
+  editor: Actor,
   athleteId: string,
   before: Profile | null,
   after: Profile,
@@ -31,18 +47,13 @@ export async function trackConsent(
 
   // A code that went to an earlier address must not make its reader a guardian.
   await tx.codes.removeOf('consent', 'athleteId', athleteId);
-  const links = await tx.links.ofAthletes([athleteId]);
+  const links = await (isChild(before)
+    ? tx.links.ofAthletes([athleteId])
+    : undoChildsWord(context, tx, editor, athleteId));
   const locked = !links.some(link => link.kind === 'parent' && isActive(link));
-  if (!isChild(before)) {
-    // Staff whom the child let in while claiming to be older now need the guardian's approval.
-    const suspensions = links
-      .filter(link => link.kind === 'staff')
-      .map(link => ({ ...link, decision: 'suspend' as const }));
-    await settleLinks(context, tx, [athleteId], suspensions);
-    if (locked) {
-      const erasesAt = isoAfter(now, CONSENT_WAIT_DAYS * MS_PER_DAY);
-      await tx.consents.beginWait({ athleteId, erasesAt });
-    }
+  if (locked && !isChild(before)) {
+    const erasesAt = isoAfter(now, CONSENT_WAIT_DAYS * MS_PER_DAY);
+    await tx.consents.beginWait({ athleteId, erasesAt });
   }
   return { athleteId, mailDue: locked };
 }

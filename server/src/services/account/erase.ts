@@ -2,7 +2,7 @@ import { assertNotLastParent } from '@topoff/core/links/authority';
 import { isLocked } from '@topoff/core/links/records';
 import type { Context } from '../../context';
 import { commit, type Tx } from '../commit';
-import { athleteIdsOf, lockStanding, readStandings } from '../links/standings';
+import { athletesLinkedTo, lockStanding, readStandings } from '../links/standings';
 import { openTeam } from '../teams/openTeam';
 import { dissolve } from '../teams/runTeam';
 import { refreshMentionsOf } from './names';
@@ -19,7 +19,7 @@ async function forgetGuardianAddress(tx: Tx, email: string): Promise<void> {
 /** The store erases every row that refers to the user. This sees to what follows for others. */
 export async function erase(context: Context, tx: Tx, userId: string): Promise<void> {
   await tx.teams.lock((await tx.teams.ofStaff(userId)).map(team => team.id));
-  const athleteIds = await athleteIdsOf(tx, userId);
+  const athleteIds = await athletesLinkedTo(tx, userId);
   await tx.athletes.lock([userId, ...athleteIds]);
   const user = await tx.users.find(userId);
   if (!user) {

@@ -1,3 +1,4 @@
+import { END_OF_TIME } from '@topoff/core/dates';
 import type { Actor } from '@topoff/core/permissions';
 import { notFound } from '@topoff/core/refusal';
 import type { AccountExport } from '@topoff/core/schemas/account';
@@ -7,7 +8,7 @@ import { ownAccess } from '../links/listAccess';
 import { readFile } from '../sync';
 import { asOccurrence } from '../teams/copies';
 
-const ALL_TIME = { from: '1900-01-01', to: '9999-12-31' };
+const ALL_TIME = { from: '1900-01-01', to: END_OF_TIME };
 const ONE_PAGE: Page = { limit: Number.MAX_SAFE_INTEGER };
 
 /** Day plans are left out, since they follow from the bases and the workouts. */

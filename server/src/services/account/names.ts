@@ -1,10 +1,10 @@
 import type { Tx } from '../commit';
 import { announceAround } from '../links/settleLinks';
-import { athleteIdsOf } from '../links/standings';
+import { athletesLinkedTo } from '../links/standings';
 
 /** Makes every phone that shows this person read afresh. Call it while they still exist. */
 export async function refreshMentionsOf(tx: Tx, userId: string): Promise<void> {
-  const linkedIds = await athleteIdsOf(tx, userId);
+  const linkedIds = await athletesLinkedTo(tx, userId);
   await announceAround(tx, [userId, ...linkedIds, ...(await tx.accounts.recipientsOf(userId))]);
   tx.athletesChanged(await tx.days.touchMentionsOf(userId));
   const teams = [...(await tx.teams.ofStaff(userId)), ...(await tx.teams.ofAthletes([userId]))];

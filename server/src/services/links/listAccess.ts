@@ -3,7 +3,7 @@ import { tiesBetween } from '@topoff/core/links/settle';
 import type { Actor } from '@topoff/core/permissions';
 import { linkSchema, type Access, type LinkView } from '@topoff/core/schemas/link';
 import type { Context } from '../../context';
-import { athleteIdsOf, readStandings } from './standings';
+import { athletesLinkedTo, readStandings } from './standings';
 
 const byNames = (a: LinkView, b: LinkView) =>
   a.athleteName.localeCompare(b.athleteName) || a.supervisorName.localeCompare(b.supervisorName);
@@ -58,7 +58,7 @@ export async function ownAccess(context: Context, actor: Actor): Promise<Access>
   if (actor.role === 'athlete') {
     return accessTo(context, actor, [actor.id]);
   }
-  const athleteIds = await athleteIdsOf(context.store, actor.id);
+  const athleteIds = await athletesLinkedTo(context.store, actor.id);
   const { items, requests } = await accessTo(context, actor, athleteIds);
   const own = items.filter(link => link.supervisorId === actor.id);
   return { items: own, requests, declined: [], teams: [] };

@@ -16,7 +16,8 @@ import type { Repositories } from '../../store/store';
 import type { UserRecord } from '../../store/users';
 import { noProfile } from '../access';
 import {
-  athleteIdsOf,
+  athletesLinkedTo,
+  byName,
   personOf,
   readStanding,
   readStandings,
@@ -76,12 +77,12 @@ export async function readOffer(
 
 async function childrenToPick(context: Context, parent: Actor) {
   const { store } = context;
-  const linked = await readStandings(context, store, await athleteIdsOf(store, parent.id));
+  const linked = await readStandings(context, store, await athletesLinkedTo(store, parent.id));
   const children = [...linked.values()].filter(child => isGuardian(parent, child));
   if (children.length === 0) {
     throw codeRefusal(400, 'code_for_other_role', 'Your athlete enters that code on their phone.');
   }
-  return children.map(personOf);
+  return children.sort(byName).map(personOf);
 }
 
 export async function previewOffer(

@@ -50,8 +50,11 @@ export async function lockStanding(context: Context, tx: Repositories, athleteId
 }
 
 /** With a link of any status. */
-export const athleteIdsOf = async ({ links }: Repositories, supervisorId: string) =>
+export const athletesLinkedTo = async ({ links }: Repositories, supervisorId: string) =>
   (await links.ofSupervisor(supervisorId)).map(link => link.athleteId);
+
+export const byName = (a: NamedStanding, b: NamedStanding) =>
+  a.displayName.localeCompare(b.displayName);
 
 export const personOf = ({ athleteId, displayName }: NamedStanding): Person => ({
   id: athleteId,

@@ -53,7 +53,7 @@ export function excuse(
     const plan = await planCopies(tx, team, [athleteId], [{ ...workout, excusedIds: [] }]);
     const other = plan.clashes[0]?.existing;
     if (other) {
-      const message = `${member.displayName} already has ${other.type} at ${other.startTime}.`;
+      const message = `${member.displayName} already has ${other.type} at that time.`;
       throw new Refusal(409, 'workout_clash', message);
     }
     return saveCopies(tx, plan);

@@ -1,4 +1,3 @@
-import { shiftDate } from '@topoff/core/dates';
 import type { Clash } from '@topoff/core/journal/clashes';
 import type { TeamRecord } from '@topoff/core/links/records';
 import { copiesFor } from '@topoff/core/links/teamCopies';
@@ -6,27 +5,13 @@ import { occurrenceSchema, type Occurrence, type Workout } from '@topoff/core/sc
 import type { Repositories } from '../../store/store';
 import type { TeamWorkout } from '../../store/teamWorkouts';
 import type { Tx } from '../commit';
+import { schedulesAround } from '../workouts';
 
 interface CopyPlan {
   copies: Workout[];
   clashes: (Clash & { athleteId: string })[];
   /** Copies at the old time of a workout whose new time clashes. */
   outdated: Workout[];
-}
-
-/** The athletes' workouts over these dates, and a day either side for those that cross midnight. */
-function schedulesAround(
-  { workouts }: Repositories,
-  athleteIds: readonly string[],
-  occurrences: readonly Occurrence[],
-): Promise<Workout[]> {
-  const dates = occurrences.map(({ date }) => date).sort();
-  const [first, last] = [dates[0], dates.at(-1)];
-  if (!first || !last) {
-    return Promise.resolve([]);
-  }
-  const range = { from: shiftDate(first, -1), to: shiftDate(last, 1) };
-  return workouts.inSpans(athleteIds.map(athleteId => ({ athleteId, ...range })));
 }
 
 /** `replaced` holds the workouts as they were before an edit. */

@@ -1,3 +1,4 @@
+import { END_OF_TIME } from '@topoff/core/dates';
 import { codeRefusal } from '@topoff/core/links/codes';
 import type { LinkRecord, TeamRecord } from '@topoff/core/links/records';
 import type { Decision } from '@topoff/core/links/settle';
@@ -8,8 +9,6 @@ import { commitToAthlete, type Tx } from '../commit';
 import { settleLinks, type LinkDecision } from '../links/settleLinks';
 import { readStandings, type NamedStanding } from '../links/standings';
 import { planCopies, removeCopies, saveCopies } from './copies';
-
-const END_OF_TIME = '9999-12-31';
 
 export const staffDecision = (
   athleteId: string,

@@ -6,7 +6,7 @@ import { notFound, Refusal } from '@topoff/core/refusal';
 import type { Context } from '../../context';
 import type { Repositories } from '../../store/store';
 import { commit, type Tx } from '../commit';
-import { readStandings, type NamedStanding, type Standings } from '../links/standings';
+import { byName, readStandings, type NamedStanding, type Standings } from '../links/standings';
 
 /** A team as one of its staff finds it. */
 export interface OpenTeam extends TeamRecord {
@@ -27,9 +27,7 @@ export function viewTeam(
   standings: Standings,
 ): OpenTeam {
   const members = team.memberIds.flatMap(id => standings.get(id) ?? []);
-  const visible = members
-    .filter(member => may(actor, 'viewAthlete', member))
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+  const visible = members.filter(member => may(actor, 'viewAthlete', member)).sort(byName);
   const [earliest] = members.map(member => member.today).sort();
   const today = earliest ?? wallClockAt(clock.now().getTime(), WESTERNMOST_OFFSET_MIN).date;
   return { ...team, members, visible, today };

@@ -1,6 +1,8 @@
 import type { Actor } from '@topoff/core/permissions';
 import type { Team, TeamDetail } from '@topoff/core/schemas/team';
+import { covers } from '@topoff/core/staff/coverage';
 import type { Context } from '../../context';
+import { coverageOf } from '../entitled';
 import { isLive } from '../links/codes';
 import { personOf, readStandings } from '../links/standings';
 import { asOccurrence } from './copies';
@@ -8,14 +10,13 @@ import { openTeam, viewTeam, type OpenTeam } from './openTeam';
 
 /** Loads what these teams' replies need, in as many queries for fifty as for one. */
 async function loadFacts(context: Context, actor: Actor, teams: OpenTeam[], workoutLimit?: number) {
-  const { store, clock } = context;
+  const { store } = context;
   const teamIds = teams.map(team => team.id);
-  const payerIds = [actor.id, ...teams.map(team => team.ownerId)];
   const starts = teams.map(team => ({ teamId: team.id, date: team.today }));
-  const [people, codes, entitledIds, workouts] = await Promise.all([
+  const [people, codes, { coverage }, workouts] = await Promise.all([
     store.accounts.people(teams.flatMap(team => team.staffIds)),
     store.codes.of('team', 'teamId', teamIds),
-    store.entitlements.entitledAmong(payerIds, clock.now().toISOString()),
+    coverageOf(context, actor.id),
     store.teamWorkouts.from(starts, workoutLimit),
   ]);
 
@@ -32,7 +33,7 @@ async function loadFacts(context: Context, actor: Actor, teams: OpenTeam[], work
       hiddenCount: team.members.length - team.visible.length,
       joiningCount: team.applicantIds.length,
       staff: [...new Set([ownerId, ...team.staffIds])].flatMap(userId => people.get(userId) ?? []),
-      entitled: entitledIds.includes(actor.id) || entitledIds.includes(ownerId),
+      entitled: covers(coverage, [id]),
       nextWorkout: next ? asOccurrence(next) : null,
     };
   }

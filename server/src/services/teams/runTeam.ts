@@ -4,6 +4,7 @@ import { invalidField, notFound, Refusal } from '@topoff/core/refusal';
 import type { Invite } from '@topoff/core/schemas/link';
 import type { NewTeam } from '@topoff/core/schemas/team';
 import type { Context } from '../../context';
+import { athleteIdsOf } from '../access';
 import { commit, type Tx } from '../commit';
 import { invite, issueCode } from '../links/codes';
 import { announceAround, settleLinks } from '../links/settleLinks';
@@ -67,6 +68,14 @@ export function dismissMember(context: Context, actor: Actor, id: string, athlet
     }
     await dropMembers(tx, team, [member]);
     await settleLinks(context, tx, [athleteId]);
+  });
+}
+
+export function dismissHiddenMembers(context: Context, actor: Actor, id: string) {
+  return commitAsOwner(context, actor, id, async (tx, team) => {
+    const hidden = team.members.filter(member => !team.visible.includes(member));
+    await dropMembers(tx, team, hidden);
+    await settleLinks(context, tx, athleteIdsOf(hidden));
   });
 }
 
