@@ -17,6 +17,7 @@ export function planReminders(
   days: readonly Day[],
   now: WallClock,
   toggles: ReminderToggles,
+  limit = MAX_REMINDERS,
 ): Reminder[] {
   const lastAssured = shiftDate(now.date, ASSURED_DAYS_AHEAD);
   const rankOf = ({ date, kind }: Reminder) => (date <= lastAssured && kind !== 'water' ? 0 : 1);
@@ -25,6 +26,6 @@ export function planReminders(
     .flatMap(day => dayReminders(day, toggles))
     .filter(({ at }) => timeOf(at) > timeOf(now))
     .sort((a, b) => rankOf(a) - rankOf(b) || soonestFirst(a, b))
-    .slice(0, MAX_REMINDERS)
+    .slice(0, limit)
     .sort(soonestFirst);
 }

@@ -1,7 +1,7 @@
+import { createTapQueue } from '../../src/native/tapQueue';
 import type {
   NotificationPermission,
   Notifications,
-  NotificationTarget,
   ScheduledNotification,
 } from '../../src/services/adapters/notifications';
 import { createBanners } from './banners';
@@ -11,8 +11,8 @@ import { systemPrompt } from './systemPrompt';
 const TICK_MS = 500;
 
 export function createNotifications(settings: PhoneSettings): Notifications {
-  const listeners = new Set<(target: NotificationTarget) => void>();
-  const banners = createBanners(({ target }) => listeners.forEach(listener => listener(target)));
+  const taps = createTapQueue();
+  const banners = createBanners(({ id, target }) => taps.add(`${id}@${Date.now()}`, target));
   const schedule = (pending: readonly ScheduledNotification[]) =>
     settings.set('scheduled', JSON.stringify(pending));
 
@@ -44,6 +44,7 @@ export function createNotifications(settings: PhoneSettings): Notifications {
 
   // Polled rather than timed, so that it follows a clock that jumps.
   setInterval(fireDue, TICK_MS);
+  fireDue();
 
   return {
     permission: async () => permission(),
@@ -62,15 +63,13 @@ export function createNotifications(settings: PhoneSettings): Notifications {
     },
     async replaceScheduled(notifications) {
       fireDue();
-      schedule(notifications);
+      // As on a phone, a time that has passed sets nothing.
+      schedule(notifications.filter(({ fireAt }) => fireAt > Date.now()));
     },
     async clear() {
       schedule([]);
       banners.clear();
     },
-    onTap(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onTap: taps.listen,
   };
 }

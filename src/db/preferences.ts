@@ -1,3 +1,4 @@
+import { messageAlertSchema } from '@topoff/core/reminders/messageAlerts';
 import { UNIT_SYSTEMS } from '@topoff/core/units';
 import { z } from 'zod';
 import type { JsonStore } from './jsonStore';
@@ -10,6 +11,8 @@ const ticks = z.record(z.string(), z.string()).default({});
 /** One account's choices on this phone. Each has a default, so a new one needs no migration. */
 const preferencesSchema = z.object({
   reminders: z.object({ meals: on, snack: on, recovery: on, water: on }).prefault({}),
+  reminderPromptDismissed: z.boolean().default(false),
+  messageAlerts: z.array(messageAlertSchema).default([]),
   packingTicks: ticks,
   shoppingTicks: ticks,
   /** A parent's or staff member's. An athlete's are in the profile. */

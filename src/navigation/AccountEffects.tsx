@@ -1,7 +1,16 @@
+import { useReminderList } from '../screens/reminders/useReminderList';
 import { useCrashConsent } from '../state/useCrashConsent';
+import { useWatchNotificationPermission } from '../state/useNotificationPermission';
+import { useNotificationSchedule } from '../state/useNotificationSchedule';
+import { usePushes } from '../state/usePushes';
+import { useNotificationTaps } from './useNotificationTaps';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function AccountEffects() {
   useCrashConsent();
+  useWatchNotificationPermission();
+  useNotificationSchedule(useReminderList());
+  usePushes();
+  useNotificationTaps();
   return null;
 }

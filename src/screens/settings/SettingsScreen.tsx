@@ -10,6 +10,7 @@ import type { TabProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
 import { useAthlete } from '../../state/useAthlete';
 import { SignOutRow } from '../account/SignOutRow';
+import { RemindersSection } from '../reminders/RemindersSection';
 import { SyncNotices } from '../sync/SyncNotices';
 import { DisplaySection } from './DisplaySection';
 import { IdentitySection } from './IdentitySection';
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
       <PeopleSection />
       {athlete && <PlanSection athlete={athlete} />}
       <DisplaySection athlete={athlete} />
+      <RemindersSection />
       <RowGroup label={t('settings.groups.general')} note={t('settings.guidance')}>
         <SettingsRow
           icon={UserCog}

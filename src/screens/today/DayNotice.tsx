@@ -8,6 +8,7 @@ import { Banner } from '../../components/Banner';
 import { formatTime } from '../../i18n/formatDates';
 import { useToday } from '../../state/useAthlete';
 import { useAccessPrompt } from '../links/useAccessPrompt';
+import { useReminderPrompt } from '../reminders/useReminderPrompt';
 import { WakeTimeSheet } from '../routine/WakeTimeSheet';
 import type { AthleteDay } from './LoadedDay';
 
@@ -32,6 +33,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
   const today = useToday(athlete.userId);
   const [changingWake, setChangingWake] = useState(false);
   const access = useAccessPrompt(athlete.userId);
+  const reminderPrompt = useReminderPrompt({ athlete, day });
   const { wakeTime } = day.plan;
   const first = spansOf(day.workouts)[0]?.workout;
 
@@ -46,7 +48,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
       action={{ label: t('today.earlyStart.action'), onPress: () => setChangingWake(true) }}
     />
   );
-  const notices = [earlyStart, access.prompt];
+  const notices = [earlyStart, access.prompt, reminderPrompt];
 
   return (
     <>

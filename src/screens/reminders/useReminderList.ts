@@ -1,0 +1,89 @@
+import { epochMsOf, shiftDate, wallClockAt, type WallClock } from '@topoff/core/dates';
+import type { Reminder } from '@topoff/core/reminders/dayReminders';
+import { MAX_REMINDERS, planReminders } from '@topoff/core/reminders/planReminders';
+import type { Catalog } from '@topoff/core/schemas/catalog';
+import type { Day } from '@topoff/core/schemas/day';
+import type { Athlete } from '@topoff/core/schemas/profile';
+import { useMemo } from 'react';
+import { namesOf } from '../../components/meals/wording';
+import { t } from '../../i18n/i18n';
+import type { LocalNotification } from '../../services/adapters/notifications';
+import { useAdapters } from '../../state/DataProvider';
+import { useToday } from '../../state/useAthlete';
+import { useCatalog } from '../../state/useCatalog';
+import { useHeldDays } from '../../state/useJournal';
+import { useLocalTime } from '../../state/useLocalTime';
+import { useNotificationPermission } from '../../state/useNotificationPermission';
+import { usePreference } from '../../state/usePreferences';
+import { menuOf } from '../meals/useMenu';
+import { useRemindedAthletes } from './useRemindedAthletes';
+import { reminderWords } from './wording';
+
+const DAYS_AHEAD = 6;
+
+function foodFor(
+  { date, meal }: Reminder,
+  athlete: Athlete,
+  days: readonly Day[],
+  catalog?: Catalog,
+) {
+  const day = days.find(one => one.date === date);
+  if (!meal || !day || !catalog) return '';
+  return namesOf(
+    menuOf(catalog, athlete, day).find(slot => slot.target.key === meal.key)?.helpings ?? [],
+  );
+}
+
+function notificationOf(reminder: Reminder, athlete: Athlete, food: string): LocalNotification {
+  const { title, body } = reminderWords(reminder, food);
+  const day = { athleteId: athlete.userId, date: reminder.date };
+  return {
+    id: `${athlete.userId}:${reminder.id}`,
+    channel: 'reminders',
+    title: athlete.managed ? t('reminders.forChild', { name: athlete.displayName, title }) : title,
+    body,
+    target: reminder.meal
+      ? { screen: 'meal', ...day, slotKey: reminder.meal.key }
+      : { screen: 'drink', ...day },
+  };
+}
+
+/** The clock of a child who lives in another zone than this phone's. */
+const timeAway = ({ utcOffsetMin }: Athlete) => ({
+  toWallClock: (epochMs: number) => wallClockAt(epochMs, utcOffsetMin),
+  toEpochMs: (time: WallClock) => epochMsOf(time, utcOffsetMin),
+});
+
+/**
+ * Gives the way to list the coming reminders, anew when anything that they follow has changed.
+ * The caller chooses when to do that work. Null while the days load.
+ */
+export function useReminderList() {
+  const { clock } = useAdapters();
+  const timeHere = useLocalTime();
+  const today = useToday();
+  const catalog = useCatalog().data;
+  const [toggles] = usePreference('reminders');
+  const athletes = useRemindedAthletes();
+  const granted = useNotificationPermission().permission === 'granted';
+  const allDays = useHeldDays(granted ? athletes.map(({ userId }) => userId) : [], {
+    // Yesterday's recovery meal can fall after midnight.
+    from: shiftDate(today, -1),
+    to: shiftDate(today, DAYS_AHEAD),
+  });
+
+  return useMemo(() => {
+    if (!allDays) return null;
+    const share = Math.floor(MAX_REMINDERS / athletes.length);
+    return () =>
+      athletes.flatMap(athlete => {
+        const days = allDays.filter(day => day.plan.athleteId === athlete.userId);
+        const time =
+          athlete.managed && athlete.timeZone !== clock.timeZone() ? timeAway(athlete) : timeHere;
+        return planReminders(days, time.toWallClock(clock.now()), toggles, share).map(reminder => ({
+          ...notificationOf(reminder, athlete, foodFor(reminder, athlete, days, catalog)),
+          fireAt: time.toEpochMs(reminder.at),
+        }));
+      });
+  }, [allDays, athletes, toggles, catalog, clock, timeHere]);
+}

@@ -1,0 +1,48 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useToast } from '../../components/useToast';
+import { useNotificationPermission } from '../../state/useNotificationPermission';
+import { usePreference } from '../../state/usePreferences';
+import type { AthleteDay } from '../today/LoadedDay';
+
+/** The system asks only once, so this waits for a first log and says what notifications are for. */
+export function useReminderPrompt({ athlete, day }: AthleteDay) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { permission, request } = useNotificationPermission();
+  const [dismissed, setDismissed] = usePreference('reminderPromptDismissed');
+  const hasLogged = day.foodLogs.length + day.drinkLogs.length > 0;
+  if (permission !== 'unasked' || dismissed || !hasLogged) return null;
+
+  async function turnOn() {
+    toast.show(
+      t((await request()) === 'granted' ? 'reminders.prompt.on' : 'reminders.prompt.later'),
+    );
+  }
+
+  async function dismiss() {
+    await setDismissed(() => true);
+    toast.show(t('reminders.prompt.later'));
+  }
+
+  return (
+    <Banner
+      tone="success"
+      icon={BellRing}
+      title={t('reminders.prompt.title')}
+      message={
+        athlete.managed
+          ? t('reminders.prompt.forChild', { name: athlete.displayName })
+          : t('reminders.prompt.message')
+      }
+    >
+      <Row wrap>
+        <Button small label={t('reminders.prompt.turnOn')} onPress={turnOn} />
+        <Button small variant="quiet" label={t('common.notNow')} onPress={dismiss} />
+      </Row>
+    </Banner>
+  );
+}

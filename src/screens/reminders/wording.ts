@@ -1,0 +1,30 @@
+import type { Reminder } from '@topoff/core/reminders/dayReminders';
+import { GLASS_ML } from '@topoff/core/units';
+import { slotName } from '../../components/today/slots';
+import { formatGlasses } from '../../i18n/formatAmounts';
+import { formatTime } from '../../i18n/formatDates';
+import { t } from '../../i18n/i18n';
+
+/** `food` is empty where there is no menu to name. No figure is given, which suits plate view too. */
+export function reminderWords(
+  { meal, workout, waterMl }: Reminder,
+  food: string,
+): { title: string; body: string } {
+  const glasses = formatGlasses(waterMl / GLASS_ML);
+  if (!meal)
+    return { title: t('reminders.water.title'), body: t('reminders.water.body', { glasses }) };
+  const sentences = [
+    workout &&
+      meal.purpose !== 'recovery' &&
+      t('reminders.startsAt', { time: formatTime(workout.startTime) }),
+    food ? t('reminders.menu', { food }) : t('reminders.noMenu'),
+    waterMl > 0 && t('reminders.withWater', { glasses }),
+  ];
+  return {
+    title: t(`reminders.titles.${meal.purpose}`, {
+      meal: slotName(meal),
+      workout: workout?.type ?? '',
+    }),
+    body: sentences.filter(Boolean).join(' '),
+  };
+}
