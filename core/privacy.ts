@@ -26,6 +26,8 @@ export const sharedWith = (role: Role) => [...SEEN_BY_ADULTS, ...ALSO_SHARED[rol
 const ERASED =
   "Your profile, logs, workouts, plans, goals and links are erased at once. This can't be undone.";
 const ACCESS_ENDS = 'You leave your teams, and parents and staff can no longer see your days.';
+const PARENT_ERASED =
+  'Your account and links are erased at once. Your children keep their own history.';
 const CHILD_LOCKS = `A child under ${CONSENT_AGE} with no other parent can't log until one links again.`;
 const MESSAGES_STAY = 'Messages that you sent stay with those who got them, without your name.';
 
@@ -39,7 +41,7 @@ export const DELETION_EFFECTS = [
 /** Only staff have teams or a subscription, and athletes send no messages. */
 export function deletionEffectsFor(role: Role): string[] {
   if (role === 'athlete') return [ERASED, ACCESS_ENDS];
-  return role === 'parent' ? [ERASED, MESSAGES_STAY, CHILD_LOCKS] : DELETION_EFFECTS;
+  return role === 'parent' ? [PARENT_ERASED, MESSAGES_STAY, CHILD_LOCKS] : DELETION_EFFECTS;
 }
 
 export const PRIVACY_SECTIONS = [

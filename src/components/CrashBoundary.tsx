@@ -1,5 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { Component, type ReactNode } from 'react';
+import { Component, type ComponentType, type ReactNode } from 'react';
 import { t } from '../i18n/i18n';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -7,6 +7,8 @@ import { Stack } from './Stack';
 
 interface Props {
   onCrash(error: unknown): void;
+  /** A second choice, for a crash that starting again doesn't cure. */
+  lastResort?: ComponentType<{ onDone(): void }>;
   children: ReactNode;
 }
 
@@ -26,8 +28,10 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
     if (!this.state.crashed) {
       return this.props.children;
     }
+    const { lastResort: LastResort } = this.props;
+    const restart = () => this.setState({ crashed: false });
     return (
-      <Screen>
+      <Screen footer={LastResort && <LastResort onDone={restart} />}>
         <Stack grow justify="center">
           <EmptyState
             icon={LifeBuoy}
@@ -35,7 +39,7 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
             message={t('navigation.crash.message')}
             action={{
               label: t('navigation.crash.restart'),
-              onPress: () => this.setState({ crashed: false }),
+              onPress: restart,
             }}
           />
         </Stack>

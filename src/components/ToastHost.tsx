@@ -55,6 +55,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
         setToast({ message, onUndo: onUndo && undoOnce });
       },
       error: message => setToast({ message, failed: true }),
+      dismiss: () => setToast(null),
     }),
     [],
   );

@@ -4,6 +4,7 @@ export interface Toaster {
   /** Replaces the toast on show. With `onUndo` it has an Undo button and stays longer. */
   show(message: string, options?: { onUndo?(): unknown }): void;
   error(message: string): void;
+  dismiss(): void;
 }
 
 export const ToasterContext = createContext<Toaster | null>(null);

@@ -1,5 +1,5 @@
 import { messageAlertSchema } from '@topoff/core/reminders/messageAlerts';
-import { UNIT_SYSTEMS } from '@topoff/core/units';
+import { UNIT_SYSTEMS, type Units } from '@topoff/core/units';
 import { z } from 'zod';
 import type { JsonStore } from './jsonStore';
 
@@ -15,8 +15,8 @@ const preferencesSchema = z.object({
   messageAlerts: z.array(messageAlertSchema).default([]),
   packingTicks: ticks,
   shoppingTicks: ticks,
-  /** A parent's or staff member's. An athlete's are in the profile. */
-  units: z.enum(UNIT_SYSTEMS).default('metric'),
+  /** A parent's or staff member's, set at their first sign-in. An athlete's are in the profile. */
+  units: z.enum(UNIT_SYSTEMS).nullable().default(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -25,3 +25,9 @@ export const readPreferences = async (own: JsonStore) =>
 
 export const savePreferences = (own: JsonStore, preferences: Preferences) =>
   own.write({ [KEY]: preferences });
+
+/** Only if there are none yet, so that neither travel nor a new sign-in changes them. */
+export async function settleUnits(own: JsonStore, units: Units) {
+  const stored = await readPreferences(own);
+  if (stored.units === null) await savePreferences(own, { ...stored, units });
+}

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { useToast } from '../components/useToast';
 import { useReminderList } from '../screens/reminders/useReminderList';
 import { useCrashConsent } from '../state/useCrashConsent';
 import { useWatchNotificationPermission } from '../state/useNotificationPermission';
@@ -12,5 +14,9 @@ export function AccountEffects() {
   useNotificationSchedule(useReminderList());
   usePushes();
   useNotificationTaps();
+
+  // One user's last toast, and its Undo, are not for the next.
+  const { dismiss } = useToast();
+  useEffect(() => dismiss, [dismiss]);
   return null;
 }

@@ -3,8 +3,10 @@ import { signOut } from '@topoff/core/api/auth';
 import { sync } from '@topoff/core/api/sync';
 import { Refusal } from '@topoff/core/refusal';
 import type { Session, User } from '@topoff/core/schemas/user';
+import { usualUnitsIn } from '@topoff/core/units';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { settleUnits } from '../db/preferences';
 import { readSignedInUser, removeSignedInUser, saveSignedInUser } from '../db/signedInUser';
 import { createStores } from '../db/stores';
 import { openAccount, type Account } from './account';
@@ -77,6 +79,7 @@ export function createSessions(adapters: Adapters) {
   }
 
   async function forgetUser() {
+    crashReporter.setEnabled(false);
     await notifications.clear().catch(report);
     await removeSignedInUser(await stores.device());
     health.clear();
@@ -153,6 +156,10 @@ export function createSessions(adapters: Adapters) {
         }
         await tokenVault.save(session.token);
         await saveSignedInUser(await stores.device(), session);
+        await settleUnits(
+          await stores.own(session.user.id),
+          usualUnitsIn(adapters.clock.timeZone()),
+        );
         await open(session);
       }),
 

@@ -14,8 +14,8 @@ export function useCrashConsent() {
   const oldEnough =
     role !== 'athlete' || (!!athlete && ageOn(athlete.birthDate, today) >= CONSENT_AGE);
 
+  // Signing out turns them off. A cleanup here would do so after a crash too, and lose its report.
   useEffect(() => {
     crashReporter.setEnabled(oldEnough);
-    return () => crashReporter.setEnabled(false);
   }, [crashReporter, oldEnough]);
 }

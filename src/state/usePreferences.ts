@@ -19,5 +19,9 @@ export function usePreference<Key extends keyof Preferences>(key: Key) {
 /** The viewer's units, whoever is on the screen. */
 export function useUnits() {
   const [chosen] = usePreference('units');
-  return useJournals(({ journals, userId }) => journals.file(userId)?.athlete.units) ?? chosen;
+  return (
+    useJournals(({ journals, userId }) => journals.file(userId)?.athlete.units) ??
+    chosen ??
+    'metric'
+  );
 }

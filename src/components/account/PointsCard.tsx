@@ -1,20 +1,11 @@
+import Dot from 'lucide-react-native/icons/dot';
 import { Card } from '../Card';
-import { Row } from '../Row';
-import { Text } from '../Text';
+import { PointList } from '../links/PointList';
 
 export function PointsCard({ title, points }: { title: string; points: readonly string[] }) {
   return (
     <Card label={title}>
-      {points.map(point => (
-        <Row key={point} align="flex-start">
-          <Text aria-hidden color="mint">
-            •
-          </Text>
-          <Text color="soft" grow>
-            {point}
-          </Text>
-        </Row>
-      ))}
+      <PointList points={points} icon={Dot} color="mint" />
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export const account = {
     title: 'Sign out everywhere?',
     message: "You'll be signed out on every phone, including this one.",
   },
-  export: { action: 'Export my data', hint: 'Everything Topoff keeps about you, in one file' },
+  export: { action: 'Export my data', hint: 'All of it, in one file' },
   delete: {
     action: 'Delete account',
     effects: 'What happens',

@@ -28,10 +28,10 @@ export const auth = {
   privacy: 'How Topoff handles your data',
   roleTitle: 'Who are you?',
   roles: {
-    athlete: 'Get a plan for every day and log as you go.',
-    parent: "Follow your children's days, or log for them.",
-    coach: 'Schedule training and see who needs a word.',
-    dietitian: 'Assign meal plans and fine-tune targets.',
+    athlete: 'Get a daily plan and log as you go.',
+    parent: 'Follow your kids, or log for them.',
+    coach: "Plan training and see who's fueled.",
+    dietitian: 'Assign meals and fine-tune targets.',
   },
   adultsOnly: "By continuing, you confirm that you're 18 or older.",
   forgot: {

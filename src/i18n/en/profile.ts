@@ -2,7 +2,7 @@ export const profile = {
   edit: 'Edit profile',
   addChild: 'Add a child',
   saved: 'Profile saved',
-  fromToday: 'Changes shape plans from today on. Past days keep their targets.',
+  fromToday: 'Plans change from today. Past days stay as they were.',
   sections: { about: 'About', body: 'Height and weight', sport: 'Training' },
 
   birthDate: 'Birth date',

@@ -1,5 +1,4 @@
 import { deletionEffectsFor } from '@topoff/core/privacy';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -7,9 +6,9 @@ import { PasswordSheet } from '../../components/account/PasswordSheet';
 import { PointsCard } from '../../components/account/PointsCard';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { PersonRow } from '../../components/links/PersonRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { SettingsRow } from '../../components/SettingsRow';
 import { StackHeader } from '../../components/StackHeader';
 import { errorText } from '../../i18n/errorText';
 import type { ScreenProps } from '../../navigation/params';
@@ -60,17 +59,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       {obstacle !== undefined && (
         <>
           <Banner tone="danger" title={t('account.delete.lastParent')} message={obstacle} />
-          <RowGroup>
-            {managed.map(({ userId, displayName }) => (
-              <SettingsRow
-                key={userId}
-                icon={UserRound}
-                title={displayName}
-                subtitle={t('account.delete.childHint')}
-                onPress={() => openChild(userId)}
-              />
-            ))}
-          </RowGroup>
+          {managed.map(({ userId, displayName }) => (
+            <PersonRow
+              key={userId}
+              name={displayName}
+              subtitle={t('account.delete.childHint')}
+              onPress={() => openChild(userId)}
+            />
+          ))}
         </>
       )}
       <PointsCard title={t('account.delete.effects')} points={deletionEffectsFor(role)} />

@@ -1,16 +1,14 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { BrandMark } from '../../components/BrandMark';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { useSessionActions } from '../../state/useSession';
+import { SignOutButton } from './SignOutButton';
 
 /** Continues the launch screen until the session is known. */
 export function StartingScreen({ offline }: { offline: boolean }) {
   const { t } = useTranslation();
-  const { signOut } = useSessionActions();
   return (
     <Screen>
       <Stack grow align="center" justify="center">
@@ -21,7 +19,7 @@ export function StartingScreen({ offline }: { offline: boolean }) {
             title={t('auth.starting.title')}
             message={t('auth.starting.message')}
           >
-            <Button variant="quiet" label={t('auth.signOut')} onPress={signOut} />
+            <SignOutButton />
           </EmptyState>
         ) : (
           <BrandMark size={96} />

@@ -63,6 +63,9 @@ function EditProfileForm({ athlete, header, onSaved }: FormProps) {
         {t('profile.fromToday')}
       </Text>
       <FormProvider {...form}>
+        <Card gap="lg" label={t('profile.sections.about')}>
+          <AboutFields today={today} />
+        </Card>
         <Card gap="lg" label={t('profile.sections.body')}>
           <BodyFields />
         </Card>
@@ -72,9 +75,6 @@ function EditProfileForm({ athlete, header, onSaved }: FormProps) {
         </Card>
         <Card gap="lg" label={t('profile.food.title')}>
           <FoodFields />
-        </Card>
-        <Card gap="lg" label={t('profile.sections.about')}>
-          <AboutFields today={today} />
         </Card>
       </FormProvider>
       <DiscardGuard dirty={form.dirty} />

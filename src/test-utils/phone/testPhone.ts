@@ -73,7 +73,10 @@ export function createTestPhone(server: TestApp) {
         device.notificationsCleared++;
       },
     },
-    crashReporter: { report: error => device.crashes.push(error) },
+    crashReporter: {
+      setEnabled: _enabled => undefined,
+      report: error => device.crashes.push(error),
+    },
   } as Adapters;
 
   let sessions = createSessions(adapters);
