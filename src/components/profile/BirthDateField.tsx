@@ -1,7 +1,7 @@
 import { ageOn } from '@topoff/core/dates';
 import type { ProfileFormValues } from '@topoff/core/schemas/profileForm';
 import { typedDateSchema, type TypedDate } from '@topoff/core/schemas/typedDate';
-import { useRef, type RefObject } from 'react';
+import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -17,8 +17,7 @@ export function BirthDateField({ today }: { today: string }) {
   const { control } = useFormContext<ProfileFormValues>();
   const value = useWatch({ control, name: 'birthDate' });
   const { onChange, onBlur, ref, error } = useTypedBinding({ control, name: 'birthDate' });
-  const dayBox = useRef<TextInput>(null);
-  const yearBox = useRef<TextInput>(null);
+  const boxes = { day: useRef<TextInput>(null), year: useRef<TextInput>(null) };
 
   const date = typedDateSchema.safeParse(value).data;
   const readBack =
@@ -26,7 +25,7 @@ export function BirthDateField({ today }: { today: string }) {
       ? t('profile.born', { date: formatDate(date, 'full'), age: ageOn(date, today) })
       : t('profile.dateOrder');
 
-  const boxProps = (part: keyof TypedDate, next?: RefObject<TextInput | null>) =>
+  const boxProps = (part: keyof TypedDate, next?: keyof typeof boxes) =>
     ({
       label: t(`profile.dateParts.${part}`),
       placeholder: t(`profile.datePlaceholders.${part}`),
@@ -34,22 +33,21 @@ export function BirthDateField({ today }: { today: string }) {
       grow: true,
       invalid: !!error,
       keyboardType: 'number-pad',
-      selectTextOnFocus: true,
       maxLength: 10,
       value: value[part],
       onBlur,
       onChange(text: string) {
         onChange({ ...value, [part]: text });
-        if (/^\d\d$/.test(text)) next?.current?.focus();
+        if (next && !value[next] && /^\d\d$/.test(text)) boxes[next].current?.focus();
       },
     }) as const;
 
   return (
     <Field label={t('profile.birthDate')} hint={readBack} error={error}>
       <FieldRow>
-        <TextField {...boxProps('month', dayBox)} ref={ref} />
-        <TextField {...boxProps('day', yearBox)} ref={dayBox} />
-        <TextField {...boxProps('year')} ref={yearBox} />
+        <TextField {...boxProps('month', 'day')} ref={ref} />
+        <TextField {...boxProps('day', 'year')} ref={boxes.day} />
+        <TextField {...boxProps('year')} ref={boxes.year} />
       </FieldRow>
     </Field>
   );
