@@ -27,8 +27,8 @@ export const teamSchema = z.object({
   hiddenCount: z.number(),
   /** Children whose guardian has yet to approve their joining. */
   joiningCount: z.number(),
-  /** The owner first. */
-  staff: z.array(personSchema),
+  /** The owner first, each with the number of members whom they may see. */
+  staff: z.array(personSchema.extend({ approvedCount: z.number() })),
   /** False when the team can only be read, left, handed on or deleted. */
   entitled: z.boolean(),
   nextWorkout: occurrenceSchema.nullable(),

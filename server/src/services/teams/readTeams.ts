@@ -1,3 +1,4 @@
+import { may } from '@topoff/core/links/authority';
 import type { Actor } from '@topoff/core/permissions';
 import type { Team, TeamDetail } from '@topoff/core/schemas/team';
 import { covers } from '@topoff/core/staff/coverage';
@@ -23,6 +24,9 @@ async function loadFacts(context: Context, actor: Actor, teams: OpenTeam[], work
   function describe({ id, name, ownerId, ...team }: OpenTeam): Team {
     const invite = codes.find(record => record.teamId === id && isLive(context, record));
     const next = workouts.find(workout => workout.teamId === id);
+    const staff = [...new Set([ownerId, ...team.staffIds])].flatMap(
+      userId => people.get(userId) ?? [],
+    );
     return {
       id,
       name,
@@ -32,7 +36,10 @@ async function loadFacts(context: Context, actor: Actor, teams: OpenTeam[], work
       members: team.visible.map(personOf),
       hiddenCount: team.members.length - team.visible.length,
       joiningCount: team.applicantIds.length,
-      staff: [...new Set([ownerId, ...team.staffIds])].flatMap(userId => people.get(userId) ?? []),
+      staff: staff.map(person => ({
+        ...person,
+        approvedCount: team.members.filter(member => may(person, 'viewAthlete', member)).length,
+      })),
       entitled: covers(coverage, [id]),
       nextWorkout: next ? asOccurrence(next) : null,
     };
