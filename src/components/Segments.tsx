@@ -50,6 +50,7 @@ export function Segments<Value extends ChoiceValue>({
           style={styles.segment}
         >
           <Text
+            capped={options.length > 2}
             variant="captionStrong"
             align="center"
             color={option.value === value ? 'text' : 'soft'}

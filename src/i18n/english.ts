@@ -17,6 +17,7 @@ import { prep } from './en/prep';
 import { profile } from './en/profile';
 import { refusals } from './en/refusals';
 import { reminders } from './en/reminders';
+import { reports } from './en/reports';
 import { roster } from './en/roster';
 import { routine } from './en/routine';
 import { schedule } from './en/schedule';
@@ -47,6 +48,7 @@ export const english = {
   profile,
   refusals,
   reminders,
+  reports,
   roster,
   routine,
   schedule,

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { isStaff } from '@topoff/core/permissions';
 import { GoalsAndMessagesScreen } from '../screens/goals/GoalsAndMessagesScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { RosterScreen } from '../screens/roster/RosterScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TeamsScreen } from '../screens/teams/TeamsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { useUser } from '../state/useAccount';
 import { useUnreadCount } from '../state/useInbox';
@@ -15,13 +17,15 @@ const Tab = createBottomTabNavigator<TabParams>();
 const renderTabStrip = (props: BottomTabBarProps) => <TabStrip {...props} />;
 
 export function RoleTabs() {
-  const isAthlete = useUser().role === 'athlete';
+  const { role } = useUser();
+  const isAthlete = role === 'athlete';
   const unread = { tabBarBadge: useUnreadCount() };
   return (
     <Tab.Navigator tabBar={renderTabStrip} screenOptions={{ headerShown: false }}>
       {isAthlete && <Tab.Screen name="Today" component={TodayScreen} />}
       {isAthlete && <Tab.Screen name="Schedule" component={ScheduleScreen} />}
       {!isAthlete && <Tab.Screen name="Roster" component={RosterScreen} />}
+      {isStaff(role) && <Tab.Screen name="Teams" component={TeamsScreen} />}
       {isAthlete && (
         <Tab.Screen name="GoalsAndMessages" component={GoalsAndMessagesScreen} options={unread} />
       )}

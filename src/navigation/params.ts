@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Template } from '@topoff/core/schemas/mealPlan';
-import type { Workout } from '@topoff/core/schemas/workout';
+import type { Occurrence, Workout } from '@topoff/core/schemas/workout';
 import type { Focus } from '@topoff/core/staff/triage';
 
 type OfAthlete = { athleteId: string };
@@ -62,7 +62,10 @@ export type StackParams = {
   AthleteView: OfAthlete & { date?: string };
   Progress: OfAthlete;
 
-  Team: OfTeam;
+  Team: OfTeam & { segment?: 'overview' | 'schedule' | 'members'; date?: string };
+  TeamStaff: OfTeam;
+  TeamWorkout: OfTeam & { workoutId: string };
+  TeamWorkoutForm: OfTeam & { date: string; editing?: Occurrence };
   TeamWeek: OfTeam;
   Export: OfTeam | OfAthlete;
 

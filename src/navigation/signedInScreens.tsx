@@ -15,6 +15,13 @@ import { SweatTestScreen } from '../screens/routine/SweatTestScreen';
 import { AddWorkoutScreen } from '../screens/schedule/AddWorkoutScreen';
 import { AthleteScheduleScreen } from '../screens/schedule/AthleteScheduleScreen';
 import { EditWorkoutScreen } from '../screens/schedule/EditWorkoutScreen';
+import { ExportScreen } from '../screens/reports/ExportScreen';
+import { TeamWeekScreen } from '../screens/reports/TeamWeekScreen';
+import { StoreScreen } from '../screens/store/StoreScreen';
+import { TeamScreen } from '../screens/teams/TeamScreen';
+import { TeamStaffScreen } from '../screens/teams/TeamStaffScreen';
+import { TeamWorkoutScreen } from '../screens/teams/TeamWorkoutScreen';
+import { TeamWorkoutFormScreen } from '../screens/teams/TeamWorkoutFormScreen';
 import { ChildTodayScreen } from '../screens/today/ChildTodayScreen';
 import { AssignMealsScreen } from '../screens/mealPlans/AssignMealsScreen';
 import { AssignTemplatesScreen } from '../screens/mealPlans/AssignTemplatesScreen';
@@ -58,6 +65,13 @@ export const signedInScreens = (
     <RootStack.Screen name="Progress" component={ProgressScreen} />
 
     {/* Teams */}
+    <RootStack.Screen name="Team" component={TeamScreen} />
+    <RootStack.Screen name="TeamStaff" component={TeamStaffScreen} />
+    <RootStack.Screen name="TeamWorkout" component={TeamWorkoutScreen} />
+    <RootStack.Screen name="TeamWorkoutForm" component={TeamWorkoutFormScreen} />
+    <RootStack.Screen name="TeamWeek" component={TeamWeekScreen} />
+    <RootStack.Screen name="Export" component={ExportScreen} />
+    <RootStack.Screen name="Store" component={StoreScreen} />
 
     {/* Meal plans */}
     <RootStack.Screen name="AssignMeals" component={AssignMealsScreen} />

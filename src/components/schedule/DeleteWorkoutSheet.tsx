@@ -2,18 +2,21 @@ import type { Occurrence, WorkoutScope } from '@topoff/core/schemas/workout';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatTimeRange } from '../../i18n/formatDates';
+import { Banner } from '../Banner';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { useToast } from '../useToast';
 import { ScopePills } from './ScopePills';
 
 interface Props {
   workout: Occurrence;
+  note?: string;
   visible: boolean;
   onDelete(scope: WorkoutScope): Promise<unknown>;
   onClose(): void;
+  onClosed?(): void;
 }
 
-export function DeleteWorkoutSheet({ workout, onDelete, ...sheet }: Props) {
+export function DeleteWorkoutSheet({ workout, note, onDelete, ...sheet }: Props) {
   const { t } = useTranslation();
   const toast = useToast();
   const [scope, setScope] = useState<NonNullable<WorkoutScope>>('one');
@@ -36,6 +39,7 @@ export function DeleteWorkoutSheet({ workout, onDelete, ...sheet }: Props) {
       cancelLabel={t('schedule.remove.keep')}
       onConfirm={remove}
     >
+      {note ? <Banner tone="warning" message={note} /> : null}
       {workout.seriesId ? <ScopePills value={scope} onChange={setScope} /> : null}
     </ConfirmSheet>
   );

@@ -33,7 +33,7 @@ export function DayWorkoutsSection({ athleteId, workouts, editable }: Props) {
     const { teamId, date, type } = workout;
     if (teamId) {
       return myTeams?.items.some(team => team.id === teamId)
-        ? { onPress: () => navigation.navigate('Team', { teamId }) }
+        ? { onPress: () => navigation.navigate('TeamWorkout', { teamId, workoutId: workout.id }) }
         : { note: t('schedule.row.teamOnly') };
     }
     if (!editable) return {};
