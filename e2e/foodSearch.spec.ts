@@ -126,3 +126,24 @@ test('an allergy added later reaches assigned, recent and saved food', async ({
   await phone.tap('Log the rest');
   await expect(logsOn(phone)).toHaveText([/^Low-fat milk/, /^Chicken and rice/]);
 });
+
+test('the results can shrink while their rows are still being measured', async ({
+  api,
+  openPhone,
+}) => {
+  const phone = await openPhone(await api.athlete());
+  await openMeal(phone, 'Lunch');
+  await search(phone, 'pomegranate');
+  await expect(optionsOn(phone)).toHaveCount(1);
+  await phone.control('searchbox', 'Search foods').evaluate(async (field: HTMLInputElement) => {
+    function type(text: string) {
+      field.select();
+      document.execCommand('insertText', false, text);
+    }
+    type('banana');
+    // By then the new rows have been seen, and their sizes are yet to be reported.
+    await new Promise(seen => new ResizeObserver(seen).observe(field));
+    type('banana pudding');
+  });
+  await expect(optionsOn(phone)).toContainText(['Banana pudding']);
+});

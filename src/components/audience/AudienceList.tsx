@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Audience } from '@topoff/core/schemas/audience';
 import type { Roster, RosterRow } from '@topoff/core/schemas/roster';
 import { membersOf } from '@topoff/core/staff/audience';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { CheckRow } from '../CheckRow';
 import { Pills } from '../Pills';
+import { RecyclingList } from '../RecyclingList';
 import { SearchField } from '../SearchField';
 import { SectionLabel } from '../SectionLabel';
 import { Stack } from '../Stack';
@@ -21,8 +21,6 @@ interface Props {
 }
 
 const idOf = (row: RosterRow) => row.athleteId;
-// Otherwise the list would follow its top row when a search ends.
-const STAY_PUT = { disabled: true };
 
 export function AudienceList({ roster: { items, teams }, value, onChange }: Props) {
   const { t } = useTranslation();
@@ -72,7 +70,7 @@ export function AudienceList({ roster: { items, teams }, value, onChange }: Prop
         value={query}
         onChange={setQuery}
       />
-      <FlashList
+      <RecyclingList
         data={found}
         keyExtractor={idOf}
         renderItem={({ item }) => (
@@ -85,8 +83,6 @@ export function AudienceList({ roster: { items, teams }, value, onChange }: Prop
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<Text color="soft">{t('messages.audience.nobodyFound')}</Text>}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
     </Stack>

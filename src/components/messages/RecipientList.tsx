@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { MessageReport, Recipient } from '@topoff/core/schemas/message';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Chip } from '../Chip';
 import { LeadCard } from '../LeadCard';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
+import { RecyclingList } from '../RecyclingList';
 import { SectionLabel } from '../SectionLabel';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -52,7 +52,7 @@ export function RecipientList({ report, time }: { report: MessageReport; time: s
   );
 
   return (
-    <FlashList
+    <RecyclingList
       tabIndex={0}
       data={recipients}
       keyExtractor={({ athleteId }) => athleteId}

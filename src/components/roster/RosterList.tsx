@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { RosterRow } from '@topoff/core/schemas/roster';
 import type { Group } from '@topoff/core/staff/triage';
 import { useCallback, type ReactElement } from 'react';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatAgo } from '../../i18n/formatDates';
 import { space } from '../../theme/tokens';
 import { AsleepWhenCovered } from '../AsleepWhenCovered';
+import { RecyclingList } from '../RecyclingList';
 import { SectionLabel } from '../SectionLabel';
 import { Stack } from '../Stack';
 import { AthleteRow } from './AthleteRow';
@@ -28,8 +29,6 @@ type Line = Group | RosterRow;
 
 const keyOf = (line: Line) => (typeof line === 'string' ? line : line.athleteId);
 const typeOf = (line: Line) => (typeof line === 'string' ? 'heading' : 'athlete');
-// Otherwise the list would scroll after its top row when that moves to another group.
-const STAY_PUT = { disabled: true };
 
 export function RosterList({
   sections,
@@ -75,7 +74,7 @@ export function RosterList({
   return (
     <AsleepWhenCovered>
       <Stack grow onStartShouldSetResponderCapture={noteTouch}>
-        <FlashList<Line>
+        <RecyclingList<Line>
           data={sections.flatMap(({ group, rows }) => [group, ...rows])}
           renderItem={renderLine}
           keyExtractor={keyOf}
@@ -83,8 +82,6 @@ export function RosterList({
           ListHeaderComponent={header}
           ListHeaderComponentStyle={styles.line}
           ListEmptyComponent={empty}
-          maintainVisibleContentPosition={STAY_PUT}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           onScroll={onTouch}
           contentContainerStyle={styles.content}

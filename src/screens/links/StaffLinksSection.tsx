@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Access, LinkView } from '@topoff/core/schemas/link';
 import { matcherFor } from '@topoff/core/search/words';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,6 +10,7 @@ import { AsleepWhenCovered } from '../../components/AsleepWhenCovered';
 import { EmptyState } from '../../components/EmptyState';
 import { PersonRow } from '../../components/links/PersonRow';
 import { athleteOf, teamNames } from '../../components/links/wording';
+import { RecyclingList } from '../../components/RecyclingList';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Stack } from '../../components/Stack';
@@ -44,12 +45,10 @@ export function StaffLinksSection({ access: { items, requests }, openLink, openR
         <SearchField label={t('links.athletes.search')} value={query} onChange={search} />
       )}
       <AsleepWhenCovered>
-        <FlashList
+        <RecyclingList
           ref={list}
           data={shown}
           keyExtractor={link => link.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             searching ? null : (
               <Stack style={styles.line}>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { optionOf, type FoodOption } from '@topoff/core/food/options';
 import { checkedSaved, foodKeyOf } from '@topoff/core/food/recents';
 import { hasRestrictions } from '@topoff/core/food/restrictions';
@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { NothingFound } from '../../components/meals/NothingFound';
 import { OptionRow } from '../../components/meals/OptionRow';
 import { TagPills } from '../../components/meals/TagPills';
+import { RecyclingList } from '../../components/RecyclingList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -68,15 +69,11 @@ export function SearchSection({ open, catalog, logger, query, onSearch }: Props)
   const Tags = blank ? TagPills : NothingFound;
 
   return (
-    <FlashList
-      // FlashList throws when a row reports its size after the list has shrunk past it.
-      key={lines.length}
+    <RecyclingList
       ref={list}
       data={lines}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         items.length === 0 ? (
           <View style={styles.line}>

@@ -1,0 +1,35 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ComponentProps, type Ref } from 'react';
+import { View } from 'react-native';
+
+/**
+ * A row can report its size after it has been recycled, to the handler that it had before. That one
+ * holds the row's old index, and FlashList throws "not enough layouts" if the list is now shorter.
+ */
+function Cell({ onLayout, ...view }: ComponentProps<typeof View>) {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+    return () => {
+      latest.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...view} onLayout={event => latest.current?.(event)} />;
+}
+
+// Otherwise the list would scroll after its top row when a filter moves that.
+const STAY_PUT = { disabled: true };
+
+/** A FlashList whose data may be filtered or reordered at any moment. */
+export function RecyclingList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+) {
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
