@@ -11,3 +11,14 @@ export function membersOf<Row extends Pick<RosterRow, 'athleteId' | 'teamIds' | 
     row => !row.locked && (teamId ? row.teamIds.includes(teamId) : picked.has(row.athleteId)),
   );
 }
+
+/** Athletes who make up exactly one team, as that team. Any other audience stays as it is. */
+export function asWholeTeam(rows: readonly RosterRow[], audience: Audience): Audience {
+  const members = membersOf(rows, audience);
+  const teamId = members[0]?.teamIds.find(
+    id =>
+      members.every(row => row.teamIds.includes(id)) &&
+      membersOf(rows, { teamId: id }).length === members.length,
+  );
+  return teamId && !audience.teamId ? { teamId } : audience;
+}

@@ -53,6 +53,7 @@ export function Segments<Value extends ChoiceValue>({
             capped={options.length > 2}
             variant="captionStrong"
             align="center"
+            capped
             color={option.value === value ? 'text' : 'soft'}
           >
             {option.label}

@@ -100,8 +100,9 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   line: { paddingVertical: space.sm },
-  words: { flexDirection: 'row', flexGrow: 1 },
-  beside: { flexShrink: 1 },
+  // The words take the spare room, and the buttons fill a line only when it is their own.
+  words: { flexDirection: 'row', flexGrow: 100 },
+  beside: { flexGrow: 1, flexShrink: 1 },
   track: {
     padding: space.xs,
     borderRadius: size.target / 2 + space.xs,

@@ -95,7 +95,7 @@ export function DayEditor({
         );
       })}
       <Text variant="caption" color="secondary">
-        {t('mealPlans.editor.emptyHint')}
+        {t('mealPlans.editor.hint')}
       </Text>
       {addingTo && (
         <FoodPickerSheet

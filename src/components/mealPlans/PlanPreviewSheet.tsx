@@ -2,7 +2,6 @@ import { DAY_KINDS, type DateRange } from '@topoff/core/schemas/day';
 import type { MealPlanReport } from '@topoff/core/schemas/mealPlan';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../i18n/formatAmounts';
-import { formatDate } from '../../i18n/formatDates';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -10,6 +9,7 @@ import { Stack } from '../Stack';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
 import { SwapList } from './SwapList';
+import { rangeText } from './wording';
 
 interface Props {
   visible: boolean;
@@ -25,10 +25,7 @@ const counted = (count: number) => ({ count, days: formatNumber(count) });
 export function PlanPreviewSheet({ range, report, onConfirm, ...sheet }: Props) {
   const { t } = useTranslation();
   const { athleteCount, assignedDays, replacedDays, skippedDays, conflicts } = report;
-  const dates = t('mealPlans.preview.range', {
-    from: formatDate(range.from, 'short'),
-    to: formatDate(range.to, 'short'),
-  });
+  const dates = rangeText(range);
 
   if (athleteCount === 0) {
     return (
@@ -62,7 +59,7 @@ export function PlanPreviewSheet({ range, report, onConfirm, ...sheet }: Props) 
           }))}
         />
         <Text variant="caption" color="soft">
-          {t('mealPlans.preview.scaled')}
+          {t('mealPlans.preview.scaled', { count: athleteCount })}
         </Text>
         {replacedDays > 0 && (
           <Banner tone="warning" message={t('mealPlans.preview.replaces', counted(replacedDays))} />

@@ -3,18 +3,18 @@ import type { Audience } from '@topoff/core/schemas/audience';
 import { DAY_KINDS, type DateRange, type DayKind } from '@topoff/core/schemas/day';
 import { mealPlanScopeSchema, type Template } from '@topoff/core/schemas/mealPlan';
 import type { Roster } from '@topoff/core/schemas/roster';
-import { membersOf } from '@topoff/core/staff/audience';
+import { asWholeTeam, membersOf } from '@topoff/core/staff/audience';
 import { covers } from '@topoff/core/staff/coverage';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AudienceField } from '../../components/audience/AudienceField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FieldRow } from '../../components/FieldRow';
-import { FormDateField } from '../../components/FormFields';
-import { SpanPills, spansAfter } from '../../components/mealPlans/SpanPills';
+import { comingWeek, RangeFields } from '../../components/mealPlans/RangeFields';
 import { TemplatePills } from '../../components/mealPlans/TemplatePills';
 import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Stack } from '../../components/Stack';
 import { useBinding } from '../../components/useBinding';
 import { useSchemaForm } from '../../components/useSchemaForm';
 import { useToday } from '../../state/useAthlete';
@@ -46,20 +46,21 @@ export function AssignTemplatesForm({ header, roster, templates, openFor }: Prop
   const { preview, previewSheet } = usePlanPreview();
   const [choices, setChoices] = useState<Choices>({});
   const templateIds = DAY_KINDS.flatMap(kind => chosenId(templates, choices, kind) ?? []);
-  const { control, submit, watch, setValue } = useSchemaForm({
+  const { control, submit } = useSchemaForm({
     schema: mealPlanScopeSchema,
-    defaultValues: { audience: openFor, ...spansAfter(today).coming },
+    defaultValues: { audience: asWholeTeam(roster.items, openFor), ...comingWeek(today) },
     onSubmit: scope => preview({ ...scope, templateIds }),
   });
   const audience = useBinding({ control, name: 'audience' });
-  const range = { from: watch('from'), to: watch('to') };
+  const from = useBinding({ control, name: 'from' });
+  const to = useBinding({ control, name: 'to' });
   const gated = membersOf(roster.items, audience.value).some(
     row => !covers(roster.coverage, row.teamIds),
   );
 
-  function changeRange({ from, to }: DateRange) {
-    setValue('from', from);
-    setValue('to', to, { shouldValidate: true });
+  function changeRange(range: DateRange) {
+    from.onChange(range.from);
+    to.onChange(range.to);
   }
 
   const manage = (
@@ -79,36 +80,28 @@ export function AssignTemplatesForm({ header, roster, templates, openFor }: Prop
       <OfflineBanner />
       <AudienceField {...audience} label={t('mealPlans.many.audience')} roster={roster} />
       {gated && <TeamGate compact feature="mealPlans" />}
-      <FieldRow>
-        <FormDateField
-          grow
-          control={control}
-          name="from"
-          label={t('mealPlans.many.from')}
-          today={today}
-          minDate={today}
-        />
-        <FormDateField
-          grow
-          control={control}
-          name="to"
-          label={t('mealPlans.many.to')}
-          today={today}
-          minDate={range.from}
-        />
-      </FieldRow>
-      <SpanPills today={today} value={range} onChange={changeRange} />
-      <Card label={t('mealPlans.templates.title')} action={manage}>
-        {DAY_KINDS.map(kind => (
-          <TemplatePills
-            key={kind}
-            kind={kind}
-            templates={templates}
-            value={chosenId(templates, choices, kind)}
-            onChange={id => setChoices({ ...choices, [kind]: id })}
-          />
-        ))}
-      </Card>
+      <RangeFields
+        today={today}
+        value={{ from: from.value, to: to.value }}
+        error={to.error}
+        onChange={changeRange}
+      />
+      <Stack gap="xs">
+        <SectionLabel flush action={manage}>
+          {t('mealPlans.templates.title')}
+        </SectionLabel>
+        <Card gap="lg">
+          {DAY_KINDS.map(kind => (
+            <TemplatePills
+              key={kind}
+              kind={kind}
+              templates={templates}
+              value={chosenId(templates, choices, kind)}
+              onChange={id => setChoices({ ...choices, [kind]: id })}
+            />
+          ))}
+        </Card>
+      </Stack>
       {previewSheet}
     </Screen>
   );

@@ -1,10 +1,9 @@
-import { shiftDate } from '@topoff/core/dates';
 import type { Catalog } from '@topoff/core/schemas/catalog';
 import { DAY_KINDS } from '@topoff/core/schemas/day';
 import type { Template } from '@topoff/core/schemas/mealPlan';
-import { asTemplateMeals, suggestedMeals } from '@topoff/core/staff/draftDay';
+import { asTemplateMeals } from '@topoff/core/staff/draftDay';
 import { REFERENCE_WEIGHT_KG, referenceDay } from '@topoff/core/staff/referenceDay';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -33,15 +32,9 @@ export function TemplateForm({ header, catalog, start }: Props) {
   const today = useToday();
   const units = useUnits();
   const readOnly = !usePermissions().can('editTemplates');
-  const { control, submit, dirty, kind, meals, changeKind, changeMeals } = useTemplateForm(start);
+  const { control, submit, dirty, kind, meals, changeKind, changeMeals, suggest } =
+    useTemplateForm(start);
   const { plan } = referenceDay(kind, today).day;
-  const timesSuggested = useRef(0);
-
-  function suggest() {
-    // Suggestions vary by date, so asking again gives other meals.
-    const { eater, day } = referenceDay(kind, shiftDate(today, timesSuggested.current++));
-    changeMeals(asTemplateMeals(suggestedMeals(catalog, eater, day)));
-  }
 
   const footer = (
     <>
@@ -78,7 +71,7 @@ export function TemplateForm({ header, catalog, start }: Props) {
             <StartCard
               kind={kind}
               message={t('mealPlans.template.startHint')}
-              onSuggest={suggest}
+              onSuggest={() => suggest(catalog, today)}
             />
           )}
         </>

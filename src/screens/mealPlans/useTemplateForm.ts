@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { listTemplates, saveTemplate } from '@topoff/core/api/mealPlans';
+import { shiftDate } from '@topoff/core/dates';
+import type { Catalog } from '@topoff/core/schemas/catalog';
 import type { DayKind } from '@topoff/core/schemas/day';
 import { templateInputSchema, type Template } from '@topoff/core/schemas/mealPlan';
-import { useState } from 'react';
+import { asTemplateMeals, suggestedMeals } from '@topoff/core/staff/draftDay';
+import { referenceDay } from '@topoff/core/staff/referenceDay';
+import { useRef, useState } from 'react';
 import { useSchemaForm } from '../../components/useSchemaForm';
 import { useToast } from '../../components/useToast';
 import { t } from '../../i18n/i18n';
@@ -27,6 +31,7 @@ export function useTemplateForm(start: Partial<Template>) {
   const toast = useToast();
   const save = useApiMutation(saveTemplate);
   const [id] = useState(() => start.id ?? newId());
+  const timesSuggested = useRef(0);
   const others = useApiQuery(listTemplates).data?.items.filter(other => other.id !== id) ?? [];
   const { kind = missingKind(others), name = freeName(others, kind), meals = [] } = start;
 
@@ -50,5 +55,19 @@ export function useTemplateForm(start: Partial<Template>) {
   const changeMeals = (next: Template['meals']) =>
     form.setValue('meals', next, { shouldDirty: true });
 
-  return { ...form, kind: form.watch('kind'), meals: form.watch('meals'), changeKind, changeMeals };
+  function suggest(catalog: Catalog, today: string) {
+    // Suggestions vary by date, so each template and each new try gets other meals.
+    const date = shiftDate(today, others.length + timesSuggested.current++);
+    const { eater, day } = referenceDay(form.getValues('kind'), date);
+    changeMeals(asTemplateMeals(suggestedMeals(catalog, eater, day)));
+  }
+
+  return {
+    ...form,
+    kind: form.watch('kind'),
+    meals: form.watch('meals'),
+    changeKind,
+    changeMeals,
+    suggest,
+  };
 }
