@@ -53,7 +53,6 @@ export function Segments<Value extends ChoiceValue>({
             capped={options.length > 2}
             variant="captionStrong"
             align="center"
-            capped
             color={option.value === value ? 'text' : 'soft'}
           >
             {option.label}
