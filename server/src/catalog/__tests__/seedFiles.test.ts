@@ -91,7 +91,7 @@ describe.each([
 test.each([
   ['milk', /cheese|cheddar|mozzarella|parmesan|ice cream|alfredo|whey|greek yogurt/i],
   ['egg', /\beggs?\b|omelet|mayonnaise|quiche/i],
-  ['peanut', /peanut|pb&j|pad thai|kung pao/i],
+  ['peanut', /peanut|pb&j|pad thai|kung pao|^chili$|dumpling|chocolate chip|cereal bar/i],
   ['tree_nut', /almond|cashew|walnut|pecan|pistachio|hazelnut|pesto/i],
   ['wheat', /wheat|bagel|sandwich|cookie|pretzel|couscous|soy sauce|teriyaki/i],
   ['gluten', /\boat|barley|\brye\b|granola/i],
