@@ -1,5 +1,5 @@
 import { ageOn } from '../dates';
-import type { Allergen, CatalogItem, Content, Diet } from '../schemas/catalog';
+import type { Allergen, Content, Diet, Label } from '../schemas/catalog';
 import { ADULT_AGE } from '../schemas/profile';
 
 export interface Restrictions {
@@ -20,7 +20,10 @@ export type Conflict =
 /** Why Topoff won't put something on a menu. */
 export type Problem = Conflict | { kind: 'caffeine' } | { kind: 'gone' };
 
-type Labels = Pick<CatalogItem, 'contains' | 'caffeinated'>;
+interface Labeled {
+  contains: readonly Label[] | null;
+  caffeinated: boolean;
+}
 
 const FLESH: readonly Content[] = ['meat', 'pork', 'fish', 'shellfish'];
 
@@ -37,15 +40,15 @@ const sourcesOf = (allergen: Allergen): Content[] =>
 export const hasRestrictions = ({ allergens, diets }: Restrictions) =>
   allergens.length + diets.length > 0;
 
+export const labelsOf = (contains: readonly Label[] | null): readonly Label[] =>
+  contains ?? ['unknown'];
+
 /** Why someone can't have a food, allergies first. Empty when they can. */
 export function conflictsOf(
-  contains: readonly Content[] | null,
+  contains: readonly Label[] | null,
   { allergens, diets }: Restrictions,
 ): Conflict[] {
-  if (contains === null) {
-    return hasRestrictions({ allergens, diets }) ? [{ kind: 'unknown' }] : [];
-  }
-  const held = (content: Content) => contains.includes(content);
+  const held = (label: Label) => labelsOf(contains).includes(label);
   const conflicts: Conflict[] = [];
   for (const allergen of allergens) {
     if (sourcesOf(allergen).some(held)) {
@@ -57,6 +60,9 @@ export function conflictsOf(
       conflicts.push({ kind: 'diet', diet });
     }
   }
+  if (held('unknown') && hasRestrictions({ allergens, diets })) {
+    conflicts.push({ kind: 'unknown' });
+  }
   return conflicts;
 }
 
@@ -65,7 +71,7 @@ export const rulesOut = (conflicts: readonly Conflict[]) =>
   conflicts.some(({ kind }) => kind !== 'unknown');
 
 /** Conflicts, and caffeine for a minor. Pass undefined for an item that has left the catalog. */
-export function problemsOf(item: Labels | undefined, eater: Eater, date: string): Problem[] {
+export function problemsOf(item: Labeled | undefined, eater: Eater, date: string): Problem[] {
   if (!item) {
     return [{ kind: 'gone' }];
   }
@@ -74,5 +80,5 @@ export function problemsOf(item: Labels | undefined, eater: Eater, date: string)
   return tooYoung ? [...conflicts, { kind: 'caffeine' }] : conflicts;
 }
 
-export const safeFor = (eater: Eater, date: string) => (item: Labels) =>
+export const safeFor = (eater: Eater, date: string) => (item: Labeled) =>
   problemsOf(item, eater, date).length === 0;

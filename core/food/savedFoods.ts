@@ -1,9 +1,10 @@
 import { servingOf } from '../journal/logs';
 import { FOOD_GROUPS, nutrientsOf, waterIn, type Portion } from '../nutrients';
 import { sumBy } from '../plan/rounding';
-import { CONTENTS, type Catalog } from '../schemas/catalog';
+import { LABELS, type Catalog } from '../schemas/catalog';
 import type { Helping, SavedFood, Serving } from '../schemas/logs';
 import { itemsById } from './catalogItems';
+import { labelsOf } from './restrictions';
 
 /** Everything that a `mealId` can name for one athlete. */
 export interface Pantry {
@@ -22,13 +23,10 @@ function foodGroupsOf(parts: readonly Helping[]): Portion[] {
   });
 }
 
-function contentsOf(parts: readonly Helping[]): Serving['contains'] {
-  return parts.some(part => part.serving.contains === null)
-    ? null
-    : CONTENTS.filter(content => parts.some(part => part.serving.contains?.includes(content)));
-}
+const allOf = (lists: readonly Serving['contains'][]) =>
+  LABELS.filter(label => lists.some(contains => labelsOf(contains).includes(label)));
 
-/** Several helpings as one serving. Its contents are unknown if any part's are. */
+/** Several helpings as one serving. An unknown part doesn't hide what the others contain. */
 function combinedServing(name: string, parts: readonly Helping[]): Serving {
   return {
     name,
@@ -36,7 +34,7 @@ function combinedServing(name: string, parts: readonly Helping[]): Serving {
     ...nutrientsOf(parts),
     foodGroups: foodGroupsOf(parts),
     waterMl: sumBy(parts, part => waterIn(part) ?? 0) || undefined,
-    contains: contentsOf(parts),
+    contains: allOf(parts.map(part => part.serving.contains)),
   };
 }
 
@@ -71,8 +69,8 @@ function servingToday({ mealId, serving }: Helping, pantry: Pantry, seen: Seen):
   if (saved && !seen.has(mealId)) {
     seen.set(mealId, combinedServing(saved.name, partsToday(saved, pantry, seen)));
   }
-  // Nobody corrects the labels of a food that is gone, so they no longer count as known.
-  return seen.get(mealId) ?? { ...serving, contains: null };
+  // Nobody corrects the labels of a food that is gone, so they no longer count as complete.
+  return seen.get(mealId) ?? { ...serving, contains: allOf([serving.contains, null]) };
 }
 
 /** An earlier helping with today's figures and labels, ready to be logged again. */

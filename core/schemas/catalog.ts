@@ -29,6 +29,10 @@ export type Content = (typeof CONTENTS)[number];
 /** Null means that nobody has said, which never counts as safe. */
 export const contentsSchema = z.array(z.enum(CONTENTS)).max(CONTENTS.length).nullable();
 
+/** A serving can be partly known: `unknown` then stands beside what it is known to contain. */
+export const LABELS = [...CONTENTS, 'unknown'] as const;
+export type Label = (typeof LABELS)[number];
+
 export const ingredientSchema = z.object({ foodId: z.string(), grams: z.number() });
 export type Ingredient = z.infer<typeof ingredientSchema>;
 

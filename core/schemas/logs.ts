@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FOOD_GROUPS, nutrientsOf, nutrientsSchema, portionSchema } from '../nutrients';
-import { beverageSchema, contentsSchema, SLOTS } from './catalog';
+import { beverageSchema, contentsSchema, LABELS, SLOTS } from './catalog';
 import {
   dateSchema,
   idSchema,
@@ -35,9 +35,13 @@ export const servingSchema = z.object({
   foodGroups: z.array(portionSchema).max(FOOD_GROUPS.length),
   /** The water in what is drunk of it, such as a cup of milk. It counts toward the day's. */
   waterMl: numberIn('Water', { min: 0, max: 10_000 }, 'ml').optional(),
-  contains: contentsSchema,
+  contains: z.array(z.enum(LABELS)).max(LABELS.length).nullable(),
 });
 export type Serving = z.infer<typeof servingSchema>;
+
+/** As copied from a packet. */
+const ownServingSchema = servingSchema.extend({ contains: contentsSchema });
+export type OwnServing = z.infer<typeof ownServingSchema>;
 
 /** An amount of something. `mealId` names a catalogue item or a saved food; a quick add has none. */
 export const helpingSchema = z.object({
@@ -144,7 +148,7 @@ export const savedMealSchema = z.object({
 
 /** An athlete's own food from a label, or a combination kept as a meal. */
 export const savedFoodSchema = z.discriminatedUnion('kind', [
-  z.object({ id: idSchema, kind: z.literal('food'), serving: servingSchema }),
+  z.object({ id: idSchema, kind: z.literal('food'), serving: ownServingSchema }),
   savedMealSchema,
 ]);
 export type SavedFood = z.infer<typeof savedFoodSchema>;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { FOOD_GROUPS } from '../nutrients';
+import { contentsSchema } from './catalog';
 import { optionalText } from './fields';
 import { servingSchema, servingsSchema } from './logs';
 
-const { name, servingDesc, kcal, carbG, proteinG, fatG, contains } = servingSchema.shape;
+const { name, servingDesc, kcal, carbG, proteinG, fatG } = servingSchema.shape;
 
 const orNone = (grams: typeof carbG) => grams.nullable().transform(typed => typed ?? 0);
 
@@ -21,4 +22,4 @@ export const estimateSchema = z.object({
 });
 export type Estimate = z.infer<typeof estimateSchema>;
 
-export const labelSchema = z.object({ name, servingDesc, ...figures, contains });
+export const labelSchema = z.object({ name, servingDesc, ...figures, contains: contentsSchema });

@@ -1,6 +1,6 @@
 import { savedFoodSchema } from '../../schemas/logs';
 import { helpingOf } from '../catalogItems';
-import { frequentFoods, recentFoods, sameAsYesterday } from '../recents';
+import { checkedSaved, frequentFoods, recentFoods, sameAsYesterday } from '../recents';
 import { servingOfSaved } from '../savedFoods';
 import { catalogOf, eaterWith, itemWith } from './support';
 
@@ -36,10 +36,12 @@ describe('a saved meal', () => {
     });
   });
 
-  test('has unknown contents if any part has', () => {
-    expect(
-      servingOfSaved(mealOf(helpingOf(toast, 1), quickAdd('Cake')), pantry).contains,
-    ).toBeNull();
+  test("with an unknown part still warns of the others' allergens", () => {
+    const meal = mealOf(helpingOf(bar, 1), quickAdd('Cake'));
+    expect(checkedSaved(meal, relabeled, allergic).conflicts).toEqual([
+      { kind: 'allergen', allergen: 'peanut' },
+      { kind: 'unknown' },
+    ]);
   });
 
   test("takes today's labels", () => {
@@ -50,7 +52,7 @@ describe('a saved meal', () => {
     const meal = mealOf({ ...helpingOf(bar, 1), mealId: 'mine' }, helpingOf(toast, 1));
     expect(servingOfSaved(meal, { ...pantry, savedFoods: [meal] })).toMatchObject({
       kcal: 700,
-      contains: null,
+      contains: ['milk', 'wheat', 'unknown'],
     });
   });
 

@@ -1,4 +1,5 @@
 import type { FoodOption } from '@topoff/core/food/options';
+import { labelsOf } from '@topoff/core/food/restrictions';
 import { scaleNutrients, waterIn } from '@topoff/core/nutrients';
 import type { Serving } from '@topoff/core/schemas/logs';
 import type { Units } from '@topoff/core/units';
@@ -31,10 +32,14 @@ interface Props {
 }
 
 function contentsText(contains: Serving['contains']): string {
-  if (contains === null) return t('meals.portion.containsUnknown');
-  if (contains.length === 0) return t('meals.portion.containsNone');
-  const contents = contains.map(content => t(`common.allergens.${content}`)).join(', ');
-  return t('meals.portion.contains', { contents: contents.toLowerCase() });
+  const labels = labelsOf(contains);
+  if (labels.length === 0) return t('meals.portion.containsNone');
+  const known = labels.filter(label => label !== 'unknown');
+  if (known.length === 0) return t('meals.portion.containsUnknown');
+  const contents = known.map(content => t(`common.allergens.${content}`).toLowerCase()).join(', ');
+  return t(`meals.portion.${known.length < labels.length ? 'containsSome' : 'contains'}`, {
+    contents,
+  });
 }
 
 export function PortionSheet({

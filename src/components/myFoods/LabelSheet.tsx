@@ -1,4 +1,4 @@
-import type { Serving } from '@topoff/core/schemas/logs';
+import type { OwnServing } from '@topoff/core/schemas/logs';
 import { labelSchema } from '@topoff/core/schemas/ownFood';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +14,10 @@ interface Props {
   visible: boolean;
   title: string;
   /** The food being edited, or what is known of a new one. */
-  serving: Partial<Serving>;
+  serving: Partial<OwnServing>;
   /** Hides the figures, which stay as they were. */
   plate: boolean;
-  onSave(serving: Serving): Promise<void>;
+  onSave(serving: OwnServing): Promise<void>;
   onClose(): void;
 }
 

@@ -58,7 +58,8 @@ export const common = {
     protein: 'Protein foods',
     vegetables: 'Vegetables',
     fruit: 'Fruit',
-    dairy: 'Dairy',
+    // USDA's dairy group. It has soy milk too, and is a target for those allergic to milk.
+    dairy: 'Calcium foods',
   },
   allergens: {
     milk: 'Milk',

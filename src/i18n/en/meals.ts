@@ -78,6 +78,7 @@ export const meals = {
   portion: {
     servings: 'Servings',
     contains: 'Contains {{contents}}.',
+    containsSome: 'Contains {{contents}}, and maybe more.',
     containsNone: 'No major allergens are listed.',
     containsUnknown: "We don't know what's in this.",
   },

@@ -1,6 +1,6 @@
 import type { FoodOption } from '@topoff/core/food/options';
 import { conflictsOf, hasRestrictions } from '@topoff/core/food/restrictions';
-import type { Helping, Serving } from '@topoff/core/schemas/logs';
+import type { Helping, OwnServing } from '@topoff/core/schemas/logs';
 import { GLASS_ML } from '@topoff/core/units';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -40,7 +40,7 @@ export function useMealLogger({ athlete, day, meal, plate }: OpenMeal) {
       ? logDrink(beverage, Math.round(servings * GLASS_ML))
       : logHelpings(meal, [{ ...helping, servings }]);
 
-  async function saveLabel(serving: Serving) {
+  async function saveLabel(serving: OwnServing) {
     const id = newId();
     await saveFood({ id, kind: 'food', serving });
     label.props.onClose();

@@ -1,7 +1,7 @@
 import { checkedSaved } from '@topoff/core/food/recents';
 import { helpingToday } from '@topoff/core/food/savedFoods';
 import type { Catalog } from '@topoff/core/schemas/catalog';
-import type { SavedFood, SavedMeal, Serving } from '@topoff/core/schemas/logs';
+import type { SavedFood, SavedMeal, OwnServing } from '@topoff/core/schemas/logs';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
@@ -92,7 +92,7 @@ export function MyFoodsScreen({ navigation, route }: ScreenProps<'MyFoods'>) {
   const plate = useShowsPlate(athleteId);
   const actions = useJournalActions(athleteId);
   const saveFood = useSaveFood(athleteId);
-  const label = useSheet<{ id: string; serving: Partial<Serving> }>();
+  const label = useSheet<{ id: string; serving: Partial<OwnServing> }>();
   const meal = useSheet<SavedMeal>();
   const removal = useSheet<{ id: string; name: string }>();
   const { subject: labeled } = label;

@@ -78,12 +78,14 @@ export function useReminderList() {
     return () =>
       athletes.flatMap(athlete => {
         const days = allDays.filter(day => day.plan.athleteId === athlete.userId);
+        // A parent can add an allergy while this phone stays closed, so later days name no food.
+        const soon = days.filter(day => day.date <= shiftDate(today, 1));
         const time =
           athlete.managed && athlete.timeZone !== clock.timeZone() ? timeAway(athlete) : timeHere;
         return planReminders(days, time.toWallClock(clock.now()), toggles, share).map(reminder => ({
-          ...notificationOf(reminder, athlete, foodFor(reminder, athlete, days, catalog)),
+          ...notificationOf(reminder, athlete, foodFor(reminder, athlete, soon, catalog)),
           fireAt: time.toEpochMs(reminder.at),
         }));
       });
-  }, [allDays, athletes, toggles, catalog, clock, timeHere]);
+  }, [allDays, athletes, toggles, catalog, clock, timeHere, today]);
 }
