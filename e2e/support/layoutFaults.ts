@@ -9,12 +9,17 @@ export function textFaults(): string[] {
 
   function placeFault(word: DOMRect, owner: Element) {
     let scrollsDown = false;
+    let pinned = false;
     for (let box: Element | null = owner; box; box = box.parentElement) {
       const style = getComputedStyle(box);
       if (style.display === 'contents' || style.display === 'inline') continue;
       // Shortened on purpose, or within reach by scrolling sideways.
       if (style.textOverflow === 'ellipsis' || /auto|scroll/.test(style.overflowX)) return null;
       scrollsDown ||= /auto|scroll/.test(style.overflowY);
+      // A badge hangs over the corner of what it is pinned to. The boxes around that still count.
+      const overhung = pinned && style.overflowX === 'visible';
+      pinned = style.position === 'absolute';
+      if (overhung) continue;
       const { left, right, top, bottom } = box.getBoundingClientRect();
       if (word.left < left - SLACK || word.right > right + SLACK) return 'overflows sideways';
       const middle = (word.top + word.bottom) / 2;
