@@ -142,6 +142,8 @@ test("of 300 athletes, a team of 30 gets a week's templates in 5 taps, scaled an
   expect(await mealsOf(light, '2027-06-17')).toBeUndefined();
   expect(await mealsOf(soccer.members[0])).toBeUndefined();
 
+  await phone.tap('Teams', 'tab');
+  await phone.tap(/^Swimming/);
   await phone.tap('Assign meals');
   await phone.tap('Next week', 'radio');
   await expect(phone.text('Mon, Jun 14 to Sun, Jun 20')).toBeVisible();
