@@ -39,7 +39,7 @@ test('reminders are offered after a first log, follow the plan, and open their m
   await expectGlasses(phone, 0);
   await expect(phone.text(PROMPT)).toBeHidden();
   await phone.tap(GLASS);
-  await phone.control('button', 'Remind me').scrollIntoViewIfNeeded();
+  await phone.text(PROMPT).evaluate(title => title.scrollIntoView({ block: 'center' }));
   await checkScreen(phone.page, 'reminder-prompt');
   await phone.tap('Remind me');
   await phone.tap('Allow');

@@ -28,6 +28,7 @@ test("a scheduled message fires once with the phone offline, and a canceled one 
   await staff.tap('New message');
   await staff.tap('Water', 'radio');
   await staff.tap('Later', 'radio');
+  await expect(staff.control('button', 'Time: 09:00')).toBeInViewport({ ratio: 1 });
   await staff.pick('Time', '06:00');
   await staff.tap('Schedule');
   await expect(staff.text('That time has passed. Pick a later one.')).toBeVisible();

@@ -8,11 +8,11 @@ export const audienceSchema = z
   .object({
     athleteIds: z
       .array(idSchema)
-      .min(1, 'Pick at least one athlete.')
       .max(MAX_AUDIENCE, `Pick at most ${MAX_AUDIENCE} athletes at a time.`)
       .optional(),
     teamId: idSchema.optional(),
   })
+  .refine(({ athleteIds }) => athleteIds?.length !== 0, 'Pick at least one athlete.')
   .refine(
     ({ athleteIds, teamId }) => (athleteIds === undefined) !== (teamId === undefined),
     'Pick either athletes or a team.',

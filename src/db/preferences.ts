@@ -1,4 +1,3 @@
-import { messageAlertSchema } from '@topoff/core/reminders/messageAlerts';
 import { UNIT_SYSTEMS, type Units } from '@topoff/core/units';
 import { z } from 'zod';
 import type { JsonStore } from './jsonStore';
@@ -12,7 +11,6 @@ const ticks = z.record(z.string(), z.string()).default({});
 const preferencesSchema = z.object({
   reminders: z.object({ meals: on, snack: on, recovery: on, water: on }).prefault({}),
   reminderPromptDismissed: z.boolean().default(false),
-  messageAlerts: z.array(messageAlertSchema).default([]),
   packingTicks: ticks,
   shoppingTicks: ticks,
   /** A parent's or staff member's, set at their first sign-in. An athlete's are in the profile. */

@@ -14,6 +14,7 @@ import { openOutbox } from './journal/outbox';
 import { openReplica } from './journal/replica';
 import { createViews } from './journal/views';
 import { createWriter } from './journal/writer';
+import { openNotifier } from './notifier';
 import { openPreferences } from './preferences';
 import type { StoreHealth } from './storeHealth';
 import { createSync } from './sync/sync';
@@ -82,6 +83,8 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
   const actionsFor = (athleteId: string) => journalActions(writer, athleteId);
   const foreground = createForeground({ adapters, user, token, sync, queries, journals, writer });
 
+  const notifier = await openNotifier(adapters, cache, api);
+
   // Today is there on the first render, as is tomorrow, whose game shapes today's dinner.
   const today = wallClockOf(undefined, user.id, readClock(clock)).date;
   await journals.load(user.id, { from: today, to: shiftDate(today, 1) });
@@ -97,6 +100,7 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
     queries,
     catalog,
     preferences,
+    notifier,
     foreground,
 
     /** Stops all work. What is stored stays. */

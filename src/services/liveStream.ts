@@ -27,6 +27,8 @@ export function createLiveStream(
   const timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
   let connection: { close?: () => void } | null = null;
   let failures = 0;
+  // The stream opens before the app has drawn, and no sync makes up for a push. Null once heard.
+  let earlyPushes: string[] | null = [];
 
   function cancel(name: TimerName) {
     clearTimeout(timers.get(name));
@@ -88,6 +90,9 @@ export function createLiveStream(
           if (name === 'heartbeat' && ++heartbeats > 1) {
             failures = 0;
           }
+          if (name === 'push') {
+            earlyPushes?.push(data);
+          }
           listeners.forEach(listener => listener(name, data));
         }
       },
@@ -111,6 +116,10 @@ export function createLiveStream(
     on<Name extends keyof StreamEvents>(wanted: Name, handle: (event: StreamEvents[Name]) => void) {
       const listener = (name: string, data: string) => name === wanted && handle(JSON.parse(data));
       listeners.add(listener);
+      if (wanted === 'push') {
+        earlyPushes?.forEach(data => listener(wanted, data));
+        earlyPushes = null;
+      }
       return () => {
         listeners.delete(listener);
       };

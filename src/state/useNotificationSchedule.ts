@@ -1,8 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { ScheduledNotification } from '../services/adapters/notifications';
-import { createNotificationSchedule } from '../services/notificationSchedule';
-import { useAdapters, useSessions } from './DataProvider';
 import { useAccount } from './useAccount';
 import { useInbox } from './useInbox';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -14,19 +12,16 @@ const NO_MESSAGES = { items: [], upcoming: [] };
 
 /** Keeps the system's pending notifications current. `listReminders` is null until it can answer. */
 export function useNotificationSchedule(listReminders: (() => ScheduledNotification[]) | null) {
-  const adapters = useAdapters();
-  const account = useAccount();
-  const sessions = useSessions();
+  const { notifier } = useAccount();
   const onFailure = useQuietFailure();
-  const [schedule] = useState(() => createNotificationSchedule(adapters, account));
   const { permission } = useNotificationPermission();
   const { data: inbox = NO_MESSAGES, isLoading } = useInbox();
 
   useEffect(() => {
     if (!permission || !listReminders || isLoading) return;
     const update = () =>
-      schedule
-        .update(listReminders(), permission === 'granted' ? inbox : NO_MESSAGES)
+      notifier
+        .schedule(listReminders(), permission === 'granted' ? inbox : NO_MESSAGES)
         .catch(onFailure);
     const timer = setTimeout(update, SETTLE_MS);
     // Timers stop in the background, and a phone is often pocketed right after a log.
@@ -38,14 +33,5 @@ export function useNotificationSchedule(listReminders: (() => ScheduledNotificat
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [schedule, permission, listReminders, inbox, isLoading, onFailure]);
-
-  useEffect(
-    () => () => {
-      const session = sessions.store.getState();
-      if (session.status === 'signedOut' && session.reason !== 'deleted')
-        schedule.forget().catch(onFailure);
-    },
-    [sessions, schedule, onFailure],
-  );
+  }, [notifier, permission, listReminders, inbox, isLoading, onFailure]);
 }

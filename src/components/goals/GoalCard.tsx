@@ -25,25 +25,30 @@ export interface GoalView {
 
 type Props = GoalView & { goal: GoalProgress };
 
-function progressText({ goal: { metric, current }, minor, plate }: Props): string {
+function progressText({ goal: { metric, current }, plate }: Props): string {
   const { format, isNutrient } = METRICS[metric];
   if (isNutrient && plate) {
     const percent = Math.min(100, Math.floor((100 * current.value) / current.target));
     return t('goals.share', { percent: formatPercent(percent) });
   }
-  return t(isNutrient && minor ? 'goals.progressAtLeast' : 'goals.progress', {
+  return t('goals.progress', {
     value: formatNumber(current.value),
     target: format(current.target),
   });
 }
 
-function termsText({ goal: { metric, period, target, startDate, endDate }, today, plate }: Props) {
+function targetText({ goal: { metric, period, target }, minor, plate }: Props): string {
   const { format, isNutrient } = METRICS[metric];
+  if (isNutrient && plate) return t(`goals.${period}.name`);
+  const amount = t(`goals.${period}.per`, { amount: format(target) });
+  return isNutrient && minor ? t('goals.atLeast', { amount }) : amount;
+}
+
+function termsText(props: Props) {
+  const { startDate, endDate } = props.goal;
   return [
-    isNutrient && plate
-      ? t(`goals.${period}.name`)
-      : t(`goals.${period}.per`, { amount: format(target) }),
-    startDate > today && t('goals.starts', { date: formatDate(startDate, 'monthDay') }),
+    targetText(props),
+    startDate > props.today && t('goals.starts', { date: formatDate(startDate, 'monthDay') }),
     endDate && t('goals.until', { date: formatDate(endDate, 'monthDay') }),
   ]
     .filter(Boolean)

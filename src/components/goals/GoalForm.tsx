@@ -48,12 +48,7 @@ export function GoalForm({ header, form, today, guide, disabled, children }: Pro
         hint={period === 'weekly' ? t('goals.form.weekHint') : undefined}
         options={GOAL_PERIODS.map(value => ({ value, label: t(`goals.${value}.name`) }))}
       />
-      <TargetField
-        key={`${metric} ${period}`}
-        form={form}
-        suffix={t(`goals.units.${metric}`)}
-        {...guide}
-      />
+      <TargetField key={`${metric} ${period}`} form={form} metric={metric} {...guide} />
       <FieldRow>
         <FormDateField
           grow

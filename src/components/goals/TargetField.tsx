@@ -1,4 +1,4 @@
-import { GOAL_TARGET } from '@topoff/core/schemas/goal';
+import { GOAL_TARGET, type GoalMetric } from '@topoff/core/schemas/goal';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '../NumberField';
@@ -7,13 +7,21 @@ import type { GoalFormState } from './useGoalForm';
 
 interface Props {
   form: GoalFormState;
-  suffix: string;
+  metric: GoalMetric;
   hint?: string;
   suggested?: number;
 }
 
+/** So that "2,100" can only mean thousands. */
+const ENERGY = { ...GOAL_TARGET, min: 100 };
+
 /** Follows the suggestion until something is typed. */
-export function TargetField({ form: { control, resetField }, suggested = NaN, ...words }: Props) {
+export function TargetField({
+  form: { control, resetField },
+  suggested = NaN,
+  metric,
+  hint,
+}: Props) {
   const { t } = useTranslation();
   const field = useTypedBinding({ control, name: 'target' });
   const typed = useRef(false);
@@ -25,9 +33,10 @@ export function TargetField({ form: { control, resetField }, suggested = NaN, ..
   return (
     <NumberField
       {...field}
-      {...words}
+      hint={hint}
+      suffix={t(`goals.units.${metric}`)}
       label={t('goals.form.target')}
-      range={GOAL_TARGET}
+      range={metric === 'kcal' ? ENERGY : GOAL_TARGET}
       keyboardType="number-pad"
       selectTextOnFocus
       onChange={target => {

@@ -36,7 +36,7 @@ export function MessageCard({
             {isNew && <Chip color="mint" label={t('messages.inbox.new')} />}
           </Row>
           <Text variant="caption" color="secondary">
-            {t('messages.inbox.from', { role, time })}
+            {fromName ? t('messages.inbox.from', { role, time }) : time}
           </Text>
         </Stack>
       </Row>

@@ -1,3 +1,11 @@
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { Pills } from '../Pills';
 import { useToast } from '../useToast';
@@ -10,6 +18,20 @@ interface Props {
   value: Words;
   onChange(words: Words): void;
 }
+
+const ICONS = {
+  water: Droplet,
+  fuel: Zap,
+  recovery: BatteryCharging,
+  enough: Utensils,
+  log: Pencil,
+  checkIn: MessageCircle,
+  praise: Star,
+  proud: Heart,
+  luck: Star,
+  bottle: Droplet,
+  snack: Zap,
+};
 
 export function ReadyTextPills({ texts, value, onChange }: Props) {
   const { t } = useTranslation();
@@ -28,8 +50,13 @@ export function ReadyTextPills({ texts, value, onChange }: Props) {
 
   return (
     <Pills
+      scroll
       label={t('messages.compose.ready')}
-      options={texts.map(text => ({ value: text, label: t(`messages.ready.${text}.label`) }))}
+      options={texts.map(text => ({
+        value: text,
+        icon: ICONS[text],
+        label: t(`messages.ready.${text}.label`),
+      }))}
       value={chosen}
       onChange={choose}
     />

@@ -11,7 +11,7 @@ export const goals = {
   meals_one: '{{count}} meal',
   meals_other: '{{count}} meals',
   progress: '{{value}} of {{target}}',
-  progressAtLeast: '{{value}} of at least {{target}}',
+  atLeast: 'At least {{amount}}',
   share: '{{percent}} of the way',
   setBy: 'Set by {{name}}',
   starts: 'Starts {{date}}',

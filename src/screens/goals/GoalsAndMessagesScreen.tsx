@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Target from 'lucide-react-native/icons/target';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -17,6 +19,15 @@ export function GoalsAndMessagesScreen({ navigation, route }: TabProps<'GoalsAnd
   const shown = route.params?.segment ?? 'goals';
   const title = t('navigation.tabs.GoalsAndMessages');
   const openLinks = () => navigation.navigate('Links');
+
+  // The badge is what brought them here.
+  const focused = useIsFocused();
+  const showUnread = useEffectEvent(
+    () => unread > 0 && navigation.setParams({ segment: 'messages' }),
+  );
+  useEffect(() => {
+    if (focused) showUnread();
+  }, [focused]);
 
   return (
     <Screen header={<TabHeader eyebrow={t('goals.eyebrow')} title={title} />}>

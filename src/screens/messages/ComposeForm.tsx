@@ -13,8 +13,9 @@ import { covers } from '@topoff/core/staff/coverage';
 import { sharedWithParents } from '@topoff/core/staff/messages';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { AudienceField } from '../../components/audience/AudienceField';
 import { namesText } from '../../components/audience/wording';
 import { Button } from '../../components/Button';
@@ -57,6 +58,7 @@ export function ComposeForm({ header, roster, to, text }: Props) {
   const timeText = useTimeText();
   const user = useUser();
   const send = useApiMutation(sendMessage);
+  const scroll = useRef<ScrollView>(null);
   const [id] = useState(newId);
   const { control, submit, dirty, watch, setValue } = useSchemaForm({
     schema,
@@ -83,6 +85,7 @@ export function ComposeForm({ header, roster, to, text }: Props) {
   return (
     <Screen
       gap="lg"
+      scrollRef={scroll}
       header={header}
       footer={
         <Button
@@ -122,7 +125,7 @@ export function ComposeForm({ header, roster, to, text }: Props) {
         label={t('messages.compose.body')}
         max={MAX_BODY_LENGTH}
       />
-      <SendTimeField {...sendAt} />
+      <SendTimeField {...sendAt} onGrow={() => scroll.current?.scrollToEnd()} />
       <DiscardGuard dirty={dirty} />
     </Screen>
   );

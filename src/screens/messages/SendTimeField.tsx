@@ -1,9 +1,11 @@
 import { MS_PER_MINUTE, toMinute, toTime, type WallClock } from '@topoff/core/dates';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 import { DateField } from '../../components/DateField';
-import { Field } from '../../components/Field';
 import { FieldRow } from '../../components/FieldRow';
 import { Pills } from '../../components/Pills';
+import { Stack } from '../../components/Stack';
 import { TimeField } from '../../components/TimeField';
 import { useNow, useToday } from '../../state/useAthlete';
 import { useLocalTime } from '../../state/useLocalTime';
@@ -13,23 +15,31 @@ interface Props {
   value: string | null;
   onChange(value: string | null): void;
   error?: string;
+  /** The date and time, or their error, have appeared and may be out of view. */
+  onGrow(): void;
 }
 
 const HOUR_MS = 60 * MS_PER_MINUTE;
 
-export function SendTimeField({ value, onChange, error }: Props) {
+export function SendTimeField({ value, onChange, error, onGrow }: Props) {
   const { t } = useTranslation();
   const { toWallClock, toEpochMs } = useLocalTime();
   const today = useToday();
   const comingHour = new Date((Math.round(useNow() / HOUR_MS) + 1) * HOUR_MS).toISOString();
   const at = value && toWallClock(Date.parse(value));
   const moveTo = (time: WallClock) => onChange(new Date(toEpochMs(time)).toISOString());
-  const label = t('messages.compose.when');
+  const lastHeight = useRef(0);
+
+  function noteHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (value && layout.height > lastHeight.current + 1) onGrow();
+    lastHeight.current = layout.height;
+  }
 
   return (
-    <Field hideLabel label={label} error={error}>
+    <Stack onLayout={noteHeight}>
       <Pills
-        label={label}
+        label={t('messages.compose.when')}
+        error={error}
         options={[
           { value: 'now', label: t('messages.compose.now') },
           { value: 'later', label: t('messages.compose.later') },
@@ -55,6 +65,6 @@ export function SendTimeField({ value, onChange, error }: Props) {
           />
         </FieldRow>
       ) : null}
-    </Field>
+    </Stack>
   );
 }
