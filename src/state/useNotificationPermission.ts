@@ -33,8 +33,8 @@ export function useNotificationPermission() {
 export function useWatchNotificationPermission() {
   const { notifications, crashReporter } = useAdapters();
   useEffect(() => {
-    const read = () => void answerOf(notifications).read().catch(crashReporter.report);
-    read();
+    const read = () => answerOf(notifications).read().catch(crashReporter.report);
+    void read();
     const subscription = AppState.addEventListener('change', read);
     return () => subscription.remove();
   }, [notifications, crashReporter]);
