@@ -2,11 +2,13 @@ import { shiftDate, toTime } from '@topoff/core/dates';
 import { firstBasis } from '@topoff/core/journal/bases';
 import { dayOf, emptyRecord } from '@topoff/core/progress/day';
 import type { Day } from '@topoff/core/schemas/day';
+import type { PlanBasis } from '@topoff/core/schemas/profile';
 import { INTENSITIES, type Workout } from '@topoff/core/schemas/workout';
 import fc from 'fast-check';
 
 export interface SeededDay {
   birthDate: string;
+  basis: PlanBasis;
   day: Day;
 }
 
@@ -72,5 +74,9 @@ export const seededDay = fc.noBias(draws).map((draw): SeededDay => {
   });
   const record = { ...emptyRecord(date), workouts: draw.rest ? [] : workoutsOf(draw, date) };
   const stamp = { athleteId: 'athlete', computedAt: `${date}T00:00:00Z` };
-  return { birthDate, day: dayOf([basis], record, { ...stamp, gameTomorrow: draw.gameTomorrow }) };
+  return {
+    birthDate,
+    basis,
+    day: dayOf([basis], record, { ...stamp, gameTomorrow: draw.gameTomorrow }),
+  };
 });
