@@ -3,7 +3,12 @@ import { z } from 'zod';
 const attentionReasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('not_fueled'), startTime: z.string() }),
   z.object({ kind: z.literal('missed_recovery'), dueTime: z.string() }),
-  z.object({ kind: z.literal('behind_on_water'), glasses: z.number() }),
+  z.object({ kind: z.literal('behind_on_energy') }),
+  z.object({
+    kind: z.literal('behind_on_water'),
+    glasses: z.number(),
+    yesterday: z.boolean().optional(),
+  }),
   z.object({ kind: z.literal('under_target'), days: z.number() }),
 ]);
 export type AttentionReason = z.infer<typeof attentionReasonSchema>;
@@ -15,6 +20,8 @@ export const attentionSchema = z.object({
   reasons: z.array(attentionReasonSchema),
   /** What has no log today, which says nothing of what was eaten or drunk. */
   notLogged: z.array(z.enum(['food', 'drinks'])),
+  /** Meals that were due and have no log, once some food is logged and falls short without them. */
+  unloggedMeals: z.number(),
   /** The start of a demanding workout in the next three hours. */
   trainsAt: z.string().nullable(),
   expectedKcalPct: z.number(),

@@ -2,8 +2,9 @@ import { shiftDate, toMinute } from '../dates';
 import { basisOn } from '../journal/bases';
 import { planDay, type PlanStamp } from '../plan/planDay';
 import { spansOf, type DaySchedule, type PlannedWorkout } from '../plan/schedule';
-import { ATTENTION_DAYS, attentionOf, underTargetDays } from '../progress/attention';
+import { attentionOf } from '../progress/attention';
 import { NO_INTAKE, progressOf, type Intake } from '../progress/intake';
+import { LOOK_BACK_DAYS, lookBack } from '../progress/lookBack';
 import { summaryFromSums } from '../progress/summary';
 import type { DateRange } from '../schemas/day';
 import type { PlanBasis } from '../schemas/profile';
@@ -15,7 +16,7 @@ interface SummedDay extends DaySchedule {
 
 /** The dates that a digest is made from. */
 export const digestRange = (today: string): DateRange => ({
-  from: shiftDate(today, -ATTENTION_DAYS),
+  from: shiftDate(today, -LOOK_BACK_DAYS),
   to: shiftDate(today, 1),
 });
 
@@ -46,8 +47,9 @@ export function digestOf(
     plan: planDay(basisOn(bases, today), day, stamp),
     workouts: day.workouts,
     intake: day.intake,
-    underTargetDays: underTargetDays(
+    past: lookBack(
       pastDays.map(past => summaryFromSums(bases, past, past.intake)),
+      today,
     ),
     coming: comingOf(days.filter(({ date }) => date >= today)),
   };

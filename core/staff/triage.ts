@@ -8,6 +8,7 @@ export const STATES = ['needs_attention', 'not_logged', 'ok'] as const;
 export const CONCERNS = [
   'not_fueled',
   'missed_recovery',
+  'behind_on_energy',
   'behind_on_water',
   'under_target',
   'trains_unlogged',

@@ -19,6 +19,7 @@ export const PARENT_TEXTS = ['proud', 'luck', 'bottle', 'snack'] as const;
 export const TEXT_ABOUT: Record<Focus, ReadyText> = {
   not_fueled: 'fuel',
   missed_recovery: 'recovery',
+  behind_on_energy: 'enough',
   behind_on_water: 'water',
   under_target: 'enough',
   trains_unlogged: 'fuel',

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Droplet from 'lucide-react-native/icons/droplet';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { t } from '../../i18n/i18n';
 import type { ColorName } from '../../theme/tokens';
 import { Icon, type IconShape } from '../icons/Icon';
@@ -21,6 +22,7 @@ interface Props {
 const ICONS = {
   not_fueled: SLOT_ICONS.snack,
   missed_recovery: SLOT_ICONS.recovery,
+  behind_on_energy: Utensils,
   behind_on_water: Droplet,
   under_target: TrendingDown,
 };
@@ -38,10 +40,10 @@ function Line({ icon, color, text }: { icon: IconShape; color: ColorName; text: 
 
 /** Why an athlete needs a word, and, in a neutral tone, what they haven't logged. */
 export function ReasonLines({ attention, reassure }: Props) {
-  if (attention.state === 'ok') {
+  const unlogged = unloggedText(attention);
+  if (attention.state === 'ok' && !unlogged) {
     return reassure && <Line icon={CircleCheck} color="mint" text={t('roster.groups.ok')} />;
   }
-  const unlogged = unloggedText(attention);
   return (
     <Stack gap="none">
       {attention.reasons.map(reason => (

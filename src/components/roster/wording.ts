@@ -19,15 +19,28 @@ export function reasonText(reason: AttentionReason): string {
       return t('roster.reasons.not_fueled', { time: formatTime(reason.startTime) });
     case 'missed_recovery':
       return t('roster.reasons.missed_recovery', { time: formatTime(reason.dueTime) });
+    case 'behind_on_energy':
+      return t('roster.reasons.behind_on_energy');
     case 'behind_on_water':
-      return t('roster.reasons.behind_on_water', { glasses: formatGlasses(reason.glasses) });
+      return t(`roster.reasons.${reason.yesterday ? 'shortYesterday' : reason.kind}`, {
+        glasses: formatGlasses(reason.glasses),
+      });
     case 'under_target':
       return t('roster.reasons.under_target', { days: reason.days });
   }
 }
 
-export function unloggedText({ notLogged, trainsAt }: Attention): string | null {
+export function unloggedText({
+  state,
+  notLogged,
+  unloggedMeals,
+  trainsAt,
+}: Attention): string | null {
   const [first, second] = notLogged;
+  if (state === 'ok') return second ? t('roster.unlogged.notDue') : null;
+  if (unloggedMeals > 0) {
+    return t(`roster.unlogged.${first ? 'mealsOrDrinks' : 'meals'}`, { count: unloggedMeals });
+  }
   if (!first) return null;
   const unlogged = t(`roster.unlogged.${second ? 'both' : first}`);
   return trainsAt && first === 'food'

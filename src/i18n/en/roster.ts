@@ -17,6 +17,7 @@ export const roster = {
   concerns: {
     not_fueled: 'Behind before training',
     missed_recovery: 'Missed recovery',
+    behind_on_energy: 'Behind on energy',
     behind_on_water: 'Behind on water',
     under_target: 'Under target for days',
     trains_unlogged: 'Trains soon, no log',
@@ -25,13 +26,20 @@ export const roster = {
   reasons: {
     not_fueled: "Trains at {{time}} and hasn't fueled",
     missed_recovery: 'Missed the {{time}} recovery meal',
+    behind_on_energy: 'Meals so far are well under the plan',
     behind_on_water: '{{glasses}} behind on water',
+    shortYesterday: '{{glasses}} short on water yesterday',
     under_target: 'Well under target on {{days}} fully logged days',
   },
   unlogged: {
     both: 'Has not logged today',
     food: 'Has not logged food',
     drinks: 'Has not logged drinks',
+    meals_one: 'Has not logged {{count}} meal',
+    meals_other: 'Has not logged {{count}} meals',
+    mealsOrDrinks_one: 'Has not logged {{count}} meal or any drinks',
+    mealsOrDrinks_other: 'Has not logged {{count}} meals or any drinks',
+    notDue: 'Nothing to log yet',
     beforeTraining: '{{unlogged}} · Trains at {{time}}',
   },
   locked: 'Waiting for parent link',
