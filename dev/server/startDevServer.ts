@@ -10,13 +10,13 @@ import { openPostgresStore } from '../../server/src/db/postgresStore';
 import { sendError } from '../../server/src/http/errors';
 import { createLogger } from '../../server/src/logger';
 import { createSmtpMailer } from '../../server/src/mail/smtpMailer';
+import { mountDemoRoutes } from '../demo/demoRoutes';
 import { loadDemoData } from '../demo/loadDemoData';
 import { createMemoryStore } from '../memory/memoryStore';
 import { createDevClock } from './devClock';
 import { createFaultSwitches, faultsSchema } from './faults';
 import { purchaseSchema } from './receipts';
 import { startLoopbackSmtp } from './loopbackSmtp';
-import { createRouteCaller } from './routeCaller';
 import { createStandInPorts } from './standInPorts';
 
 export interface DevServerOptions {
@@ -49,7 +49,7 @@ export async function startDevServer({
   const mailer = createSmtpMailer(smtp.url);
   const { app, context } = await buildApp({ ...ports, mailer }, { limitFactor });
   await app.ready();
-  const accounts = demoData ? await loadDemoData(createRouteCaller(app), context) : [];
+  if (demoData) await loadDemoData(context);
 
   const serveApi = switches.wrap(app.routing);
   const dev = fastify({
@@ -60,7 +60,7 @@ export async function startDevServer({
       ),
   });
   dev.setErrorHandler(sendError);
-  dev.get('/dev/accounts', async () => ({ items: accounts }));
+  mountDemoRoutes(dev, context);
   dev.get('/dev/mail', async () => ({ items: ports.mailer.received }));
   dev.get('/dev/faults', async () => switches.faults);
   dev.put('/dev/faults', async ({ body }) => {

@@ -2,10 +2,12 @@ import type { ProfileInput } from '@topoff/core/schemas/profile';
 
 const words = (text: string) => text.split(' ');
 
-// Their lengths share no factor, so the first 1,147 names all differ.
+// First names alternate between women's and men's.
+// The lists' lengths share no factor, so the first 1,480 names all differ.
 const FIRST_NAMES = words(
   'Amara Ben Chloé Dev Elena Finn Grace Hiro Imani José Keira Liam Mei Noah Olivia Pablo Quinn ' +
-    'Ravi Sofia Theo Uma Victor Willa Xavier Yara Zane Ana Caleb Dara Eli Farah',
+    'Ravi Sofia Theo Uma Victor Willa Xavier Yara Zane Ana Caleb Dara Eli Farah Gabe Hana Isaac ' +
+    'Jade Kofi Lena Mateo Nora Owen',
 );
 const LAST_NAMES = words(
   'Abbott Baker Chen Diaz Eriksen Foster García Haddad Ito Jensen Kim López Mensah Novak ' +
@@ -27,10 +29,20 @@ const TEAMS = [
 ];
 
 /** The shares of the plan that an athlete eats and drinks. Null is not logging it. */
-interface Habit {
+export interface Habit {
   eats: number | null;
   drinks: number | null;
   skipsLunch?: boolean;
+  skipsRecovery?: boolean;
+  /** Eats what the app suggests, rather than any meal of the right size. */
+  followsMenu?: boolean;
+  /** The odds that a meal is everyday food instead. */
+  strays?: number;
+  /** The odds that a meal goes unlogged, and that a whole day before yesterday does. */
+  lapses?: number;
+  daysOff?: number;
+  /** What they log drinks by. A bottle if left out. */
+  pourMl?: number;
 }
 
 const HABITS: Habit[] = [
@@ -53,16 +65,21 @@ export function teamNumber(index: number) {
   return { ...team, name: round === 0 ? team.sport : `${team.sport} ${round + 1}` };
 }
 
+export const personNumber = (index: number) => ({
+  displayName: `${inTurn(FIRST_NAMES, index)} ${inTurn(LAST_NAMES, index)}`,
+  sex: inTurn(['f', 'm'] as const, index),
+});
+
 /** The same college athlete for the same number, every time. */
 export function athleteNumber(index: number, year: number) {
+  const { displayName, sex } = personNumber(index);
   const body = {
     birthDate: `${year - 19 - (index % 4)}-01-15`,
-    sex: index % 2 === 0 ? 'f' : 'm',
+    sex,
     heightCm: 162 + (index % 28),
     weightKg: 56 + (index % 28),
     level: 'competitive',
     wakeTime: '07:00',
   } satisfies Partial<ProfileInput>;
-  const displayName = `${inTurn(FIRST_NAMES, index)} ${inTurn(LAST_NAMES, index)}`;
   return { index, displayName, body, habit: inTurn(HABITS, index) };
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { devApi, type DemoAccount } from './devApi';
+import type { DemoAccount } from '../../demo/accounts';
+import { devApi } from './devApi';
 import { Panel } from './Panel';
 import type { SimulatedPhone } from './useSimulatedPhone';
 

@@ -1,14 +1,6 @@
-import { signIn } from '@topoff/core/api/auth';
-import type { Role, Session } from '@topoff/core/schemas/user';
+import type { Session } from '@topoff/core/schemas/user';
+import type { DemoAccount } from '../../demo/accounts';
 import type { Faults } from '../../server/faults';
-
-export interface DemoAccount {
-  label: string;
-  description: string;
-  role: Role;
-  email: string;
-  password: string;
-}
 
 interface Mail {
   to: string;
@@ -31,6 +23,5 @@ export const devApi = {
   mail: () => call<{ items: Mail[] }>('GET', '/dev/mail'),
   faults: () => call<Faults>('GET', '/dev/faults'),
   setFaults: (faults: Faults) => call<Faults>('PUT', '/dev/faults', faults),
-  signIn: ({ email, password }: DemoAccount) =>
-    call<Session>(signIn.method, signIn.path, { email, password }),
+  signIn: ({ id }: DemoAccount) => call<Session>('POST', `/dev/accounts/${id}/session`),
 };
