@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
-import { colors, radius, tint, type ColorName } from '../theme/tokens';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { colors, motion, tint, type ColorName } from '../theme/tokens';
 import { clampProgress, progressProps } from './progressProps';
-import { Stack } from './Stack';
 
 interface Props {
   /** 1 is the target. */
@@ -13,47 +17,59 @@ interface Props {
   label: string;
   valueText?: string;
   color?: ColorName;
-  size?: number;
-  thickness?: number;
   /** Drawn in the middle. */
   children?: ReactNode;
 }
 
-export function Ring({
-  progress,
-  label,
-  valueText,
-  color = 'mint',
-  size = 62,
-  thickness = 5,
-  children,
-}: Props) {
-  const still = useReducedMotion();
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+const SIZE = 62;
+const THICKNESS = 5;
+const RADIUS = (SIZE - THICKNESS) / 2;
+const LENGTH = 2 * Math.PI * RADIUS;
+const halfTurn = (down: number) => `a${RADIUS} ${RADIUS} 0 0 1 0 ${2 * RADIUS * down}`;
+const CLOCKWISE_FROM_TOP = `M${SIZE / 2} ${THICKNESS / 2}${halfTurn(1)}${halfTurn(-1)}`;
+
+// Follows a shared value, so that it fills without a render.
+const Arc = memo(function ({ share, color }: { share: SharedValue<number>; color: ColorName }) {
+  const filled = useAnimatedProps(() => ({
+    strokeDashoffset: LENGTH * (1 - share.get()),
+    // An empty arc's round caps would leave a dot.
+    strokeOpacity: share.get() > 0 ? 1 : 0,
+  }));
   return (
-    <View {...progressProps(label, progress, valueText)} style={{ width: size, height: size }}>
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.track,
-          { borderWidth: thickness, backgroundColor: tint(color, 0.06) },
-        ]}
+    <Svg width={SIZE} height={SIZE}>
+      <Path
+        d={CLOCKWISE_FROM_TOP}
+        fill={tint(color, 0.06)}
+        stroke={colors.track}
+        strokeWidth={THICKNESS}
       />
-      <Circle
-        progress={clampProgress(progress)}
-        animated={!still}
-        size={size}
-        thickness={thickness}
-        borderWidth={0}
-        color={colors[color]}
-        strokeCap={progress > 0 ? 'round' : 'butt'}
+      <AnimatedPath
+        d={CLOCKWISE_FROM_TOP}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={THICKNESS}
+        strokeLinecap="round"
+        strokeDasharray={[LENGTH, LENGTH]}
+        animatedProps={filled}
       />
-      <Stack aria-hidden gap="none" align="center" justify="center" style={StyleSheet.absoluteFill}>
+    </Svg>
+  );
+});
+
+export function Ring({ progress, label, valueText, color = 'mint', children }: Props) {
+  const reached = clampProgress(progress);
+  const share = useSharedValue(reached);
+  useEffect(() => share.set(withTiming(reached, { duration: motion.ring })), [share, reached]);
+  return (
+    <View {...progressProps(label, progress, valueText)}>
+      <Arc share={share} color={color} />
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.middle]}>
         {children}
-      </Stack>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { borderRadius: radius.round, borderColor: colors.track },
-});
+const styles = StyleSheet.create({ middle: { alignItems: 'center', justifyContent: 'center' } });

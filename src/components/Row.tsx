@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { space, type SpaceName } from '../theme/tokens';
-import { Stack, type StackProps } from './Stack';
+import { View } from 'react-native';
+import type { SpaceName } from '../theme/tokens';
+import { aligned, columnGaps, flow, justified, rowGaps } from './flexStyles';
+import type { StackProps } from './Stack';
 
 interface Props extends StackProps {
   wrap?: boolean;
@@ -8,18 +9,29 @@ interface Props extends StackProps {
   lineGap?: SpaceName;
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, lineGap = gap, style, ...rest }: Props) {
+export function Row({
+  gap = 'sm',
+  lineGap = gap,
+  align = 'center',
+  justify,
+  grow,
+  wrap,
+  style,
+  ...rest
+}: Props) {
   return (
-    <Stack
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && [styles.wrap, { rowGap: space[lineGap] }], style]}
+    <View
+      style={[
+        flow.row,
+        columnGaps[gap],
+        rowGaps[lineGap],
+        aligned[align],
+        justify && justified[justify],
+        grow && flow.grow,
+        wrap && flow.wrap,
+        style,
+      ]}
       {...rest}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
-});

@@ -1,10 +1,11 @@
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
-import { space, type SpaceName } from '../theme/tokens';
+import { View, type ViewProps } from 'react-native';
+import type { SpaceName } from '../theme/tokens';
+import { aligned, flow, justified, rowGaps } from './flexStyles';
 
 export interface StackProps extends ViewProps {
   gap?: SpaceName;
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof aligned;
+  justify?: keyof typeof justified;
   /** Takes the free space of its parent. */
   grow?: boolean;
 }
@@ -13,13 +14,13 @@ export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: Stac
   return (
     <View
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
-        grow && styles.grow,
+        rowGaps[gap],
+        align && aligned[align],
+        justify && justified[justify],
+        grow && flow.grow,
         style,
       ]}
       {...rest}
     />
   );
 }
-
-const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { stylesFor } from '../theme/stylesFor';
 import { colors, type ColorName } from '../theme/tokens';
 import { CAPPED_SCALE, LARGEST_FONT, typography, type TextVariant } from '../theme/typography';
 
@@ -11,6 +12,9 @@ interface Props extends TextProps {
   /** Grows only a little with the phone's text size: for a ring, a calendar cell or a tab. */
   capped?: boolean;
 }
+
+const variants = StyleSheet.create(typography);
+const inks = stylesFor(colors, color => ({ color }));
 
 export function Text({
   variant = 'body',
@@ -27,8 +31,9 @@ export function Text({
       testID={capped ? 'capped-text' : undefined}
       style={[
         styles.text,
-        typography[variant],
-        { color: colors[color], textAlign: align },
+        variants[variant],
+        inks[color],
+        align && styles[align],
         grow && styles.grow,
         style,
       ]}
@@ -40,4 +45,7 @@ export function Text({
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
   grow: { flex: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

@@ -1,4 +1,5 @@
 import { nutrientsSchema, type Nutrients } from '@topoff/core/nutrients';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
 import { nutrientColors } from '../../theme/tokens';
@@ -15,6 +16,31 @@ interface Props {
 }
 
 const NUTRIENTS = nutrientsSchema.keyof().options;
+
+interface CaptionProps {
+  name: string;
+  target: string;
+  atLeast: boolean;
+}
+
+const Caption = memo(function ({ name, target, atLeast }: CaptionProps) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="none" align="center" aria-hidden>
+      <Text variant="captionStrong" capped>
+        {name}
+      </Text>
+      {atLeast && (
+        <Text variant="small" color="secondary" capped>
+          {t('today.targets.atLeast')}
+        </Text>
+      )}
+      <Text variant="small" color="secondary" align="center" capped>
+        {atLeast ? target : t('today.targets.of', { target })}
+      </Text>
+    </Stack>
+  );
+});
 
 export function Rings({ targets, eaten, atLeast }: Props) {
   const { t } = useTranslation();
@@ -38,19 +64,7 @@ export function Rings({ targets, eaten, atLeast }: Props) {
                 {amounts.eaten}
               </Text>
             </Ring>
-            <Stack gap="none" align="center" aria-hidden>
-              <Text variant="captionStrong" capped>
-                {name}
-              </Text>
-              {atLeast && (
-                <Text variant="small" color="secondary" capped>
-                  {t('today.targets.atLeast')}
-                </Text>
-              )}
-              <Text variant="small" color="secondary" align="center" capped>
-                {atLeast ? amounts.target : t('today.targets.of', amounts)}
-              </Text>
-            </Stack>
+            <Caption name={name} target={amounts.target} atLeast={atLeast} />
           </Stack>
         );
       })}
