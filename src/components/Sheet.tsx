@@ -3,14 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, motion, radius, size, space } from '../theme/tokens';
+import { colors, radius, size, space } from '../theme/tokens';
 import { DiscardPrompt } from './DiscardPrompt';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { SheetGrip } from './SheetGrip';
+import { SheetModal } from './SheetModal';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastHost';
@@ -45,8 +44,6 @@ export function Sheet({
 }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  // The library takes 0 to mean its own default.
-  const duration = useReducedMotion() ? 1 : motion.sheet;
   const { shown, closing, endTurn } = useSheetTurn(visible);
   const [asking, setAsking] = useState(false);
   if (!shown && !closing) return null;
@@ -59,22 +56,15 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      isVisible={shown}
-      aria-label={title}
-      onBackButtonPress={requestClose}
-      onModalHide={() => {
+    <SheetModal
+      shown={shown}
+      label={title}
+      onBack={requestClose}
+      onHidden={() => {
         setAsking(false);
         endTurn();
         onClosed?.();
       }}
-      customBackdrop={<View style={styles.scrim} />}
-      backdropOpacity={0.55}
-      animationInTiming={duration}
-      animationOutTiming={duration}
-      backdropTransitionInTiming={duration}
-      backdropTransitionOutTiming={duration}
-      style={styles.modal}
     >
       <GestureHandlerRootView style={[styles.fill, !visible && styles.leaving]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -123,13 +113,11 @@ export function Sheet({
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
   leaving: { pointerEvents: 'box-only' },
   grow: { flexGrow: 1 },

@@ -1,4 +1,5 @@
 import { useEffect, useId, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 const useClosing = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -20,8 +21,11 @@ export function useSheetTurn(visible: boolean) {
 
   // Reads the store afresh: a sibling may have begun to close in this same commit.
   useEffect(() => {
-    if (visible && useClosing.getState().ids.length === 0) setShown(true);
-  }, [visible, waiting]);
+    if (!visible || shown || useClosing.getState().ids.length > 0) return;
+    // A sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    setShown(true);
+  }, [visible, shown, waiting]);
 
   useEffect(() => () => release(id), [id]);
 

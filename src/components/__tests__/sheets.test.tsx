@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Refusal } from '@topoff/core/refusal';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { z } from 'zod';
 import { renderUi, tap, wait } from '../../test-utils/renderUi';
 import { Button } from '../Button';
@@ -27,6 +27,13 @@ test('a sheet with unsaved changes asks before it closes', async () => {
   await tap('Close');
   await tap('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet puts away the keyboard that would cover it, once', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  renderUi(<Sheet visible title="Note" />);
+  await wait(500);
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('a sheet opens only once the one before it has gone', async () => {
