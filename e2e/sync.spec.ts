@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { signOutEverywhere } from '@topoff/core/api/account';
 import { signIn, signOut } from '@topoff/core/api/auth';
-
 import { deleteWorkout } from '@topoff/core/api/workouts';
 import { PASSWORD, type Api, type Person } from './support/api';
 import { checkScreen } from './support/checkScreen';
@@ -35,9 +34,9 @@ async function expireSession(api: Api, person: Person): Promise<Person> {
   return { ...person, token };
 }
 
-/** Overwrites every stored value whose key ends like this. */
-function garble(phone: Phone, keyEnd: string) {
-  return phone.page.evaluate(async end => {
+/** Overwrites every stored value whose key has this in it. */
+function garble(phone: Phone, keyPart: string) {
+  return phone.page.evaluate(async part => {
     const result = <T>(request: IDBRequest<T>) =>
       new Promise<T>(resolve => (request.onsuccess = () => resolve(request.result)));
     for (const { name } of await indexedDB.databases()) {
@@ -45,11 +44,11 @@ function garble(phone: Phone, keyEnd: string) {
       for (const table of db.objectStoreNames) {
         const store = db.transaction(table, 'readwrite').objectStore(table);
         for (const key of await result(store.getAllKeys())) {
-          if (String(key).endsWith(end)) await result(store.put('{"torn', key));
+          if (String(key).includes(part)) await result(store.put('{"torn', key));
         }
       }
     }
-  }, keyEnd);
+  }, keyPart);
 }
 
 test('check 9: two drinks logged offline outlast a restart and sync once', async ({
@@ -220,4 +219,44 @@ test('a full store says so and loses nothing; a damaged one refills', async ({
   await expect.poll(journal.waterMl).toEqual([500, 250]);
   await phone.tap('Got it');
   await expect(phone.text('Some data on this phone was damaged')).toBeHidden();
+});
+
+test('a queued drink that was damaged is reported until the athlete has seen it', async ({
+  api,
+  openPhone,
+}) => {
+  const phone = await openPhone(await api.athlete());
+  await drinkOffline(phone, 1);
+  await garble(phone, 'outbox/');
+  await phone.restart();
+  await expect(phone.text('A change was lost')).toBeVisible();
+  await checkScreen(phone.page, 'today-lost-write');
+
+  await phone.tap('Got it');
+  await drinkOffline(phone, 1);
+  await phone.restart();
+  await expectGlasses(phone, 1);
+  await expect(phone.text('A change was lost')).toBeHidden();
+});
+
+test("a log is marked on a stalled network, and under the browser's own offline mode", async ({
+  api,
+  openPhone,
+  consoleErrors,
+}) => {
+  consoleErrors.allow(/ERR_INTERNET_DISCONNECTED/);
+  const maya = await api.athlete();
+  const phone = await openPhone(maya);
+  let posts = 0;
+  await phone.page.route('**/food-logs', route => ++posts > 1 && route.continue());
+  await phone.tap('Log it');
+  await expect(phone.text('Not synced yet')).toBeVisible();
+  await expect(phone.text(/^Offline/)).toBeHidden();
+
+  await phone.page.context().setOffline(true);
+  await phone.tap(GLASS);
+  await expect(phone.text(/^Offline · \d changes waiting/)).toBeVisible();
+  await phone.page.context().setOffline(false);
+  await expect(phone.text(/Not synced yet|^Offline/)).toHaveCount(0);
+  await expect.poll(journalOf(api, maya).waterMl).toEqual([250]);
 });

@@ -4,6 +4,7 @@ import { Icon, type IconShape } from './icons/Icon';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useLasting } from './useLasting';
 import { DOUBLE_TAP_MS, useSinglePress } from './useSinglePress';
 
 const INKS = {
@@ -12,6 +13,9 @@ const INKS = {
   danger: 'danger',
   quiet: 'mint',
 } as const satisfies Record<string, ColorName>;
+
+/** A save on the phone is over sooner, and needs no spinner. */
+const NOTICEABLE_MS = 150;
 
 interface Props {
   label: string;
@@ -46,6 +50,7 @@ export function Button({
 }: Props) {
   const { press, running, resting } = useSinglePress(onPress, repeatable ? 0 : DOUBLE_TAP_MS);
   const waiting = busy || (running && !repeatable);
+  const spinning = useLasting(waiting, NOTICEABLE_MS);
   const ink = INKS[variant];
   return (
     <Tappable
@@ -61,13 +66,13 @@ export function Button({
       ]}
       {...rest}
     >
-      <Row gap={small ? 'xs' : 'sm'} justify="center" style={waiting && styles.hidden}>
+      <Row gap={small ? 'xs' : 'sm'} justify="center" style={spinning && styles.hidden}>
         {icon && <Icon icon={icon} color={ink} size={small ? 16 : 18} bold />}
         <Text variant={small ? 'captionStrong' : 'button'} color={ink} align="center">
           {label}
         </Text>
       </Row>
-      {waiting && (
+      {spinning && (
         <ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} />
       )}
     </Tappable>

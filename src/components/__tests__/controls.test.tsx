@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderUi, tap } from '../../test-utils/renderUi';
+import { ActivityIndicator } from 'react-native';
+import { renderUi, tap, wait } from '../../test-utils/renderUi';
 import { Button } from '../Button';
 import { ErrorState } from '../ErrorState';
 import { ProgressBar } from '../ProgressBar';
@@ -26,6 +27,9 @@ test('a button is busy, and takes no tap, until its work is done', async () => {
   await tap('Send');
   expect(screen.getByRole('button')).toBeBusy();
   expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
+  await wait(200);
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).not.toBeNull();
 });
 
 test('a repeatable button counts every tap', async () => {

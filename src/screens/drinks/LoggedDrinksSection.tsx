@@ -2,6 +2,7 @@ import { intakeOf } from '@topoff/core/progress/intake';
 import type { DrinkLog } from '@topoff/core/schemas/logs';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import { useTranslation } from 'react-i18next';
+import { DishPicture } from '../../components/dishes/DishPicture';
 import { drinkRow } from '../../components/drinks/drinkRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Stack';
@@ -14,7 +15,7 @@ import { formatVolume } from '../../i18n/formatAmounts';
 import { useWallClock } from '../../state/useAthlete';
 import { useJournalActions } from '../../state/useJournal';
 import { useUnits } from '../../state/usePreferences';
-import { useUnsyncedIds } from '../../state/useSyncStatus';
+import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 import type { AthleteDay } from '../today/LoadedDay';
 import { EditDrinkSheet } from './EditDrinkSheet';
 
@@ -22,7 +23,7 @@ export function LoggedDrinksSection({ athlete, day }: AthleteDay) {
   const { t } = useTranslation();
   const { utcOffsetMin } = useWallClock(athlete.userId);
   const { deleteDrinkLog } = useJournalActions(athlete.userId);
-  const unsyncedIds = useUnsyncedIds();
+  const unsyncedIds = useUnsyncedMarks();
   const units = useUnits();
   const toast = useToast();
   const editing = useSheet<DrinkLog>();
@@ -39,7 +40,7 @@ export function LoggedDrinksSection({ athlete, day }: AthleteDay) {
       <SwipeRow
         key={log.id}
         {...words}
-        color="water"
+        leading={<DishPicture name={log.name} />}
         onPress={() => editing.open(log)}
         deleteLabel={t('drinks.delete', { name: log.name, volume: words.value })}
         onDelete={() => remove(log)}

@@ -22,13 +22,13 @@ import { useToast } from '../../components/useToast';
 import { newId } from '../../services/newId';
 import { useJournalActions } from '../../state/useJournal';
 import { useUnits } from '../../state/usePreferences';
-import { useUnsyncedIds } from '../../state/useSyncStatus';
+import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 import { useSaveFood } from '../myFoods/useSaveFood';
 import type { OpenMeal } from './openMeal';
 
 function Marks({ log }: { log: FoodLog }) {
   const { t } = useTranslation();
-  const unsynced = useUnsyncedIds().has(log.id);
+  const unsynced = useUnsyncedMarks().has(log.id);
   const units = useUnits();
   const waterMl = waterIn(log);
   // Nobody else may log for an athlete.

@@ -26,7 +26,7 @@ import { useAthlete } from '../../state/useAthlete';
 import { useCatalog } from '../../state/useCatalog';
 import { useJournalActions, useSavedFoods } from '../../state/useJournal';
 import { useShowsPlate } from '../../state/useShowsPlate';
-import { useUnsyncedIds } from '../../state/useSyncStatus';
+import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 import { SyncNotices } from '../sync/SyncNotices';
 import { useSaveFood } from './useSaveFood';
 
@@ -43,7 +43,7 @@ const KINDS = ['meal', 'food'] as const;
 function SavedList({ athlete, catalog, plate, onEdit, onDelete }: ListProps) {
   const { t } = useTranslation();
   const savedFoods = useSavedFoods(athlete.userId);
-  const unsynced = useUnsyncedIds();
+  const unsynced = useUnsyncedMarks();
 
   function rowOf(saved: SavedFood) {
     const pantry = { catalog, savedFoods };

@@ -12,7 +12,7 @@ import { useUser } from '../../state/useAccount';
 import { useApiQuery } from '../../state/useApi';
 import { useToday } from '../../state/useAthlete';
 import { useJournalActions } from '../../state/useJournal';
-import { useUnsyncedIds } from '../../state/useSyncStatus';
+import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 
 interface Props {
   athleteId: string;
@@ -24,7 +24,7 @@ export function DayWorkoutsSection({ athleteId, workouts, editable }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday(athleteId);
-  const unsynced = useUnsyncedIds();
+  const unsynced = useUnsyncedMarks();
   const { deleteWorkout } = useJournalActions(athleteId);
   const myTeams = useApiQuery(listTeams, undefined, { enabled: isStaff(useUser().role) }).data;
   const { subject: doomed, ...deletion } = useSheet<Workout>();

@@ -3,7 +3,7 @@ import { daysBetween, MINUTES_PER_DAY } from '@topoff/core/dates';
 import { useCallback } from 'react';
 import { Timeline } from '../../components/today/Timeline';
 import { useWallClock } from '../../state/useAthlete';
-import { useUnsyncedIds } from '../../state/useSyncStatus';
+import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 import { useMenu } from '../meals/useMenu';
 import type { AthleteDay } from './LoadedDay';
 
@@ -27,7 +27,7 @@ export function TimelineSection({ athlete, day, plate = false, readOnly }: Props
       menu={useMenu(athlete, day)}
       minute={daysBetween(date, now.date) * MINUTES_PER_DAY + now.minute}
       plate={plate}
-      unsyncedIds={useUnsyncedIds()}
+      unsyncedIds={useUnsyncedMarks()}
       onOpenMeal={openMeal}
     />
   );
