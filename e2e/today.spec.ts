@@ -90,6 +90,7 @@ test('a training day says why each meal is where it is, and when to drink', asyn
   await journalOf(api, maya).drink('water', 500);
   const phone = await openPhone(maya, { viewport: SAFE_AREA });
   await logNext(phone, 'Breakfast');
+  await expect(phone.text(/^Breakfast logged/)).toBeVisible();
   await clock.set(`${TODAY}T14:40-05:00`);
 
   await expect(phone.text('Training day plan')).toBeVisible();

@@ -87,6 +87,20 @@ export type Beverage = z.infer<typeof beverageSchema>;
 /** Every catalog has this beverage, which the quick-add buttons log. */
 export const WATER_ID = 'water';
 
+/** What they log on a phone that has no catalog yet. */
+export const PLAIN_WATER: Beverage = {
+  id: WATER_ID,
+  name: 'Water',
+  otherNames: [],
+  waterPct: 100,
+  kcalPer100ml: 0,
+  carbGPer100ml: 0,
+  proteinGPer100ml: 0,
+  fatGPer100ml: 0,
+  contains: [],
+  caffeinated: false,
+};
+
 export const catalogSchema = z.object({
   /** Changes whenever the content does. */
   version: z.string(),

@@ -1,4 +1,10 @@
-import { test as base, expect, type BrowserContext, type ViewportSize } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Page,
+  type ViewportSize,
+} from '@playwright/test';
 import { FIRST_PHONE, settingKey } from '../../dev/standIns/phoneSettings';
 import type { NotificationPermission } from '../../src/services/adapters/notifications';
 import { createApi, NO_FAULTS, type Api, type Person } from './api';
@@ -17,6 +23,8 @@ interface PhoneOptions {
   notifications?: NotificationPermission;
   twelveHour?: boolean;
   path?: string;
+  /** Runs before the app starts, such as to intercept its first requests. */
+  prepare?(page: Page): Promise<unknown>;
 }
 
 interface Fixtures {
@@ -64,7 +72,13 @@ export const test = base.extend<Fixtures, { demoData: boolean; backend: Backend 
     await provide(
       async (
         person,
-        { notifications = 'unasked', twelveHour, path = `/?phone=${FIRST_PHONE}`, ...device } = {},
+        {
+          notifications = 'unasked',
+          twelveHour,
+          prepare,
+          path = `/?phone=${FIRST_PHONE}`,
+          ...device
+        } = {},
       ) => {
         const localStorage = [
           { name: settingKey(FIRST_PHONE, 'permission'), value: notifications },
@@ -80,6 +94,7 @@ export const test = base.extend<Fixtures, { demoData: boolean; backend: Backend 
         consoleErrors.watch(context);
         await clock.join(context);
         const page = await context.newPage();
+        await prepare?.(page);
         await page.goto(backend.previewUrl + path);
         return new Phone(page);
       },

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../../i18n/formatAmounts';
+import { DishPicture } from '../dishes/DishPicture';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../icons/Icon';
 import { ProblemChips } from '../meals/ProblemChips';
@@ -30,6 +31,7 @@ export function BeverageList({ shelves, onChoose }: Props) {
     const noteCaffeine = beverage.caffeinated && !problems.some(({ kind }) => kind === 'caffeine');
     return (
       <Tappable key={beverage.id} onPress={() => onChoose(choice)} style={rowStyles.row}>
+        <DishPicture name={beverage.name} />
         <RowText
           title={beverage.name}
           subtitle={noteCaffeine ? t('meals.problems.caffeine') : undefined}

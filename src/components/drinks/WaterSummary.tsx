@@ -29,21 +29,23 @@ export function WaterSummary({ targets, drunkMl, pace, over, detail, large, acti
   const toGo = glassesRemaining > 0 && !over;
   return (
     <Row gap={large ? 'lg' : 'md'}>
-      <WaterCup progress={drunkMl / (targets.waterGlasses * GLASS_ML)} height={large ? 84 : 54} />
+      <WaterCup progress={drunkMl / (targets.waterGlasses * GLASS_ML)} height={large ? 84 : 58} />
       <Row grow wrap justify="space-between">
         <Stack gap="none" accessible style={styles.words}>
           <Text variant={large ? 'value' : 'subheading'}>
             {t('drinks.count', { drunk: glassesDrunk, goal: targets.waterGlasses })}
           </Text>
-          <Text variant="caption" color="soft">
-            {toGo && t('drinks.toGo', { count: glassesRemaining })}
-            {toGo && status && ' · '}
-            {status && (
-              <Text variant="captionStrong" color={status === 'behind' ? 'warning' : 'mint'}>
-                {t(`drinks.paces.${status}`)}
-              </Text>
-            )}
-          </Text>
+          {(toGo || status) && (
+            <Text variant="caption" color="soft">
+              {toGo && t('drinks.toGo', { count: glassesRemaining })}
+              {toGo && status && ' · '}
+              {status && (
+                <Text variant="captionStrong" color={status === 'behind' ? 'warning' : 'mint'}>
+                  {t(`drinks.paces.${status}`)}
+                </Text>
+              )}
+            </Text>
+          )}
           {detail ? (
             <Text variant="caption" color="secondary">
               {detail}

@@ -2,10 +2,12 @@ import type { MenuSlot } from '@topoff/core/food/menu';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatServings } from '../../i18n/formatAmounts';
 import { formatDuration, formatTime } from '../../i18n/formatDates';
+import { CAPPED_SCALE } from '../../theme/typography';
 import { Button } from '../Button';
+import { DishPicture } from '../dishes/DishPicture';
 import { IconButton } from '../IconButton';
 import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
@@ -52,6 +54,7 @@ function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
 
 export function NextMealCard({ slot, minutesUntil, assignedBy, actions }: Props) {
   const { t } = useTranslation();
+  const roomForPicture = useWindowDimensions().fontScale <= CAPPED_SCALE;
   const { target, withheld } = slot;
   const [main, ...sides] = slot.helpings;
   const pickedBy = assignedBy
@@ -66,7 +69,7 @@ export function NextMealCard({ slot, minutesUntil, assignedBy, actions }: Props)
   return (
     <LeadCard testID="lead-card">
       <TapArea onPress={actions?.open}>
-        <Stack gap="xs">
+        <Stack gap="sm">
           <Row justify="space-between" wrap>
             <Row style={styles.when}>
               <Icon icon={SLOT_ICONS[target.slot]} color="mint" size={15} bold />
@@ -80,20 +83,25 @@ export function NextMealCard({ slot, minutesUntil, assignedBy, actions }: Props)
                 : t('today.next.now')}
             </Text>
           </Row>
-          <Text variant="heading" role="heading">
-            {main?.serving.name ?? t('today.next.nothingSafe')}
-          </Text>
-          {main && (
-            <Text variant="caption" color="soft">
-              {amountText(main)}
-            </Text>
-          )}
-          {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
+          <Row gap="md">
+            <Stack gap="xs" grow>
+              <Text variant="heading" role="heading">
+                {main?.serving.name ?? t('today.next.nothingSafe')}
+              </Text>
+              <Text variant="caption" color="soft">
+                {main ? amountText(main) : t('today.next.nothingSafeWhy')}
+              </Text>
+              {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
+            </Stack>
+            {main && roomForPicture && <DishPicture name={main.serving.name} size={68} />}
+          </Row>
         </Stack>
       </TapArea>
-      <Text variant="captionStrong" color="mint">
-        {slot.source === 'assigned' ? pickedBy : t(`meals.reasons.${slot.reason}`)}
-      </Text>
+      {main && (
+        <Text variant="captionStrong" color="mint">
+          {slot.source === 'assigned' ? pickedBy : t(`meals.reasons.${slot.reason}`)}
+        </Text>
+      )}
       <WithheldBanner withheld={withheld} />
       {actions && <Buttons slot={slot} actions={actions} />}
     </LeadCard>

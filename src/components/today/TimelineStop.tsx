@@ -65,7 +65,7 @@ export function TimelineStop({ minute, icon, color, done, small, last, children 
 const styles = StyleSheet.create({
   head: { minHeight: NODE.large, justifyContent: 'center' },
   // As wide as five figures at their largest, so that the rail runs straight.
-  time: { width: 45, alignSelf: 'flex-start', alignItems: 'flex-end' },
+  time: { width: 49, alignSelf: 'flex-start', alignItems: 'flex-end' },
   rail: { width: NODE.large },
   node: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   line: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.track },

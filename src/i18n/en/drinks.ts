@@ -7,6 +7,7 @@ export const drinks = {
   addBottle: 'Add {{volume}} of water',
   count: '{{drunk}} of {{goal}} glasses',
   toGo: '{{count}} to go',
+  inAll: '{{volume}} in all',
   volumes: '{{drunk}} of {{goal}}',
   paces: { behind: 'Behind pace', on_pace: 'On pace', ahead: 'Ahead', done: 'Goal reached' },
   overDrinking: {

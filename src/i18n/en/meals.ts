@@ -36,8 +36,7 @@ export const meals = {
     unnamed: 'One meal',
   },
 
-  logged_one: '{{name}} logged',
-  logged_other: '{{count}} items logged',
+  logged: '{{name}} logged',
 
   when: '{{day}} · {{time}}',
   whose: '{{name}} · {{when}}',

@@ -17,7 +17,9 @@ export const today = {
     picked: 'From the meal plan.',
     log: 'Log it',
     other: 'Eat something else',
-    nothingSafe: 'Your pick',
+    nothingSafe: 'Nothing to suggest',
+    nothingSafeWhy: 'None of our meals for this time of day fits every allergy and diet.',
+    noCatalog: "Meal ideas haven't arrived yet",
     find: 'Find a food',
   },
   recap: {
@@ -30,6 +32,11 @@ export const today = {
     rest: 'A day to rest and refuel',
     workout: '{{type}} at {{time}}',
     comingMessage: "Here's the plan. You can log when the day comes.",
+  },
+  noWorkout: {
+    today: 'Training today?',
+    later: 'Training that day?',
+    hint: 'Add it, and your meals move to fuel it',
   },
   pack: { title: 'Pack for tomorrow', hint: 'The snacks and bottles to bring' },
   targets: {

@@ -1,4 +1,4 @@
-import { WATER_ID } from '@topoff/core/schemas/catalog';
+import { PLAIN_WATER, WATER_ID } from '@topoff/core/schemas/catalog';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { GLASS_ML } from '@topoff/core/units';
 import { memo, useState } from 'react';
@@ -15,10 +15,11 @@ import { useLogDrink } from './useLogDrink';
 export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete; date: string }) {
   const { t } = useTranslation();
   const units = useUnits();
-  const water = useCatalog().data?.beverages.find(({ id }) => id === WATER_ID);
+  const catalog = useCatalog();
+  const water = catalog.data?.beverages.find(({ id }) => id === WATER_ID) ?? PLAIN_WATER;
   const logDrink = useLogDrink(athlete.userId, date);
   const [editing, setEditing] = useState(false);
-  if (!water) return null;
+  if (!catalog.data && !catalog.error) return null;
 
   return (
     <>

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { drinkPlan } from '@topoff/core/plan/drinkPlan';
 import { intakeOf } from '@topoff/core/progress/intake';
 import { waterPace } from '@topoff/core/progress/waterPace';
+import { GLASS_ML } from '@topoff/core/units';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { WaterSummary } from '../../components/drinks/WaterSummary';
+import { formatVolume } from '../../i18n/formatAmounts';
 import { useWallClock } from '../../state/useAthlete';
+import { useUnits } from '../../state/usePreferences';
 import type { AthleteDay } from '../today/LoadedDay';
 import { OverDrinkingBanner } from './OverDrinkingBanner';
 import { QuickAddRow } from './QuickAddRow';
@@ -15,6 +18,7 @@ import { QuickAddRow } from './QuickAddRow';
 export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const units = useUnits();
   const { date, plan, workouts } = day;
   const now = useWallClock(athlete.userId);
   const stops = useMemo(() => drinkPlan(plan, workouts), [plan, workouts]);
@@ -23,6 +27,12 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
   const logs = !readOnly && date <= now.date;
   const open = () => navigation.navigate('LogDrink', { athleteId: athlete.userId, date });
 
+  function detail() {
+    // Only whole glasses are counted, so 8 fl oz would seem not to have been logged.
+    if (drunkMl % GLASS_ML > 0) return t('drinks.inAll', { volume: formatVolume(drunkMl, units) });
+    return over && drunkMl === 0 ? t('drinks.none.title') : undefined;
+  }
+
   return (
     <Card testID="water-card">
       <WaterSummary
@@ -30,7 +40,7 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
         drunkMl={drunkMl}
         pace={date === now.date ? waterPace(stops, drunkMl, now.minute).pace : undefined}
         over={over}
-        detail={over && drunkMl === 0 ? t('drinks.none.title') : undefined}
+        detail={detail()}
         action={
           logs && <Button small variant="secondary" label={t('drinks.open')} onPress={open} />
         }

@@ -3,6 +3,7 @@ import { sumBy } from '@topoff/core/plan/rounding';
 import type { MealSlot } from '@topoff/core/schemas/day';
 import type { Helping } from '@topoff/core/schemas/logs';
 import { useTranslation } from 'react-i18next';
+import { slotName } from '../../components/today/slots';
 import { useHaptics } from '../../components/UiAdaptersProvider';
 import { useToast } from '../../components/useToast';
 import { formatVolume } from '../../i18n/formatAmounts';
@@ -17,13 +18,14 @@ export function useLogHelpings(athleteId: string, date: string) {
   const toast = useToast();
   const units = useUnits();
 
-  return async ({ slot, key }: MealSlot, helpings: readonly Helping[]) => {
+  return async (meal: MealSlot, helpings: readonly Helping[]) => {
     const onUndo = await actions.logFood(
-      ...helpings.map(helping => ({ ...helping, date, slot, slotKey: key })),
+      ...helpings.map(helping => ({ ...helping, date, slot: meal.slot, slotKey: meal.key })),
     );
     haptics.saved();
-    const name = helpings[0]?.serving.name ?? '';
-    const logged = t('meals.logged', { count: helpings.length, name });
+    const [first, ...more] = helpings;
+    const name = first && more.length === 0 ? first.serving.name : slotName(meal);
+    const logged = t('meals.logged', { name });
     const waterMl = sumBy(helpings, helping => waterIn(helping) ?? 0);
     const water = t('meals.addsWater', { amount: formatVolume(waterMl, units) });
     toast.show(waterMl > 0 ? `${logged} · ${water}` : logged, { onUndo });

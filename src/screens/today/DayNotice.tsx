@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { formatTime } from '../../i18n/formatDates';
 import { useToday } from '../../state/useAthlete';
-import { useAccessPrompt } from '../links/useAccessPrompt';
 import { useReminderPrompt } from '../reminders/useReminderPrompt';
 import { WakeTimeSheet } from '../routine/WakeTimeSheet';
 import type { AthleteDay } from './LoadedDay';
@@ -32,7 +31,6 @@ export function DayNotice({ athlete, day }: AthleteDay) {
   const { t } = useTranslation();
   const today = useToday(athlete.userId);
   const [changingWake, setChangingWake] = useState(false);
-  const access = useAccessPrompt(athlete.userId);
   const reminderPrompt = useReminderPrompt({ athlete, day });
   const { wakeTime } = day.plan;
   const first = spansOf(day.workouts)[0]?.workout;
@@ -48,12 +46,10 @@ export function DayNotice({ athlete, day }: AthleteDay) {
       action={{ label: t('today.earlyStart.action'), onPress: () => setChangingWake(true) }}
     />
   );
-  const notices = [earlyStart, access.prompt, reminderPrompt];
 
   return (
     <>
-      {!isLocked(athlete) && notices.find(Boolean)}
-      {access.sheet}
+      {!isLocked(athlete) && (earlyStart || reminderPrompt)}
       <WakeTimeSheet
         athlete={athlete}
         day={day}

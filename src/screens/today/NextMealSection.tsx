@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { MenuSlot } from '@topoff/core/food/menu';
 import type { NextMeal } from '@topoff/core/progress/nextMeal';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
 import { NextMealCard, type NextMealFacts } from '../../components/today/NextMealCard';
 import { useSheet } from '../../components/useSheet';
@@ -40,12 +41,17 @@ const Lead = memo(function ({ athleteId, date, readOnly, onSwap, ...facts }: Lea
 });
 
 export function NextMealSection({ athlete, day, next, plate, readOnly }: Props) {
+  const { t } = useTranslation();
   const catalog = useCatalog();
   const swapping = useSheet<MenuSlot>();
   const data = useMenu(athlete, day)?.find(({ target }) => target.key === next.meal.key);
   return (
     <>
-      <Loaded from={{ ...catalog, data }} heights={CARD_HEIGHT}>
+      <Loaded
+        from={{ ...catalog, data }}
+        heights={CARD_HEIGHT}
+        errorTitle={t('today.next.noCatalog')}
+      >
         {slot => (
           <Lead
             athleteId={athlete.userId}

@@ -1,19 +1,42 @@
+import { memo, useDeferredValue } from 'react';
 import { useShowsPlate } from '../../state/useShowsPlate';
 import { WaterSection } from '../drinks/WaterSection';
 import { ConsentWaitSection } from '../family/ConsentWaitSection';
+import { AccessNotice } from './AccessNotice';
 import { BreakfastPointer } from './BreakfastPointer';
 import { DayNotice } from './DayNotice';
 import { LeadSection } from './LeadSection';
-import { LoadedDay } from './LoadedDay';
+import { LoadedDay, type AthleteDay } from './LoadedDay';
 import { PackPointer } from './PackPointer';
 import { TargetHaptics } from './TargetHaptics';
 import { TargetsSection } from './TargetsSection';
 import { TimelineSection } from './TimelineSection';
+import { WorkoutPointer } from './WorkoutPointer';
 
 interface Props {
   athleteId: string;
   date: string;
   onShowDate(date: string): void;
+}
+
+type DetailsProps = AthleteDay & { plate: boolean };
+
+const Details = memo(function ({ plate, ...shown }: DetailsProps) {
+  const { athleteId, date, kind } = shown.day.plan;
+  return (
+    <>
+      <DayNotice {...shown} />
+      {kind === 'rest' && <WorkoutPointer athleteId={athleteId} date={date} />}
+      <PackPointer athleteId={athleteId} date={date} />
+      <TimelineSection {...shown} plate={plate} />
+      <BreakfastPointer {...shown} />
+    </>
+  );
+});
+
+/** Lets a tap repaint the cards in view before what lies under them. */
+function DeferredDetails({ day, ...rest }: DetailsProps) {
+  return <Details {...rest} day={useDeferredValue(day)} />;
 }
 
 /** A day for whoever logs it: the athlete, or the parent of a child without a phone. */
@@ -23,17 +46,16 @@ export function OwnDay({ athleteId, date, onShowDate }: Props) {
     <LoadedDay athleteId={athleteId} date={date}>
       {shown => (
         <>
-          {shown.athlete.status === 'pending_guardian' && (
+          {shown.athlete.status === 'pending_guardian' ? (
             <ConsentWaitSection athlete={shown.athlete} />
+          ) : (
+            <AccessNotice athleteId={athleteId} />
           )}
           <LeadSection {...shown} plate={plate} onShowDate={onShowDate} />
           {/* Any lower, and the Undo of one glass would lie over the button for the next. */}
           <WaterSection {...shown} />
           <TargetsSection {...shown} plate={plate} />
-          <DayNotice {...shown} />
-          <PackPointer athleteId={athleteId} date={date} />
-          <TimelineSection {...shown} plate={plate} />
-          <BreakfastPointer {...shown} />
+          <DeferredDetails {...shown} plate={plate} />
           <TargetHaptics key={date} day={shown.day} />
         </>
       )}

@@ -1,0 +1,12 @@
+import { memo } from 'react';
+import { useAccessPrompt } from '../links/useAccessPrompt';
+
+export const AccessNotice = memo(function ({ athleteId }: { athleteId: string }) {
+  const { prompt, sheet } = useAccessPrompt(athleteId);
+  return (
+    <>
+      {prompt}
+      {sheet}
+    </>
+  );
+});
