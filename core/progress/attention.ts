@@ -52,8 +52,12 @@ function notFueled(soon: Span | undefined, eating: Eating): AttentionReason | nu
   if (!soon) {
     return null;
   }
+  const fuelsIt = ({ minute }: MealSlot) =>
+    minute <= soon.start && minute >= soon.start - FUEL_LASTS_MIN;
+  // The snack doesn't make up for a larger meal that was due before it.
+  const snackWillDo = !eating.due.some(meal => fuelsIt(meal) && meal.slot !== 'snack');
   const ateForIt = eating.logged.some(
-    ({ minute }) => minute <= soon.start && minute >= soon.start - FUEL_LASTS_MIN,
+    meal => fuelsIt(meal) && (meal.slot !== 'snack' || snackWillDo),
   );
   const low = eating.shareOfExpected < (ateForIt ? FUEL.veryLowShare : FUEL.lowShare);
   return low ? { kind: 'not_fueled', startTime: soon.workout.startTime } : null;

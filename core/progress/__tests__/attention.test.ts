@@ -48,6 +48,7 @@ test('training soon without fuel is flagged', () => {
   const reasons = [{ kind: 'not_fueled', startTime: '16:00' }];
   expect(judge('14:30', { breakfast: 600 })).toMatchObject({ state: 'needs_attention', reasons });
   expect(judge('14:30', { breakfast: 200, lunch: 150 }).reasons).toEqual(reasons);
+  expect(judge('15:10', { breakfast: 400, snack: 200 }).reasons).toEqual(reasons);
   expect(judge('14:30', { lunch: 650 }).reasons).toEqual([]);
   expect(judge('14:30', { breakfast: 300 }, { workout: '16:00 30 low' }).reasons).toEqual([]);
 });

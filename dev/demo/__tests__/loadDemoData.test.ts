@@ -100,7 +100,13 @@ describe('on PostgreSQL', () => {
 
     expect(new Set(roster.map(row => row.displayName)).size).toBe(41);
     expect(new Set(reasons)).toEqual(
-      new Set(['not_fueled', 'missed_recovery', 'behind_on_water', 'under_target']),
+      new Set([
+        'not_fueled',
+        'missed_recovery',
+        'behind_on_energy',
+        'behind_on_water',
+        'under_target',
+      ]),
     );
     expect(count('not_logged')).toBeGreaterThan(2);
     expect(count('ok')).toBeGreaterThan(27);
