@@ -84,7 +84,7 @@ export function assertGuardianAddress(
 }
 
 /** sam+mom@example.com reaches sam@example.com. */
-const mailboxOf = (email: string) => email.replace(/\+[^@]*@/, '@');
+export const mailboxOf = (email: string) => email.replace(/\+[^@]*@/, '@');
 
 export function newProfile(input: ProfileInput, editor: ProfileEditor): Profile {
   const profile: Profile = {

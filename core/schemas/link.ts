@@ -62,7 +62,7 @@ export type Link = z.infer<typeof linkSchema>;
 
 /** The link that a code made. A colleague's code makes none that is theirs to see yet. */
 export const acceptedSchema = z.union([
-  linkSchema.extend({ teamId: z.string().nullable() }),
+  linkSchema.extend({ code: z.string(), teamId: z.string().nullable() }),
   z.object({ kind: z.literal('colleague'), status: z.literal('active'), teamId: z.string() }),
 ]);
 export type Accepted = z.infer<typeof acceptedSchema>;

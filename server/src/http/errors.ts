@@ -36,6 +36,8 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
       'request failed',
     );
   }
+  // Left by a compressed stream that failed before its first byte.
+  reply.removeHeader('content-encoding');
   reply.code(status).type('application/json').send({ error: { code, message, fields } });
 }
 

@@ -13,8 +13,6 @@ import { SHEETS } from './csvSheets';
 
 const MAX_EXPORT_ROWS = 150_000;
 const EXPORTS_PER_HOUR = 100;
-/** Bounds the memory that one read takes, and the time for which other requests wait. */
-const DAYS_PER_READ = 50;
 
 function assertFits(rowCount: number): void {
   if (rowCount > MAX_EXPORT_ROWS) {
@@ -39,11 +37,11 @@ const formatFor = (decimal: ExportQuery['decimal']): Options => ({
 });
 
 /** In the file's order: a few athletes over the whole range, or one over a part of it. */
-function* readsFor(athletes: readonly NamedAthlete[], range: DateRange) {
-  const perRead = Math.ceil(DAYS_PER_READ / dayCountOf(range));
+function* readsFor(athletes: readonly NamedAthlete[], range: DateRange, daysPerRead: number) {
+  const perRead = Math.ceil(daysPerRead / dayCountOf(range));
   for (let start = 0; start < athletes.length; start += perRead) {
-    for (let { from } = range; from <= range.to; from = shiftDate(from, DAYS_PER_READ)) {
-      const last = shiftDate(from, DAYS_PER_READ - 1);
+    for (let { from } = range; from <= range.to; from = shiftDate(from, daysPerRead)) {
+      const last = shiftDate(from, daysPerRead - 1);
       yield {
         batch: athletes.slice(start, start + perRead),
         from,
@@ -63,7 +61,7 @@ async function* csvParts(
   const format = formatFor(query.decimal);
   // Without the byte-order mark, Excel misreads every accent.
   yield stringify([['Athlete', ...sheet.headings]], { ...format, bom: true });
-  for (const { batch, ...range } of readsFor(athletes, query)) {
+  for (const { batch, ...range } of readsFor(athletes, query, sheet.daysPerRead)) {
     const rowsById = await sheet.read(context.store, spansOf(batch, range));
     // The reader sets the pace, so a download can outlast a link.
     const linked = await allowedAmong(context, actor, 'viewAthlete', batch);
@@ -104,7 +102,6 @@ export async function exportCsv(
     name: `${['topoff', ...words, kind, from, 'to', to].join('-')}.csv`,
     mimeType: 'text/csv',
   };
-  return Readable.from(fileJson(details, csvParts(context, actor, athletes, query)), {
-    objectMode: false,
-  });
+  const json = fileJson(details, csvParts(context, actor, athletes, query));
+  return Readable.from(json, { objectMode: false });
 }

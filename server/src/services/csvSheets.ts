@@ -19,23 +19,27 @@ export type Cell = string | number | null | undefined;
 
 interface Sheet {
   headings: string[];
+  /** About 150 rows' worth, which bounds the memory that an export takes. */
+  daysPerRead: number;
   /** The rows of each athlete. */
   read(store: Repositories, spans: Span[]): Promise<Map<string, Cell[][]>>;
 }
 
 function sheetOf<Row>(
   read: (store: Repositories, spans: Span[]) => Promise<Map<string, Row[]>>,
+  daysPerRead: number,
   columns: Record<string, (row: Row) => Cell>,
 ): Sheet {
   const cellsOf = (row: Row) => Object.values(columns).map(column => column(row));
   return {
     headings: Object.keys(columns),
+    daysPerRead,
     read: async (store, spans) =>
       new Map([...(await read(store, spans))].map(([id, rows]) => [id, rows.map(cellsOf)])),
   };
 }
 
-const totals = sheetOf<DaySummary>(summarize, {
+const totals = sheetOf<DaySummary>(summarize, 150, {
   Date: day => day.date,
   Day: day => day.kind,
   'Energy (kcal)': day => day.eaten?.kcal,
@@ -83,7 +87,7 @@ async function readLogs(store: Repositories, spans: Span[]): Promise<Map<string,
   );
 }
 
-const logs = sheetOf<LogRow>(readLogs, {
+const logs = sheetOf<LogRow>(readLogs, 14, {
   Date: ({ log }) => log.date,
   Meal: row => row.meal,
   Item: ({ log }) => log.name,

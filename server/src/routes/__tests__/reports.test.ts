@@ -3,6 +3,7 @@ import { unlink } from '@topoff/core/api/links';
 import { exportAthleteCsv, exportTeamCsv, getTeamWeek } from '@topoff/core/api/reports';
 import { getRoster } from '@topoff/core/api/roster';
 import { datesFromTo } from '@topoff/core/dates';
+import { fileSchema } from '@topoff/core/schemas/report';
 import { parse } from 'csv-parse/sync';
 import { exportCsv } from '../../services/csvExport';
 import { journalOf, SERVING } from '../../test-utils/journal';
@@ -83,10 +84,33 @@ test('a long export has each day once, and nothing of an athlete who unlinks dur
   const [ana, bo] = [await t.athlete({}, 'Ana'), await t.athlete({}, 'Bo')];
   const [, leaving] = [await link(t, ana, coach), await link(t, bo, coach)];
   const athletes = [ana, bo].map(({ id, displayName }) => ({ athleteId: id, displayName }));
-  const query = { from: '2027-02-01', to: TODAY, kind: 'totals' };
+  const query = { from: '2026-07-01', to: TODAY, kind: 'totals' };
   const download = await exportCsv(t.context, coach, { name: 'Pair', athletes }, query);
   await t.call(bo, unlink, { params: leaving });
   expect(rowsOf(await json(download)).map(row => `${row.Athlete} ${row.Date}`)).toEqual(
     datesFromTo(query.from, TODAY).map(date => `Ana ${date}`),
   );
 });
+
+test.each(['gzip', 'identity'])(
+  'a failure partway never passes for a file (%s)',
+  async encoding => {
+    const origin = t.app.server.listening
+      ? t.app.listeningOrigin
+      : await t.app.listen({ host: '127.0.0.1', port: 0 });
+    jest
+      .spyOn(t.store.journals, 'totals')
+      .mockResolvedValueOnce([])
+      .mockRejectedValueOnce(new Error('cut'));
+    const download = fetch(
+      `${origin}/v1/teams/${params.id}/csv?from=2026-07-01&to=${TODAY}&kind=totals`,
+      {
+        headers: { authorization: `Bearer ${coach.token}`, 'accept-encoding': encoding },
+      },
+    );
+    await expect(
+      download.then(async response => fileSchema.parse(await response.json())),
+    ).rejects.toThrow();
+    jest.restoreAllMocks();
+  },
+);

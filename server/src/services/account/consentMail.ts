@@ -1,3 +1,4 @@
+import { mailboxOf } from '@topoff/core/journal/profile';
 import { CODE_RULES } from '@topoff/core/links/codes';
 import { isLocked } from '@topoff/core/links/records';
 import { invalidField, Refusal } from '@topoff/core/refusal';
@@ -47,7 +48,7 @@ async function mailConsentCode(context: Context, athleteId: string): Promise<voi
   const addressee = await requireWaitingChild(context, context.store, athleteId);
   await spendAttempt(context, [
     { key: `consent:child:${athleteId}`, max: 5, minutes: 60 },
-    { key: `consent:mailbox:${addressee.to}`, max: 20, minutes: 60 },
+    { key: `consent:mailbox:${mailboxOf(addressee.to)}`, max: 20, minutes: 60 },
   ]);
   const { to, name, code } = await commit(context, async tx => {
     // Under the lock, so that no code goes to an address that has just been replaced.

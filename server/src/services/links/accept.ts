@@ -55,6 +55,6 @@ export function acceptOffer(
     }
     const links = await link(context, tx, offer, offer.athlete, needsApproval(actor, offer));
     const made = links.find(({ supervisorId }) => supervisorId === offer.supervisor.id);
-    return { ...linkSchema.parse(made), teamId };
+    return { ...linkSchema.parse(made), code, teamId };
   });
 }
