@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { firstBasis } from '@topoff/core/journal/bases';
 import { newProfile } from '@topoff/core/journal/profile';
+import type { LinkRecord } from '@topoff/core/links/records';
 import type { ProfileInput } from '@topoff/core/schemas/profile';
 import { createMemoryStore } from '../../../dev/memory/memoryStore';
 import { openPostgresStore } from '../db/postgresStore';
@@ -87,25 +88,16 @@ export async function addAthlete(
   return user;
 }
 
-/** An active link, straight into the store. Returns its id. */
+/** Writes a link straight to the store, so that no event tells of it. Returns its id. */
 export async function addLink(
   store: Store,
   athlete: { id: string },
   adult: Pick<UserRecord, 'id' | 'role'>,
+  status: LinkRecord['status'] = 'active',
 ): Promise<string> {
-  const id = randomUUID();
+  const id = `${athlete.id}_${adult.id}`;
   const kind = adult.role === 'parent' ? 'parent' : 'staff';
-  await store.links.save([
-    {
-      id,
-      athleteId: athlete.id,
-      supervisorId: adult.id,
-      kind,
-      status: 'active',
-      direct: true,
-      teamIds: [],
-      createdAt: NOW,
-    },
-  ]);
+  const terms = { status, direct: true, teamIds: [], createdAt: NOW };
+  await store.links.save([{ id, athleteId: athlete.id, supervisorId: adult.id, kind, ...terms }]);
   return id;
 }

@@ -5,11 +5,15 @@ import { STREAM_PATH, type StreamEvents } from '@topoff/core/schemas/stream';
 import type { FastifyInstance } from 'fastify';
 
 /** Opens a person's event stream on a loopback port. Closing the app closes it too. */
-export async function listen({ app }: { app: FastifyInstance }, { token }: { token: string }) {
+export async function listen({ app }: { app: FastifyInstance }, person: { token: string }) {
   if (!app.server.listening) {
     await app.listen({ host: '127.0.0.1', port: 0 });
   }
-  const request = get(app.listeningOrigin + STREAM_PATH, {
+  return listenAt(app.listeningOrigin, person);
+}
+
+export async function listenAt(origin: string, { token }: { token: string }) {
+  const request = get(origin + STREAM_PATH, {
     headers: { authorization: `Bearer ${token}`, 'accept-encoding': 'gzip' },
   });
   const response: IncomingMessage = (await once(request, 'response'))[0];
@@ -20,6 +24,7 @@ export async function listen({ app }: { app: FastifyInstance }, { token }: { tok
     push: [],
   };
   const errors: Error[] = [];
+  request.on('error', error => errors.push(error));
   let name = '';
   let data = '';
   createInterface(response)

@@ -4,12 +4,13 @@ import { Client } from 'pg';
 import { FakePushGateway } from '../../../../dev/FakePushGateway';
 import { createRouteCaller } from '../../../../dev/server/routeCaller';
 import { buildApp } from '../../app';
-import { isoAfter, systemClock as clock, wallClockIn } from '../../clock';
+import { isoAfter, systemClock as clock } from '../../clock';
 import { withDefaultUser } from '../../db/connection';
 import { openPostgresStore } from '../../db/postgresStore';
 import { createPostgresJobs } from '../../jobs/postgresJobs';
 import { createLogger } from '../../logger';
 import { createStreamPushGateway } from '../../push/streamPushGateway';
+import { aroundNoon } from '../../test-utils/aroundNoon';
 import { eventually } from '../../test-utils/eventually';
 import { journalOf } from '../../test-utils/journal';
 import { link } from '../../test-utils/people';
@@ -51,10 +52,7 @@ async function cutConnections() {
   expect(rowCount).toBeGreaterThanOrEqual(4);
 }
 
-/** A zone in which it is around noon, so that no day ends during a test. */
-const hoursWest = clock.now().getUTCHours() - 12;
-const timeZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-const { date } = wallClockIn(timeZone, clock.now());
+const { timeZone, date } = aroundNoon();
 
 let one, two, coach, athlete;
 beforeAll(async () => {

@@ -23,7 +23,7 @@ import {
   teamOf,
 } from '../../test-utils/people';
 import { createScratchDatabase } from '../../test-utils/scratchDatabase';
-import { eventually } from '../../test-utils/streams';
+import { eventually } from '../../test-utils/eventually';
 import { createTestApp, PASSWORD, type TestApp } from '../../test-utils/testApp';
 
 // Far ahead, so that scheduled jobs stay in the real queue, which goes by the real time.

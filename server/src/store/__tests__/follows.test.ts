@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { storeLink } from '../../test-utils/storedLinks';
-import { addAthlete, addUser, describeStores, NOW, TODAY } from '../../test-utils/stores';
+import { addAthlete, addLink, addUser, describeStores, NOW, TODAY } from '../../test-utils/stores';
 
 const LATER = '2027-07-01T00:00:00.000Z';
 
@@ -9,8 +8,8 @@ describeStores('follows', store => {
     const coach = await addUser(store, { role: 'coach' });
     const zoe = await addAthlete(store, { displayName: 'Zoe' });
     const former = await addAthlete(store);
-    await storeLink(store, zoe, coach);
-    await storeLink(store, former, coach, 'revoked');
+    await addLink(store, zoe, coach);
+    await addLink(store, former, coach, 'revoked');
     return { coach, zoe, former };
   }
 
@@ -34,7 +33,7 @@ describeStores('follows', store => {
     const tokenHash = randomUUID();
     await store.sessions.add({ tokenHash, userId: coach.id, expiresAt: LATER });
     await store.users.bumpRevs([coach.id]);
-    await storeLink(store, former, coach);
+    await addLink(store, former, coach);
     expect(await store.follows.sessionRevs([tokenHash, 'unknown'], NOW)).toEqual([
       { tokenHash, accountRev: 1, journalRevs: 4 },
     ]);
@@ -44,9 +43,9 @@ describeStores('follows', store => {
   test("a roster has the active links by name, with only the supervisor's teams", async () => {
     const { coach, zoe, former } = await squad();
     const ana = await addAthlete(store, { displayName: 'ana' });
-    await storeLink(store, ana, coach);
+    await addLink(store, ana, coach);
     const rival = await addUser(store, { role: 'coach' });
-    await storeLink(store, zoe, await addUser(store, { role: 'parent' }));
+    await addLink(store, zoe, await addUser(store, { role: 'parent' }));
     for (const { id } of [coach, rival]) {
       await store.teams.add({ id, name: 'Sharks', ownerId: id, createdAt: NOW });
       await store.teams.enlist(id, 'memberIds', zoe.id);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { storeLink } from '../../test-utils/storedLinks';
-import { addUser, describeStores, NOW } from '../../test-utils/stores';
+import { addLink, addUser, describeStores, NOW } from '../../test-utils/stores';
 
 const EARLIER = '2027-06-09T12:00:00.000Z';
 const LATER = '2027-06-09T18:00:00.000Z';
@@ -15,8 +14,8 @@ describeStores('messages and inboxes', store => {
     ben = await addUser(store, { displayName: 'Ben' });
     ana = await addUser(store, { displayName: 'ana' });
     for (const athlete of [ana, ben]) {
-      await storeLink(store, athlete, coach);
-      await storeLink(store, athlete, parent);
+      await addLink(store, athlete, coach);
+      await addLink(store, athlete, parent);
     }
   });
 
@@ -83,7 +82,7 @@ describeStores('messages and inboxes', store => {
     expect(await store.messages.findSent(coach.id, id)).toMatchObject(counts);
     expect(await store.messages.findSent(parent.id, id)).toBeUndefined();
 
-    await storeLink(store, ana, coach, 'revoked');
+    await addLink(store, ana, coach, 'revoked');
     expect(await store.messages.findSent(coach.id, id)).toMatchObject({ recipientNames: ['Ben'] });
   });
 
@@ -96,7 +95,7 @@ describeStores('messages and inboxes', store => {
     expect(await store.inboxes.countUnread(parent.id)).toBe(1);
     expect(await store.inboxes.countUnread(ana.id)).toBe(0);
 
-    await storeLink(store, ana, parent, 'revoked');
+    await addLink(store, ana, parent, 'revoked');
     expect(await store.inboxes.list(parent.id, ALL)).toEqual([]);
   });
 
