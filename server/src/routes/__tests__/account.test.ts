@@ -11,10 +11,11 @@ import { addGoal } from '@topoff/core/api/goals';
 import { listLinks } from '@topoff/core/api/links';
 import { sync } from '@topoff/core/api/sync';
 import { PRIVACY_SECTIONS } from '@topoff/core/privacy';
+import { eventually } from '../../test-utils/eventually';
 import { journalOf } from '../../test-utils/journal';
 import { link, mailedCode, mailsTo } from '../../test-utils/people';
 import { TODAY } from '../../test-utils/stores';
-import { eventually, listen } from '../../test-utils/streams';
+import { listen } from '../../test-utils/streams';
 import { PASSWORD, setUpTestApp } from '../../test-utils/testApp';
 
 const t = setUpTestApp();
