@@ -151,6 +151,7 @@ test('an athlete answers a colleague who joins the team, and then leaves it', as
   await colleague.tap('Join the staff');
 
   await expect(phone.text('Priya Nair asks to follow your plan')).toBeVisible();
+  await expect(phone.control('button', 'Review')).toBeInViewport({ ratio: 1 });
   await phone.tap('Review');
   await expect(phone.text('Assign meal plans and adjust the daily targets.')).toBeVisible();
   await phone.tap('Decline');

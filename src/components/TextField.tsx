@@ -51,6 +51,8 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint ?? suffix}
           secureTextEntry={secureTextEntry && !revealed}
+          // Or else the keyboard would drop and rise again between two fields.
+          submitBehavior={input.returnKeyType === 'next' ? 'submit' : undefined}
           onChangeText={onChange}
           onFocus={event => {
             setFocused(true);

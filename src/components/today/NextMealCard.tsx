@@ -31,6 +31,9 @@ interface Props extends NextMealFacts {
   actions?: { log(): Promise<void>; swap(): void; open(): void };
 }
 
+/** No line ends between a number and what it counts. */
+const keepingAmountsWhole = (text: string) => text.replace(/([\d¼½¾⅓⅔]) /g, '$1\u00a0');
+
 function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
   const { t } = useTranslation();
   if (slot.helpings.length === 0) {
@@ -83,13 +86,13 @@ export function NextMealCard({ slot, minutesUntil, assignedBy, actions }: Props)
                 : t('today.next.now')}
             </Text>
           </Row>
-          <Row gap="md">
+          <Row gap="md" align="flex-start">
             <Stack gap="xs" grow>
               <Text variant="heading" role="heading">
                 {main?.serving.name ?? t('today.next.nothingSafe')}
               </Text>
               <Text variant="caption" color="soft">
-                {main ? amountText(main) : t('today.next.nothingSafeWhy')}
+                {main ? keepingAmountsWhole(amountText(main)) : t('today.next.nothingSafeWhy')}
               </Text>
               {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
             </Stack>

@@ -11,7 +11,7 @@ export const drinks = {
   volumes: '{{drunk}} of {{goal}}',
   paces: { behind: 'Behind pace', on_pace: 'On pace', ahead: 'Ahead', done: 'Goal reached' },
   overDrinking: {
-    too_fast: "That's a lot in one hour. Take a break, then sip slowly.",
+    too_fast: "That's a lot in one hour. If you just drank it all, take a break.",
     too_much: "That's twice today's plan. Drink only if you're thirsty.",
   },
   views: { label: 'Drinks', add: 'Add a drink', logged: 'Logged ({{count}})' },

@@ -18,7 +18,7 @@ export const today = {
     log: 'Log it',
     other: 'Eat something else',
     nothingSafe: 'Nothing to suggest',
-    nothingSafeWhy: 'None of our meals for this time of day fits every allergy and diet.',
+    nothingSafeWhy: 'No meal on our list suits the allergies and diet in this profile.',
     noCatalog: "Meal ideas haven't arrived yet",
     find: 'Find a food',
   },
