@@ -13,6 +13,7 @@ const TICK_MS = 500;
 export function createNotifications(settings: PhoneSettings): Notifications {
   const taps = createTapQueue();
   const banners = createBanners(({ id, target }) => taps.add(`${id}@${Date.now()}`, target));
+  const readPending = (): ScheduledNotification[] => JSON.parse(settings.get('scheduled') ?? '[]');
   const schedule = (pending: readonly ScheduledNotification[]) =>
     settings.set('scheduled', JSON.stringify(pending));
 
@@ -35,7 +36,7 @@ export function createNotifications(settings: PhoneSettings): Notifications {
 
   function fireDue() {
     const now = Date.now();
-    const pending: ScheduledNotification[] = JSON.parse(settings.get('scheduled') ?? '[]');
+    const pending = readPending();
     const due = pending.filter(({ fireAt }) => fireAt <= now);
     if (due.length === 0) return;
     schedule(pending.filter(({ fireAt }) => fireAt > now));
@@ -59,6 +60,7 @@ export function createNotifications(settings: PhoneSettings): Notifications {
       document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
     },
     async show(notification) {
+      schedule(readPending().filter(({ id }) => id !== notification.id));
       if (permission() === 'granted') banners.show(notification);
     },
     async replaceScheduled(notifications) {
@@ -66,6 +68,7 @@ export function createNotifications(settings: PhoneSettings): Notifications {
       // As on a phone, a time that has passed sets nothing.
       schedule(notifications.filter(({ fireAt }) => fireAt > Date.now()));
     },
+    pendingIds: async () => readPending().map(({ id }) => id),
     async clear() {
       schedule([]);
       banners.clear();

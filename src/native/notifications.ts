@@ -142,6 +142,7 @@ export function createNotifications(): Notifications {
         await notifee.displayNotification(toNotifee(notification, Date.now()));
       }),
     replaceScheduled: wanted => inTurn(() => replaceScheduled(wanted)),
+    pendingIds: () => notifee.getTriggerNotificationIds(),
     clear: () => inTurn(() => notifee.cancelAllNotifications()),
     onTap(listener) {
       // Android knows the tap that launched the app only once there is a screen.

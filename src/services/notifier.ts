@@ -1,8 +1,10 @@
 import { confirmDelivery } from '@topoff/core/api/messages';
 import {
+  firedIds,
+  idsAt,
   messagesToTrigger,
-  withConfirmed,
-  withPush,
+  movedTo,
+  type MessageAlert,
   withTriggers,
 } from '@topoff/core/reminders/messageAlerts';
 import type { Inbox } from '@topoff/core/schemas/message';
@@ -31,15 +33,32 @@ export async function openNotifier({ notifications, clock }: Adapters, cache: Js
   const inTurn = oneAtATime();
   let handedOver: string | undefined;
 
+  const moveTo = (stage: MessageAlert['stage'], ids: string[]) =>
+    update(({ alerts }) => ({ alerts: movedTo(stage, alerts, ids) }));
+
+  async function hasShown(id: string) {
+    const { alerts } = store.getState();
+    return idsAt('set', alerts).includes(id)
+      ? !(await notifications.pendingIds()).includes(id)
+      : alerts.some(alert => alert.id === id);
+  }
+
+  async function noteFired(inbox: Pick<Inbox, 'items' | 'upcoming'>) {
+    const { alerts } = store.getState();
+    if (idsAt('set', alerts).length === 0) return;
+    const fired = firedIds(inbox, alerts, await notifications.pendingIds(), clock.now());
+    if (fired.length > 0) await moveTo('shown', fired);
+  }
+
   return {
     store,
 
     showPush: (push: StreamEvents['push']) =>
       inTurn(async () => {
-        if (store.getState().alerts.some(({ id }) => id === push.id)) return;
+        if (await hasShown(push.id)) return;
         if ((await notifications.permission()) !== 'granted') return;
         await notifications.show(notificationOf(push));
-        await update(({ alerts }) => ({ alerts: withPush(alerts, push.id) }));
+        await moveTo('shown', [push.id]);
       }),
 
     /** The system holds one list, so reminders and scheduled messages are handed to it together. */
@@ -48,6 +67,7 @@ export async function openNotifier({ notifications, clock }: Adapters, cache: Js
       inbox: Pick<Inbox, 'items' | 'upcoming'>,
     ) =>
       inTurn(async () => {
+        await noteFired(inbox);
         const messages = messagesToTrigger(inbox, store.getState().alerts, clock.now());
         const wanted = [
           ...messages.map(one => ({ ...notificationOf(one), fireAt: Date.parse(one.sendAt) })),
@@ -57,13 +77,13 @@ export async function openNotifier({ notifications, clock }: Adapters, cache: Js
         if (asText === handedOver) return;
         handedOver = undefined;
         await notifications.replaceScheduled(wanted);
-        await update(({ alerts }) => ({ alerts: withTriggers(alerts, messages, inbox) }));
+        await update(({ alerts }) => ({ alerts: withTriggers(alerts, messages) }));
         handedOver = asText;
       }),
 
     async confirm(ids: string[]) {
       await api(confirmDelivery, { body: { ids } });
-      await update(({ alerts }) => ({ alerts: withConfirmed(alerts, ids) }));
+      await moveTo('confirmed', ids);
     },
   };
 }

@@ -27,6 +27,8 @@ export interface Notifications {
   show(notification: LocalNotification): Promise<void>;
   /** Makes these the only pending notifications. They fire with the app closed. */
   replaceScheduled(notifications: readonly ScheduledNotification[]): Promise<void>;
+  /** Those of them that have not fired yet. */
+  pendingIds(): Promise<string[]>;
   /** Removes everything pending or on show, as at sign-out. */
   clear(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the way to stop listening. */
