@@ -70,8 +70,13 @@ test('with permission denied it waits in the inbox, and the sender is told', asy
   await expect(phone.text('See you at the pool.')).toBeVisible();
   await expect(phone.text('New')).toHaveCount(1);
   await checkScreen(phone.page, 'inbox-offline');
-  await phone.goOnline();
   await expect(phone.control('tab', 'Goals & Messages')).toBeVisible();
+  await phone.restart();
+  await openInbox(phone);
+  await expect(phone.text('See you at the pool.')).toBeVisible();
+  await expect(phone.text('New')).toHaveCount(0);
+  await phone.tap('Today', 'tab');
+  await phone.goOnline();
 
   const staff = await openPhone(coach);
   await staff.tap('Messages', 'tab');

@@ -80,4 +80,6 @@ export const inboxSchema = pageOf(inboxMessageSchema).extend({
 });
 export type Inbox = z.infer<typeof inboxSchema>;
 
-export const messageIdsSchema = z.object({ ids: z.array(idSchema).min(1).max(500) });
+export const MAX_MESSAGE_IDS = 500;
+
+export const messageIdsSchema = z.object({ ids: z.array(idSchema).min(1).max(MAX_MESSAGE_IDS) });

@@ -13,6 +13,8 @@ const preferencesSchema = z.object({
   reminderPromptDismissed: z.boolean().default(false),
   packingTicks: ticks,
   shoppingTicks: ticks,
+  /** The messages read here that the server has yet to hear of. */
+  unreportedReads: z.array(z.string()).default([]),
   /** A parent's or staff member's, set at their first sign-in. An athlete's are in the profile. */
   units: z.enum(UNIT_SYSTEMS).nullable().default(null),
 });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useToast } from '../components/useToast';
 import { useReminderList } from '../screens/reminders/useReminderList';
 import { useCrashConsent } from '../state/useCrashConsent';
+import { useReadReports } from '../state/useInbox';
 import { useWatchNotificationPermission } from '../state/useNotificationPermission';
 import { useNotificationSchedule } from '../state/useNotificationSchedule';
 import { usePushes } from '../state/usePushes';
@@ -13,6 +14,7 @@ export function AccountEffects() {
   useWatchNotificationPermission();
   useNotificationSchedule(useReminderList());
   usePushes();
+  useReadReports();
   useNotificationTaps();
 
   // One user's last toast, and its Undo, are not for the next.

@@ -1,28 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
-import { markMessagesRead } from '@topoff/core/api/messages';
 import type { InboxMessage } from '@topoff/core/schemas/message';
-import { useEffect, useState } from 'react';
-import { useApiMutation } from '../../state/useApi';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { usePreference } from '../../state/usePreferences';
 import { useQuietFailure } from '../../state/useQuietFailure';
-import { useOnline } from '../../state/useSyncStatus';
 
 /** Messages are shown whole, so opening the list reads them. They stay marked until it is left. */
 export function useNewMarks(messages: readonly InboxMessage[] | undefined) {
   const focused = useIsFocused();
-  const online = useOnline();
   const onFailure = useQuietFailure();
-  const { run: markRead } = useApiMutation(markMessagesRead);
+  const [unreported, changeUnreported] = usePreference('unreportedReads');
   const [justRead, setJustRead] = useState<readonly string[]>();
+  const isUnread = ({ id, read }: InboxMessage) => !read && !unreported.includes(id);
+
+  const noteRead = useEffectEvent((shown: readonly InboxMessage[]) => {
+    const ids = shown.filter(isUnread).map(({ id }) => id);
+    if (ids.length === 0) return;
+    setJustRead((before = []) => [...before, ...ids]);
+    changeUnreported(before => [...before, ...ids]).catch(onFailure);
+  });
 
   useEffect(() => {
-    const ids = messages?.flatMap(({ id, read }) => (read ? [] : id)) ?? [];
-    if (!focused) {
-      setJustRead(undefined);
-    } else if (online && ids.length > 0) {
-      setJustRead((before = []) => [...before, ...ids]);
-      markRead({ body: { ids } }).catch(onFailure);
-    }
-  }, [messages, focused, online, markRead, onFailure]);
+    if (!focused) setJustRead(undefined);
+    else if (messages) noteRead(messages);
+  }, [messages, focused]);
 
-  return ({ id, read }: InboxMessage) => !read || !!justRead?.includes(id);
+  return (message: InboxMessage) => isUnread(message) || !!justRead?.includes(message.id);
 }
