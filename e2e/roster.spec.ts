@@ -4,6 +4,7 @@ import { getDay } from '@topoff/core/api/days';
 import { randomUUID } from 'node:crypto';
 import type { Api } from './support/api';
 import { checkScreen } from './support/checkScreen';
+import { message } from './support/messages';
 import { eat, openAthlete, rosterRow } from './support/roster';
 import { test, TODAY } from './support/test';
 import { GLASS, journalOf } from './support/today';
@@ -43,7 +44,7 @@ test('check 6: a meal that the athlete logs reaches the open roster', async ({
   await expect(row).toBeVisible();
 });
 
-test('check 10: a parent sees each child at a glance, and can only add a workout or send a note', async ({
+test('a parent sees each child at a glance, and logs for the one without a phone', async ({
   api,
   openPhone,
   clock,
@@ -101,12 +102,18 @@ test('check 10: a parent sees each child at a glance, and can only add a workout
   await expect(phone.control('button', 'Send note')).toHaveCount(0);
 });
 
-test('check 11: when the athlete unlinks, the open view leaves and the row is gone', async ({
+test('check 11: when the athlete unlinks, the open view, the row and every stored copy go', async ({
   api,
   openPhone,
 }) => {
   const { coach, maya } = await coachAndMaya(api);
+  await message(api, coach, maya);
   const staff = await openPhone(coach);
+  const stored = async () =>
+    JSON.stringify(await staff.page.context().storageState({ indexedDB: true }));
+  await staff.tap('Messages', 'tab');
+  await expect.poll(stored).toContain('See you at the pool.');
+  await staff.restart();
   await openAthlete(staff, 'Maya Okafor');
   await expect(staff.text('Rest day plan')).toBeVisible();
 
@@ -122,6 +129,7 @@ test('check 11: when the athlete unlinks, the open view leaves and the row is go
   await expect(staff.text(/Maya/)).toHaveCount(0);
   const response = await api.send(coach, getDay, { params: { id: maya.id, date: TODAY } });
   expect(response.statusCode).toBe(403);
+  await expect.poll(stored).not.toMatch(new RegExp(`Maya|${maya.id}`));
   await checkScreen(staff.page, 'roster-empty');
 });
 

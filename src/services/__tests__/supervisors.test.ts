@@ -3,6 +3,7 @@ import { addChild } from '@topoff/core/api/children';
 import { getDay } from '@topoff/core/api/days';
 import { unlink } from '@topoff/core/api/links';
 import { addDrinkLog } from '@topoff/core/api/logs';
+import { listSentMessages, sendMessage } from '@topoff/core/api/messages';
 import { getRoster } from '@topoff/core/api/roster';
 import { eventually } from '../../../server/src/test-utils/eventually';
 import { link } from '../../../server/src/test-utils/people';
@@ -120,6 +121,19 @@ describe.each(['coach', 'parent'])("an ended link leaves nothing on a %s's phone
     expect(roster().data.items).toMatchObject([{ displayName: 'Zoe' }]);
     expect(phone.account().journals.file(athlete.id)).toBeUndefined();
   });
+});
+
+test('a sent list from before a restart does not keep the name of an athlete who unlinked', async () => {
+  const { adult, athlete, phone, endLink } = await following('coach');
+  const body = { id: 'hi', audience: { athleteIds: [athlete.id] }, title: 'Hi', body: 'Drink up.' };
+  await server.call(adult, sendMessage, { body });
+  open(phone, listSentMessages, { query: {} });
+  await until(() => phone.disk.dump().includes('Drink up.'));
+  await phone.restart();
+  await endLink();
+  await phone.sync();
+  expect(phone.disk.dump()).not.toContain('Maya');
+  expect(phone.disk.dump()).toContain('Zoe');
 });
 
 test('any other 403 removes nobody', async () => {

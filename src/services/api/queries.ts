@@ -113,23 +113,24 @@ export function createQueries(cache: JsonStore, api: Api) {
       }
     },
 
-    /** Removes every copy that names one of these athletes. An open view of one gets the refusal. */
+    /**
+     * Removes every reply about one of these athletes, and every list of the account's, since any
+     * may name them. An open list is fetched again, and an open view of one gets the refusal.
+     */
     async forget(athleteIds: readonly string[]) {
       changeRoster(rows => rows.filter(row => !athleteIds.includes(row.athleteId)));
-      const names = (value: unknown) => {
-        const text = JSON.stringify(value ?? null);
-        return athleteIds.some(id => text.includes(id));
-      };
-      const isAbout = (query: Query) => names(query.queryKey);
-      const mentions = (query: Query) => isAbout(query) || names(query.state.data);
+      const roster = queryCache.find({ queryKey: rosterKey });
+      const isAbout = (query: Query) => athleteIds.some(id => id === query.queryKey[0]);
+      const isList = (query: Query) => query.queryKey[0] === null && query !== roster;
       await client.cancelQueries({ predicate: isAbout });
-      client.removeQueries({ type: 'inactive', predicate: mentions });
+      client.removeQueries({ type: 'inactive', predicate: one => isAbout(one) || isList(one) });
       for (const query of queryCache.findAll({ predicate: isAbout })) {
         query.setState({ data: undefined, status: 'error', error: forbidden('no_link') });
       }
       await storage.removeMentionsOf(athleteIds);
+      await persister.removeQueries({ queryKey: [null] });
       await storeRoster();
-      void refresh(query => names(query.state.data));
+      void refresh(isList);
     },
 
     /** Stores what live events have changed, and drops what has grown old. */
