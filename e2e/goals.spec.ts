@@ -22,7 +22,7 @@ test('goals of each metric move as the athlete logs, offline too', async ({ api,
   await checkScreen(phone.page, 'goals-empty');
 
   for (const goal of [
-    { metric: 'water_glasses', target: 2 },
+    { metric: 'water_glasses', target: 2, startDate: YESTERDAY },
     { metric: 'protein_g', target: 90 },
     { metric: 'kcal', target: 2000 },
     { metric: 'logged_meals', target: 20, period: 'weekly' },
@@ -39,7 +39,7 @@ test('goals of each metric move as the athlete logs, offline too', async ({ api,
   await eat(api, maya, 'breakfast', 600);
   await journalOf(api, maya).drink('water', 1000, YESTERDAY);
   await journalOf(api, maya).drink('water', 250);
-  await expect(phone.text('1 of 2 glasses')).toBeVisible();
+  await expect(goalCard(phone, '1 of 2 glasses')).toContainText('Met 1 of 1 day');
   await expect(goalCard(phone, '30 of 90 g')).toContainText('At least 90 g a day');
   await expect(phone.text('600 of 2,000 kcal')).toBeVisible();
   await expect(goalCard(phone, '2 of 20 meals')).toContainText('This week');
@@ -51,7 +51,7 @@ test('goals of each metric move as the athlete logs, offline too', async ({ api,
   await phone.tap(GLASS);
   await expectGlasses(phone, 2);
   await phone.tap('Goals & Messages', 'tab');
-  await expect(goalCard(phone, '2 of 2 glasses')).toContainText('Met today');
+  await expect(goalCard(phone, '2 of 2 glasses')).toContainText(/Met today.*Met 2 of 2 days/);
   await expect(phone.text('1 of 4 goals met')).toBeVisible();
   await checkScreen(phone.page, 'goals');
 

@@ -17,11 +17,11 @@ interface Props {
   voice: Voice;
 }
 
-function averageNote({ days, average }: Trend, today: string) {
+function averageNote({ average }: Trend) {
   if (!average) return t('charts.nothingYet');
+  if (average.over === 'todaySoFar') return t('charts.onlyToday');
   const over = t('charts.over', { count: average.loggedDays });
-  const countsToday = days.some(({ date, amount }) => date === today && amount !== null);
-  return countsToday ? t('charts.withToday', { over }) : over;
+  return average.over === 'earlierDays' ? t('charts.beforeToday', { over }) : over;
 }
 
 function dayNote({ date, amount }: Trend['days'][number], today: string) {
@@ -52,7 +52,7 @@ export function TrendCard({ trend, today, voice }: Props) {
           </Text>
         </Row>
         <Text variant="small" color="secondary">
-          {day ? dayNote(day, today) : averageNote(trend, today)}
+          {day ? dayNote(day, today) : averageNote(trend)}
         </Text>
       </Stack>
       <DayBars trend={trend} voice={voice} chosenDate={day?.date} onChoose={setChosenDate} />

@@ -62,6 +62,8 @@ export function GoalCard(props: Props) {
   const name = t(`goals.metrics.${metric}`);
   const running = status === 'active' && goal.startDate <= today;
   const progress = progressText(props);
+  // A day or week that is still open hasn't been missed.
+  const decided = running && !isReached(goal) ? periodsSoFar - 1 : periodsSoFar;
 
   return (
     <Card testID="goal">
@@ -99,7 +101,7 @@ export function GoalCard(props: Props) {
         {status === 'met' && <Chip icon={Trophy} color="mint" label={t('goals.status.met')} />}
         {status === 'expired' && <Chip label={t('goals.status.expired')} />}
         {periodsSoFar > (running ? 1 : 0) && (
-          <Chip label={t(`goals.${period}.record`, { met: periodsMet, count: periodsSoFar })} />
+          <Chip label={t(`goals.${period}.record`, { met: periodsMet, count: decided })} />
         )}
         {setByName ? (
           <Text variant="caption" color="secondary">

@@ -32,7 +32,7 @@ export function ChartsSection({ athlete, plate = false }: { athlete: Athlete; pl
       <Segments<number> label={t('charts.span')} options={spans} value={span} onChange={setSpan} />
       <Loaded from={history} heights={CARD_HEIGHTS}>
         {days => {
-          const trends = trendsOf(days.slice(-span));
+          const trends = trendsOf(days.slice(-span), today);
           const trend = trends.find(({ measure }) => measure === charted);
           return (
             <>
