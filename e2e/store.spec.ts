@@ -15,7 +15,11 @@ test('the gate leads to the Store and back, and a purchase survives a reinstall'
   await phone.tap('Teams', 'tab');
   await expect(phone.text('Run your teams')).toBeVisible();
   await checkScreen(phone.page, 'teams-gate');
+  await phone.goOffline();
   await phone.tap('Unlock in the Store');
+  await expect(phone.text("That didn't load")).toBeVisible();
+  await checkScreen(phone.page, 'store-offline');
+  await phone.goOnline();
   await phone.tap(/^Yearly/, 'radio');
   await checkScreen(phone.page, 'store');
 
@@ -68,6 +72,11 @@ test('after a lapse a team can be read but not changed, until the plan is renewe
   await expect(phone.text('Team features are locked')).toBeVisible();
   await expect(phone.control('button', /^(Add workout|Rename team)$/)).toHaveCount(0);
   await checkScreen(phone.page, 'team-lapsed');
+  await phone.tap('Set a goal');
+  await expect(phone.control('button', 'Unlock in the Store')).toBeVisible();
+  await expect(phone.control('button', 'Save goal')).toBeDisabled();
+  await checkScreen(phone.page, 'team-goal-gate');
+  await phone.tap('Back');
   await phone.tap("See who's going");
   await expect(phone.text('Maya Okafor')).toBeVisible();
   await expect(phone.control('button', /^(Edit workout|Excuse)/)).toHaveCount(0);

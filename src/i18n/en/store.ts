@@ -5,14 +5,14 @@ export const store = {
   allSet: "You're all set",
   features: {
     teams: 'Teams, with workouts that reach every plan',
-    messages: 'One message to many athletes',
+    messages: 'One message or goal for many athletes',
     mealPlans: 'Meal plans and templates, for dietitians',
     colleagues: 'Covers the colleagues on your teams',
   },
   choose: 'Choose a plan',
   periods: { month: 'Monthly', year: 'Yearly' },
   prices: { month: '{{price}} a month', year: '{{price}} a year' },
-  alwaysFree: 'The roster, goals and one-to-one messages are free.',
+  alwaysFree: 'The roster is free, as are goals and messages for one athlete at a time.',
   buy: 'Unlock team features',
   restore: 'Restore purchases',
   unlocked: 'Team features are unlocked',
@@ -58,6 +58,10 @@ export const store = {
     messages: {
       title: 'Message many at once',
       message: 'Reach a group or a whole team in one go. A message to one athlete is always free.',
+    },
+    goals: {
+      title: 'One goal for a whole team',
+      message: 'Set it for everyone in one go. A goal for one athlete is always free.',
     },
     mealPlans: {
       title: 'Assign meal plans',

@@ -44,7 +44,7 @@ export function TeamGoalForm({ teamId }: { teamId: string }) {
   return (
     <GoalForm header={header} form={form} today={today} guide={{ hint }} disabled={gated}>
       <OfflineBanner />
-      {gated && <TeamGate compact feature="readOnly" />}
+      {gated && <TeamGate compact feature="goals" />}
       {outcome && (
         <TeamGoalSheet
           {...sheet}

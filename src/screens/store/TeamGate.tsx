@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { LeadCard } from '../../components/LeadCard';
 
 interface Props {
-  feature: 'teams' | 'messages' | 'mealPlans' | 'readOnly';
+  feature: 'teams' | 'messages' | 'goals' | 'mealPlans' | 'readOnly';
   /** A banner, above a form or data that stays on the screen. */
   compact?: boolean;
 }
