@@ -2,7 +2,7 @@ import { progressOf } from '@topoff/core/progress/intake';
 import type { WaterPace } from '@topoff/core/progress/waterPace';
 import type { DayTargets } from '@topoff/core/schemas/day';
 import { GLASS_ML } from '@topoff/core/units';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../Row';
@@ -22,7 +22,15 @@ interface Props {
   action?: ReactNode;
 }
 
-export function WaterSummary({ targets, drunkMl, pace, over, detail, large, action }: Props) {
+export const WaterSummary = memo(function ({
+  targets,
+  drunkMl,
+  pace,
+  over,
+  detail,
+  large,
+  action,
+}: Props) {
   const { t } = useTranslation();
   const { glassesDrunk, glassesRemaining } = progressOf(targets, { kcal: 0, waterMl: drunkMl });
   const status = glassesRemaining === 0 ? 'done' : pace;
@@ -56,6 +64,6 @@ export function WaterSummary({ targets, drunkMl, pace, over, detail, large, acti
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 110 } });

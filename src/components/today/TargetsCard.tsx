@@ -1,6 +1,6 @@
 import type { DayKind } from '@topoff/core/schemas/day';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { size, space } from '../../theme/tokens';
@@ -18,10 +18,10 @@ interface Props {
   children: ReactNode;
 }
 
-export function TargetsCard({ kind, onOpenProgress, children }: Props) {
+const ProgressLink = memo(function ({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
-  const link = onOpenProgress && (
-    <Tappable onPress={onOpenProgress} style={styles.link}>
+  return (
+    <Tappable onPress={onPress} style={styles.link}>
       <Row gap="none">
         <Text variant="captionStrong" color="mint">
           {t('today.targets.progress')}
@@ -30,6 +30,11 @@ export function TargetsCard({ kind, onOpenProgress, children }: Props) {
       </Row>
     </Tappable>
   );
+});
+
+export function TargetsCard({ kind, onOpenProgress, children }: Props) {
+  const { t } = useTranslation();
+  const link = onOpenProgress && <ProgressLink onPress={onOpenProgress} />;
   return (
     <TapArea onPress={onOpenProgress}>
       <Card label={t(`today.kinds.${kind}`)} action={link}>

@@ -25,7 +25,10 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
   const drunkMl = intakeOf(day).waterMl ?? 0;
   const over = date < now.date;
   const logs = !readOnly && date <= now.date;
-  const open = () => navigation.navigate('LogDrink', { athleteId: athlete.userId, date });
+  const drinkButton = useMemo(() => {
+    const open = () => navigation.navigate('LogDrink', { athleteId: athlete.userId, date });
+    return <Button small variant="secondary" label={t('drinks.open')} onPress={open} />;
+  }, [navigation, athlete.userId, date, t]);
 
   function detail() {
     // Only whole glasses are counted, so 8 fl oz would seem not to have been logged.
@@ -41,9 +44,7 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
         pace={date === now.date ? waterPace(stops, drunkMl, now.minute).pace : undefined}
         over={over}
         detail={detail()}
-        action={
-          logs && <Button small variant="secondary" label={t('drinks.open')} onPress={open} />
-        }
+        action={logs && drinkButton}
       />
       {logs && <QuickAddRow athlete={athlete} date={date} />}
       <OverDrinkingBanner day={day} />

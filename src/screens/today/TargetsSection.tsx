@@ -5,7 +5,7 @@ import { intakeOf } from '@topoff/core/progress/intake';
 import { plateOf } from '@topoff/core/progress/plate';
 import type { Day } from '@topoff/core/schemas/day';
 import { ADULT_AGE, type Athlete } from '@topoff/core/schemas/profile';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { AdjustedNote } from '../../components/adjustments/AdjustedNote';
 import { Plate } from '../../components/today/Plate';
 import { Rings } from '../../components/today/Rings';
@@ -33,7 +33,10 @@ const Targets = memo(function ({
   ...eaten
 }: TargetsProps) {
   const navigation = useNavigation();
-  const openProgress = () => navigation.navigate('Progress', { athleteId: plan.athleteId });
+  const openProgress = useCallback(
+    () => navigation.navigate('Progress', { athleteId: plan.athleteId }),
+    [navigation, plan.athleteId],
+  );
   return (
     <TargetsCard kind={plan.kind} onOpenProgress={readOnly ? undefined : openProgress}>
       {plate ? (
