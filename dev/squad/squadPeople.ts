@@ -46,7 +46,7 @@ export interface Habit {
 }
 
 const HABITS: Habit[] = [
-  { eats: 0.6, drinks: 0.9, skipsLunch: true },
+  { eats: 0.4, drinks: 0.9, skipsLunch: true },
   { eats: null, drinks: null },
   { eats: 0.95, drinks: 0.1 },
   { eats: 1.1, drinks: null },
