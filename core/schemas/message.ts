@@ -58,6 +58,8 @@ const inboxMessageSchema = messageTextSchema.extend({
   read: z.boolean(),
   /** On a parent's copy, the children whom it was sent to. Otherwise empty. */
   copyOf: z.array(namedAthleteSchema),
+  /** On a parent's copy: it never reached the child's inbox, but their phone may have shown it. */
+  canceled: z.boolean(),
 });
 export type InboxMessage = z.infer<typeof inboxMessageSchema>;
 
@@ -66,7 +68,7 @@ export const pageQuerySchema = z.object({
   after: idSchema.optional(),
 });
 
-/** Newest first. `next` is null on the last page. */
+/** Newest first, below any scheduled ones, which are soonest first. `next` is null on the last page. */
 const pageOf = <Item extends z.ZodType>(item: Item) =>
   listOf(item).extend({ next: z.string().nullable() });
 

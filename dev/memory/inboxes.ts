@@ -1,15 +1,15 @@
 import type { InboxRepository } from '../../server/src/store/inboxes';
 import type { MessageRecord, RecipientRecord } from '../../server/src/store/messages';
-import { activeLinksOf } from './athletes';
 import { keyOf, type MemoryDatabase } from './database';
 import {
+  copiedParentsOf,
   hasRead,
   MESSAGES,
   oldestFirst,
   pageOf,
   READS,
   RECIPIENTS,
-  stillLinked,
+  stillAddressed,
   textOf,
   withNames,
 } from './messageTables';
@@ -25,29 +25,26 @@ export function inboxRepository(db: MemoryDatabase): InboxRepository {
   const recipients = db.table(RECIPIENTS);
 
   const copiesFor = (parentId: string, { id }: MessageRecord) =>
-    recipients.filter(
-      ({ messageId, athleteId, sharedWithParents }) =>
-        messageId === id &&
-        sharedWithParents &&
-        activeLinksOf(db, athleteId).some(
-          link => link.kind === 'parent' && link.supervisorId === parentId,
-        ),
-    );
+    recipients.filter(row => row.messageId === id && copiedParentsOf(db, row).includes(parentId));
+
+  const isOwn = (userId: string, { id }: MessageRecord) =>
+    recipients.get(keyOf(id, userId))?.dropped === false;
 
   const inInbox = (userId: string, message: MessageRecord) =>
-    message.status === 'sent' &&
-    (recipients.get(keyOf(message.id, userId)) || copiesFor(userId, message).length > 0);
+    message.status !== 'scheduled' &&
+    (isOwn(userId, message) || copiesFor(userId, message).length > 0);
 
   const unreadOf = (userId: string) =>
     messages.filter(message => inInbox(userId, message) && !hasRead(db, message.id, userId));
 
   return {
     list: async (userId, page) =>
-      pageOf(db, page, message => inInbox(userId, message)).map(message => ({
+      pageOf(oldestFirst(db, message => inInbox(userId, message)).reverse(), page).map(message => ({
         ...textOf(message),
         fromName: nameOf(db, message.fromId),
         fromRole: message.fromRole,
         read: hasRead(db, message.id, userId),
+        canceled: !isOwn(userId, message) && copiesFor(userId, message).every(row => row.dropped),
         copyOf: withNames(
           db,
           copiesFor(userId, message).map(({ athleteId }) => ({ athleteId })),
@@ -60,8 +57,7 @@ export function inboxRepository(db: MemoryDatabase): InboxRepository {
         message =>
           message.status === 'scheduled' &&
           message.sendAt > message.createdAt &&
-          recipients.get(keyOf(message.id, athleteId)) &&
-          stillLinked(db, message, athleteId),
+          stillAddressed(db, message, athleteId),
       )
         .slice(0, limit)
         .map(textOf),

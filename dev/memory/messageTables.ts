@@ -25,7 +25,12 @@ export const textOf = ({ id, title, body, sendAt }: MessageRecord) => ({ id, tit
 export const hasRead = (db: MemoryDatabase, messageId: string, userId: string) =>
   db.table(READS).get(keyOf(messageId, userId)) !== undefined;
 
-export const stillLinked = (db: MemoryDatabase, { fromId }: MessageRecord, athleteId: string) =>
+export const stillAddressed = (
+  db: MemoryDatabase,
+  { id, fromId }: MessageRecord,
+  athleteId: string,
+) =>
+  db.table(RECIPIENTS).get(keyOf(id, athleteId))?.dropped === false &&
   activeLinksOf(db, athleteId).some(link => link.supervisorId === fromId);
 
 /** In alphabetical order. */
@@ -44,12 +49,12 @@ export const oldestFirst = (db: MemoryDatabase, matches: (message: MessageRecord
     .filter(matches)
     .sort((a, b) => a.sendAt.localeCompare(b.sendAt));
 
-export function pageOf(
-  db: MemoryDatabase,
-  { after, limit }: Page,
-  matches: (message: MessageRecord) => unknown,
-): MessageRecord[] {
-  const all = oldestFirst(db, message => message.id === after || matches(message));
-  const end = after ? all.findIndex(message => message.id === after) : all.length;
-  return all.slice(0, Math.max(end, 0)).reverse().slice(0, limit);
+export function pageOf(ordered: MessageRecord[], { after, limit }: Page): MessageRecord[] {
+  const start = ordered.findIndex(message => message.id === after) + 1;
+  return after && start === 0 ? [] : ordered.slice(start, start + limit);
 }
+
+export const copiedParentsOf = (db: MemoryDatabase, row: RecipientRecord) =>
+  activeLinksOf(db, row.athleteId).flatMap(link =>
+    row.sharedWithParents && link.kind === 'parent' ? link.supervisorId : [],
+  );

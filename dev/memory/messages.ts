@@ -3,16 +3,18 @@ import {
   NAMES_IN_SUMMARY,
   type MessageRecord,
   type MessageRepository,
+  type RecipientRecord,
 } from '../../server/src/store/messages';
 import type { MemoryDatabase } from './database';
 import { TEAMS } from './linkTables';
 import {
+  copiedParentsOf,
   hasRead,
   MESSAGES,
   oldestFirst,
   pageOf,
   RECIPIENTS,
-  stillLinked,
+  stillAddressed,
   textOf,
   withNames,
 } from './messageTables';
@@ -21,9 +23,12 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
   const messages = db.table(MESSAGES);
   const recipients = db.table(RECIPIENTS);
 
+  const drop = (matches: (row: RecipientRecord) => boolean) =>
+    recipients.update(matches, { dropped: true });
+
   function recipientsOf(message: MessageRecord): Recipient[] {
     const rows = recipients.filter(
-      row => row.messageId === message.id && stillLinked(db, message, row.athleteId),
+      row => row.messageId === message.id && stillAddressed(db, message, row.athleteId),
     );
     return withNames(db, rows).map(({ athleteId, displayName, sharedWithParents, delivered }) => ({
       athleteId,
@@ -56,16 +61,31 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
       }
       messages.put(message);
       for (const addressee of to) {
-        recipients.put({ ...addressee, messageId: message.id, pushedAt: null, delivered: false });
+        recipients.put({
+          ...addressee,
+          messageId: message.id,
+          pushedAt: null,
+          delivered: false,
+          dropped: false,
+        });
       }
       return true;
     },
     find: async id => messages.get(id),
     recipients: async id => messages.filter(row => row.id === id).flatMap(recipientsOf),
+    copiedParentIds: async id => [
+      ...new Set(
+        recipients.filter(row => row.messageId === id).flatMap(row => copiedParentsOf(db, row)),
+      ),
+    ],
     findSent: async (fromId, id) =>
       messages.filter(row => row.id === id && row.fromId === fromId).flatMap(sentOf)[0],
-    listSent: async (fromId, page) =>
-      pageOf(db, page, row => row.fromId === fromId && row.status !== 'cancelled').flatMap(sentOf),
+    async listSent(fromId, page) {
+      const all = oldestFirst(db, row => row.fromId === fromId && row.status !== 'cancelled');
+      const scheduled = all.filter(row => row.status === 'scheduled');
+      const rest = all.filter(row => row.status !== 'scheduled').reverse();
+      return pageOf([...scheduled, ...rest], page).flatMap(sentOf);
+    },
     due: async now =>
       oldestFirst(db, row => row.status === 'scheduled' && row.sendAt <= now).map(row => row.id),
     async claim(id, now, since) {
@@ -77,16 +97,20 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
     },
     async finish(id, status, athleteIds) {
       messages.update(row => row.id === id, { status });
-      recipients.remove(row => row.messageId === id && !athleteIds.includes(row.athleteId));
+      drop(row => row.messageId === id && !athleteIds.includes(row.athleteId));
     },
-    async cancel(id) {
-      const cancelled =
-        messages.update(row => row.id === id && !row.claimedAt, { status: 'cancelled' }) > 0;
-      recipients.remove(row => cancelled && row.messageId === id);
-      return cancelled;
+    async cancel(id, now) {
+      const message = messages.get(id);
+      if (!message || message.claimedAt) {
+        return false;
+      }
+      const sendAt = message.sendAt < now ? message.sendAt : now;
+      messages.update(row => row.id === id, { status: 'cancelled', sendAt });
+      drop(row => row.messageId === id);
+      return true;
     },
     async dropScheduled(pairs) {
-      recipients.remove(({ messageId, athleteId }) => {
+      drop(({ messageId, athleteId }) => {
         const message = messages.get(messageId);
         return (
           message?.status === 'scheduled' &&
@@ -97,7 +121,8 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
     async removeUnaddressed(createdBefore) {
       messages.remove(
         ({ id, createdAt }) =>
-          createdAt < createdBefore && !recipients.find(row => row.messageId === id),
+          createdAt < createdBefore &&
+          !recipients.find(row => row.messageId === id && (row.sharedWithParents || !row.dropped)),
       );
     },
   };

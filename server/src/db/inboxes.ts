@@ -1,30 +1,33 @@
 import type { InboxMessage, MessageText } from '@topoff/core/schemas/message';
 import type { InboxRepository, PendingPush } from '../store/inboxes';
 import { prepared, type Db } from './connection';
-import { PAGE_SQL, STILL_LINKED_SQL } from './messages';
+import { STILL_ADDRESSED_SQL } from './messages';
 
 /** The messages in the inbox of user $1, each with the children whose it is a copy of. */
 const IN_INBOX_SQL = `
   from messages join (
-    select message_id as id, array_agg(athlete_id) filter (where athlete_id <> $1) as child_ids
+    select message_id as id, array_agg(athlete_id) filter (where athlete_id <> $1) as child_ids,
+      bool_and(dropped) as canceled
     from message_recipients
-    where athlete_id = $1 or shared_with_parents and athlete_id = any(array(
+    where athlete_id = $1 and not dropped or shared_with_parents and athlete_id = any(array(
       select athlete_id from links where supervisor_id = $1 and kind = 'parent' and status = 'active'
     ))
     group by message_id
   ) mine using (id)
-  where status = 'sent'`;
+  where status <> 'scheduled'`;
 
 const READ_SQL = 'exists (select from message_reads where message_id = id and user_id = $1)';
 
 const selectPage = prepared<InboxMessage>(`
-  select id, title, body, send_at, from_role, ${READ_SQL} as read,
+  select id, title, body, send_at, from_role, canceled, ${READ_SQL} as read,
     (select display_name from users where users.id = from_id) as from_name,
     to_json(array(
       select json_build_object('athleteId', users.id, 'displayName', display_name)
       from users where users.id = any(child_ids) order by lower(display_name)
     )) as copy_of
-  ${IN_INBOX_SQL} ${PAGE_SQL}`);
+  ${IN_INBOX_SQL}
+    and ($2::text is null or (send_at, seq) < (select send_at, seq from messages where id = $2))
+  order by send_at desc, seq desc limit $3`);
 
 const selectUnread = prepared<{ count: number }>(
   `select count(*) ${IN_INBOX_SQL} and not ${READ_SQL}`,
@@ -33,7 +36,7 @@ const selectUnread = prepared<{ count: number }>(
 const selectUpcoming = prepared<MessageText>(`
   select id, title, body, send_at
   from messages join message_recipients recipient on message_id = id
-  where athlete_id = $1 and status = 'scheduled' and send_at > created_at and ${STILL_LINKED_SQL}
+  where athlete_id = $1 and status = 'scheduled' and send_at > created_at and ${STILL_ADDRESSED_SQL}
   order by send_at, seq limit $2`);
 
 const insertReads = prepared<{ fromId: string | null }>(`

@@ -16,15 +16,18 @@ const RECORD = [
   'createdAt',
 ] as const;
 
-export const STILL_LINKED_SQL = `exists (
+export const STILL_ADDRESSED_SQL = `not recipient.dropped and exists (
   select from links
   where links.athlete_id = recipient.athlete_id and supervisor_id = messages.from_id
     and links.status = 'active')`;
 
-/** Ends a query on `messages` whose $2 and $3 are a page's `after` and `limit`. */
-export const PAGE_SQL = `
-  and ($2::text is null or (send_at, seq) < (select send_at, seq from messages where id = $2))
-  order by send_at desc, seq desc limit $3`;
+/** Puts the scheduled first, soonest first, and then the rest, newest first. */
+const DIRECTION_SQL = `case status when 'scheduled' then 1 else -1 end`;
+const RANK_SQL = `status <> 'scheduled', ${DIRECTION_SQL} * (send_at - 'epoch'), ${DIRECTION_SQL} * seq`;
+
+const PAGE_SQL = `
+  and ($2::text is null or (${RANK_SQL}) > (select ${RANK_SQL} from messages where id = $2))
+  order by ${RANK_SQL} limit $3`;
 
 const sentSql = (which: string) => `
   select messages.id, title, body, send_at, status, teams.name as team_name, reached.*
@@ -35,9 +38,9 @@ const sentSql = (which: string) => `
       coalesce((array_agg(display_name order by lower(display_name)))[:${NAMES_IN_SUMMARY}], '{}')
         as recipient_names
     from message_recipients recipient join users on users.id = athlete_id
-    where message_id = messages.id and ${STILL_LINKED_SQL}
+    where message_id = messages.id and ${STILL_ADDRESSED_SQL}
   ) reached
-  order by send_at desc, seq desc`;
+  order by ${RANK_SQL}`;
 
 const selectSent = prepared<SentMessage>(sentSql('and id = $2'));
 const selectSentPage = prepared<SentMessage>(sentSql(PAGE_SQL));
@@ -51,8 +54,12 @@ const selectRecipients = prepared<Recipient>(`
   from messages
   join message_recipients recipient on message_id = messages.id
   join users on users.id = athlete_id
-  where messages.id = $1 and ${STILL_LINKED_SQL}
+  where messages.id = $1 and ${STILL_ADDRESSED_SQL}
   order by lower(display_name)`);
+
+const selectCopiedParents = prepared<{ id: string }>(`
+  select distinct supervisor_id as id from message_recipients join links using (athlete_id)
+  where message_id = $1 and shared_with_parents and kind = 'parent' and status = 'active'`);
 
 const insertMessage = prepared(`
   with added as (
@@ -67,20 +74,23 @@ const insertMessage = prepared(`
   select id from added`);
 
 const finishMessage = prepared(`
-  with dropped as (delete from message_recipients where message_id = $1 and athlete_id <> all($3))
+  with unreached as (
+    update message_recipients set dropped = true where message_id = $1 and athlete_id <> all($3)
+  )
   update messages set status = $2 where id = $1`);
 
 const cancelMessage = prepared(`
   with cancelled as (
-    update messages set status = 'cancelled' where id = $1 and claimed_at is null returning id
-  ), dropped as (
-    delete from message_recipients using cancelled where message_id = id
+    update messages set status = 'cancelled', send_at = least(send_at, $2)
+    where id = $1 and claimed_at is null returning id
+  ), unreached as (
+    update message_recipients set dropped = true from cancelled where message_id = id
   )
   select id from cancelled`);
 
-const deleteScheduled = prepared(`
-  delete from message_recipients
-  using messages, unnest($1::text[], $2::text[]) as ended (athlete, supervisor)
+const dropFromScheduled = prepared(`
+  update message_recipients set dropped = true
+  from messages, unnest($1::text[], $2::text[]) as ended (athlete, supervisor)
   where message_id = id and status = 'scheduled' and athlete_id = athlete and from_id = supervisor`);
 
 export const messageRepository = (db: Db): MessageRepository => ({
@@ -95,6 +105,7 @@ export const messageRepository = (db: Db): MessageRepository => ({
   },
   find: id => db.selectFrom('messages').select(RECORD).where('id', '=', id).executeTakeFirst(),
   recipients: id => selectRecipients(db, id),
+  copiedParentIds: async id => (await selectCopiedParents(db, id)).map(row => row.id),
   findSent: async (fromId, id) => (await selectSent(db, fromId, id))[0],
   listSent: (fromId, { after, limit }) => selectSentPage(db, fromId, after, limit),
   async due(now) {
@@ -119,9 +130,9 @@ export const messageRepository = (db: Db): MessageRepository => ({
   async finish(id, status, athleteIds) {
     await finishMessage(db, id, status, athleteIds);
   },
-  cancel: async id => (await cancelMessage(db, id)).length > 0,
+  cancel: async (id, now) => (await cancelMessage(db, id, now)).length > 0,
   async dropScheduled(pairs) {
-    await deleteScheduled(
+    await dropFromScheduled(
       db,
       pairs.map(pair => pair.athleteId),
       pairs.map(pair => pair.supervisorId),
@@ -131,7 +142,10 @@ export const messageRepository = (db: Db): MessageRepository => ({
     await db
       .deleteFrom('messages')
       .where('createdAt', '<', createdBefore)
-      .where(sql<boolean>`not exists (select from message_recipients where message_id = id)`)
+      .where(
+        sql<boolean>`not exists (
+          select from message_recipients where message_id = id and (shared_with_parents or not dropped))`,
+      )
       .execute();
   },
 });

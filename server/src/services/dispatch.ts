@@ -1,4 +1,3 @@
-import { isActive } from '@topoff/core/links/records';
 import { idSchema } from '@topoff/core/schemas/fields';
 import type { Recipient } from '@topoff/core/schemas/message';
 import { z } from 'zod';
@@ -20,12 +19,6 @@ async function stillReachable(
   }
   const recipients = await context.store.messages.recipients(id);
   return allowedAmong(context, { id: fromId, role: fromRole }, 'sendMessage', recipients);
-}
-
-async function parentsCopied({ store }: Context, recipients: Recipient[]): Promise<string[]> {
-  const children = recipients.filter(one => one.sharedWithParents);
-  const links = await store.links.ofAthletes(athleteIdsOf(children));
-  return links.filter(link => link.kind === 'parent' && isActive(link)).map(l => l.supervisorId);
 }
 
 /** Resolves to those whom it was delivered to. The inbox gets the message even if pushing fails. */
@@ -56,7 +49,7 @@ async function sendOnce(context: Context, id: string): Promise<void> {
   }
   const recipients = await stillReachable(context, message);
   const athleteIds = athleteIdsOf(recipients);
-  const parentIds = await parentsCopied(context, recipients);
+  const parentIds = await context.store.messages.copiedParentIds(id);
   const deliveredTo = recipients.length > 0 ? await pushTo(context, athleteIds, message) : [];
   await commit(context, async tx => {
     await tx.messages.finish(id, recipients.length > 0 ? 'sent' : 'failed', athleteIds);

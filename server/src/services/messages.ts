@@ -82,9 +82,10 @@ export function withdrawMessage(context: Context, actor: Actor, id: string): Pro
       throw notFound('message');
     }
     const recipients = await tx.messages.recipients(id);
-    if (!(await tx.messages.cancel(id))) {
+    if (!(await tx.messages.cancel(id, context.clock.now().toISOString()))) {
       throw new Refusal(409, 'already_sent', 'This message has already gone out.');
     }
-    tx.accountsChanged([actor.id, ...athleteIdsOf(recipients)]);
+    const parentIds = await tx.messages.copiedParentIds(id);
+    tx.accountsChanged([actor.id, ...athleteIdsOf(recipients), ...parentIds]);
   });
 }

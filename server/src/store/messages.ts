@@ -21,11 +21,13 @@ export interface RecipientRecord {
   sharedWithParents: boolean;
   pushedAt: string | null;
   delivered: boolean;
+  /** Taken off it before it went out. The row stays for the parents, since a phone may still show it. */
+  dropped: boolean;
 }
 
 export type Addressee = Pick<RecipientRecord, 'athleteId' | 'sharedWithParents'>;
 
-/** Newest first, starting behind the message `after`. */
+/** Starts behind the message `after`. */
 export interface Page {
   after?: string;
   limit: number;
@@ -37,8 +39,11 @@ export interface MessageRepository {
   add(message: MessageRecord, to: readonly Addressee[]): Promise<boolean>;
   find(id: string): Promise<MessageRecord | undefined>;
   recipients(id: string): Promise<Recipient[]>;
+  /** The parents who get a copy, those of dropped recipients included. */
+  copiedParentIds(id: string): Promise<string[]>;
   /** Neither of these two has cancelled messages. */
   findSent(fromId: string, id: string): Promise<SentMessage | undefined>;
+  /** The scheduled ones, soonest first, and then the rest, newest first. */
   listSent(fromId: string, page: Page): Promise<SentMessage[]>;
   /** The ids of scheduled messages whose time has come, oldest first. */
   due(now: string): Promise<string[]>;
@@ -46,10 +51,10 @@ export interface MessageRepository {
   claim(id: string, now: string, since: string): Promise<MessageRecord | undefined>;
   /** Also drops every recipient who isn't listed. */
   finish(id: string, status: 'sent' | 'failed', athleteIds: readonly string[]): Promise<void>;
-  /** Drops its recipients. False once it has been claimed. */
-  cancel(id: string): Promise<boolean>;
+  /** Drops its recipients and dates it `now`. False once it has been claimed. */
+  cancel(id: string, now: string): Promise<boolean>;
   /** Takes each athlete off what that supervisor has scheduled. */
   dropScheduled(pairs: readonly { athleteId: string; supervisorId: string }[]): Promise<void>;
-  /** Removes messages that have no recipient left. */
+  /** Removes messages that are left with no recipient and no parent's copy. */
   removeUnaddressed(createdBefore: string): Promise<void>;
 }

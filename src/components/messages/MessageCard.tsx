@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function MessageCard({
-  message: { title, body, fromName, fromRole, copyOf },
+  message: { title, body, fromName, fromRole, copyOf, canceled },
   time,
   isNew,
 }: Props) {
@@ -45,10 +45,16 @@ export function MessageCard({
         <Text color="soft">{body}</Text>
       </Stack>
       {children ? (
-        <Row>
+        <Row wrap>
           <Chip label={t('messages.to', { names: children })} />
+          {canceled && <Chip color="warning" label={t('messages.copies.canceled')} />}
         </Row>
       ) : null}
+      {canceled && (
+        <Text variant="caption" color="secondary">
+          {t('messages.copies.whyCanceled')}
+        </Text>
+      )}
     </Card>
   );
 }

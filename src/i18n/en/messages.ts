@@ -136,6 +136,7 @@ export const messages = {
     title: 'Cancel this message?',
     message:
       "It won't reach anyone's inbox. A phone that already has it may still show the notification, unless Topoff is opened online before then.",
+    parentsSee: 'Parents of athletes under 18 still get a copy, marked as canceled.',
     keep: 'Keep it',
     done: 'Message canceled',
   },
@@ -148,10 +149,14 @@ export const messages = {
     emptyTitle: 'No messages yet',
     emptyMessage: "Notes from the parents, coaches and dietitians you're linked to land here.",
     link: 'Link a parent or coach',
+    notify: 'Get a notification when a message comes in.',
+    turnOn: 'Turn on',
   },
 
   copies: {
     segment: 'From staff',
+    canceled: 'Canceled',
+    whyCanceled: "Scheduled, then taken back. Your child's phone may show it anyway.",
     emptyTitle: 'Nothing from staff yet',
     emptyMessage:
       'When a coach or dietitian writes to a child of yours who is under 18, you get a copy here.',

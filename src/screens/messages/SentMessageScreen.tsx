@@ -9,6 +9,7 @@ import { RecipientList } from '../../components/messages/RecipientList';
 import { recipientsText } from '../../components/messages/wording';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { useToast } from '../../components/useToast';
 import type { ScreenProps } from '../../navigation/params';
@@ -65,7 +66,11 @@ export function SentMessageScreen({ navigation, route }: ScreenProps<'SentMessag
           toast.show(t('messages.cancel.done'));
         }}
         onClosed={() => canceled.current && navigation.goBack()}
-      />
+      >
+        {asking.subject?.recipients.some(one => one.sharedWithParents) && (
+          <Text color="soft">{t('messages.cancel.parentsSee')}</Text>
+        )}
+      </ConfirmSheet>
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export const staff: Migration = {
         shared_with_parents boolean not null,
         pushed_at timestamptz,
         delivered boolean not null default false,
+        dropped boolean not null default false,
         primary key (message_id, athlete_id)
       );
       create index on message_recipients (athlete_id, pushed_at);

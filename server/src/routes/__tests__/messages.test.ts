@@ -152,6 +152,25 @@ describe('a scheduled message', () => {
     expect(pushesOf(sent)).toEqual([]);
   });
 
+  test.each([
+    ['cancels it', id => t.call(coach, cancelMessage, { params: { id } })],
+    ['unlinks', () => t.call(coach, unlink, { params: { id: linkId } })],
+    ['deletes the account', () => t.call(coach, deleteAccount, { body: { password: PASSWORD } })],
+  ])('still reaches the parents, marked as canceled, if the coach %s', async (_, withdraw) => {
+    const parent = await t.signUp('parent');
+    await link(t, athlete, parent);
+    const { id } = await send(coach, [athlete], { sendAt: LATER });
+    await withdraw(id);
+    t.clock.set(LATER);
+    await eventually(async () =>
+      expect(await inboxOf(parent)).toMatchObject({
+        unread: 1,
+        items: [{ id, ...TEXT, canceled: true }],
+      }),
+    );
+    expect(await inboxOf(athlete)).toMatchObject({ unread: 0, items: [], upcoming: [] });
+  });
+
   test('is taken over from a process that claimed it and died', async () => {
     const sent = await send(coach, [athlete], { sendAt: LATER });
     await t.store.messages.claim(sent.id, LATER, LATER);

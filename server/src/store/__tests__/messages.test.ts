@@ -65,6 +65,15 @@ describeStores('messages and inboxes', store => {
     }
   });
 
+  test("the sender's pages begin with what is scheduled, soonest first", async () => {
+    const last = await add({ status: 'scheduled', sendAt: '2027-07-01T00:00:00.000Z' });
+    const [sent, first, second] = [await add(), await schedule(), await schedule()];
+    const page = async (after?) =>
+      idsOf(await store.messages.listSent(coach.id, { limit: 2, after }));
+    expect(await page()).toEqual([first.id, second.id]);
+    expect(await page(second.id)).toEqual([last.id, sent.id]);
+  });
+
   test('the sender sees delivery and reading, of linked athletes only', async () => {
     const { id } = await add();
     expect(await store.inboxes.markDelivered([ana.id], [id], EARLIER)).toEqual([]);
@@ -115,7 +124,7 @@ describeStores('messages and inboxes', store => {
     expect(await store.messages.due(LATER)).toContain(id);
     const claims = await Promise.all([1, 2, 3].map(() => store.messages.claim(id, NOW, EARLIER)));
     expect(claims.filter(Boolean)).toMatchObject([{ id, claimedAt: NOW }]);
-    expect(await store.messages.cancel(id)).toBe(false);
+    expect(await store.messages.cancel(id, NOW)).toBe(false);
     expect(await store.messages.claim(id, LATER, LATER)).toBeDefined();
 
     await store.messages.finish(id, 'sent', [ana.id]);
@@ -124,7 +133,7 @@ describeStores('messages and inboxes', store => {
     expect(await store.inboxes.list(ben.id, ALL)).toEqual([]);
   });
 
-  test('a scheduled message is upcoming until it is dropped or cancelled', async () => {
+  test('a scheduled message is upcoming until it is dropped, and then only parents have it', async () => {
     const sent = await add();
     const { id, title, body } = await schedule();
     await store.messages.dropScheduled([{ athleteId: ben.id, supervisorId: coach.id }]);
@@ -132,10 +141,19 @@ describeStores('messages and inboxes', store => {
     expect(await store.inboxes.upcoming(ben.id, 10)).toEqual([]);
     expect(idsOf(await store.inboxes.list(ben.id, ALL))).toEqual([sent.id]);
 
-    expect(await store.messages.cancel(id)).toBe(true);
+    expect(await store.messages.cancel(id, NOW)).toBe(true);
     expect(await store.inboxes.upcoming(ana.id, 10)).toEqual([]);
     expect(idsOf(await store.messages.listSent(coach.id, ALL))).toEqual([sent.id]);
 
+    await store.messages.removeUnaddressed(LATER);
+    expect(await store.messages.copiedParentIds(id)).toEqual([parent.id]);
+    expect(idsOf(await store.inboxes.list(ana.id, ALL))).toEqual([sent.id]);
+    expect(await store.inboxes.list(parent.id, ALL)).toMatchObject([
+      { id, canceled: true, sendAt: NOW },
+      { id: sent.id, canceled: false },
+    ]);
+
+    await store.users.remove(ana.id);
     await store.messages.removeUnaddressed(NOW);
     expect(await store.messages.find(id)).toMatchObject({ status: 'cancelled' });
     await store.messages.removeUnaddressed(LATER);
