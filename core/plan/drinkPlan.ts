@@ -11,6 +11,7 @@ export const CARBS_DURING_G_PER_HOUR = { min: 30, max: 60 };
 const HALF_GLASS_ML = GLASS_ML / 2;
 /** The rest of a workout's water is drunk around it. */
 const DRUNK_DURING = 0.75;
+const MAX_GAP_MIN = { usual: 150, fullDay: 60 };
 
 const WEIGHT: Record<DrinkStop['occasion'], number> = {
   between: 0.8,
@@ -68,23 +69,34 @@ function thirstiest(stops: readonly DrinkStop[], pourMl: number): DrinkStop {
   return stops.reduce((a, b) => (fullness(b) < fullness(a) ? b : a));
 }
 
-/** The day's glasses dealt along it, in time order: whole glasses where there are enough to go round. */
-export function drinkPlan(plan: DayPlan, workouts: readonly PlannedWorkout[]): DrinkStop[] {
-  const stops = drinkStops(plan, spansOf(workouts));
-  const pauses = stops.filter(stop => stop.occasion !== 'during_workout');
+/** Pours whole glasses where there are enough to go round. Returns what no hour has room for. */
+function fill(stops: readonly DrinkStop[], plan: DayPlan): number {
+  let withRoom = stops.filter(stop => stop.occasion !== 'during_workout');
   let leftMl = fillWorkouts(stops, plan);
-  const pourMl = leftMl >= pauses.length * GLASS_ML ? GLASS_ML : HALF_GLASS_ML;
-  let withRoom = pauses;
-  while (leftMl > 0) {
+  const pourMl = leftMl >= withRoom.length * GLASS_ML ? GLASS_ML : HALF_GLASS_ML;
+  while (leftMl > 0 && withRoom.length > 0) {
     const ml = Math.min(pourMl, leftMl);
-    // On a day so extreme that no hour has room, the total still wins.
-    const stop = thirstiest(withRoom.length > 0 ? withRoom : pauses, pourMl);
-    if (withRoom.length > 0 && !hasRoomFor(ml, stop.minute, stops)) {
-      withRoom = withRoom.filter(other => other !== stop);
-    } else {
+    const stop = thirstiest(withRoom, pourMl);
+    if (hasRoomFor(ml, stop.minute, stops)) {
       stop.waterMl += ml;
       leftMl -= ml;
+    } else {
+      withRoom = withRoom.filter(other => other !== stop);
     }
+  }
+  return leftMl;
+}
+
+/**
+ * The day's glasses dealt along it, in time order. A day too full for the usual stops gets hourly
+ * ones, and what still can't be drunk safely is left out.
+ */
+export function drinkPlan(plan: DayPlan, workouts: readonly PlannedWorkout[]): DrinkStop[] {
+  const spans = spansOf(workouts);
+  let stops = drinkStops(plan, spans, MAX_GAP_MIN.usual);
+  if (fill(stops, plan) > 0) {
+    stops = drinkStops(plan, spans, MAX_GAP_MIN.fullDay);
+    fill(stops, plan);
   }
   return stops.filter(stop => stop.waterMl > 0);
 }

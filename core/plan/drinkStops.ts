@@ -14,7 +14,6 @@ export interface DrinkStop {
 
 const BEFORE_WORKOUT_MIN = 60;
 const MIN_GAP_MIN = 60;
-const MAX_GAP_MIN = 150;
 const CLOCK_STEP_MIN = 15;
 /** The last drink comes well before bed, unless a meal or a workout is later still. */
 const LAST_DRINK = { afterWakeMin: 14 * 60, atLatest: toMinute('20:00') };
@@ -41,8 +40,8 @@ function workoutStops(plan: DayPlan, spans: readonly Span[], wake: number): Drin
   });
 }
 
-function stopsBetween(from: number, to: number): DrinkStop[] {
-  const parts = Math.ceil((to - from) / MAX_GAP_MIN);
+function stopsBetween(from: number, to: number, maxGapMin: number): DrinkStop[] {
+  const parts = Math.ceil((to - from) / maxGapMin);
   const stops = [];
   for (let part = 1; part < parts; part++) {
     const minute = from + ((to - from) * part) / parts;
@@ -52,7 +51,7 @@ function stopsBetween(from: number, to: number): DrinkStop[] {
 }
 
 /** The times to drink, still empty: around workouts, at meals, and in the long gaps between. */
-export function drinkStops(plan: DayPlan, spans: readonly Span[]): DrinkStop[] {
+export function drinkStops(plan: DayPlan, spans: readonly Span[], maxGapMin: number): DrinkStop[] {
   const wake = toMinute(plan.wakeTime);
   const stops = workoutStops(plan, spans, wake);
   const addIfClear = (occasion: DrinkStop['occasion'], minute: number) => {
@@ -70,7 +69,7 @@ export function drinkStops(plan: DayPlan, spans: readonly Span[]): DrinkStop[] {
   const fillers: DrinkStop[] = [];
   let lastDrink = wake;
   for (const stop of stops.sort(byMinute)) {
-    fillers.push(...stopsBetween(lastDrink, stop.minute));
+    fillers.push(...stopsBetween(lastDrink, stop.minute, maxGapMin));
     lastDrink = Math.max(lastDrink, stop.untilMinute);
   }
   return [...stops, ...fillers].sort(byMinute);
