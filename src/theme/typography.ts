@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 export const typography = {
   display: { fontSize: 40, lineHeight: 46, fontWeight: '900', letterSpacing: -1 },
   title: { fontSize: 30, lineHeight: 36, fontWeight: '900', letterSpacing: -0.6 },
+  month: { fontSize: 30, lineHeight: 36, fontWeight: '800', letterSpacing: -0.6 },
   value: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.4 },
   heading: { fontSize: 22, lineHeight: 27, fontWeight: '700', letterSpacing: -0.4 },
   subheading: { fontSize: 17, lineHeight: 22, fontWeight: '700', letterSpacing: -0.2 },

@@ -7,13 +7,14 @@ import { colors, radius, size, tint } from '../../theme/tokens';
 import { Icon } from '../icons/Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { DayDisc, type DayMark } from './DayDisc';
 
 interface Props {
   date: string;
   today: string;
   chosen: boolean;
   workoutCount: number;
-  game: boolean;
+  mark: DayMark | undefined;
   onChoose(date: string): void;
 }
 
@@ -24,18 +25,17 @@ export const CalendarCell = memo(function Cell({
   today,
   chosen,
   workoutCount,
-  game,
+  mark,
   onChoose,
 }: Props) {
   const { t } = useTranslation();
   const past = date < today;
-  const trains = workoutCount > 0;
-  const fill = tint(game ? 'carbs' : 'mint', past ? 0.18 : 1);
-  const inks = trains ? (['soft', 'onMint'] as const) : (['secondary', 'text'] as const);
+  const game = mark === 'game';
+  const ink = game ? 'onMint' : 'text';
   const words = [
     formatDate(date, 'long'),
     date === today && t('common.today'),
-    trains && t('schedule.calendar.workouts', { count: workoutCount }),
+    mark && t('schedule.calendar.workouts', { count: workoutCount }),
     game && t('schedule.calendar.game'),
   ];
   return (
@@ -49,11 +49,11 @@ export const CalendarCell = memo(function Cell({
       <View
         style={[styles.circle, styles.ring, date === today && styles.halo, chosen && styles.chosen]}
       >
-        <View style={[styles.circle, styles.disc, trains && { backgroundColor: fill }]}>
-          <Text capped variant={chosen ? 'button' : 'strong'} color={inks[past ? 0 : 1]}>
+        <DayDisc mark={mark && past ? 'past' : mark} size={DISC}>
+          <Text capped variant={chosen ? 'button' : 'strong'} color={past ? 'secondary' : ink}>
             {Number(date.slice(8))}
           </Text>
-        </View>
+        </DayDisc>
         {game && (
           <View style={[styles.circle, styles.badge]}>
             <Icon icon={Trophy} color="carbs" size={11} bold />
@@ -68,8 +68,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center' },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   ring: { width: size.target, height: size.target },
-  halo: { backgroundColor: tint('mint', 0.28) },
+  halo: { backgroundColor: tint('mint', 0.12), borderWidth: 2, borderColor: colors.mint },
   chosen: { borderWidth: 2, borderColor: colors.text },
-  disc: { width: DISC, height: DISC },
   badge: { position: 'absolute', top: -4, right: -4, padding: 3, backgroundColor: colors.page },
 });

@@ -1,5 +1,4 @@
-import { shiftDate } from '@topoff/core/dates';
-import type { Occurrence } from '@topoff/core/schemas/workout';
+import { datesFromTo, shiftDate } from '@topoff/core/dates';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +10,14 @@ import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { CalendarCell } from './CalendarCell';
+import { DAY_MARKS, DayDisc, markOf, type CalendarWorkout } from './DayDisc';
 import { monthOf, weeksOf } from './months';
 
 interface Props {
   /** The chosen day, whose month is shown. */
   date: string;
   today: string;
-  workouts: readonly Pick<Occurrence, 'date' | 'game'>[];
+  workouts: readonly CalendarWorkout[];
   onChange(date: string): void;
 }
 
@@ -25,6 +25,11 @@ export function MonthCalendar({ date, today, workouts, onChange }: Props) {
   const { t } = useTranslation();
   const month = monthOf(date);
   const thisMonth = monthOf(today);
+  const days = new Map(
+    datesFromTo(month.from, month.to).map(day => [day, workouts.filter(one => one.date === day)]),
+  );
+  const marks = new Set([...days.values()].map(markOf));
+  const legend = DAY_MARKS.filter(mark => marks.has(mark));
 
   function turnTo(dayInMonth: string) {
     const { from } = monthOf(dayInMonth);
@@ -32,8 +37,8 @@ export function MonthCalendar({ date, today, workouts, onChange }: Props) {
   }
 
   function cellOf(day: string) {
-    if (day < month.from || day > month.to) return <Stack key={day} grow />;
-    const own = workouts.filter(workout => workout.date === day);
+    const own = days.get(day);
+    if (!own) return <Stack key={day} grow />;
     return (
       <CalendarCell
         key={day}
@@ -41,7 +46,7 @@ export function MonthCalendar({ date, today, workouts, onChange }: Props) {
         today={today}
         chosen={day === date}
         workoutCount={own.length}
-        game={own.some(workout => workout.game)}
+        mark={markOf(own)}
         onChoose={onChange}
       />
     );
@@ -50,8 +55,11 @@ export function MonthCalendar({ date, today, workouts, onChange }: Props) {
   return (
     <Stack gap="xs">
       <Row gap="none" wrap>
-        <Text variant="heading" role="heading" aria-live="polite">
-          {formatDate(date, 'month')}
+        <Text variant="month" role="heading" aria-live="polite">
+          {formatDate(date, 'monthName')}{' '}
+          <Text variant="subheading" color="secondary">
+            {date.slice(0, 4)}
+          </Text>
         </Text>
         <Row gap="none" style={styles.controls}>
           {month.from !== thisMonth.from && (
@@ -89,6 +97,18 @@ export function MonthCalendar({ date, today, workouts, onChange }: Props) {
           </Row>
         ))}
       </Stack>
+      {legend.length > 1 && (
+        <Row aria-hidden gap="lg" justify="center" wrap>
+          {legend.map(mark => (
+            <Row key={mark} gap="xs">
+              <DayDisc mark={mark} size={12} />
+              <Text variant="small" color="secondary">
+                {t(`schedule.calendar.marks.${mark}`)}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 }

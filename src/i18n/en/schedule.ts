@@ -11,6 +11,7 @@ export const schedule = {
     workouts_one: '{{count}} workout',
     workouts_other: '{{count}} workouts',
     game: 'game day',
+    marks: { training: 'Training', team: 'With the team', game: 'Game' },
     failed: "This month's workouts didn't load.",
   },
   day: {

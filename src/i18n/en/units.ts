@@ -46,6 +46,7 @@ export const units = {
     full: 'MMM d, yyyy',
     monthDay: 'MMM d',
     month: 'MMMM yyyy',
+    monthName: 'MMMM',
     weekday: 'EEEE',
     weekdayShort: 'EEE',
   },
