@@ -30,22 +30,25 @@ test('a swimmer sets up a term with two workout forms and one routine screen', a
   });
   await phone.tap('Save 36 workouts');
 
-  await phone.tap(/^My routine/);
+  await expect(phone.text('Training starts before the wake time on Mon–Sat')).toBeVisible();
+  await checkScreen(phone.page, 'schedule-early');
+  await phone.tap(/^Set up early mornings/);
   await expect(phone.text('Trains at 05:30, before waking up')).toHaveCount(6);
   await checkScreen(phone.page, 'routine-empty');
   await phone.tap('School lunch');
   await phone.pick('Time', '11:40');
   await phone.tap('Pin it');
-  await phone.pick('Most days', '04:50');
+  await phone.tap('Use these times');
   await phone.pick('Sunday', '09:00');
   await expect(phone.text('Trains at 05:30')).toHaveCount(6);
   await phone.tap('Save');
-  await expect(phone.control('button', 'Up at 04:50')).toBeVisible();
+  await expect(phone.control('button', 'Up at 04:45')).toBeVisible();
+  await expect(phone.text('Set up early mornings')).toHaveCount(0);
   await phone.control('button', 'Next month').scrollIntoViewIfNeeded();
   await checkScreen(phone.page, 'schedule-term');
 
   const schedule = scheduleOf(api, maya);
-  await expect.poll(() => schedule.plan(TODAY)).toMatchObject({ wakeTime: '04:50' });
+  await expect.poll(() => schedule.plan(TODAY)).toMatchObject({ wakeTime: '04:45' });
   const workouts = await schedule.workouts();
   expect(workouts).toHaveLength(108);
   for (const date of datesFromTo(TODAY, until)) {
@@ -55,7 +58,9 @@ test('a swimmer sets up a term with two workout forms and one routine screen', a
       meals.filter(({ minute }) => isDuring(pool, minute)),
       date,
     ).toEqual([]);
-    expect(wakeTime, date).toBe(weekdayOf(date) === 7 ? '09:00' : '04:50');
+    expect(wakeTime, date).toBe(weekdayOf(date) === 7 ? '09:00' : '04:45');
+    const breakfast = meals.find(({ slot }) => slot === 'breakfast');
+    expect(breakfast?.time, date).toBe(weekdayOf(date) === 7 ? '09:00' : '07:30');
     const lunch = meals.find(({ slot }) => slot === 'lunch');
     expect(lunch?.time === '11:40', date).toBe(weekdayOf(date) <= 5);
   }

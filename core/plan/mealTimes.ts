@@ -8,7 +8,7 @@ const MAIN_BEFORE_MIN = 180;
 const SNACK_BEFORE_MIN = 60;
 const RECOVERY_AFTER_MIN = 30;
 /** A gap shorter than this has room for only one meal. */
-const SHORT_GAP_MIN = 90;
+export const SHORT_GAP_MIN = 90;
 /** A main meal further ahead of a workout than this no longer counts as its fuel. */
 export const FUEL_LASTS_MIN = 300;
 

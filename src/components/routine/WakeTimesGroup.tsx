@@ -1,4 +1,4 @@
-import { firstStartOn } from '@topoff/core/plan/routine';
+import { firstOn } from '@topoff/core/plan/routine';
 import type { Routine } from '@topoff/core/schemas/profile';
 import type { Occurrence } from '@topoff/core/schemas/workout';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function WakeTimesGroup({ usual, onChangeUsual, wakeTimes, onChange, work
   function rowOf(weekday: number) {
     const own = wakeTimes.find(wake => wake.weekday === weekday)?.time;
     const others = wakeTimes.filter(wake => wake.weekday !== weekday);
-    const start = firstStartOn(weekday, workouts);
+    const start = firstOn(weekday, workouts)?.workout.startTime;
     const tooLate = start !== undefined && start < (own ?? usual);
     const noteKey = tooLate ? 'routine.wake.trainsEarlier' : 'routine.wake.trains';
     return (

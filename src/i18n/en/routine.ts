@@ -15,6 +15,15 @@ export const routine = {
     backToRoutine: 'Back to the usual {{time}}',
     saved: 'The day now starts at {{time}}',
   },
+  early: {
+    notice: 'Set up early mornings',
+    noticeHint: 'Training starts before the wake time on {{days}}',
+    title: 'For early training',
+    message: 'A snack before it, and a real breakfast after.',
+    wake: 'Up at {{time}} · {{days}}',
+    breakfast: 'Breakfast at {{time}} · {{days}}',
+    accept: 'Use these times',
+  },
   pins: {
     label: 'Fixed meals',
     message: 'Pin a meal, and the rest of the day fits around it.',

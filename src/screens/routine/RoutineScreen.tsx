@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { shiftDate } from '@topoff/core/dates';
+import { earlyTrainingNeeds, routineWith } from '@topoff/core/plan/routine';
 import { profileSchema, type Athlete } from '@topoff/core/schemas/profile';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { EarlyTrainingBanner } from '../../components/routine/EarlyTrainingBanner';
 import { PinsCard } from '../../components/routine/PinsCard';
 import { WakeTimesGroup } from '../../components/routine/WakeTimesGroup';
 import { Screen } from '../../components/Screen';
@@ -13,10 +14,10 @@ import { useSchemaForm } from '../../components/useSchemaForm';
 import { useToast } from '../../components/useToast';
 import type { ScreenProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
-import { useToday } from '../../state/useAthlete';
-import { useJournalActions, useWorkouts } from '../../state/useJournal';
+import { useJournalActions } from '../../state/useJournal';
 import { AthleteGate } from '../schedule/AthleteGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { useComingWeek } from './useComingWeek';
 
 const schema = profileSchema.pick({ wakeTime: true, routine: true });
 const AS_EDIT = { shouldDirty: true };
@@ -25,9 +26,8 @@ function RoutineEditor({ athlete, header }: { athlete: Athlete; header: ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const today = useToday(athlete.userId);
   const { editProfile } = useJournalActions(athlete.userId);
-  const week = useWorkouts(athlete.userId, { from: today, to: shiftDate(today, 7) });
+  const week = useComingWeek(athlete.userId);
   const { control, setValue, submit, dirty } = useSchemaForm({
     schema,
     defaultValues: { wakeTime: athlete.wakeTime, routine: athlete.routine },
@@ -37,18 +37,24 @@ function RoutineEditor({ athlete, header }: { athlete: Athlete; header: ReactNod
       navigation.goBack();
     },
   });
-  const [usual, { wakeTimes, pins }] = useWatch({ control, name: ['wakeTime', 'routine'] });
+  const [usual, routine] = useWatch({ control, name: ['wakeTime', 'routine'] });
+  const { wakeTimes, pins } = routine;
+  const needs = earlyTrainingNeeds({ wakeTime: usual, routine }, week);
 
   return (
     <Screen header={header} footer={<Button label={t('common.save')} onPress={submit} />}>
       <OfflineBanner />
+      <EarlyTrainingBanner
+        needs={needs}
+        onAccept={() => setValue('routine', routineWith(routine, needs), AS_EDIT)}
+      />
       <PinsCard pins={pins} onChange={changed => setValue('routine.pins', changed, AS_EDIT)} />
       <WakeTimesGroup
         usual={usual}
         onChangeUsual={time => setValue('wakeTime', time, AS_EDIT)}
         wakeTimes={wakeTimes}
         onChange={changed => setValue('routine.wakeTimes', changed, AS_EDIT)}
-        workouts={week.data ?? []}
+        workouts={week}
       />
       <DiscardGuard dirty={dirty} />
     </Screen>

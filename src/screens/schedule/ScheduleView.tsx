@@ -8,6 +8,7 @@ import { monthOf } from '../../components/schedule/months';
 import { Screen } from '../../components/Screen';
 import { useAthlete, useToday } from '../../state/useAthlete';
 import { useDay, useWorkouts } from '../../state/useJournal';
+import { EarlyTrainingNotice } from '../routine/EarlyTrainingNotice';
 import { SyncNotices } from '../sync/SyncNotices';
 import { DaySection } from './DaySection';
 import { GetReadySection } from './GetReadySection';
@@ -40,6 +41,7 @@ export function ScheduleView({ athleteId, renderHeader }: Props) {
       <Loaded from={profile} heights={[300, 160]}>
         {athlete => (
           <>
+            <EarlyTrainingNotice athlete={athlete} />
             <MonthCalendar
               date={date}
               today={today}
