@@ -9,6 +9,8 @@ export const MINUTES_PER_DAY = 1440;
 export const MS_PER_MINUTE = 60_000;
 /** Closes a range that has no end. */
 export const END_OF_TIME = '9999-12-31';
+/** Monday to Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 /** A moment on somebody's wall clock. */
 export interface WallClock {

@@ -1,4 +1,4 @@
-import { datesFromTo, daysBetween, shiftDate, weekdayOf } from '../dates';
+import { daysBetween, shiftDate } from '../dates';
 import { invalidField, Refusal } from '../refusal';
 import {
   MAX_SERIES_DAYS,
@@ -8,6 +8,7 @@ import {
   type WorkoutPatch,
   type WorkoutScope,
 } from '../schemas/workout';
+import { datesOfRepeat, repeatId, reshaped } from './series';
 import { definedOf, judgedOn, type WriteContext } from './writeContext';
 
 const MAX_DAYS_AHEAD = 2 * MAX_SERIES_DAYS;
@@ -33,20 +34,12 @@ export function newOccurrences(input: WorkoutInput, today: string): Occurrence[]
   if (!repeat) {
     return [{ id, seriesId: null, date, ...details }];
   }
-  if (daysBetween(date, repeat.until) > MAX_SERIES_DAYS) {
-    throw invalidField('repeat.until', 'repeat_too_long', 'A workout can repeat for up to a year.');
-  }
-  const dates = datesFromTo(date, repeat.until).filter(
-    day => repeat.weekdays.includes(weekdayOf(day)) && !repeat.skipDates?.includes(day),
-  );
-  if (dates.length === 0) {
-    throw invalidField(
-      'repeat.until',
-      'repeat_empty',
-      'None of those weekdays comes before the end date.',
-    );
-  }
-  return dates.map(day => ({ id: `${id}_${day}`, seriesId: id, date: day, ...details }));
+  return datesOfRepeat(date, repeat, repeat.skipDates).map(day => ({
+    id: repeatId(id, day),
+    seriesId: id,
+    date: day,
+    ...details,
+  }));
 }
 
 export function newWorkouts(input: WorkoutInput, context: WriteContext): Workout[] {
@@ -73,26 +66,43 @@ export function occurrencesInScope<O extends Occurrence>(
   return [target, ...others.filter(follows)];
 }
 
-/** Each occurrence in scope as the patch leaves it. A new date moves all by the same number of days. */
+export interface CalendarEdit<O> {
+  saved: O[];
+  /** The repeats, as they were, that new weekdays or an earlier end leave out. */
+  dropped: O[];
+}
+
+/** What a patch does to the occurrences in its scope. A new date moves all by the same number of days. */
 export function editedOccurrences<O extends Occurrence>(
   target: O,
   others: readonly O[],
   patch: WorkoutPatch,
   today: string,
-): O[] {
+): CalendarEdit<O> {
   const madeOn = judgedOn(today, patch.madeOn);
   assertNotOver(target, madeOn);
   const { date = target.date } = patch;
   assertPlannable(date, madeOn);
   const movedDays = daysBetween(target.date, date);
   const changes = definedOf(patch, ['startTime', 'durationMin', 'type', 'intensity', 'game']);
-  return occurrencesInScope(target, others, patch.scope)
-    .map(occurrence => ({
-      ...occurrence,
-      ...changes,
-      date: shiftDate(occurrence.date, movedDays),
-    }))
-    .filter(edited => !patch.skipDates?.includes(edited.date));
+  const edit = (one: O): O => ({ ...one, ...changes, date: shiftDate(one.date, movedDays) });
+  const before = occurrencesInScope(target, others, patch.scope);
+  if (patch.repeat && (patch.scope !== 'following' || target.seriesId === null)) {
+    const message = 'Days and an end date can be changed only for a repeat and the following ones.';
+    throw invalidField('repeat', 'not_a_series', message);
+  }
+  const after = patch.repeat
+    ? reshaped(edit(target), before.slice(1).map(edit), patch.repeat)
+    : before.map(edit);
+  return {
+    saved: after.filter(({ date }) => !patch.skipDates?.includes(date)),
+    dropped: without(before, after),
+  };
+}
+
+export function without<O extends Occurrence>(all: readonly O[], gone: readonly Occurrence[]): O[] {
+  const ids = new Set(gone.map(({ id }) => id));
+  return all.filter(({ id }) => !ids.has(id));
 }
 
 function assertNotOver(occurrence: Occurrence, madeOn: string): void {

@@ -3,46 +3,51 @@ import { planDay } from '../plan/planDay';
 import { Refusal } from '../refusal';
 import type { DateRange, Day, DayPlan } from '../schemas/day';
 import type { PlanFacts } from '../schemas/profile';
-import type { Occurrence, WorkoutDraft } from '../schemas/workout';
-import { editedOccurrences, newOccurrences } from './occurrences';
+import type { Occurrence, WorkoutDraft, WorkoutPatch } from '../schemas/workout';
+import { editedOccurrences, newOccurrences, type CalendarEdit } from './occurrences';
 
-/** A new workout's id, or the one being changed with the others that may be its later repeats. */
-type Subject = { id: string } | { target: Occurrence; others: readonly Occurrence[] };
+interface Subject {
+  /** From which new occurrences take theirs. */
+  id: string;
+  /** The workout being changed, if any, and those that may be its repeats. */
+  target?: Occurrence;
+  others?: readonly Occurrence[];
+}
 
-/** What saving a draft would put on the calendar, earliest first. Nothing, if it would be refused. */
+/** What saving a draft would do to the calendar, earliest first. Nothing, if it would be refused. */
 export function draftOccurrences(
-  { details, repeat, scope }: WorkoutDraft,
+  draft: WorkoutDraft | undefined,
   today: string,
-  subject: Subject,
-): Occurrence[] {
+  { id, target, others = [] }: Subject,
+): CalendarEdit<Occurrence> {
+  const nothing = { saved: [], dropped: [] };
+  if (!draft) {
+    return nothing;
+  }
   try {
-    const planned =
-      'id' in subject
-        ? newOccurrences({ ...details, repeat, id: subject.id }, today)
-        : editedOccurrences(
-            subject.target,
-            subject.others,
-            { ...changesTo(subject.target, details), scope },
-            today,
-          );
-    return planned.sort((a, b) => a.date.localeCompare(b.date));
+    return target
+      ? editedOccurrences(target, others, patchOf(target, draft, id), today)
+      : {
+          ...nothing,
+          saved: newOccurrences({ ...draft.details, repeat: draft.repeat, id }, today),
+        };
   } catch (error) {
     if (error instanceof Refusal) {
-      return [];
+      return nothing;
     }
     throw error;
   }
 }
 
-/** Only what differs, so that editing a series leaves each repeat's other details as they are. */
-export function changesTo(
+/** Only the details that differ, so that editing a series leaves each repeat's others as they are. */
+export function patchOf(
   target: Occurrence,
-  details: WorkoutDraft['details'],
-): Partial<WorkoutDraft['details']> {
+  { details, repeat, scope }: WorkoutDraft,
+  id: string,
+): WorkoutPatch {
   const before: Record<string, unknown> = target;
-  return Object.fromEntries(
-    Object.entries(details).filter(([key, value]) => before[key] !== value),
-  );
+  const changed = Object.entries(details).filter(([key, value]) => before[key] !== value);
+  return { ...Object.fromEntries(changed), scope, repeat: repeat && { ...repeat, id } };
 }
 
 /** The dates on which another workout could clash with these, which come earliest first. */

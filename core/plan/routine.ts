@@ -1,4 +1,4 @@
-import { toMinute, toTime, weekdayOf } from '../dates';
+import { toMinute, toTime, weekdayOf, WEEKDAYS } from '../dates';
 import type { PlanFacts, Routine } from '../schemas/profile';
 import type { Occurrence } from '../schemas/workout';
 import { SHORT_GAP_MIN } from './mealTimes';
@@ -30,7 +30,7 @@ export function earlyTrainingNeeds(
 ): Routine {
   const weekly = workouts.filter(({ seriesId }) => seriesId);
   const needs: Routine = { wakeTimes: [], pins: [] };
-  for (let weekday = 1; weekday <= 7; weekday++) {
+  for (const weekday of WEEKDAYS) {
     const first = firstOn(weekday, weekly);
     if (!first) {
       continue;

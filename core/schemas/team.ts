@@ -35,8 +35,10 @@ export const teamSchema = z.object({
 });
 export type Team = z.infer<typeof teamSchema>;
 
+export const TEAM_HISTORY_DAYS = 90;
+
 export const teamDetailSchema = teamSchema.extend({
-  /** From the members' today on, in time order. */
+  /** From `TEAM_HISTORY_DAYS` before the members' today on, in time order. */
   workouts: z.array(occurrenceSchema),
 });
 export type TeamDetail = z.infer<typeof teamDetailSchema>;

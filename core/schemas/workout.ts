@@ -46,17 +46,16 @@ export type Workout = z.infer<typeof workoutSchema>;
 
 const skipDatesSchema = z.array(dateSchema).max(MAX_SERIES_DAYS).optional();
 
+const repeatSchema = z.object({ weekdays: weekdaysSchema, until: dateSchema });
+export type Repeat = z.infer<typeof repeatSchema>;
+
+// Leaves room for the date that each repeat adds.
+const stemSchema = idSchema.max(64);
+
 export const workoutInputSchema = workoutDetailsSchema.partial({ game: true }).extend({
-  // Leaves room for the date that each repeat adds.
-  id: idSchema.max(64),
+  id: stemSchema,
   madeOn: queuedFields.madeOn,
-  repeat: z
-    .object({
-      weekdays: weekdaysSchema,
-      until: dateSchema,
-      skipDates: skipDatesSchema,
-    })
-    .optional(),
+  repeat: repeatSchema.extend({ skipDates: skipDatesSchema }).optional(),
 });
 export type WorkoutInput = z.infer<typeof workoutInputSchema>;
 
@@ -70,13 +69,14 @@ export type WorkoutScope = z.infer<typeof workoutScopeSchema>['scope'];
 export const workoutPatchSchema = workoutDetailsSchema.partial().extend({
   ...workoutScopeSchema.shape,
   ...queuedFields,
-  /** A repeat that would land on one of these dates stays as it is. */
+  /** With `following`: the series' new weekdays and end. Added repeats take their ids from `id`. */
+  repeat: repeatSchema.extend({ id: stemSchema }).optional(),
+  /** No repeat is added on these dates, and one that would land on them stays as it is. */
   skipDates: skipDatesSchema,
 });
 export type WorkoutPatch = z.infer<typeof workoutPatchSchema>;
 
 const draftFields = workoutDetailsSchema.extend({ scope: workoutScopeSchema.shape.scope });
-const repeatSchema = workoutInputSchema.shape.repeat.unwrap();
 
 /** The workout form, an athlete's or a team's. It keeps its `repeat` while that is switched off. */
 export const workoutFormSchema = z

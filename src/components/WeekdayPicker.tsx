@@ -1,5 +1,6 @@
+import { WEEKDAYS } from '@topoff/core/dates';
 import { StyleSheet } from 'react-native';
-import { formatWeekday, WEEKDAYS } from '../i18n/formatDates';
+import { formatWeekday } from '../i18n/formatDates';
 import { radius, size, space } from '../theme/tokens';
 import { toggled } from './choices';
 import { Field, type FieldProps } from './Field';

@@ -5,6 +5,7 @@ import {
   toJsDate,
   toMinute,
   toTime,
+  WEEKDAYS,
 } from '@topoff/core/dates';
 import { format } from 'date-fns/format';
 import type { units } from './en/units';
@@ -12,7 +13,6 @@ import { t } from './i18n';
 
 type DateStyle = keyof typeof units.datePatterns;
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 export function formatDate(date: string, style: DateStyle = 'short'): string {

@@ -44,14 +44,16 @@ describe('new workouts', () => {
 describe('edits', () => {
   test('reach one repeat, or it and the following', () => {
     const edit = scope =>
-      slotsOf(editedOccurrences(term[2], term, { startTime: '06:00', scope }, today));
+      slotsOf(editedOccurrences(term[2], term, { startTime: '06:00', scope }, today).saved);
     expect(edit('one')).toEqual(['03-15 06:00']);
     expect(edit('following')).toEqual(['03-15 06:00', '03-17 06:00']);
   });
 
   test('move the following repeats by the same number of days', () => {
     expect(
-      slotsOf(editedOccurrences(term[2], term, { date: '2027-03-16', scope: 'following' }, today)),
+      slotsOf(
+        editedOccurrences(term[2], term, { date: '2027-03-16', scope: 'following' }, today).saved,
+      ),
     ).toEqual(['03-16 05:30', '03-18 05:30']);
   });
 

@@ -1,5 +1,5 @@
 import { workoutFormSchema } from '../../schemas/workout';
-import { changesTo, draftOccurrences, rangeAround } from '../workoutDraft';
+import { draftOccurrences, patchOf, rangeAround } from '../workoutDraft';
 
 const TODAY = '2027-03-10';
 const SWIM = {
@@ -17,15 +17,17 @@ const draftOf = (values: object) => workoutFormSchema.parse({ ...SWIM, ...WEEKLY
 
 test('a repeat that is switched off is ignored, even if it is unfinished', () => {
   const draft = draftOf({ repeats: false, repeat: { weekdays: [], until: '' } });
-  expect(draftOccurrences(draft, TODAY, NEW)).toMatchObject([{ date: TODAY, seriesId: null }]);
+  expect(draftOccurrences(draft, TODAY, NEW).saved).toMatchObject([
+    { date: TODAY, seriesId: null },
+  ]);
 });
 
 test('a draft that would be refused plans nothing', () => {
-  expect(draftOccurrences(draftOf({ date: '2027-03-09' }), TODAY, NEW)).toEqual([]);
+  expect(draftOccurrences(draftOf({ date: '2027-03-09' }), TODAY, NEW).saved).toEqual([]);
 });
 
 test('clashes are looked for a day either side of the series', () => {
-  const series = draftOccurrences(draftOf({}), TODAY, NEW);
+  const series = draftOccurrences(draftOf({}), TODAY, NEW).saved;
   expect(rangeAround(series, TODAY)).toEqual({ from: '2027-03-09', to: '2027-03-25' });
 });
 
@@ -34,8 +36,8 @@ test("editing a series leaves a repeat's own details as they are", () => {
   const longer = { ...target, id: 'second', date: '2027-03-17', durationMin: 120 };
   const draft = draftOf({ repeats: false, startTime: '06:00', scope: 'following' });
 
-  expect(changesTo(target, draft.details)).toEqual({ startTime: '06:00' });
-  expect(draftOccurrences(draft, TODAY, { target, others: [longer] })).toMatchObject([
+  expect(patchOf(target, draft, NEW.id)).toEqual({ startTime: '06:00', scope: 'following' });
+  expect(draftOccurrences(draft, TODAY, { ...NEW, target, others: [longer] }).saved).toMatchObject([
     { startTime: '06:00', durationMin: 90 },
     { startTime: '06:00', durationMin: 120 },
   ]);

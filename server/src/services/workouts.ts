@@ -114,14 +114,15 @@ export const changeWorkout = (context: Context, caller: Caller, id: string, patc
     }
     const { workout } = found;
     assertOwnWorkout(workout);
-    const edited = editedOccurrences(
+    const { saved, dropped } = editedOccurrences(
       workout,
       await laterWorkouts(tx, workout, patch.scope),
       patch,
       today,
     );
-    await saveIfFree(tx, athleteId, edited);
-    return edited[0] ?? workout;
+    await tx.workouts.remove(dropped);
+    await saveIfFree(tx, athleteId, saved);
+    return saved[0] ?? workout;
   });
 
 export const cancelWorkout = (context: Context, caller: Caller, id: string, scope: WorkoutScope) =>

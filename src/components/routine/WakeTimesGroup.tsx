@@ -1,8 +1,9 @@
+import { WEEKDAYS } from '@topoff/core/dates';
 import { firstOn } from '@topoff/core/plan/routine';
 import type { Routine } from '@topoff/core/schemas/profile';
 import type { Occurrence } from '@topoff/core/schemas/workout';
 import { useTranslation } from 'react-i18next';
-import { formatTime, formatWeekday, WEEKDAYS } from '../../i18n/formatDates';
+import { formatTime, formatWeekday } from '../../i18n/formatDates';
 import { Button } from '../Button';
 import { RowGroup } from '../RowGroup';
 import { TimeRow } from './TimeRow';

@@ -32,6 +32,7 @@ export const CalendarCell = memo(function Cell({
   const past = date < today;
   const game = mark === 'game';
   const ink = game ? 'onMint' : 'text';
+  const fadedInk = mark ? 'soft' : 'secondary';
   const words = [
     formatDate(date, 'long'),
     date === today && t('common.today'),
@@ -50,7 +51,7 @@ export const CalendarCell = memo(function Cell({
         style={[styles.circle, styles.ring, date === today && styles.halo, chosen && styles.chosen]}
       >
         <DayDisc mark={mark && past ? 'past' : mark} size={DISC}>
-          <Text capped variant={chosen ? 'button' : 'strong'} color={past ? 'secondary' : ink}>
+          <Text capped variant={chosen ? 'button' : 'strong'} color={past ? fadedInk : ink}>
             {Number(date.slice(8))}
           </Text>
         </DayDisc>

@@ -31,8 +31,8 @@ export function DayDisc({ mark, size, children }: Props) {
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-  past: { backgroundColor: colors.raised },
-  training: { backgroundColor: tint('mint', 0.22) },
+  past: { backgroundColor: tint('mint', 0.12) },
+  training: { backgroundColor: tint('mint', 0.3) },
   team: { backgroundColor: tint('water', 0.2), borderWidth: 1.5, borderColor: colors.water },
   game: { backgroundColor: colors.carbs },
 });

@@ -1,9 +1,9 @@
-import { datesFromTo, shiftDate } from '@topoff/core/dates';
+import { datesFromTo, shiftDate, WEEKDAYS } from '@topoff/core/dates';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDate, formatWeekday, WEEKDAYS } from '../../i18n/formatDates';
+import { formatDate, formatWeekday } from '../../i18n/formatDates';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';

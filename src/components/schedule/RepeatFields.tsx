@@ -1,29 +1,44 @@
 import { shiftDate } from '@topoff/core/dates';
-import { MAX_SERIES_DAYS } from '@topoff/core/schemas/workout';
-import Repeat from 'lucide-react-native/icons/repeat';
+import { MAX_SERIES_DAYS, type Repeat } from '@topoff/core/schemas/workout';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatDate, formatWeekdays } from '../../i18n/formatDates';
 import { space } from '../../theme/tokens';
 import { FormDateField, FormWeekdayPicker } from '../FormFields';
 import { Stack } from '../Stack';
 import { SwitchRow } from '../SwitchRow';
 import { weeklyFrom, type WorkoutForm } from './workoutForm';
 
-export function RepeatFields({ form: { control, setValue } }: { form: WorkoutForm }) {
+interface Props {
+  form: WorkoutForm;
+  /** How the series being changed runs now. */
+  current?: Repeat;
+}
+
+export function RepeatFields({ form: { control, setValue }, current }: Props) {
   const { t } = useTranslation();
   const [date, repeats] = useWatch({ control, name: ['date', 'repeats'] });
 
   function toggle(on: boolean) {
-    if (on) setValue('repeat', weeklyFrom(date));
+    if (on) setValue('repeat', current ?? weeklyFrom(date));
+    if (on && current) setValue('scope', 'following');
     setValue('repeats', on, { shouldDirty: true });
   }
 
   return (
     <>
       <SwitchRow
-        icon={Repeat}
-        title={t('schedule.form.repeat')}
+        icon={RepeatIcon}
+        title={t(current ? 'schedule.form.reshape' : 'schedule.form.repeat')}
+        subtitle={
+          current &&
+          t('schedule.form.runs', {
+            days: formatWeekdays(current.weekdays),
+            until: formatDate(current.until, 'monthDay'),
+          })
+        }
         value={repeats}
         onChange={toggle}
       />

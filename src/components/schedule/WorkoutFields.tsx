@@ -1,5 +1,11 @@
 import { toMinute } from '@topoff/core/dates';
-import { DURATION_MIN, INTENSITIES, type Occurrence } from '@topoff/core/schemas/workout';
+import { repeatOf } from '@topoff/core/journal/series';
+import {
+  DURATION_MIN,
+  INTENSITIES,
+  type Occurrence,
+  type WorkoutScope,
+} from '@topoff/core/schemas/workout';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +22,7 @@ import {
 } from '../FormFields';
 import { Pills } from '../Pills';
 import { Stack } from '../Stack';
+import { DroppedBanner } from './DroppedBanner';
 import { RepeatFields } from './RepeatFields';
 import { ScopePills } from './ScopePills';
 import type { TypeChoice, WorkoutForm } from './workoutForm';
@@ -26,9 +33,13 @@ interface Props {
   choices: readonly TypeChoice[];
   /** A new workout can repeat. One that is being changed can take its later repeats along. */
   editing?: Occurrence;
+  /** The calendar around `editing`, once it has loaded. */
+  others?: readonly Occurrence[];
+  /** The repeats that saving would delete. */
+  dropped: readonly Occurrence[];
 }
 
-export function WorkoutFields({ form, today, choices, editing }: Props) {
+export function WorkoutFields({ form, today, choices, editing, others, dropped }: Props) {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const [type, date, startTime, durationMin, intensity, scope] = useWatch({
@@ -43,11 +54,14 @@ export function WorkoutFields({ form, today, choices, editing }: Props) {
     setValue('game', game, { shouldDirty: true });
   }
 
+  function chooseScope(chosen: WorkoutScope) {
+    setValue('scope', chosen);
+    if (chosen === 'one') setValue('repeats', false, { shouldDirty: true });
+  }
+
   return (
     <Stack gap="lg">
-      {editing?.seriesId ? (
-        <ScopePills value={scope} onChange={chosen => setValue('scope', chosen)} />
-      ) : null}
+      {editing?.seriesId ? <ScopePills value={scope} onChange={chooseScope} /> : null}
       <Stack gap="sm">
         <FormTextField
           control={control}
@@ -103,7 +117,11 @@ export function WorkoutFields({ form, today, choices, editing }: Props) {
         />
         <Divider />
         {!editing && <RepeatFields form={form} />}
+        {editing?.seriesId && others ? (
+          <RepeatFields form={form} current={repeatOf(editing, others)} />
+        ) : null}
       </Stack>
+      <DroppedBanner dropped={dropped} />
     </Stack>
   );
 }

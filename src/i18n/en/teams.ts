@@ -80,7 +80,7 @@ export const teams = {
   },
   schedule: {
     free: 'No team workout on this day.',
-    past: "Past workouts are on each athlete's own schedule.",
+    past: "Older workouts are on each athlete's own schedule.",
   },
   workout: {
     title: 'Workout',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { changesTo } from '@topoff/core/journal/workoutDraft';
+import { patchOf } from '@topoff/core/journal/workoutDraft';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { workoutFormSchema, type Workout, type WorkoutDraft } from '@topoff/core/schemas/workout';
 import type { ReactNode } from 'react';
@@ -42,7 +42,7 @@ export function WorkoutEditor({ athlete, header, editing, date }: Props) {
     defaultValues: formValuesOf(editing ?? newWorkoutOn(date ?? today, athlete.sport)),
     onSubmit: save,
   });
-  const { id, fitting, clashes, skipDates } = usePlannedWorkouts(
+  const { id, others, fitting, dropped, clashes, skipDates } = usePlannedWorkouts(
     athlete.userId,
     useWorkoutDraft(form),
     editing,
@@ -50,10 +50,10 @@ export function WorkoutEditor({ athlete, header, editing, date }: Props) {
   const [first] = fitting;
   const count = Math.max(1, fitting.length);
 
-  async function save({ details, repeat, scope }: WorkoutDraft): Promise<void> {
+  async function save(draft: WorkoutDraft): Promise<void> {
+    const { details, repeat } = draft;
     if (editing) {
-      const patch = { ...changesTo(editing, details), skipDates };
-      await editWorkout(editing, patch, scope);
+      await editWorkout(editing, { ...patchOf(editing, draft, id), skipDates });
     } else {
       await addWorkout({ ...details, repeat: repeat && { ...repeat, skipDates } }, id);
     }
@@ -84,7 +84,14 @@ export function WorkoutEditor({ athlete, header, editing, date }: Props) {
   return (
     <Screen header={header} gap="lg" footer={<Button label={label} onPress={form.submit} />}>
       <OfflineBanner />
-      <WorkoutFields form={form} today={today} choices={choices} editing={editing} />
+      <WorkoutFields
+        form={form}
+        today={today}
+        choices={choices}
+        editing={editing}
+        others={others}
+        dropped={dropped}
+      />
       <ClashBanner lines={clashLines} skippable={skipping} />
       {first && !blocked && (
         <PlanPreviewSection athlete={athlete} first={first} planned={fitting} />

@@ -1,5 +1,6 @@
 import { shiftDate } from '@topoff/core/dates';
 import { findClashes } from '@topoff/core/journal/clashes';
+import { without } from '@topoff/core/journal/occurrences';
 import { draftOccurrences, rangeAround } from '@topoff/core/journal/workoutDraft';
 import { MAX_SERIES_DAYS, type Workout, type WorkoutDraft } from '@topoff/core/schemas/workout';
 import { useMemo, useState } from 'react';
@@ -7,25 +8,27 @@ import { newId } from '../../services/newId';
 import { useToday } from '../../state/useAthlete';
 import { useWorkouts } from '../../state/useJournal';
 
-/** What saving a draft would do: the workouts that fit, and those that clash with others. */
+/** What saving a draft would do: the workouts that fit, those that clash, and those it deletes. */
 export function usePlannedWorkouts(athleteId: string, draft?: WorkoutDraft, editing?: Workout) {
   // One id for the form's life, so that saving again adds nothing, and it never clashes with itself.
   const [id] = useState(newId);
   const today = useToday(athleteId);
-  const from = editing?.date ?? today;
-  const to = editing?.seriesId ? shiftDate(from, MAX_SERIES_DAYS) : from;
-  const later = useWorkouts(athleteId, { from, to }).data;
+  const range = editing?.seriesId
+    ? { from: shiftDate(editing.date, -6), to: shiftDate(editing.date, MAX_SERIES_DAYS) }
+    : { from: today, to: today };
+  const others = useWorkouts(athleteId, range).data;
 
-  const planned = useMemo(() => {
-    const subject = editing ? { target: editing, others: later ?? [] } : { id };
-    return draft ? draftOccurrences(draft, today, subject) : [];
-  }, [draft, today, editing, later, id]);
-  const nearby = useWorkouts(athleteId, rangeAround(planned, today)).data;
+  const { saved, dropped } = useMemo(
+    () => draftOccurrences(draft, today, { id, target: editing, others }),
+    [draft, today, editing, others, id],
+  );
+  const nearby = useWorkouts(athleteId, rangeAround(saved, today)).data;
 
   return useMemo(() => {
-    const clashes = findClashes(planned, nearby ?? []);
+    const clashes = findClashes(saved, without(nearby ?? [], dropped));
     const clashDates = new Set(clashes.map(clash => clash.planned.date));
-    const fitting = planned.filter(({ date }) => !clashDates.has(date));
-    return { id, fitting, clashes, skipDates: fitting.length > 0 ? [...clashDates] : [] };
-  }, [id, planned, nearby]);
+    const fitting = saved.filter(({ date }) => !clashDates.has(date));
+    const skipDates = fitting.length > 0 ? [...clashDates] : [];
+    return { id, others, fitting, dropped, clashes, skipDates };
+  }, [id, others, saved, dropped, nearby]);
 }

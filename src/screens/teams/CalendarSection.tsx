@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TeamDetail } from '@topoff/core/schemas/team';
+import { daysBetween } from '@topoff/core/dates';
+import { TEAM_HISTORY_DAYS, type TeamDetail } from '@topoff/core/schemas/team';
 import { useTranslation } from 'react-i18next';
 import { LeadCard } from '../../components/LeadCard';
 import { MonthCalendar } from '../../components/schedule/MonthCalendar';
@@ -18,7 +19,8 @@ export function CalendarSection({ team, date, onChange }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const workouts = team.workouts.filter(workout => workout.date === date);
-  const nothing = t(date < today ? 'teams.schedule.past' : 'teams.schedule.free');
+  const longAgo = daysBetween(date, today) > TEAM_HISTORY_DAYS;
+  const nothing = t(longAgo ? 'teams.schedule.past' : 'teams.schedule.free');
   return (
     <>
       <MonthCalendar date={date} today={today} workouts={team.workouts} onChange={onChange} />

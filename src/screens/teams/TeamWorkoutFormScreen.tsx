@@ -45,8 +45,8 @@ export function TeamWorkoutFormScreen({ navigation, route }: ScreenProps<'TeamWo
     defaultValues: formValuesOf(editing ?? practice),
     onSubmit: checkAndSave,
   });
-  const entered = useWorkoutDraft(form);
-  const count = (entered && scheduling.count(entered)) || 1;
+  const { saved, dropped } = scheduling.outline(useWorkoutDraft(form));
+  const count = Math.max(1, saved.length);
 
   async function save(draft: WorkoutDraft, skipDates?: string[]) {
     const { workouts } = await scheduling.save(draft, skipDates);
@@ -94,6 +94,8 @@ export function TeamWorkoutFormScreen({ navigation, route }: ScreenProps<'TeamWo
         today={today}
         choices={typeChoices([practice, ...(team?.workouts ?? [])])}
         editing={editing}
+        others={team?.workouts}
+        dropped={dropped}
       />
       {held && (
         <ClashSheet

@@ -4,7 +4,8 @@ import {
   previewTeamWorkout,
   previewTeamWorkoutEdit,
 } from '@topoff/core/api/teamWorkouts';
-import { changesTo, draftOccurrences } from '@topoff/core/journal/workoutDraft';
+import type { CalendarEdit } from '@topoff/core/journal/occurrences';
+import { draftOccurrences, patchOf } from '@topoff/core/journal/workoutDraft';
 import type { TeamSchedule, TeamSchedulePreview } from '@topoff/core/schemas/team';
 import type { Occurrence, WorkoutDraft } from '@topoff/core/schemas/workout';
 import { useState } from 'react';
@@ -14,8 +15,8 @@ import { useToday } from '../../state/useAthlete';
 import { useTeam } from './useTeam';
 
 interface Scheduling {
-  /** How many workouts the draft makes or changes. */
-  count(draft: WorkoutDraft): number;
+  /** What the draft does to the team's calendar, clashes aside. */
+  outline(draft?: WorkoutDraft): CalendarEdit<Occurrence>;
   preview(draft: WorkoutDraft): Promise<TeamSchedulePreview>;
   save(draft: WorkoutDraft, skipDates?: string[]): Promise<TeamSchedule>;
 }
@@ -27,17 +28,17 @@ export function useTeamScheduling(teamId: string, editing?: Occurrence): Schedul
   const edit = useApiMutation(editTeamWorkout);
   const [id] = useState(newId);
   const today = useToday();
-  const others = useTeam(teamId).data?.workouts ?? [];
-  const count = (draft: WorkoutDraft) =>
-    draftOccurrences(draft, today, editing ? { target: editing, others } : { id }).length;
+  const others = useTeam(teamId).data?.workouts;
+  const outline = (draft?: WorkoutDraft) =>
+    draftOccurrences(draft, today, { id, target: editing, others });
 
   if (editing) {
-    const changeOf = ({ details, scope }: WorkoutDraft, skipDates?: string[]) => ({
+    const changeOf = (draft: WorkoutDraft, skipDates?: string[]) => ({
       params: { id: teamId, itemId: editing.id },
-      body: { ...changesTo(editing, details), scope, skipDates },
+      body: { ...patchOf(editing, draft, id), skipDates },
     });
     return {
-      count,
+      outline,
       preview: draft => api(previewTeamWorkoutEdit, changeOf(draft)),
       save: (draft, skipDates) => edit.run(changeOf(draft, skipDates)),
     };
@@ -47,7 +48,7 @@ export function useTeamScheduling(teamId: string, editing?: Occurrence): Schedul
     body: { ...details, id, repeat: repeat && { ...repeat, skipDates } },
   });
   return {
-    count,
+    outline,
     preview: draft => api(previewTeamWorkout, workoutOf(draft)),
     save: (draft, skipDates) => addition.run(workoutOf(draft, skipDates)),
   };

@@ -90,7 +90,7 @@ test('a series is made, edited and ended offline, and syncs days later', async (
       .account()
       .journals.recordsIn(athlete.id, { from: TODAY, to: '2027-12-31' })
       .flatMap(day => day.workouts);
-  await phone.actions().editWorkout(series()[1], { startTime: '18:00' }, 'following');
+  await phone.actions().editWorkout(series()[1], { startTime: '18:00', scope: 'following' });
   await phone.actions().deleteWorkout(series()[3], 'following');
   const shown = series();
   expect(shown.map(workout => workout.startTime)).toEqual(['16:00', '18:00', '18:00']);

@@ -15,7 +15,6 @@ import { profilePatchSchema, type Profile } from '@topoff/core/schemas/profile';
 import {
   workoutInputSchema,
   workoutPatchSchema,
-  type WorkoutDetails,
   type WorkoutInput,
   type WorkoutPatch,
   type WorkoutScope,
@@ -113,15 +112,11 @@ export function journalActions(writer: Writer, athleteId: string) {
         body: parseOrRefuse(workoutInputSchema, { ...input, id, madeOn }),
       })),
 
-    editWorkout: (
-      workout: Item,
-      patch: Partial<WorkoutDetails> & Pick<WorkoutPatch, 'skipDates'>,
-      scope?: WorkoutScope,
-    ) =>
+    editWorkout: (workout: Item, patch: Omit<WorkoutPatch, 'madeOn' | 'editId'>) =>
       write(at => ({
         kind: 'editWorkout',
         ...targetOf(workout),
-        body: parseOrRefuse(workoutPatchSchema, edit({ ...patch, scope }, at)),
+        body: parseOrRefuse(workoutPatchSchema, edit(patch, at)),
       })),
 
     deleteWorkout: (workout: Item, scope?: WorkoutScope) =>

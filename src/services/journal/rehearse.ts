@@ -7,6 +7,7 @@ import {
   editedOccurrences,
   newWorkouts,
   occurrencesInScope,
+  without,
 } from '@topoff/core/journal/occurrences';
 import { editedProfile } from '@topoff/core/journal/profile';
 import type { WriteContext } from '@topoff/core/journal/writeContext';
@@ -81,10 +82,11 @@ async function inScope(scene: Scene, target: Workout, scope: WorkoutScope) {
   return occurrencesInScope(target, later, scope);
 }
 
-async function withoutClash(scene: Scene, planned: Workout[]) {
+async function withoutClash(scene: Scene, planned: Workout[], dropped: Workout[] = []) {
   const dates = planned.map(workout => workout.date).sort();
   const [first = scene.today, last = first] = [dates[0], dates.at(-1)];
-  assertNoClash(planned, await workoutsOf(scene, shiftDate(first, -1), shiftDate(last, 1)));
+  const nearby = await workoutsOf(scene, shiftDate(first, -1), shiftDate(last, 1));
+  assertNoClash(planned, without(nearby, dropped));
   return planned;
 }
 
@@ -115,8 +117,10 @@ export async function rehearse(write: Write, scene: Scene): Promise<Outcome> {
     case 'editWorkout': {
       const target = present((await find(scene, write)).workout, 'workout');
       const before = await inScope(scene, target, write.body.scope);
-      const after = editedOccurrences(target, before, write.body, today);
-      return putting(await withoutClash(scene, after));
+      const { saved, dropped } = editedOccurrences(target, before, write.body, today);
+      const { changes, name } = putting(await withoutClash(scene, saved, dropped));
+      const removals = dropped.map(({ id, date }) => ({ date, removedId: id }));
+      return { changes: [...changes, ...removals], name };
     }
     case 'deleteWorkout': {
       const { workout } = await find(scene, write);

@@ -110,7 +110,7 @@ export function createAthlete(phone: TestPhone, dice: Dice, ledger: Ledger) {
         if (!workout) return;
         const { id, date = '' } = workout;
         const moved = following ? { startTime } : { startTime, date: coming };
-        await actions.editWorkout({ id, date }, { ...moved, type: mark }, scope);
+        await actions.editWorkout({ id, date }, { ...moved, type: mark, scope });
         await noteMarked(mark, { does: 'edit', id, patch: { ...moved, mark }, following, madeOn });
       },
       async deleteWorkout() {

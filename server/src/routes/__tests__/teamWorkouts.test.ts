@@ -169,3 +169,12 @@ test('scheduling while one joins, one leaves and one adds a clash leaves each ri
     expect(calendars).toEqual([['09 16:00'], [], ['09 16:00']]);
   }
 });
+
+test('the repeats that an edit drops are not in the way of those that it adds', async () => {
+  const { ana, call, schedule } = await squad();
+  await schedule({ repeat });
+  const longer = { ...repeat, id: 'more', until: '2027-06-30' };
+  const body = { date: '2027-06-15', scope: 'following', repeat: longer };
+  expect((await call(editTeamWorkout, { itemId: SECOND, body })).clashes).toEqual([]);
+  expect(await calendarOf(ana)).toEqual(['09 16:00', '16 16:00', '23 16:00', '30 16:00']);
+});

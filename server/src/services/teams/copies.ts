@@ -14,7 +14,7 @@ interface CopyPlan {
   outdated: Workout[];
 }
 
-/** `replaced` holds the workouts as they were before an edit. */
+/** `replaced` holds the workouts as they were before an edit, those that it drops too. */
 export async function planCopies(
   repositories: Repositories,
   team: TeamRecord,
@@ -26,12 +26,14 @@ export async function planCopies(
   for (const own of await schedulesAround(repositories, athleteIds, [...workouts, ...replaced])) {
     schedules.get(own.athleteId)?.push(own);
   }
+  const replacedIds = new Set(replaced.map(({ id }) => id));
+  const stays = (own: Workout) => own.teamId !== team.id || !replacedIds.has(own.id);
   const plan: CopyPlan = { copies: [], clashes: [], outdated: [] };
   for (const [athleteId, schedule] of schedules) {
     const due = workouts.flatMap(({ excusedIds, ...workout }) =>
       excusedIds.includes(athleteId) ? [] : { ...workout, athleteId, teamName: team.name },
     );
-    const { copies, clashes } = copiesFor(team.id, due, schedule);
+    const { copies, clashes } = copiesFor(team.id, due, schedule.filter(stays));
     const clashing = new Set(clashes.map(({ planned }) => planned.id));
     plan.copies.push(...copies);
     plan.clashes.push(...clashes.map(clash => ({ ...clash, athleteId })));

@@ -1,6 +1,7 @@
+import { shiftDate } from '@topoff/core/dates';
 import { may } from '@topoff/core/links/authority';
 import type { Actor } from '@topoff/core/permissions';
-import type { Team, TeamDetail } from '@topoff/core/schemas/team';
+import { TEAM_HISTORY_DAYS, type Team, type TeamDetail } from '@topoff/core/schemas/team';
 import { covers } from '@topoff/core/staff/coverage';
 import type { Context } from '../../context';
 import { coverageOf } from '../entitled';
@@ -10,20 +11,25 @@ import { asOccurrence } from './copies';
 import { openTeam, viewTeam, type OpenTeam } from './openTeam';
 
 /** Loads what these teams' replies need, in as many queries for fifty as for one. */
-async function loadFacts(context: Context, actor: Actor, teams: OpenTeam[], workoutLimit?: number) {
+async function loadFacts(
+  context: Context,
+  actor: Actor,
+  teams: OpenTeam[],
+  { daysBack = 0, limit }: { daysBack?: number; limit?: number },
+) {
   const { store } = context;
   const teamIds = teams.map(team => team.id);
-  const starts = teams.map(team => ({ teamId: team.id, date: team.today }));
+  const starts = teams.map(team => ({ teamId: team.id, date: shiftDate(team.today, -daysBack) }));
   const [people, codes, { coverage }, workouts] = await Promise.all([
     store.accounts.people(teams.flatMap(team => team.staffIds)),
     store.codes.of('team', 'teamId', teamIds),
     coverageOf(context, actor.id),
-    store.teamWorkouts.from(starts, workoutLimit),
+    store.teamWorkouts.from(starts, limit),
   ]);
 
   function describe({ id, name, ownerId, ...team }: OpenTeam): Team {
     const invite = codes.find(record => record.teamId === id && isLive(context, record));
-    const next = workouts.find(workout => workout.teamId === id);
+    const next = workouts.find(workout => workout.teamId === id && workout.date >= team.today);
     const staff = [...new Set([ownerId, ...team.staffIds])].flatMap(
       userId => people.get(userId) ?? [],
     );
@@ -52,11 +58,13 @@ export async function readTeams(context: Context, actor: Actor): Promise<Team[]>
   const memberIds = records.flatMap(team => team.memberIds);
   const standings = await readStandings(context, context.store, memberIds);
   const teams = records.map(team => viewTeam(context, actor, team, standings));
-  return teams.map((await loadFacts(context, actor, teams, 1)).describe);
+  return teams.map((await loadFacts(context, actor, teams, { limit: 1 })).describe);
 }
 
 export async function readTeam(context: Context, actor: Actor, id: string): Promise<TeamDetail> {
   const team = await openTeam(context, context.store, actor, id);
-  const { describe, workouts } = await loadFacts(context, actor, [team]);
+  const { describe, workouts } = await loadFacts(context, actor, [team], {
+    daysBack: TEAM_HISTORY_DAYS,
+  });
   return { ...describe(team), workouts: workouts.map(asOccurrence) };
 }

@@ -4,6 +4,7 @@ import {
   editedOccurrences,
   newOccurrences,
   occurrencesInScope,
+  without,
 } from '@topoff/core/journal/occurrences';
 import type { Actor } from '@topoff/core/permissions';
 import { notFound } from '@topoff/core/refusal';
@@ -12,6 +13,7 @@ import type { WorkoutInput, WorkoutPatch, WorkoutScope } from '@topoff/core/sche
 import type { Context } from '../../context';
 import type { Repositories } from '../../store/store';
 import type { TeamWorkout } from '../../store/teamWorkouts';
+import type { Tx } from '../commit';
 import { asOccurrence, findCopies, planCopies, removeCopies, saveCopies } from './copies';
 import { commitToTeam, openTeam, type OpenTeam } from './openTeam';
 
@@ -31,10 +33,14 @@ async function changedWorkouts(
   { id: teamId, today }: OpenTeam,
   calendar: readonly TeamWorkout[],
   change: ScheduleChange,
-): Promise<{ workouts: TeamWorkout[]; replayed?: true }> {
+): Promise<{ workouts: TeamWorkout[]; dropped?: TeamWorkout[]; replayed?: true }> {
   if ('patch' in change) {
     const target = await requireWorkout(repositories, teamId, change.workoutId);
-    return { workouts: editedOccurrences(target, calendar, change.patch, today) };
+    const { saved, dropped } = editedOccurrences(target, calendar, change.patch, today);
+    // An added repeat takes after the target in all but its excuses.
+    const excuses = new Map(calendar.map(({ id, excusedIds }) => [id, excusedIds]));
+    const workouts = saved.map(one => ({ ...one, excusedIds: excuses.get(one.id) ?? [] }));
+    return { workouts, dropped };
   }
   const { id } = change.add;
   if (await repositories.teamWorkouts.hasHad(teamId, id)) {
@@ -53,9 +59,13 @@ async function draft(
 ) {
   const yesterday = shiftDate(team.today, -1);
   const calendar = await repositories.teamWorkouts.from([{ teamId: team.id, date: yesterday }]);
-  const { workouts, replayed } = await changedWorkouts(repositories, actor, team, calendar, change);
+  const {
+    workouts,
+    dropped = [],
+    replayed,
+  } = await changedWorkouts(repositories, actor, team, calendar, change);
   const ids = new Set(workouts.map(({ id }) => id));
-  const replaced = calendar.filter(({ id }) => ids.has(id));
+  const replaced = [...calendar.filter(({ id }) => ids.has(id)), ...dropped];
   const plan = await planCopies(repositories, team, team.memberIds, workouts, replaced);
 
   const names = new Map(team.visible.map(member => [member.athleteId, member.displayName]));
@@ -67,7 +77,7 @@ async function draft(
     (a, b) => a.date.localeCompare(b.date) || a.displayName.localeCompare(b.displayName),
   );
   const reply = { workouts: workouts.map(asOccurrence), clashes };
-  return { calendar, workouts, replayed, plan, reply };
+  return { calendar: without(calendar, dropped), workouts, dropped, replayed, plan, reply };
 }
 
 export async function previewChange(
@@ -82,6 +92,12 @@ export async function previewChange(
   return { ...reply, teamClashDates };
 }
 
+async function takeOff(tx: Tx, team: OpenTeam, workouts: readonly TeamWorkout[]): Promise<void> {
+  const ids = workouts.map(({ id }) => id);
+  await tx.teamWorkouts.remove(team.id, ids);
+  await removeCopies(tx, await findCopies(tx, team.id, team.memberIds, workouts));
+}
+
 export function saveChange(
   context: Context,
   actor: Actor,
@@ -89,9 +105,15 @@ export function saveChange(
   change: ScheduleChange,
 ): Promise<TeamSchedule> {
   return commitToTeam(context, actor, teamId, async (tx, team) => {
-    const { calendar, workouts, replayed, plan, reply } = await draft(tx, actor, team, change);
+    const { calendar, workouts, dropped, replayed, plan, reply } = await draft(
+      tx,
+      actor,
+      team,
+      change,
+    );
     if (!replayed) {
       assertNoClash(workouts, calendar);
+      await takeOff(tx, team, dropped);
       await tx.teamWorkouts.save(workouts);
       await saveCopies(tx, plan);
     }
@@ -109,10 +131,7 @@ export function cancelWorkouts(
     const target = await tx.teamWorkouts.find(teamId, itemId);
     if (target) {
       const later = await tx.teamWorkouts.from([{ teamId, date: target.date }]);
-      const cancelled = occurrencesInScope(target, later, scope);
-      const ids = cancelled.map(({ id }) => id);
-      await tx.teamWorkouts.remove(teamId, ids);
-      await removeCopies(tx, await findCopies(tx, teamId, team.memberIds, cancelled));
+      await takeOff(tx, team, occurrencesInScope(target, later, scope));
     }
   });
 }
