@@ -15,6 +15,8 @@ export interface Subject {
   /** Null until the athlete has a profile. */
   age: number | null;
   managed: boolean;
+  /** Known to the server only: a parent's phone may still hold logs from before the hand-over. */
+  justHandedOver?: boolean;
   locked: boolean;
 }
 
@@ -47,7 +49,12 @@ const RULES = {
 
   viewAthlete: { onAthlete: true, athlete: true, ...ADULTS },
   editProfile: { onAthlete: true, athlete: true, parent: inCareUntil(ADULT_AGE) },
-  log: { onAthlete: true, needsConsent: true, athlete: true, parent: s => s.managed },
+  log: {
+    onAthlete: true,
+    needsConsent: true,
+    athlete: true,
+    parent: s => s.managed || s.justHandedOver === true,
+  },
   planWorkout: { onAthlete: true, needsConsent: true, athlete: true, ...ADULTS },
   enterSweatTest: {
     onAthlete: true,

@@ -1,10 +1,13 @@
 import { expect } from '@playwright/test';
-import { listLinks } from '@topoff/core/api/links';
+import { handOverChild } from '@topoff/core/api/children';
+import { acceptCode, createChildInvite, listLinks } from '@topoff/core/api/links';
+import { PASSWORD } from './support/api';
 import { checkScreen } from './support/checkScreen';
-import { openChild, openLinks, personRow } from './support/links';
+import { managedChild, openChild, openLinks, personRow } from './support/links';
 import { continueTo, describeChild, signInAs } from './support/profile';
+import { openAthlete } from './support/roster';
 import { test } from './support/test';
-import { GLASS, journalOf } from './support/today';
+import { expectDay, GLASS, journalOf } from './support/today';
 
 const TOMORROW = '2027-06-10';
 
@@ -80,4 +83,66 @@ test('a parent sets up a 9-year-old, logs offline, packs for tomorrow and hands 
   await expect(own.text(/Soccer practice/).first()).toBeVisible();
   await openLinks(own);
   await expect(personRow(own, 'Rosa Marsh')).toBeVisible();
+});
+
+test("the second parent's offline logs survive the first one's hand-over", async ({
+  api,
+  openPhone,
+  clock,
+}) => {
+  const [rosa, tom] = await Promise.all([
+    api.account('parent'),
+    api.account('parent', 'Tom Marsh'),
+  ]);
+  const params = { id: await managedChild(api, rosa, 'Sam') };
+  const { code } = await api.call(rosa, createChildInvite, { params, body: { invitee: 'parent' } });
+  await api.call(tom, acceptCode, { body: { code } });
+  const phone = await openPhone(tom);
+  await phone.tap('Log for Sam');
+  await phone.goOffline();
+  await phone.tap(GLASS);
+  await expect(phone.text('Offline · 1 change waiting to sync')).toBeVisible();
+
+  await clock.advance(30);
+  const email = `sam.${tom.id.slice(0, 6)}@example.com`;
+  await api.call(rosa, handOverChild, { params, body: { email, password: PASSWORD } });
+  await clock.advance(30);
+  await phone.tap(GLASS);
+  await expect(phone.text('Offline · 2 changes waiting to sync')).toBeVisible();
+  await phone.goOnline();
+
+  await expect(phone.text(/They have their own account now/)).toBeVisible();
+  await expect(phone.control('button', GLASS)).toHaveCount(0);
+  await checkScreen(phone.page, 'child-handed-over');
+  expect((await journalOf(api, rosa, params.id).day()).drinkLogs).toMatchObject([
+    { loggedBy: tom.id },
+  ]);
+});
+
+test("a parent's roster and a child's schedule lead to the lists and the child's days", async ({
+  api,
+  openPhone,
+}) => {
+  const rosa = await api.account('parent');
+  await journalOf(api, rosa, await managedChild(api, rosa, 'Sam')).train({ date: TOMORROW });
+  const phone = await openPhone(rosa);
+  async function visit(row: RegExp, shown: string) {
+    await phone.tap(row);
+    await expect(phone.control('heading', shown)).toBeVisible();
+    await phone.tap('Back');
+  }
+
+  await visit(/^Shopping/, 'Shopping list');
+  await phone.control('button', 'Add a child').last().click();
+  await expect(phone.control('textbox', "Child's name")).toBeVisible();
+  await phone.tap('Back');
+  await openAthlete(phone, 'Sam');
+  await phone.tap('Schedule');
+  await visit(/^Pack for tomorrow/, 'Pack for tomorrow');
+  await visit(/^Shopping/, 'Shopping list');
+  await phone.tap('Thursday, June 10, 1 workout', 'radio');
+  await phone.tap('See the plan');
+  await expectDay(phone, 'Tomorrow, Thu, Jun 10');
+  await phone.tap('Previous day');
+  await expect(phone.control('button', GLASS)).toBeVisible();
 });

@@ -71,6 +71,9 @@ test('a minor is told to ask an adult, and her parent enters the test', async ({
   await expect(mayas.text('Ask a linked adult')).toBeVisible();
   await expect(mayas.control('textbox', /Weight/)).toHaveCount(0);
   await checkScreen(mayas.page, 'sweat-minor');
+  await mayas.tap("See who's linked");
+  await expect(mayas.control('heading', 'Invite / Link')).toBeVisible();
+  await mayas.tap('Back');
 
   const phone = await openPhone(parent);
   await openAthlete(phone, 'Maya Okafor');

@@ -95,7 +95,7 @@ export function editedOccurrences<O extends Occurrence>(
     ? reshaped(edit(target), before.slice(1).map(edit), patch.repeat)
     : before.map(edit);
   return {
-    saved: after.filter(({ date }) => !patch.skipDates?.includes(date)),
+    saved: after.filter(one => !patch.skipDates?.includes(one.date)),
     dropped: without(before, after),
   };
 }

@@ -18,6 +18,7 @@ export function accessRepository(db: MemoryDatabase): AccessRepository {
       linked: activeLinksOf(db, user.id).some(link => link.supervisorId === actorId),
       hasParent: hasParent(db, user.id),
       managed: user.email === null,
+      handedOverAt: user.handedOverAt,
       birthDate: profile?.birthDate ?? null,
       timeZone: profile?.timeZone ?? null,
     };

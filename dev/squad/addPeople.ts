@@ -22,6 +22,7 @@ export async function addUser({ clock }: Context, tx: Tx, user: NewUser) {
     passwordHash,
     authSubject: email && id,
     pushToken: null,
+    handedOverAt: null,
     createdAt: clock.now().toISOString(),
     rev: 0,
   });

@@ -14,6 +14,7 @@ const subjectsSql = (actorId: string, whichIds: string) => `
       where athlete_id = subject.id and supervisor_id = ${actorId} and status = 'active'),
     'hasParent', ${hasParentSql('subject.id')},
     'managed', subject.email is null,
+    'handedOverAt', subject.handed_over_at,
     'birthDate', birth_date,
     'timeZone', time_zone) as facts
   from users subject left join athletes on athletes.user_id = subject.id

@@ -1,4 +1,4 @@
-import { ageOn } from '@topoff/core/dates';
+import { ageOn, daysBetween } from '@topoff/core/dates';
 import { statusOf } from '@topoff/core/journal/profile';
 import type { WriteContext } from '@topoff/core/journal/writeContext';
 import { denialOf, type Action, type Actor, type Subject } from '@topoff/core/permissions';
@@ -8,9 +8,13 @@ import { wallClockIn } from '../clock';
 import type { Context } from '../context';
 import type { SubjectFacts } from '../store/access';
 
+/** How long after a hand-over a parent's queued logs are still taken. */
+const HAND_OVER_GRACE_DAYS = 14;
+
 export interface DatedSubject extends Subject {
   /** The athlete's date. Null until they have a profile. */
   today: string | null;
+  handOver?: { at: Date; date: string };
 }
 
 /** Someone whom the guard has let through. */
@@ -26,7 +30,7 @@ export interface Caller {
 }
 
 export function subjectOf(
-  { birthDate, timeZone, hasParent, ...facts }: SubjectFacts,
+  { birthDate, timeZone, hasParent, handedOverAt, ...facts }: SubjectFacts,
   now: Date,
 ): DatedSubject {
   if (birthDate === null || timeZone === null) {
@@ -34,7 +38,14 @@ export function subjectOf(
   }
   const today = wallClockIn(timeZone, now).date;
   const locked = statusOf(birthDate, today, hasParent) === 'pending_guardian';
-  return { ...facts, today, age: ageOn(birthDate, today), locked };
+  const subject = { ...facts, today, age: ageOn(birthDate, today), locked };
+  if (handedOverAt === null) {
+    return subject;
+  }
+  const at = new Date(handedOverAt);
+  const { date } = wallClockIn(timeZone, at);
+  const justHandedOver = daysBetween(date, today) <= HAND_OVER_GRACE_DAYS;
+  return { ...subject, handOver: { at, date }, justHandedOver };
 }
 
 export const athleteIdsOf = (list: readonly { athleteId: string }[]) =>

@@ -24,6 +24,7 @@ export async function createAccount(
     passwordHash: await hashPassword(password),
     authSubject: randomUUID(),
     pushToken: null,
+    handedOverAt: null,
     rev: 0,
   });
   if (!added) {

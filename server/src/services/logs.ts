@@ -1,5 +1,5 @@
 import type { WriteContext } from '@topoff/core/journal/writeContext';
-import { notFound } from '@topoff/core/refusal';
+import { notFound, Refusal } from '@topoff/core/refusal';
 import type { Context } from '../context';
 import type { LogKind, LogsByKind } from '../store/logs';
 import type { Repositories } from '../store/store';
@@ -7,6 +7,15 @@ import { writeContextOf, type Caller } from './access';
 import { capReached, CAPS } from './caps';
 import { commitToAthlete } from './commit';
 import { isRepeatedEdit } from './replays';
+
+/** Once a child has their own account, a parent's queue reaches only the logs from before that. */
+function assertInReach({ actor, subject }: Caller, log: LogsByKind[LogKind]): void {
+  const handOver = actor.id === log.athleteId ? undefined : subject?.handOver;
+  if (handOver && (new Date(log.loggedAt) >= handOver.at || log.date > handOver.date)) {
+    const message = 'They have their own account now, so they log this themselves.';
+    throw new Refusal(403, 'handed_over', message);
+  }
+}
 
 /** A replay answers with the log as it now stands, or as it was sent if it has been deleted. */
 export async function addLog<Kind extends LogKind>(
@@ -24,6 +33,7 @@ export async function addLog<Kind extends LogKind>(
       // The catalog may have dropped the item since this log first arrived.
       return (await logs.find(kind, write.athleteId, id)) ?? Promise.reject(refusal);
     }
+    assertInReach(caller, log);
     if (await logs.add(kind, log, CAPS['logs in a day'])) {
       return log;
     }
@@ -60,6 +70,7 @@ export function editLog<Kind extends LogKind>(
       return log;
     }
     const edited = edit(log, today);
+    [log, edited].forEach(one => assertInReach(caller, one));
     if (edited.date !== log.date && (await tx.logs.countOn(edited)) >= CAPS['logs in a day']) {
       throw capReached('logs in a day');
     }
@@ -69,4 +80,10 @@ export function editLog<Kind extends LogKind>(
 }
 
 export const deleteLog = (context: Context, caller: Caller, kind: LogKind, id: string) =>
-  commitToAthlete(context, caller, (tx, { athleteId }) => tx.logs.remove(kind, athleteId, id));
+  commitToAthlete(context, caller, async (tx, { athleteId }) => {
+    const log = caller.subject?.justHandedOver && (await tx.logs.find(kind, athleteId, id));
+    if (log) {
+      assertInReach(caller, log);
+    }
+    await tx.logs.remove(kind, athleteId, id);
+  });

@@ -6,6 +6,7 @@ export interface SubjectFacts {
   linked: boolean;
   hasParent: boolean;
   managed: boolean;
+  handedOverAt: string | null;
   /** Both are null until the athlete has a profile. */
   birthDate: string | null;
   timeZone: string | null;

@@ -10,6 +10,8 @@ export interface UserRecord {
   authSubject: string | null;
   /** For a gateway whose tokens outlive a connection. The stream gateway's don't. */
   pushToken: string | null;
+  /** When a parent gave this child their own sign-in. */
+  handedOverAt: string | null;
   createdAt: string;
   /** Grows when the user's links, teams, messages or entitlements change. */
   rev: number;

@@ -67,6 +67,7 @@ export async function addUser(
     passwordHash: null,
     authSubject: null,
     pushToken: null,
+    handedOverAt: null,
     createdAt: NOW,
     rev: 0,
     ...details,

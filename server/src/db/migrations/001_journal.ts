@@ -12,6 +12,7 @@ export const journal: Migration = {
         password_hash text,
         auth_subject text unique,
         push_token text,
+        handed_over_at timestamptz,
         created_at timestamptz not null,
         rev bigint not null default 0
       );

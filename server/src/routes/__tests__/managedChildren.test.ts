@@ -8,10 +8,11 @@ import {
   renameChild,
 } from '@topoff/core/api/children';
 import { createChildInvite, listLinks, previewCode, unlink } from '@topoff/core/api/links';
+import { deleteDrinkLog, editDrinkLog } from '@topoff/core/api/logs';
 import { getProfile } from '@topoff/core/api/profile';
 import { journalOf } from '../../test-utils/journal';
 import { accept, CHILD_BIRTH_DATE, link, teamOf } from '../../test-utils/people';
-import { PROFILE } from '../../test-utils/stores';
+import { NOW, PROFILE } from '../../test-utils/stores';
 import { PASSWORD, setUpTestApp } from '../../test-utils/testApp';
 
 const t = setUpTestApp();
@@ -89,8 +90,36 @@ test('a profile is handed over with its history and links', async () => {
   const own = journalOf(t, { ...user, token });
   expect((await own.day()).drinkLogs).toMatchObject([{ loggedBy: parent.id }]);
   expect(await own.call(getProfile)).toMatchObject({ managed: false, status: 'active' });
-  await expect(journal.drink()).rejects.toMatchObject({ code: 'not_allowed' });
+  await expect(journal.drink()).rejects.toMatchObject({ code: 'handed_over' });
   await expect(handOver('again@example.com')).rejects.toMatchObject({ code: 'has_account' });
+});
+
+test("after a hand-over, a parent's queue reaches what was logged before it, for two weeks", async () => {
+  const { journal } = await managed();
+  const body = { email: 'kit.again@example.com', password: PASSWORD };
+  t.clock.advance(1000);
+  await journal.call(handOverChild, { body });
+  t.clock.set('2027-06-10T15:00:00Z');
+  const { token, user } = await t.call(null, signIn, { body });
+  const own = await journalOf(t, { ...user, token }).drink();
+
+  const queued = { loggedAt: NOW };
+  const [kept, undone] = [await journal.drink(queued), await journal.drink(queued)];
+  const more = { volumeMl: 500 };
+  await journal.call(editDrinkLog, { itemId: kept.id, body: more });
+  await journal.call(deleteDrinkLog, { itemId: undone.id });
+  for (const write of [
+    () => journal.drink({ ...queued, date: '2027-06-10' }),
+    () => journal.call(editDrinkLog, { itemId: kept.id, body: { date: '2027-06-10' } }),
+    () => journal.call(editDrinkLog, { itemId: own.id, body: more }),
+    () => journal.call(deleteDrinkLog, { itemId: own.id }),
+  ]) {
+    await expect(write()).rejects.toMatchObject({ code: 'handed_over' });
+  }
+  expect((await journal.day()).drinkLogs).toMatchObject([{ id: kept.id, ...more }, own]);
+
+  t.clock.set('2027-06-24T15:00:00Z');
+  await expect(journal.drink(queued)).rejects.toMatchObject({ code: 'not_allowed' });
 });
 
 test('a guardian exports and deletes a child, with their own password', async () => {

@@ -31,6 +31,7 @@ export async function createChild(
       passwordHash: null,
       authSubject: null,
       pushToken: null,
+      handedOverAt: null,
       createdAt: now.toISOString(),
       rev: 0,
     });
@@ -49,11 +50,11 @@ export async function createChild(
 export async function handOver(context: Context, caller: Caller, { email, password }: HandOver) {
   await spendAttempt(context, [{ key: `hand-over:${caller.actor.id}`, max: 20, minutes: 60 }]);
   const signIn = { email, passwordHash: await hashPassword(password), authSubject: randomUUID() };
-  await commitToAthlete(context, caller, async (tx, { athleteId }) => {
+  await commitToAthlete(context, caller, async (tx, { athleteId, now }) => {
     if ((await tx.users.find(athleteId))?.email) {
       throw new Refusal(409, 'has_account', 'This child already has their own account.');
     }
-    if (!(await tx.users.update(athleteId, signIn))) {
+    if (!(await tx.users.update(athleteId, { ...signIn, handedOverAt: now }))) {
       throw emailTaken();
     }
     await announceAround(tx, [athleteId]);

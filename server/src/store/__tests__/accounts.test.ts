@@ -70,6 +70,7 @@ describeStores('accounts', store => {
       linked: true,
       hasParent: true,
       managed: true,
+      handedOverAt: null,
       birthDate,
       timeZone,
     };
