@@ -61,6 +61,7 @@ test('a swimmer sets up a term with two workout forms and one routine screen', a
     expect(wakeTime, date).toBe(weekdayOf(date) === 7 ? '09:00' : '04:45');
     const breakfast = meals.find(({ slot }) => slot === 'breakfast');
     expect(breakfast?.time, date).toBe(weekdayOf(date) === 7 ? '09:00' : '07:30');
+    expect(meals.at(-1)?.time, date).toBe(weekdayOf(date) === 7 ? '20:00' : '18:30');
     const lunch = meals.find(({ slot }) => slot === 'lunch');
     expect(lunch?.time === '11:40', date).toBe(weekdayOf(date) <= 5);
   }
@@ -136,4 +137,18 @@ test("one date's wake time moves that day alone, and can be taken back", async (
   await checkScreen(phone.page, 'wake-time');
   await phone.tap('Back to the usual 07:00');
   await expect.poll(() => breakfastOn('2027-06-12')).toBe('07:00');
+});
+
+test('Today leads from a weekly early practice to the routine, for every week', async ({
+  api,
+  openPhone,
+}) => {
+  const maya = await api.athlete();
+  const schedule = scheduleOf(api, maya);
+  await schedule.add({ startTime: '06:00', repeat: { weekdays: [3], until: '2027-06-30' } });
+  const phone = await openPhone(maya);
+  await phone.tap('Change wake time');
+  await phone.tap('Use these times');
+  await phone.tap('Save');
+  await expect.poll(() => schedule.plan('2027-06-30')).toMatchObject({ wakeTime: '05:15' });
 });

@@ -10,7 +10,7 @@ export type TimedMeal = Pick<
 >;
 
 export const MAIN_MEAL_GAP_MIN = 120;
-const AFTER_WAKE_MIN = { early: 4 * 60, late: 7 * 60, snack: 9 * 60, dinner: 11 * 60 };
+export const AFTER_WAKE_MIN = { early: 4 * 60, late: 7 * 60, snack: 9 * 60, dinner: 11 * 60 };
 const LUNCHTIME = toMinute('12:30');
 const MAIN_ORDER: readonly string[] = MAIN_SLOTS;
 

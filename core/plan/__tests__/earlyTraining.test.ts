@@ -11,7 +11,7 @@ const swim = (day, startTime, seriesId = 'term') => ({
 const needsOf = (workouts, routine = NOTHING) =>
   earlyTrainingNeeds({ wakeTime: '07:00', routine }, workouts);
 
-test('early training needs a wake time before it and breakfast after it, once', () => {
+test('early training needs a wake time before it, breakfast after it and an evening dinner, once', () => {
   const week = [swim(1, '15:30'), swim(1, '05:30'), swim(2, '05:30'), swim(6, '08:00')];
   const routine = { wakeTimes: [{ weekday: 2, time: '06:00' }], pins: [] };
   const needs = needsOf(week, routine);
@@ -19,6 +19,7 @@ test('early training needs a wake time before it and breakfast after it, once', 
     wakeTimes: [1, 2].map(weekday => ({ weekday, time: '04:45' })),
     pins: [
       { slot: 'breakfast', time: '07:30', weekdays: [1, 2] },
+      { slot: 'dinner', time: '18:30', weekdays: [1, 2] },
       { slot: 'breakfast', time: '10:00', weekdays: [6] },
     ],
   });

@@ -5,6 +5,7 @@ import { formatTime, formatWeekdays } from '../../i18n/formatDates';
 import { Banner } from '../Banner';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { slotName } from '../today/slots';
 
 interface Props {
   needs: Routine;
@@ -13,14 +14,14 @@ interface Props {
 
 export function EarlyTrainingBanner({ needs: { wakeTimes, pins }, onAccept }: Props) {
   const { t } = useTranslation();
-  const lineOf = (kind: 'wake' | 'breakfast', time: string, weekdays: number[]) =>
-    t(`routine.early.${kind}`, { time: formatTime(time), days: formatWeekdays(weekdays) });
+  const lineOf = (what: string, time: string, weekdays: number[]) =>
+    t('routine.early.line', { what, time: formatTime(time), days: formatWeekdays(weekdays) });
   const daysAt = (time: string) =>
     wakeTimes.filter(wake => wake.time === time).map(wake => wake.weekday);
   const times = [...new Set(wakeTimes.map(wake => wake.time))];
   const lines = [
-    ...times.map(time => lineOf('wake', time, daysAt(time))),
-    ...pins.map(pin => lineOf('breakfast', pin.time, pin.weekdays)),
+    ...times.map(time => lineOf(t('routine.early.wake'), time, daysAt(time))),
+    ...pins.map(pin => lineOf(slotName(pin), pin.time, pin.weekdays)),
   ];
   if (lines.length === 0) return null;
   return (

@@ -19,9 +19,9 @@ export const routine = {
     notice: 'Set up early mornings',
     noticeHint: 'Training starts before the wake time on {{days}}',
     title: 'For early training',
-    message: 'A snack before it, and a real breakfast after.',
-    wake: 'Up at {{time}} · {{days}}',
-    breakfast: 'Breakfast at {{time}} · {{days}}',
+    message: 'A snack before, a real breakfast after, and dinner still in the evening.',
+    wake: 'Up',
+    line: '{{what}} at {{time}} · {{days}}',
     accept: 'Use these times',
   },
   pins: {

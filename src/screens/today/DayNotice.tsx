@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { comingWeek } from '@topoff/core/plan/routine';
 import { spansOf } from '@topoff/core/plan/schedule';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
@@ -30,10 +32,18 @@ export function LockNotice({ athlete }: { athlete: Athlete }) {
 export function DayNotice({ athlete, day }: AthleteDay) {
   const { t } = useTranslation();
   const today = useToday(athlete.userId);
+  const navigation = useNavigation();
   const [changingWake, setChangingWake] = useState(false);
   const reminderPrompt = useReminderPrompt({ athlete, day });
   const { wakeTime } = day.plan;
   const first = spansOf(day.workouts)[0]?.workout;
+
+  function changeWake() {
+    // A weekly practice is settled once, in the routine, rather than date by date.
+    const weekly = first?.seriesId && !day.wakeTime && day.date <= comingWeek(today).to;
+    if (weekly) navigation.navigate('Routine', { athleteId: athlete.userId });
+    else setChangingWake(true);
+  }
 
   const earlyStart = first && first.startTime < wakeTime && day.date >= today && (
     <Banner
@@ -43,7 +53,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
         start: formatTime(first.startTime),
         wake: formatTime(wakeTime),
       })}
-      action={{ label: t('today.earlyStart.action'), onPress: () => setChangingWake(true) }}
+      action={{ label: t('today.earlyStart.action'), onPress: changeWake }}
     />
   );
 
