@@ -147,3 +147,21 @@ test('the results can shrink while their rows are still being measured', async (
   });
   await expect(optionsOn(phone)).toContainText(['Banana pudding']);
 });
+
+test('juice logged with a meal counts toward the warning on drinking too fast', async ({
+  api,
+  openPhone,
+}) => {
+  const maya = await api.athlete();
+  const juice = () => eat(api, maya, 'orange-juice', { date: TODAY, servings: 3 });
+  await Promise.all([juice(), juice()]);
+  const phone = await openPhone(maya);
+  const warning = phone.text(/^That's a lot in one hour/);
+  await openMeal(phone, 'Lunch');
+  await expect(logsOn(phone)).toHaveCount(2);
+  await expect(warning).toBeHidden();
+  await search(phone, 'oj');
+  await phone.tap('Add Orange juice');
+  await phone.tap('Done · 3 items');
+  await expect(warning).toBeVisible();
+});

@@ -15,6 +15,8 @@ import { openAthlete } from './support/roster';
 import { test, TODAY } from './support/test';
 import { journalOf } from './support/today';
 
+const NOTCH_AND_HOME_BAR = 59 + 34;
+
 test('a recent meal is 2 taps from Today, and a searched food 3', async ({ api, openPhone }) => {
   const maya = await api.athlete('Maya Okafor', { allergens: ['peanut'] });
   await journalOf(api, maya).train();
@@ -26,7 +28,8 @@ test('a recent meal is 2 taps from Today, and a searched food 3', async ({ api, 
 
   const recent = await phone.countTaps(async () => {
     await openMeal(phone, 'Lunch');
-    await expect(phone.control('button', 'Add Chicken and rice')).toBeInViewport({ ratio: 1 });
+    const { y, height } = await phone.control('button', 'Add Chicken and rice').boundingBox();
+    expect(y + height).toBeLessThan(phone.page.viewportSize().height - NOTCH_AND_HOME_BAR);
     await checkScreen(phone.page, 'meal');
     await phone.tap('Add Chicken and rice');
   });

@@ -74,8 +74,10 @@ test('a parent shops for one child and for all, offline', async ({ api, openPhon
   const mayas = piecesIn(await sharedText(phone, 'Share list'));
   await phone.tap('Sam', 'radio');
   const samsList = await sharedText(phone, 'Share list');
-  expect(samsList).toMatch(/^Shopping list · Sam · Jun 9–Jun 15\n\nFruit and vegetables\n- /);
-  expect(samsList).not.toMatch(/peanut/i);
+  expect(samsList).toMatch(
+    /^Shopping list · Sam · Jun 9–Jun 15\n.* for: peanut\.\n\nFruit and vegetables\n- /,
+  );
+  expect(samsList).not.toMatch(/^- .*peanut/im);
   const sams = piecesIn(samsList);
   expect(new Set(all.keys())).toEqual(new Set([...mayas.keys(), ...sams.keys()]));
   for (const [name, count] of all) {

@@ -20,13 +20,13 @@ const ANY_SHAPE: Shape = { minCarbs: 0, maxFat: 1 };
 
 const SHAPES: Partial<Record<MenuReason, Shape>> = {
   quick_energy: { minCarbs: 0.68, maxFat: 0.2 },
-  between_games: { minCarbs: 0.6, maxFat: 0.22 },
+  between_games: { minCarbs: 0.6, maxFat: 0.15 },
   game_tomorrow: { minCarbs: 0.6, maxFat: 0.28 },
   fuel_up: { minCarbs: 0.45, maxFat: 0.35 },
   rebuild: { minCarbs: 0.35, maxFat: 0.25 },
 };
 
-const WEIGHT = { energy: 20, carbs: 24, proteinShort: 70, proteinOver: 30, shape: 40 };
+const WEIGHT = { energy: 45, carbs: 34, proteinShort: 150, proteinOver: 65, shape: 90 };
 /** A miss in a small slot is judged as in one of this size, so that nobody is told to halve a bar. */
 const MIN_SCALE_KCAL = 500;
 const MAIN_MEAL_BETWEEN_GAMES = 0.7;

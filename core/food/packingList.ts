@@ -1,5 +1,7 @@
 import { drinkPlan } from '../plan/drinkPlan';
 import { sumBy } from '../plan/rounding';
+import type { Catalog, CatalogItem } from '../schemas/catalog';
+import { foodsOn } from './catalogItems';
 import type { MenuSlot } from './menu';
 import { timeAway, within, type PlannedDay } from './occasions';
 
@@ -13,11 +15,17 @@ export interface Bottles {
 export interface PackingList extends Bottles {
   /** The meals and snacks eaten away from home, in time order. */
   food: MenuSlot[];
+  /** Some of it spoils in a warm bag. */
+  icePack: boolean;
   /** What the drinking plan calls for while away. */
   waterMl: number;
 }
 
 const USUAL_BOTTLE_ML = 500;
+const COLD_AISLES: readonly CatalogItem['aisle'][] = ['meat_fish', 'chilled', 'frozen', 'ready'];
+
+const spoils = ({ aisle, servingDesc }: CatalogItem) =>
+  COLD_AISLES.includes(aisle) || servingDesc.includes('cooked');
 
 /** The fewest of the athlete's bottles that hold the water, and then refills. */
 function bottlesFor(waterMl: number, ownMl: readonly number[]): Bottles {
@@ -35,6 +43,7 @@ function bottlesFor(waterMl: number, ownMl: readonly number[]): Bottles {
 
 /** What to take along on a day with this menu. */
 export function packingList(
+  catalog: Catalog,
   day: PlannedDay,
   menu: readonly MenuSlot[],
   ownBottlesMl: readonly number[],
@@ -42,8 +51,10 @@ export function packingList(
   const away = timeAway(day);
   const stops = drinkPlan(day.plan, day.workouts).filter(stop => within(away, stop.minute));
   const waterMl = sumBy(stops, stop => stop.waterMl);
+  const packed = menu.filter(slot => slot.away && slot.helpings.length > 0);
   return {
-    food: menu.filter(slot => slot.away && slot.helpings.length > 0),
+    food: packed,
+    icePack: foodsOn(catalog, packed).some(({ food }) => spoils(food)),
     waterMl,
     ...bottlesFor(waterMl, ownBottlesMl),
   };

@@ -1,19 +1,14 @@
-const FRACTIONS: Record<string, number> = {
-  '⅛': 1 / 8,
-  '¼': 1 / 4,
-  '⅓': 1 / 3,
-  '½': 1 / 2,
-  '⅔': 2 / 3,
-  '¾': 3 / 4,
-};
-const QUARTERS = ['', '¼', '½', '¾'];
+import { FRACTIONS, partsOf, type ServingPart } from './servingParts';
 
-/** An amount and its words, up to where the list goes on with another amount. */
-const PART = /(?=[\d⅛¼⅓½⅔¾])(\d*)([⅛¼⅓½⅔¾]?) ([^\d⅛¼⅓½⅔¾]+?)((?:, | and )(?=[\d⅛¼⅓½⅔¾])|$)/g;
+const QUARTERS = ['', '¼', '½', '¾'];
 
 const SAME_IN_PLURAL = /^(fl oz|oz|tbsp|tsp|g|ml|lb|falafel|idli|injera|pierogi)\b/i;
 const MEASURE = /^(cup|slice|piece|scoop|bowl|plate|glass|handful|bottle|can|bag|packet)(e?s)?\b/i;
 const LAST_NOUN = /[^\s,]+(?=,| \(| of | with | in |$)/;
+const MEASURED_OUT = /^(cups?|fl oz|oz|lb|g|ml|tb?sp|cans? of)\b|avocado/i;
+/** Other things that a recipe counts, like eggs and slices, come whole. */
+const HALVED =
+  /apple|banana|orange|peach|tomato|potato|bagel|pita|muffin|flour tortilla|sub roll|French/;
 
 const pluralOf = (noun: string) =>
   /(ch|sh|s|x|ato)$/.test(noun) ? `${noun}es` : `${noun.replace(/([^aeiou])y$/, '$1ie')}s`;
@@ -24,34 +19,69 @@ const singularOf = (noun: string) =>
     .replace(/(r|tt)ies$/, '$1y')
     .replace(/(ch|sh|ss|x|ato)es$|s$/, '$1');
 
-/** The nearest amount that a kitchen measures: the larger it is, the rounder. */
-function kitchenAmount(exact: number): { text: string; plural: boolean } {
-  if (exact < 7 / 8) {
-    const miss = (value: number) => Math.abs(Math.log(value / exact));
-    const [text] = Object.entries(FRACTIONS).reduce((a, b) => (miss(b[1]) < miss(a[1]) ? b : a));
-    return { text, plural: false };
-  }
-  const step = exact < 3 ? 0.25 : exact < 8 ? 0.5 : 1;
-  const amount = Math.round(exact / step) * step;
-  return { text: `${Math.floor(amount)}${QUARTERS[(amount % 1) * 4]}`, plural: amount > 1 };
+type Amount = Pick<ServingPart, 'amount' | 'words'>;
+
+/** A measure gives way to the next once there is too much or too little of it. */
+const NEXT_MEASURES: [from: RegExp, to: string, size: number, when: (n: number) => boolean][] = [
+  [/^cups?\b/, 'tbsp', 1 / 16, cups => cups < 0.22],
+  [/^tsp\b/, 'tbsp', 3, tsp => tsp > 2.7 && Math.round(tsp) !== 4],
+  [/^tbsp\b/, 'tsp', 1 / 3, tbsp => tbsp < 0.9 || tbsp === 1.25],
+  [/^tbsp\b/, 'cup', 16, tbsp => tbsp === 4 || tbsp > 7],
+];
+
+function inHandyMeasure(part: Amount): Amount {
+  return NEXT_MEASURES.reduce(
+    ({ amount, words }, [from, to, size, when]) =>
+      from.test(words) && when(amount)
+        ? { amount: amount / size, words: words.replace(from, to) }
+        : { amount, words },
+    part,
+  );
 }
 
-function scaledPart(amount: number, words: string, servings: number): string {
-  const { text, plural } = kitchenAmount(amount * servings);
-  if (plural === amount > 1 || SAME_IN_PLURAL.test(words)) return `${text} ${words}`;
-  const noun = MEASURE.test(words) ? MEASURE : LAST_NOUN;
-  return `${text} ${words.replace(noun, plural ? pluralOf : singularOf)}`;
+const toStep = (step: number, exact: number) => Math.max(1, Math.round(exact / step)) * step;
+
+/** The nearest amount that a kitchen measures: the larger it is, the rounder. */
+function kitchenAmount({ amount, words }: Amount, inRecipe: boolean): number {
+  if (/^(g|ml)\b/.test(words)) return toStep(amount < 20 ? 1 : 5, amount);
+  if (/^tb?sp\b/.test(words)) return toStep(amount < 2 || amount === 2.5 ? 0.5 : 1, amount);
+  if (inRecipe && !MEASURED_OUT.test(words)) {
+    return toStep(amount < 2 && HALVED.test(words) ? 0.5 : 1, amount);
+  }
+  if (amount < 7 / 8) {
+    const miss = (value: number) => Math.abs(Math.log(value / amount));
+    return Object.values(FRACTIONS).reduce((a, b) => (miss(b) < miss(a) ? b : a));
+  }
+  return toStep(amount < 3 ? 0.25 : amount < 8 ? 0.5 : 1, amount);
 }
+
+const numeralOf = (amount: number) =>
+  Object.keys(FRACTIONS).find(sign => FRACTIONS[sign] === amount) ??
+  `${Math.floor(amount)}${QUARTERS[(amount % 1) * 4]}`;
+
+function scaledPart(part: Amount, servings: number, inRecipe: boolean): string {
+  const exact = inHandyMeasure({ ...part, amount: part.amount * servings });
+  const amount = kitchenAmount(exact, inRecipe);
+  const { words } = exact;
+  const wasPlural = part.amount > 1 && words === part.words;
+  if (amount > 1 === wasPlural || SAME_IN_PLURAL.test(words))
+    return `${numeralOf(amount)} ${words}`;
+  const noun = MEASURE.test(words) ? MEASURE : LAST_NOUN;
+  return `${numeralOf(amount)} ${words.replace(noun, wasPlural ? singularOf : pluralOf)}`;
+}
+
+/** Rounding "1¼ eggs" would hide the amount that was chosen for a food by itself. */
+const isOddCount = ({ amount, words }: Amount, servings: number) =>
+  !MEASURED_OUT.test(words) && amount * servings > 1 && (amount * servings) % 0.5 !== 0;
 
 /**
- * What goes on the plate: 1½ servings of "2 eggs and 1 cup rice" are "3 eggs and 1½ cups rice".
- * Null for a description that is not such a list, like "1 bar (45 g)".
+ * What goes on the plate: 1¼ servings of "2 eggs and 1 cup rice" are "3 eggs and 1¼ cups rice".
+ * Null where that can't be said, as for "1 bar (45 g)".
  */
 export function scaledServing(servingDesc: string, servings: number): string | null {
-  if (servingDesc === '' || servingDesc.replace(PART, '') !== '') return null;
-  return servingDesc.replace(
-    PART,
-    (_, whole: string, fraction: string, words: string, joiner: string) =>
-      scaledPart(Number(whole) + (FRACTIONS[fraction] ?? 0), words, servings) + joiner,
-  );
+  const parts = partsOf(servingDesc);
+  if (!parts) return null;
+  const inRecipe = parts.length > 1;
+  if (!inRecipe && parts.some(part => isOddCount(part, servings))) return null;
+  return parts.map(part => scaledPart(part, servings, inRecipe) + part.joiner).join('');
 }

@@ -1,4 +1,6 @@
-import type { CatalogItem } from '../schemas/catalog';
+import { sumBy } from '../plan/rounding';
+import type { FoodAmount } from './catalogItems';
+import { partsOf } from './servingParts';
 
 const PACKS = ['slice', 'can', 'container', 'packet'] as const;
 
@@ -9,13 +11,7 @@ export type ShopAmount =
   | { unit: 'g'; grams: number; dry: boolean }
   | { unit: 'ml'; ml: number };
 
-const FRACTIONS: Record<string, number> = {
-  '¼': 1 / 4,
-  '⅓': 1 / 3,
-  '½': 1 / 2,
-  '⅔': 2 / 3,
-  '¾': 3 / 4,
-};
+const BOUGHT_BY_WEIGHT = ['cup', 'oz', 'fl', 'g', 'ml'];
 const TBSP_IN: Record<string, number> = { tsp: 1 / 3, tbsp: 1 };
 const MAX_TBSP = 16;
 const ML_STEP = 250;
@@ -29,39 +25,46 @@ const upTo = (step: number, amount: number) => Math.max(1, Math.ceil(amount / st
 
 /** "1½ cups cooked" is 1.5 and the words "cup" and "cooked". */
 function readServing(servingDesc: string): { quantity: number; words: string[] } {
-  const [, whole = '', fraction = '', rest = ''] =
-    /^([\d.]*) ?([¼⅓½⅔¾]?) (.*)/.exec(servingDesc) ?? [];
+  const { amount = 0, words = '' } = partsOf(servingDesc)?.[0] ?? {};
   return {
-    quantity: Number(whole) + (FRACTIONS[fraction] ?? 0),
-    words: rest.split(/[ ,]+/).map(word => word.toLowerCase().replace(/s$/, '')),
+    quantity: amount,
+    words: words.split(/[ ,]+/).map(word => word.toLowerCase().replace(/s$/, '')),
   };
 }
 
-function byWeight(food: CatalogItem, eatenGrams: number, cooked: boolean): ShopAmount {
+/** A food before it is cooked: its weight, and its count if it is bought by one. */
+function needOf({ food, grams: eaten }: FoodAmount) {
+  const { quantity, words } = readServing(food.servingDesc);
+  const [measure = ''] = words;
+  const cooked = words.includes('cooked');
   const dry = cooked && food.foodGroups.some(portion => portion.group === 'grains');
-  let grams = eatenGrams;
+  let grams = eaten;
   if (dry) {
     grams *= food.kcal / food.servingGrams / DRY_GRAIN_KCAL_PER_G;
   } else if (cooked && food.aisle === 'meat_fish') {
     grams /= MEAT_LEFT_AFTER_COOKING;
   }
-  return { unit: 'g', grams: upTo(grams > 500 ? 100 : 50, grams), dry };
+  let unit: ShopAmount['unit'] = PACKS.find(pack => words.includes(pack)) ?? 'piece';
+  if (food.tags.includes('drink')) {
+    unit = 'ml';
+  } else if (measure in TBSP_IN) {
+    unit = 'tbsp';
+  } else if (quantity === 0 || BOUGHT_BY_WEIGHT.includes(measure)) {
+    unit = 'g';
+  }
+  const count = (eaten / food.servingGrams) * quantity * (TBSP_IN[measure] ?? 1);
+  return { unit, count, grams, dry };
 }
 
-/** How much of a food to buy in order to eat this many grams of it. */
-export function shopAmountOf(food: CatalogItem, eatenGrams: number): ShopAmount {
-  if (food.tags.includes('drink')) {
-    return { unit: 'ml', ml: upTo(ML_STEP, eatenGrams) };
+/** How much to buy in order to eat these amounts of one food, in any of its forms. */
+export function shopAmountOf(eaten: readonly FoodAmount[]): ShopAmount {
+  const needs = eaten.map(needOf);
+  const [unit = 'g', ...otherUnits] = new Set(needs.map(need => need.unit));
+  const count = sumBy(needs, need => need.count);
+  const grams = sumBy(needs, need => need.grams);
+  if (unit === 'g' || otherUnits.length > 0 || (unit === 'tbsp' && count > MAX_TBSP)) {
+    const dry = needs.some(need => need.dry);
+    return { unit: 'g', grams: upTo(grams > 500 ? 100 : 50, grams), dry };
   }
-  const { quantity, words } = readServing(food.servingDesc);
-  const [measure = ''] = words;
-  const needed = (eatenGrams / food.servingGrams) * quantity;
-  const tbsp = needed * (TBSP_IN[measure] ?? Infinity);
-  if (tbsp <= MAX_TBSP) {
-    return { unit: 'tbsp', count: upTo(1, tbsp) };
-  }
-  if (needed > 0 && !['cup', 'oz', 'fl', 'g', 'ml', 'tbsp', 'tsp'].includes(measure)) {
-    return { unit: PACKS.find(pack => words.includes(pack)) ?? 'piece', count: upTo(1, needed) };
-  }
-  return byWeight(food, eatenGrams, words.includes('cooked'));
+  return unit === 'ml' ? { unit, ml: upTo(ML_STEP, grams) } : { unit, count: upTo(1, count) };
 }

@@ -1,13 +1,14 @@
 import { ageOn } from '../dates';
 import type { Nutrients } from '../nutrients';
 import type { Catalog } from '../schemas/catalog';
-import { choicesIn, type MealChoice, type SideChoice } from './choices';
+import { basketCost } from './basket';
+import { choicesIn, type Choice, type MealChoice, type SideChoice } from './choices';
 import { aimFor, makeUp, shareEaten, type Aim } from './fit';
 import { occasionsOf, type Occasion, type PlannedDay } from './occasions';
 import { bestPlate, type Costed, type Plate } from './plates';
 import { safeFor, type Eater } from './restrictions';
 import { rotationCost } from './rotation';
-import { sideSuits, unsuitedCost } from './suitability';
+import { sideSuits, substituteCost, unsuitedCost } from './suitability';
 
 /** All that an athlete may be offered in one slot of one day. */
 export interface Offer {
@@ -78,12 +79,14 @@ function aimMakingUp(occasion: Occasion, age: number, owed: Nutrients): Aim {
 export function suggestDay(catalog: Catalog, eater: Eater, day: PlannedDay): Suggestion[] {
   const safe = safeFor(eater, day.plan.date);
   const age = ageOn(eater.birthDate, day.plan.date);
-  const outOfTurn = rotationCost(day.plan.date);
+  const offBasket = basketCost(day.plan.date);
+  const toBuy = (choice: Choice) => offBasket(choice.groceries) + substituteCost(choice, eater);
   const owed = { kcal: 0, carbG: 0, proteinG: 0, fatG: 0 };
   const plates: Plate[] = [];
 
   function offerFor(occasion: Occasion): Offer {
     const { meals, sides } = choicesIn(catalog, occasion.target.slot);
+    const outOfTurn = rotationCost(day.plan.date, occasion.target.slot);
     const repeat = repeatCosts(plates);
     return {
       aim: aimMakingUp(occasion, age, owed),
@@ -91,14 +94,19 @@ export function suggestDay(catalog: Catalog, eater: Eater, day: PlannedDay): Sug
         .filter(meal => safe(meal.item))
         .map(choice => ({
           choice,
-          cost: outOfTurn(choice.place) + repeat.meal(choice) + unsuitedCost(choice, occasion, age),
+          cost:
+            outOfTurn(choice.place) +
+            toBuy(choice) +
+            repeat.meal(choice) +
+            unsuitedCost(choice, occasion, age),
         }))
         .sort(byCost),
       sides: sides
-        .filter(side => sideSuits(side, occasion) && safe(side.item))
+        .filter(side => sideSuits(side, occasion, age) && safe(side.item))
         .map(choice => ({
           choice,
-          cost: SIDE_ROTATION_WEIGHT * outOfTurn(choice.place) + repeat.side(choice),
+          cost:
+            SIDE_ROTATION_WEIGHT * outOfTurn(choice.place) + toBuy(choice) + repeat.side(choice),
         }))
         .sort(byCost),
     };

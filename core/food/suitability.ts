@@ -1,10 +1,17 @@
 import { ADULT_AGE } from '../schemas/profile';
-import type { MealChoice, SideChoice } from './choices';
+import type { Choice, MealChoice, SideChoice } from './choices';
 import { TEEN_AGE } from './fit';
 import type { MenuReason, Occasion } from './occasions';
 import type { Role } from './pairing';
+import { conflictsOf, type Restrictions } from './restrictions';
 
-const COST = { notPackable: 5, notForMorning: 0.7, grownUpForChild: 0.5, grownUpForTeen: 0.06 };
+const COST = {
+  notPackable: 8,
+  notForMorning: 1,
+  grownUpForChild: 0.7,
+  grownUpForTeen: 0.15,
+  needlessSubstitute: 0.3,
+};
 const MORNING_ENDS = 10 * 60;
 const RIGHT_BEFORE_EFFORT: readonly MenuReason[] = ['quick_energy', 'between_games'];
 const QUICK_TO_DIGEST: readonly Role[] = ['fruit', 'drink', 'snack', 'starch', 'dairy'];
@@ -22,6 +29,14 @@ export const unsuitedCost = (meal: MealChoice, { away, target }: Occasion, age: 
   (target.minute < MORNING_ENDS && !meal.suitsMorning ? COST.notForMorning : 0) +
   (meal.kidFriendly ? 0 : grownUpCost(age));
 
-export const sideSuits = (side: SideChoice, { away, reason }: Occasion) =>
-  (side.packable || !away) &&
+/** Nobody wants to buy soy milk as well for an athlete who drinks milk. */
+export const substituteCost = ({ replaces }: Choice, eater: Restrictions) =>
+  replaces.length > 0 && conflictsOf(replaces, eater).length === 0 ? COST.needlessSubstitute : 0;
+
+/** Many schools and children's teams ask for no nuts. */
+const travels = (side: SideChoice, age: number) =>
+  side.packable && (side.role !== 'nuts' || age >= TEEN_AGE);
+
+export const sideSuits = (side: SideChoice, { away, reason }: Occasion, age: number) =>
+  (!away || travels(side, age)) &&
   (QUICK_TO_DIGEST.includes(side.role) || !RIGHT_BEFORE_EFFORT.includes(reason));

@@ -20,6 +20,7 @@ export type Lookup<Entry> = (id: string) => Entry | undefined;
 export function servingOf({
   name,
   servingDesc,
+  metricDesc,
   kcal,
   carbG,
   proteinG,
@@ -29,7 +30,7 @@ export function servingOf({
   contains,
 }: Serving): Serving {
   const serving = { name, servingDesc, kcal, carbG, proteinG, fatG, foodGroups, contains };
-  return waterMl ? { ...serving, waterMl } : serving;
+  return { ...serving, ...(metricDesc && { metricDesc }), ...(!!waterMl && { waterMl }) };
 }
 
 function checkedDate(date: string, madeOn: string | undefined, today: string): string {

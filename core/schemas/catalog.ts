@@ -44,6 +44,8 @@ export const AISLES = [
   'pantry',
   'frozen',
   'ready',
+  // What keeps, and most kitchens have.
+  'staples',
 ] as const;
 export type Aisle = (typeof AISLES)[number];
 
@@ -57,6 +59,8 @@ export const catalogItemSchema = nutrientsSchema.extend({
   /** Where it may be suggested. Empty for a food that is only ever searched for. */
   slots: z.array(z.enum(SLOTS)),
   servingDesc: z.string(),
+  /** The same in grams and ml, where it has cups or ounces. */
+  metricDesc: z.string().optional(),
   servingGrams: z.number(),
   foodGroups: z.array(portionSchema),
   /** Only for an item that is, or comes with, something to drink. */
@@ -67,6 +71,8 @@ export const catalogItemSchema = nutrientsSchema.extend({
   ingredients: z.array(ingredientSchema),
   /** Where a shop keeps a food. Null for a meal. */
   aisle: z.enum(AISLES).nullable(),
+  /** What a food is bought as, where that isn't its name. Forms of one food share it. */
+  shopName: z.string().optional(),
 });
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 

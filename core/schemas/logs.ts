@@ -28,6 +28,7 @@ export const slotKeySchema = z.string().regex(/^[\w:-]{1,100}$/);
 export const servingSchema = z.object({
   name: text('The name', 100),
   servingDesc: optionalText('The serving', 200),
+  metricDesc: optionalText('The serving', 300).optional(),
   kcal: numberIn('Energy', SERVING_KCAL, 'kcal'),
   carbG: numberIn('Carbs', SERVING_GRAMS, 'g'),
   proteinG: numberIn('Protein', SERVING_GRAMS, 'g'),

@@ -1,5 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { RecipeUnits } from '../components/meals/useAmountText';
 import { StartingScreen } from '../screens/auth/StartingScreen';
+import { useUnits } from '../state/usePreferences';
 import { useSession } from '../state/useSession';
 import { colors } from '../theme/tokens';
 import { AccountEffects } from './AccountEffects';
@@ -14,6 +16,16 @@ const theme = {
 };
 
 const screenOptions = { headerShown: false };
+
+function SignedInStack({ needsProfile }: { needsProfile: boolean }) {
+  return (
+    <RecipeUnits value={useUnits()}>
+      <RootStack.Navigator screenOptions={screenOptions}>
+        {needsProfile ? setupScreens : signedInScreens}
+      </RootStack.Navigator>
+    </RecipeUnits>
+  );
+}
 
 export function AppNavigator() {
   const session = useSession();
@@ -34,9 +46,7 @@ export function AppNavigator() {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <RootStack.Navigator screenOptions={screenOptions}>
-        {needsProfile ? setupScreens : signedInScreens}
-      </RootStack.Navigator>
+      <SignedInStack needsProfile={needsProfile} />
       <AccountEffects />
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import { sumBy } from '../../plan/rounding';
 import { dayWith, workoutsOf } from '../../plan/__tests__/builders';
+import { helpingOf, itemsById } from '../catalogItems';
 import { menuFor } from '../menu';
 import { packingList } from '../packingList';
 import { eaterWith, forAnyone, realCatalog } from './support';
@@ -10,12 +11,13 @@ beforeAll(async () => {
 });
 
 const packFor = (day, bottlesMl = []) =>
-  packingList(day, menuFor(catalog, eaterWith(), day), bottlesMl);
+  packingList(catalog, day, menuFor(catalog, eaterWith(), day), bottlesMl);
 const routine = { wakeTimes: [], pins: [{ slot: 'lunch', time: '11:40', weekdays: [1, 7] }] };
 
 test('a Sunday at home needs nothing, even with a pinned lunch', () => {
   expect(packFor(dayWith({ date: '2027-03-07' }, { routine }))).toEqual({
     food: [],
+    icePack: false,
     waterMl: 0,
     bottlesMl: [],
     refills: 0,
@@ -46,4 +48,12 @@ test('the bottles and refills hold the water, with no refill to spare', () => {
     expect(spareMl).toBeLessThan(750);
     expect([[], [350], [750], [750, 350]]).toContainEqual(bottlesMl);
   }, 60);
+});
+
+test.each([
+  ['chicken-and-rice', true],
+  ['banana', false],
+])('whether a packed %s needs an ice pack: %s', (id, icePack) => {
+  const slot = { away: true, helpings: [helpingOf(itemsById(catalog).get(id), 1)] };
+  expect(packingList(catalog, dayWith(), [slot], [])).toMatchObject({ icePack });
 });

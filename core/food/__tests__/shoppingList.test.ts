@@ -1,4 +1,4 @@
-import { helpingOf, itemsById } from '../catalogItems';
+import { helpingOf, itemsById, shopNameOf } from '../catalogItems';
 import { menuFor } from '../menu';
 import { shopAmountOf } from '../shopAmounts';
 import { shoppingList } from '../shoppingList';
@@ -28,7 +28,9 @@ test.each([
 ])(
   'a food served as "%s" is bought in a usable amount',
   (serving, servingGrams, more, eaten, amount) => {
-    expect(shopAmountOf(foodOf('food', serving, servingGrams, more), eaten)).toEqual(amount);
+    expect(
+      shopAmountOf([{ food: foodOf('food', serving, servingGrams, more), grams: eaten }]),
+    ).toEqual(amount);
   },
 );
 
@@ -48,11 +50,11 @@ test('sums recipes and sides before rounding, by aisle', () => {
   expect(shoppingList(catalogOf(toast, banana, bread), slots)).toEqual([
     {
       aisle: 'produce',
-      items: [{ foodId: 'banana', name: 'banana', amount: { unit: 'piece', count: 2 } }],
+      items: [{ name: 'banana', contains: [], amount: { unit: 'piece', count: 2 } }],
     },
     {
       aisle: 'bakery',
-      items: [{ foodId: 'bread', name: 'bread', amount: { unit: 'slice', count: 4 } }],
+      items: [{ name: 'bread', contains: [], amount: { unit: 'slice', count: 4 } }],
     },
   ]);
 });
@@ -65,9 +67,16 @@ test('lists every food on a real menu exactly once', async () => {
       const { kind, ingredients } = itemsById(catalog).get(id);
       return kind === 'food' ? id : ingredients.map(part => part.foodId);
     });
-    const listed = shoppingList(catalog, menu).flatMap(aisle =>
-      aisle.items.map(item => item.foodId),
-    );
-    expect(listed.sort()).toEqual([...new Set(needed)].sort());
+    const names = needed.map(id => shopNameOf(itemsById(catalog).get(id)));
+    const listed = shoppingList(catalog, menu).flatMap(aisle => aisle.items.map(item => item.name));
+    expect(listed.sort()).toEqual([...new Set(names)].sort());
   }, 60);
+});
+
+test('oats and cooked oatmeal are one line, by dry weight', async () => {
+  const catalog = await realCatalog();
+  const helpings = ['oats', 'plain-oatmeal'].map(id => helpingOf(itemsById(catalog).get(id), 3));
+  expect(shoppingList(catalog, [{ helpings }])).toMatchObject([
+    { aisle: 'staples', items: [{ name: 'Rolled oats', amount: { grams: 250, dry: true } }] },
+  ]);
 });

@@ -18,11 +18,13 @@ const filled = z.string().min(
   saying(() => 'the cell is empty'),
 );
 
-export const textCell = (maxLength: number) =>
-  filled.max(
+export const optionalTextCell = (maxLength: number, cell = z.string()) =>
+  cell.max(
     maxLength,
     saying(() => `the text is over ${maxLength} characters`),
   );
+
+export const textCell = (maxLength: number) => optionalTextCell(maxLength, filled);
 
 export const idCell = textCell(60)
   .toLowerCase()

@@ -1,5 +1,6 @@
 import { FOOD_GROUPS, scaleNutrients, type FoodGroup, type Portion } from '@topoff/core/nutrients';
 import { CONTENTS, SLOTS, type Beverage, type CatalogItem } from '@topoff/core/schemas/catalog';
+import { metricServing, type Part } from './metricServing';
 import type { BeverageRow, FoodRow, MealRow } from './rows';
 import { tagsOf } from './tags';
 
@@ -17,11 +18,6 @@ const GROUP_PER_100G: Record<FoodGroup, (food: FoodRow) => number> = {
   fruit: food => food.fruit_cups,
   dairy: food => food.dairy_cups,
 };
-
-interface Part {
-  food: FoodRow;
-  grams: number;
-}
 
 const total = (parts: Part[], per100g: (food: FoodRow) => number) =>
   parts.reduce((sum, { food, grams }) => sum + (per100g(food) * grams) / 100, 0);
@@ -58,6 +54,7 @@ function servingOf(row: FoodRow | MealRow, parts: Part[], beverages: readonly Be
     fatG: total(parts, food => food.fat_g),
   };
   const facts = { ...scaleNutrients(exact, 1), contains: contentsOf(parts) };
+  const metricDesc = metricServing(row.serving, parts);
   return {
     id: row.id,
     name: row.name,
@@ -65,6 +62,7 @@ function servingOf(row: FoodRow | MealRow, parts: Part[], beverages: readonly Be
     tags: tagsOf(row.tags, facts),
     slots: SLOTS.filter(slot => row.slots.includes(slot)),
     servingDesc: row.serving,
+    ...(metricDesc && { metricDesc }),
     servingGrams: Number(total(parts, () => 100).toFixed(1)),
     ...facts,
     foodGroups: foodGroupsOf(parts),
@@ -75,7 +73,13 @@ function servingOf(row: FoodRow | MealRow, parts: Part[], beverages: readonly Be
 
 export function toFood(row: FoodRow, beverages: readonly BeverageRow[]): CatalogItem {
   const serving = servingOf(row, [{ food: row, grams: row.serving_g }], beverages);
-  return { ...serving, kind: 'food', ingredients: [], aisle: row.aisle };
+  return {
+    ...serving,
+    kind: 'food',
+    ingredients: [],
+    aisle: row.aisle,
+    ...(row.shop_name && { shopName: row.shop_name }),
+  };
 }
 
 export function toMeal(

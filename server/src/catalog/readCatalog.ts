@@ -40,6 +40,20 @@ function* checkMeals(meals: Sheet<MealRow>, foods: Sheet<FoodRow>): Generator<Pr
   }
 }
 
+/** One line of a shopping list must not stand for both a safe food and an unsafe one. */
+function* checkShopNames({ file, rows }: Sheet<FoodRow>): Generator<Problem> {
+  const firstByName = new Map<string, FoodRow>();
+  for (const food of rows) {
+    const name = food.shop_name || food.name;
+    const first = firstByName.get(name) ?? food;
+    firstByName.set(name, first);
+    if (String(first.contains) !== String(food.contains)) {
+      const cause = `shop_name: "${first.id}" is bought as "${name}" too, but has other labels`;
+      yield { file, line: food.line, cause };
+    }
+  }
+}
+
 function checkWater(beverages: Sheet<BeverageRow>): Problem[] {
   const cause = `no row has the id "${WATER_ID}", which the quick-add buttons log`;
   return lacks(beverages, WATER_ID) ? [{ file: beverages.file, cause }] : [];
@@ -65,6 +79,7 @@ export async function readCatalog(folder: string): Promise<Catalog> {
     ...meals.problems,
     ...beverages.problems,
     ...checkMeals(meals, foods),
+    ...checkShopNames(foods),
     ...checkWater(beverages),
     ...checkDrinks(foods, beverages),
   ];

@@ -2,6 +2,7 @@ import { nutrientsOf } from '@topoff/core/nutrients';
 import type { Helping } from '@topoff/core/schemas/logs';
 import { useTranslation } from 'react-i18next';
 import { formatKcal } from '../../i18n/formatAmounts';
+import { DishPicture } from '../dishes/DishPicture';
 import { ListRow } from '../ListRow';
 import { useSinglePress } from '../useSinglePress';
 
@@ -23,6 +24,7 @@ export function AlternativeRow({ helpings, plate, onPick }: Props) {
   return (
     <ListRow
       testID="alternative"
+      leading={<DishPicture name={meal} />}
       title={meal}
       subtitle={facts.filter(Boolean).join(' · ')}
       onPress={press}

@@ -1,10 +1,17 @@
 import type { Helping } from '@topoff/core/schemas/logs';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { amountText } from './wording';
+import { useAmountText } from './useAmountText';
 
 /** A meal and its sides, each with how much of what. */
-export function HelpingLines({ helpings }: { helpings: readonly Helping[] }) {
+export function HelpingLines({
+  helpings,
+  plate,
+}: {
+  helpings: readonly Helping[];
+  plate: boolean;
+}) {
+  const amountText = useAmountText(plate);
   return (
     <Stack gap="sm">
       {helpings.map((helping, index) => (

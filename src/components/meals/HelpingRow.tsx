@@ -5,7 +5,7 @@ import { formatKcal } from '../../i18n/formatAmounts';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { SwipeRow } from '../SwipeRow';
 import { ProblemChips } from './ProblemChips';
-import { amountText } from './wording';
+import { useAmountText } from './useAmountText';
 
 interface Props extends Omit<ListRowProps, 'title'> {
   helping: Helping;
@@ -17,6 +17,7 @@ interface Props extends Omit<ListRowProps, 'title'> {
 }
 
 export function HelpingRow({ helping, problems = [], plate, removal, children, ...rest }: Props) {
+  const amountText = useAmountText(plate);
   const { kcal } = scaleNutrients(helping.serving, helping.servings);
   const row = {
     title: helping.serving.name,

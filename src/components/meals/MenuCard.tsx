@@ -7,7 +7,7 @@ import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { MealCard } from './MealCard';
 import { NutrientChips } from './NutrientChips';
-import { amountText } from './wording';
+import { useAmountText } from './useAmountText';
 
 interface Props {
   slot: MenuSlot;
@@ -19,6 +19,7 @@ interface Props {
 
 export function MenuCard({ slot, assignedBy, lead, plate, children }: Props) {
   const { t } = useTranslation();
+  const amountText = useAmountText(plate);
   const [main, ...sides] = slot.helpings;
   if (!main) return <Banner title={t('meals.menu.noneTitle')} message={t('meals.menu.none')} />;
   const why =

@@ -16,7 +16,7 @@ import { NutrientChips } from './NutrientChips';
 import { ProblemChips } from './ProblemChips';
 import { ServingsStepper } from './ServingsStepper';
 import { WaterChip } from './WaterChip';
-import { amountText } from './wording';
+import { useAmountText } from './useAmountText';
 
 interface Props {
   visible: boolean;
@@ -53,6 +53,7 @@ export function PortionSheet({
   ...sheet
 }: Props) {
   const { serving } = option.helping;
+  const amountText = useAmountText(plate);
   const [servings, setServings] = useState(option.helping.servings);
 
   return (

@@ -1,6 +1,8 @@
 import type { Problem } from '@topoff/core/food/restrictions';
 import { scaledServing } from '@topoff/core/food/scaledServing';
+import { servingIn } from '@topoff/core/food/servingIn';
 import type { Helping } from '@topoff/core/schemas/logs';
+import type { Units } from '@topoff/core/units';
 import { formatFraction, formatServings } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
 
@@ -12,14 +14,20 @@ export function problemText(problem: Problem): string {
   return t(`meals.problems.${problem.kind === 'diet' ? problem.diet : problem.kind}`);
 }
 
+export interface Display {
+  units: Units;
+  /** Plate view shows no grams. */
+  plate: boolean;
+}
+
 /** What is on the plate, such as "3 eggs and 1½ cups rice". */
-export function amountText({ servings, serving: { servingDesc } }: Helping): string {
-  if (!servingDesc) return formatServings(servings);
-  if (servings === 1) return servingDesc;
-  return (
-    scaledServing(servingDesc, servings) ??
-    t('meals.amount', { servings: formatFraction(servings), serving: servingDesc })
-  );
+export function amountText({ servings, serving }: Helping, { units, plate }: Display): string {
+  const one = servingIn(serving, units, plate);
+  if (!one) return formatServings(servings);
+  const scaled = servings === 1 ? one : scaledServing(one, servings);
+  const text = scaled ?? t('meals.amount', { servings: formatFraction(servings), serving: one });
+  // A line never breaks between an amount and its measure.
+  return text.replace(/([\d⅛¼⅓½⅔¾]) (?=(?:cups?|tb?sp|oz|g|ml)\b)/g, '$1\u00a0');
 }
 
 export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);

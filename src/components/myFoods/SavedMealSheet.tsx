@@ -15,6 +15,7 @@ import { useSchemaForm } from '../useSchemaForm';
 
 interface PartProps {
   part: Helping;
+  plate: boolean;
   onServings(servings: number): void;
   onRemove?(): void;
 }
@@ -28,14 +29,14 @@ interface Props {
   onClose(): void;
 }
 
-function Part({ part, onServings, onRemove }: PartProps) {
+function Part({ part, plate, onServings, onRemove }: PartProps) {
   const { t } = useTranslation();
   const { name } = part.serving;
   return (
     <Stack gap="sm">
       <Row>
         <Stack grow>
-          <HelpingLines helpings={[part]} />
+          <HelpingLines helpings={[part]} plate={plate} />
         </Stack>
         {onRemove && (
           <IconButton icon={X} label={t('myFoods.meal.remove', { name })} onPress={onRemove} />
@@ -74,6 +75,7 @@ export function SavedMealSheet({ meal, plate, onSave, ...sheet }: Props) {
         <Part
           key={index}
           part={part}
+          plate={plate}
           onServings={servings =>
             setParts(parts.map(other => (other === part ? { ...part, servings } : other)))
           }

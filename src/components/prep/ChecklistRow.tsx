@@ -9,7 +9,7 @@ interface Props {
   onCheck(keys: readonly string[], checked: boolean): void;
 }
 
-/** A week's shopping has about a hundred of these, and a tap should draw one. */
+/** A week's shopping has dozens of these, and a tap should draw one. */
 export const ChecklistRow = memo(function ({ line, checked, note, onCheck }: Props) {
   return (
     <CheckRow

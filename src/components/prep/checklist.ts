@@ -6,7 +6,7 @@ export interface ChecklistLine {
   title: string;
   /** A short amount, opposite the title. */
   detail?: string;
-  /** A longer one, under it. */
+  /** A longer one, or a warning, under it. */
   subtitle?: string;
 }
 
@@ -29,7 +29,7 @@ export const leftOf = (groups: readonly ChecklistGroup[], ticks: Ticks) =>
     .filter(group => group.lines.length > 0);
 
 function lineText({ title, detail, subtitle }: ChecklistLine): string {
-  const amount = detail ?? subtitle;
+  const amount = [detail, subtitle].filter(Boolean).join('. ');
   return `- ${amount ? t('common.labeled', { label: title, value: amount }) : title}`;
 }
 

@@ -2,13 +2,13 @@ import type { MenuSlot } from '@topoff/core/food/menu';
 import { isSchoolDay } from '@topoff/core/food/occasions';
 import { packingList } from '@topoff/core/food/packingList';
 import { spansOf } from '@topoff/core/plan/schedule';
+import type { Catalog } from '@topoff/core/schemas/catalog';
 import type { Day } from '@topoff/core/schemas/day';
 import type { Athlete } from '@topoff/core/schemas/profile';
-import type { Units } from '@topoff/core/units';
 import { formatVolume } from '../../i18n/formatAmounts';
 import { formatTime } from '../../i18n/formatDates';
 import { t } from '../../i18n/i18n';
-import { amountText } from '../meals/wording';
+import { amountText, type Display } from '../meals/wording';
 import { slotName } from '../today/slots';
 import type { ChecklistGroup } from './checklist';
 
@@ -27,8 +27,18 @@ export function outingsText(day: Day): string {
   return outings.join(' · ') || t('prep.packing.home');
 }
 
-export function packingGroups({ athlete, day, menu }: MenuOfDay, units: Units): ChecklistGroup[] {
-  const { food, waterMl, bottlesMl, refills } = packingList(day, menu, athlete.bottlesMl);
+export function packingGroups(
+  catalog: Catalog,
+  { athlete, day, menu }: MenuOfDay,
+  display: Display,
+): ChecklistGroup[] {
+  const { units } = display;
+  const { food, icePack, waterMl, bottlesMl, refills } = packingList(
+    catalog,
+    day,
+    menu,
+    athlete.bottlesMl,
+  );
   const keysOf = (...parts: (string | number)[]) => [
     [athlete.userId, day.date, ...parts].join(' '),
   ];
@@ -38,7 +48,7 @@ export function packingGroups({ athlete, day, menu }: MenuOfDay, units: Units): 
     lines: helpings.map((helping, index) => ({
       keys: keysOf(target.key, helping.mealId, index),
       title: helping.serving.name,
-      subtitle: amountText(helping),
+      subtitle: amountText(helping, display),
     })),
   }));
   const water = {
@@ -53,5 +63,9 @@ export function packingGroups({ athlete, day, menu }: MenuOfDay, units: Units): 
       };
     }),
   };
-  return bottlesMl.length > 0 ? [...meals, water] : meals;
+  const cold = {
+    label: t('prep.packing.keepCold'),
+    lines: icePack ? [{ keys: keysOf('ice'), title: t('prep.packing.icePack') }] : [],
+  };
+  return [...meals, cold, water].filter(group => group.lines.length > 0);
 }

@@ -1,18 +1,16 @@
+import { foodsOn, shopNameOf } from '@topoff/core/food/catalogItems';
 import type { MenuSlot } from '@topoff/core/food/menu';
+import { conflictsOf } from '@topoff/core/food/restrictions';
 import type { ShopAmount } from '@topoff/core/food/shopAmounts';
 import { shopMeasureOf } from '@topoff/core/food/shopMeasures';
 import { shoppingList } from '@topoff/core/food/shoppingList';
-import type { Catalog } from '@topoff/core/schemas/catalog';
+import { ALLERGENS, type Catalog, type CatalogItem } from '@topoff/core/schemas/catalog';
+import type { Athlete } from '@topoff/core/schemas/profile';
 import type { Units } from '@topoff/core/units';
 import { formatFraction, formatNumber } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
+import { problemText, type Display } from '../meals/wording';
 import type { ChecklistGroup } from './checklist';
-
-interface Display {
-  units: Units;
-  /** Plate view shows no grams. */
-  plate: boolean;
-}
 
 function measureText(metric: number, kind: 'g' | 'ml', units: Units): string {
   const { unit, amount } = shopMeasureOf(metric, kind, units);
@@ -29,26 +27,42 @@ function shopAmountText(amount: ShopAmount, { units, plate }: Display): string |
   return amount.dry ? t('prep.amounts.dry', { weight }) : weight;
 }
 
+/** "Not for Maya: contains peanut", on what is bought for her brother. */
+function warningOn(contains: CatalogItem['contains'], athletes: readonly Athlete[]) {
+  const warnings = athletes.flatMap(({ displayName: name, allergens }) => {
+    const problems = conflictsOf(contains, { allergens, diets: [] }).map(problemText).join(', ');
+    return problems ? t('prep.shopping.notFor', { name, problems: problems.toLowerCase() }) : [];
+  });
+  return warnings.join('. ') || undefined;
+}
+
+/** Names what to look for on a packet. Undefined when nobody has an allergy. */
+export function packetWarning(athletes: readonly Athlete[]): string | undefined {
+  const held = ALLERGENS.filter(one => athletes.some(({ allergens }) => allergens.includes(one)));
+  const allergens = held.map(one => t(`common.allergens.${one}`).toLowerCase()).join(', ');
+  return allergens ? t('prep.shopping.labels', { allergens }) : undefined;
+}
+
 export function shoppingGroups(
   catalog: Catalog,
-  weeks: readonly { athleteId: string; slots: MenuSlot[] }[],
+  weeks: readonly { athlete: Athlete; slots: MenuSlot[] }[],
   display: Display,
 ): ChecklistGroup[] {
-  const needs = weeks.map(({ athleteId, slots }) => ({
-    athleteId,
-    foodIds: new Set(
-      shoppingList(catalog, slots).flatMap(({ items }) => items.map(item => item.foodId)),
-    ),
+  const athletes = weeks.map(week => week.athlete);
+  const needs = weeks.map(({ athlete, slots }) => ({
+    athleteId: athlete.userId,
+    names: new Set(foodsOn(catalog, slots).map(({ food }) => shopNameOf(food))),
   }));
   const everything = weeks.flatMap(week => week.slots);
   return shoppingList(catalog, everything).map(({ aisle, items }) => ({
     label: t(`prep.shopping.aisles.${aisle}`),
-    lines: items.map(({ foodId, name, amount }) => ({
-      keys: needs.flatMap(({ athleteId, foodIds }) =>
-        foodIds.has(foodId) ? `${athleteId} ${foodId}` : [],
+    lines: items.map(({ name, contains, amount }) => ({
+      keys: needs.flatMap(({ athleteId, names }) =>
+        names.has(name) ? `${athleteId} ${name}` : [],
       ),
       title: name,
       detail: shopAmountText(amount, display),
+      subtitle: warningOn(contains, athletes),
     })),
   }));
 }

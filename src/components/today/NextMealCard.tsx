@@ -12,7 +12,7 @@ import { IconButton } from '../IconButton';
 import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
 import { WithheldBanner } from '../meals/WithheldBanner';
-import { amountText } from '../meals/wording';
+import { useAmountText } from '../meals/useAmountText';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { TapArea } from '../TapArea';
@@ -22,6 +22,7 @@ import { SLOT_ICONS, slotName } from './slots';
 export interface NextMealFacts {
   slot: MenuSlot;
   minutesUntil: number;
+  plate: boolean;
   /** The dietitian behind an assigned meal. */
   assignedBy?: string | null;
 }
@@ -55,9 +56,10 @@ function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
   );
 }
 
-export function NextMealCard({ slot, minutesUntil, assignedBy, actions }: Props) {
+export function NextMealCard({ slot, minutesUntil, plate, assignedBy, actions }: Props) {
   const { t } = useTranslation();
   const roomForPicture = useWindowDimensions().fontScale <= CAPPED_SCALE;
+  const amountText = useAmountText(plate);
   const { target, withheld } = slot;
   const [main, ...sides] = slot.helpings;
   const pickedBy = assignedBy

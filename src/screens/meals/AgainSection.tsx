@@ -24,7 +24,7 @@ interface Props {
   onSeeAll(): void;
 }
 
-const SHOWN = 3;
+const ROWS = 3;
 
 export function AgainSection({ open, catalog, logger, onSeeAll }: Props) {
   const { t } = useTranslation();
@@ -35,14 +35,16 @@ export function AgainSection({ open, catalog, logger, onSeeAll }: Props) {
   const before = sameAsYesterday(dayBefore?.foodLogs ?? [], pantry, athlete, slot);
   // What an allergy or a diet rules out is not offered here. The full list has it, marked.
   const same = before.some(({ conflicts }) => rulesOut(conflicts)) ? [] : before;
-  if (recent.length + same.length === 0) return null;
 
   const sameTitle = t(day.date === today ? 'meals.again.yesterday' : 'meals.again.dayBefore');
   const helpings = same.map(({ helping }) => helping);
   // One food alone would be listed twice over.
   const repeated = helpings.length === 1 ? helpings.map(foodKeyOf) : [];
   const others = recent.filter(({ helping }) => !repeated.includes(foodKeyOf(helping)));
-  const shown = others.filter(({ conflicts }) => !rulesOut(conflicts)).slice(0, SHOWN);
+  const shown = others
+    .filter(({ conflicts }) => !rulesOut(conflicts))
+    .slice(0, same.length > 0 ? ROWS - 1 : ROWS);
+  if (shown.length + same.length === 0) return null;
   const more = others.length > shown.length;
 
   return (

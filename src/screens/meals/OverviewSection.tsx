@@ -14,6 +14,7 @@ import { placementText } from '../../components/today/placementText';
 import { formatDuration } from '../../i18n/formatDates';
 import { useCatalog } from '../../state/useCatalog';
 import { usePermissions } from '../../state/usePermissions';
+import { OverDrinkingBanner } from '../drinks/OverDrinkingBanner';
 import { SyncNotices } from '../sync/SyncNotices';
 import { LockNotice } from '../today/DayNotice';
 import { AgainSection } from './AgainSection';
@@ -26,7 +27,7 @@ interface Props {
   open: OpenMeal;
   logger: MealLogger;
   onSearch(): void;
-  /** The other ways to add, which follow the recents. */
+  /** The other ways to add. */
   children: ReactNode;
 }
 
@@ -55,6 +56,7 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
     <>
       <SyncNotices />
       <LockNotice athlete={athlete} />
+      {canLog && <OverDrinkingBanner day={day} />}
       {future && mayLog && <Banner message={t('meals.future')} />}
       <Row>
         <Icon icon={Clock} color="secondary" size={15} />
@@ -63,10 +65,11 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
         </Text>
       </Row>
       {started ? targets : menu}
-      {started ? logged : targets}
+      {started && logged}
       {canLog && catalog.data && (
         <AgainSection open={open} catalog={catalog.data} logger={logger} onSeeAll={onSearch} />
       )}
+      {!started && targets}
       {children}
       {started ? menu : logged}
       {hasRestrictions(athlete) && (

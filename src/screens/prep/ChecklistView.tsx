@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -35,8 +36,8 @@ interface Props {
   household: Household;
   list: Loadable<ChecklistGroup[]>;
   controls?: ReactNode;
-  /** Under the lead card. */
-  notice?: ReactNode;
+  /** Under the lead card, and in the shared text, for whoever does the shopping. */
+  warning?: string;
 }
 
 const ICONS = { packing: Backpack, shopping: ShoppingBasket };
@@ -49,7 +50,7 @@ export function ChecklistView({
   household,
   list,
   controls,
-  notice,
+  warning,
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -64,7 +65,10 @@ export function ChecklistView({
 
   function share() {
     const heading = [title, household.childName, period].filter(Boolean).join(' · ');
-    return sharing.text(title, checklistText(heading, leftOf(groups, ticks)));
+    return sharing.text(
+      title,
+      checklistText(warning ? `${heading}\n${warning}` : heading, leftOf(groups, ticks)),
+    );
   }
 
   return (
@@ -110,7 +114,7 @@ export function ChecklistView({
               >
                 <ProgressBar progress={done / total} label={t('prep.progress')} valueText={count} />
               </LeadCard>
-              {notice}
+              {warning ? <Banner tone="warning" message={warning} /> : null}
               <ChecklistGroups groups={groups} ticks={ticks} today={today} onCheck={check} />
             </>
           ) : (

@@ -5,7 +5,9 @@ import { outingsText, packingGroups } from '../../components/prep/packingGroups'
 import { Segments } from '../../components/Segments';
 import { formatDate } from '../../i18n/formatDates';
 import type { ScreenProps } from '../../navigation/params';
+import { useUser } from '../../state/useAccount';
 import { useUnits } from '../../state/usePreferences';
+import { useShowsPlate } from '../../state/useShowsPlate';
 import { ChecklistView } from './ChecklistView';
 import { useHousehold } from './useHousehold';
 import { useMenus } from './useMenus';
@@ -17,6 +19,7 @@ type When = (typeof DAYS)[number];
 export function PackingScreen({ route }: ScreenProps<'Packing'>) {
   const { t } = useTranslation();
   const units = useUnits();
+  const plate = useShowsPlate(useUser().id);
   const household = useHousehold(route.params?.athleteId);
   const [when, setWhen] = useState<When>('tomorrow');
   const date = shiftDate(household.today, DAYS.indexOf(when));
@@ -27,7 +30,10 @@ export function PackingScreen({ route }: ScreenProps<'Packing'>) {
     const outings = outingsText(menu.day);
     return {
       summary: owner ? t('common.labeled', { label: owner, value: outings }) : outings,
-      groups: packingGroups(menu, units).map(group => ({ ...group, owner })),
+      groups: packingGroups(data.catalog, menu, { units, plate }).map(group => ({
+        ...group,
+        owner,
+      })),
     };
   });
 

@@ -2,8 +2,7 @@ import { shiftDate } from '@topoff/core/dates';
 import { SHOPPING_DAYS } from '@topoff/core/food/shoppingList';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { shoppingGroups } from '../../components/prep/shoppingGroups';
+import { packetWarning, shoppingGroups } from '../../components/prep/shoppingGroups';
 import { formatDate } from '../../i18n/formatDates';
 import type { ScreenProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
@@ -25,7 +24,7 @@ export function ShoppingScreen({ route }: ScreenProps<'Shopping'>) {
   const groups = useMemo(() => {
     if (!data) return undefined;
     const weeks = athletes.map(athlete => ({
-      athleteId: athlete.userId,
+      athlete,
       slots: data.menus.flatMap(day => (day.athlete === athlete ? day.menu : [])),
     }));
     return shoppingGroups(data.catalog, weeks, { units, plate });
@@ -44,11 +43,7 @@ export function ShoppingScreen({ route }: ScreenProps<'Shopping'>) {
       }
       household={household}
       list={{ ...loading, data: groups }}
-      notice={
-        athletes.some(athlete => athlete.allergens.length > 0) && (
-          <Banner tone="warning" message={t('prep.shopping.labels')} />
-        )
-      }
+      warning={packetWarning(athletes)}
     />
   );
 }

@@ -58,6 +58,7 @@ export function NextMealSection({ athlete, day, next, plate, readOnly }: Props) 
             date={day.date}
             slot={slot}
             minutesUntil={next.minutesUntil}
+            plate={plate}
             assignedBy={day.assignment?.assignedByName}
             readOnly={readOnly}
             onSwap={swapping.open}

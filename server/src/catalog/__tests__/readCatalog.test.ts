@@ -5,10 +5,10 @@ import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { CatalogError, readCatalog } from '../readCatalog';
 
-const foods = `id,name,other_names,serving,serving_g,aisle,contains,tags,slots,usda_code,kcal,carb_g,protein_g,fat_g,caffeine_mg,grains_oz,protein_foods_oz,vegetables_cups,fruit_cups,dairy_cups
-banana,Banana,,1 banana,120,produce,none,"fruit, side",snack,63107010,90,22.5,1,0.5,0,0,0,0,0.67,0
-bread,Bread,toast,1 slice,30,bakery,wheat,,,,270,50,9,3.5,0,3.5,0,0,0,0
-ham,Jamón,,2 slices,50,meat_fish,pork,vegan,,,110,1,18,4,0,0,3,0,0,0
+const foods = `id,name,other_names,serving,serving_g,shop_name,aisle,contains,tags,slots,usda_code,kcal,carb_g,protein_g,fat_g,caffeine_mg,grains_oz,protein_foods_oz,vegetables_cups,fruit_cups,dairy_cups
+banana,Banana,,1 banana,120,,produce,none,"fruit, side",snack,63107010,90,22.5,1,0.5,0,0,0,0,0.67,0
+bread,Bread,toast,1 slice,30,,bakery,wheat,,,,270,50,9,3.5,0,3.5,0,0,0,0
+ham,Jamón,,2 slices,50,,meat_fish,pork,vegan,,,110,1,18,4,0,0,3,0,0,0
 `;
 const meals = `id,name,other_names,serving,slots,tags,recipe
 ham-sandwich,Ham sandwich,"sub, hoagie",1 sandwich and ½ banana,"lunch, recovery",packable,bread 60 + ham 100 + banana 60.5
@@ -65,7 +65,7 @@ describe('what is derived', () => {
 
   test('a drink takes its water from the beverage with its code, which has to exist', async () => {
     const drinks = {
-      foods: `${foods}can,Can of cola,,1 can,200,pantry,none,drink,,92410310,42,10,0,0,9,0,0,0,0,0\n`,
+      foods: `${foods}can,Can of cola,,1 can,200,,pantry,none,drink,,92410310,42,10,0,0,9,0,0,0,0,0\n`,
       meals: `${meals}combo,Combo,,1 tray,lunch,drink,ham 50 + can 100\nglazed,Glazed ham,,1 plate,lunch,,ham 50 + can 100\n`,
     };
     const { items } = await load(drinks);
@@ -214,4 +214,10 @@ test('7,000 more foods fit within the limits', async () => {
   const banana = foods.split('\n')[1];
   const rows = Array.from({ length: 7000 }, (_, at) => `${at}-${banana}\n`);
   expect((await load({ foods: foods + rows.join('') })).items).toHaveLength(7004);
+});
+
+test('foods with different labels cannot share a shop name', async () => {
+  await expect(load({ foods: foods.replace(',,meat_fish', ',Bread,meat_fish') })).rejects.toThrow(
+    'line 4: shop_name: "bread" is bought as "Bread" too, but has other labels',
+  );
 });

@@ -1,0 +1,43 @@
+import { oncePer } from '../oncePer';
+import { sumBy } from '../plan/rounding';
+import type { Catalog } from '../schemas/catalog';
+import { foodsIn, shopNameOf } from './catalogItems';
+import { dayNumberOf, placeOnWheel } from './rotation';
+
+// A week's meals share ingredients without knowing of each other: foods take turns in a basket,
+// and one that is out of it costs more the fewer recipes could use up the rest of it.
+
+const BASKET_DAYS = 14;
+const BASKETS = 4;
+const COST_OF_RAREST = 0.35;
+
+export interface Grocery {
+  place: number;
+  /** While it is out of the basket. */
+  cost: number;
+}
+
+const boughtFor = (catalog: Catalog, itemId: string) =>
+  foodsIn(catalog, itemId).flatMap(({ food }) =>
+    food.aisle === 'staples' ? [] : shopNameOf(food),
+  );
+
+const recipeCounts = oncePer((catalog: Catalog) => {
+  const counts = new Map<string, number>();
+  for (const { id } of catalog.items.filter(item => item.kind === 'meal')) {
+    boughtFor(catalog, id).forEach(name => counts.set(name, (counts.get(name) ?? 0) + 1));
+  }
+  return counts;
+});
+
+export const groceriesOf = (catalog: Catalog, itemId: string): Grocery[] =>
+  boughtFor(catalog, itemId).map(name => ({
+    place: placeOnWheel(name),
+    cost: COST_OF_RAREST / Math.sqrt(recipeCounts(catalog).get(name) ?? 1),
+  }));
+
+/** The cost on this date of having to buy these foods. */
+export function basketCost(date: string): (groceries: readonly Grocery[]) => number {
+  const turn = Math.floor(dayNumberOf(date) / BASKET_DAYS);
+  return groceries => sumBy(groceries, ({ place, cost }) => ((turn + place) % BASKETS ? cost : 0));
+}
