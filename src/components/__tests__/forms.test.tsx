@@ -157,7 +157,7 @@ test('choices left open are asked for in plain words', async () => {
   for (const text of [
     'Choose one.',
     'Pick a date to go on.',
-    'Not saved yet. Check the marked fields.',
+    'Check the marked fields, then try again.',
   ]) {
     expect(screen.getByText(text)).toBeVisible();
   }

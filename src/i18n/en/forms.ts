@@ -4,7 +4,7 @@ export const forms = {
   chooseOne: 'Choose one.',
   chooseDate: 'Pick a date to go on.',
   chooseTime: 'Pick a time to go on.',
-  checkMarked: 'Not saved yet. Check the marked fields.',
+  checkMarked: 'Check the marked fields, then try again.',
   range: '{{label}} must be from {{min}} to {{max}}.',
   feet: '{{label}}, feet',
   inches: '{{label}}, inches',
