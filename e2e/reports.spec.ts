@@ -53,11 +53,11 @@ test("a team's week tells unlogged days apart, and its export agrees with it", a
 
   await openTeam(phone, 'Sharks');
   await phone.tap(/^Week at a glance/);
-  await expect(cell('Tuesday, June 8: 32% of target')).toHaveText('32');
+  await expect(cell('Tuesday, June 8: 32% of target, not fully logged')).toHaveText('32');
   await expect(cell('Wednesday, June 9: not logged, training day')).toBeVisible();
   await checkScreen(phone.page, 'week');
   await phone.tap('Previous week');
-  await expect(cell('Tuesday, June 1: 100% of target')).toBeVisible();
+  await expect(cell('Tuesday, June 1: 100% of target, not fully logged')).toBeVisible();
   await phone.goOffline();
   await phone.tap('Previous week');
   await expect(phone.text("That didn't load")).toBeVisible();
@@ -67,6 +67,9 @@ test("a team's week tells unlogged days apart, and its export agrees with it", a
   await phone.tap('Next week');
   await expect(phone.control('button', 'Next week')).toBeDisabled();
   await phone.tap('Water', 'tab');
+  await expect(
+    phone.control('button', 'Ben Moreau, Tuesday, June 8: 50% of target, which is low'),
+  ).toBeVisible();
   await checkScreen(phone.page, 'week-water');
   await cell('Tuesday, June 8: 75% of target').click();
   await expectDay(phone, 'Yesterday, Tue, Jun 8');
@@ -90,6 +93,11 @@ test("a team's week tells unlogged days apart, and its export agrees with it", a
   }
   await phone.tap(/^Export/);
   await checkScreen(phone.page, 'export');
+  await phone.goOffline();
+  await phone.tap('Share CSV file');
+  await expect(phone.page.getByRole('alert')).toContainText(/connection|reach|offline/i);
+  await checkScreen(phone.page, 'export-offline');
+  await phone.goOnline();
   const rows = await shareCsv(phone);
   expect(rows).toHaveLength(members.length * 7);
   expect(rows).toEqual(

@@ -8,6 +8,9 @@ export const weekQuerySchema = z.object({
   from: dateSchema.optional(),
 });
 
+export const WEEK_MEASURES = ['kcal', 'water'] as const;
+export type WeekMeasure = (typeof WEEK_MEASURES)[number];
+
 const weekDaySchema = z.object({
   kind: z.enum(DAY_KINDS),
   /** By the athlete's own calendar. */
@@ -15,6 +18,10 @@ const weekDaySchema = z.object({
   /** Null is "not logged". */
   kcalPct: z.number().nullable(),
   waterPct: z.number().nullable(),
+  /** A past day with a meal that has no log, so `kcalPct` may be less than was eaten. */
+  hasGap: z.boolean(),
+  /** What a past day ended plainly low on, by the roster's rules. */
+  low: z.array(z.enum(WEEK_MEASURES)),
 });
 export type WeekDay = z.infer<typeof weekDaySchema>;
 

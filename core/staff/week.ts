@@ -1,6 +1,9 @@
 import { progressOf } from '../progress/intake';
+import { isFullyLogged, isLowOnEnergy, isLowOnWater } from '../progress/lookBack';
 import type { DaySummary } from '../schemas/day';
-import type { WeekDay } from '../schemas/report';
+import { WEEK_MEASURES, type WeekDay } from '../schemas/report';
+
+const IS_LOW = { kcal: isLowOnEnergy, water: isLowOnWater };
 
 /** Null for what wasn't logged. */
 export function loggedPercentsOf({ target, eaten, waterMl }: DaySummary) {
@@ -9,10 +12,13 @@ export function loggedPercentsOf({ target, eaten, waterMl }: DaySummary) {
 }
 
 export function weekDayOf(summary: DaySummary, today: string): WeekDay {
-  const otherDay = summary.date < today ? 'past' : 'future';
+  const past = summary.date < today;
+  const otherDay = past ? 'past' : 'future';
   return {
     kind: summary.kind,
     when: summary.date === today ? 'today' : otherDay,
     ...loggedPercentsOf(summary),
+    hasGap: past && !isFullyLogged(summary),
+    low: WEEK_MEASURES.filter(measure => past && IS_LOW[measure](summary)),
   };
 }

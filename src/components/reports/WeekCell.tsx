@@ -1,12 +1,10 @@
-import type { WeekDay } from '@topoff/core/schemas/report';
+import type { WeekDay, WeekMeasure } from '@topoff/core/schemas/report';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber, formatPercent } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
 import { colors, nutrientColors, radius, space, tint } from '../../theme/tokens';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-
-export type WeekMeasure = 'kcal' | 'water';
 
 interface Props {
   name: string;
@@ -17,17 +15,31 @@ interface Props {
   onPress(): void;
 }
 
-function readingOf({ when }: WeekDay, percent: number | null) {
-  if (when === 'future') return t('reports.week.readings.future');
-  if (percent === null) return t('reports.week.readings.notLogged');
-  return t(`reports.week.readings.${when}`, { percent: formatPercent(percent) });
+const LEVELS: Partial<Record<Reading, string>> = {
+  low: tint('warning', 0.25),
+  partly: tint('soft', 0.1),
+};
+
+type Reading = ReturnType<typeof readingOf>;
+
+function readingOf(day: WeekDay, measure: WeekMeasure) {
+  if (day.when === 'future') return 'future';
+  if (day[`${measure}Pct`] === null) return 'notLogged';
+  if (day.low.includes(measure)) return 'low';
+  return measure === 'kcal' && day.hasGap ? 'partly' : day.when;
 }
 
-/** A small tank that fills toward the day's target. A day with no log is an empty outline. */
+/** A small tank that fills toward the day's target. A gap in the log leaves its outline dashed. */
 export function WeekCell({ name, date, day, measure, onPress }: Props) {
   const percent = day[`${measure}Pct`];
   const trains = day.kind !== 'rest';
-  const words = { name, date, reading: readingOf(day, percent) };
+  const reading = readingOf(day, measure);
+  const words = {
+    name,
+    date,
+    reading: t(`reports.week.readings.${reading}`, { percent: formatPercent(percent ?? 0) }),
+  };
+  const usual = tint(nutrientColors[measure], measure === 'water' ? 0.55 : 0.3);
   return (
     <Tappable
       aria-label={t(trains ? 'reports.week.trainingCell' : 'reports.week.cell', words)}
@@ -37,7 +49,9 @@ export function WeekCell({ name, date, day, measure, onPress }: Props) {
       <View
         style={[
           styles.tank,
-          percent === null ? day.when !== 'future' && marks.notLogged : styles.logged,
+          percent !== null && styles.logged,
+          (reading === 'notLogged' || reading === 'partly') && marks.notLogged,
+          reading === 'low' && marks.low,
         ]}
       >
         {percent !== null && (
@@ -47,7 +61,7 @@ export function WeekCell({ name, date, day, measure, onPress }: Props) {
                 styles.level,
                 {
                   height: `${Math.min(100, percent)}%`,
-                  backgroundColor: tint(nutrientColors[measure], measure === 'water' ? 0.55 : 0.3),
+                  backgroundColor: LEVELS[reading] ?? usual,
                 },
               ]}
             />
@@ -65,6 +79,7 @@ export function WeekCell({ name, date, day, measure, onPress }: Props) {
 /** The key draws these too. */
 export const marks = StyleSheet.create({
   notLogged: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.fieldBorder },
+  low: { borderWidth: 1, borderColor: colors.warning },
   training: { width: 5, height: 5, borderRadius: radius.round, backgroundColor: colors.mint },
 });
 

@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { TeamWeek } from '@topoff/core/schemas/report';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { TeamWeek, WeekMeasure } from '@topoff/core/schemas/report';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,11 @@ import { size, space } from '../../theme/tokens';
 import { AsleepWhenCovered } from '../AsleepWhenCovered';
 import { Divider } from '../Divider';
 import { EmptyState } from '../EmptyState';
+import { RecyclingList } from '../RecyclingList';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { WeekCell, type WeekMeasure } from './WeekCell';
+import { WeekCell } from './WeekCell';
 import { WeekKey } from './WeekKey';
 
 interface Props {
@@ -90,7 +91,7 @@ export function WeekGrid({ week: { dates, items }, measure, today, onOpen }: Pro
       </Row>
       <Divider />
       <AsleepWhenCovered>
-        <FlashList
+        <RecyclingList
           data={items}
           renderItem={renderLine}
           keyExtractor={keyOf}

@@ -10,10 +10,11 @@ export function WeekKey() {
   const entries = [
     { label: t('reports.week.key.figure') },
     { label: t('reports.week.key.training'), mark: marks.training },
+    { label: t('reports.week.key.low'), mark: [marks.low, styles.swatch] },
     { label: t('reports.week.key.notLogged'), mark: [marks.notLogged, styles.swatch] },
   ];
   return (
-    <Row aria-hidden gap="md" justify="center" wrap style={styles.key}>
+    <Row aria-hidden gap="md" justify="center" wrap lineGap="xs" style={styles.key}>
       {entries.map(({ label, mark }) => (
         <Row key={label} gap="xs">
           {mark && <View style={mark} />}

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getTeamWeek } from '@topoff/core/api/reports';
 import { MS_PER_MINUTE, shiftDate } from '@topoff/core/dates';
+import { WEEK_MEASURES, type WeekMeasure } from '@topoff/core/schemas/report';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
-import type { WeekMeasure } from '../../components/reports/WeekCell';
 import { WeekGrid } from '../../components/reports/WeekGrid';
 import { WeekPager } from '../../components/reports/WeekPager';
 import { Screen } from '../../components/Screen';
@@ -14,8 +14,6 @@ import { useApiQuery } from '../../state/useApi';
 import { useToday } from '../../state/useAthlete';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { TeamHeader } from '../teams/TeamHeader';
-
-const MEASURES = ['kcal', 'water'] as const;
 
 export function TeamWeekScreen({ navigation, route }: ScreenProps<'TeamWeek'>) {
   const { t } = useTranslation();
@@ -46,7 +44,7 @@ export function TeamWeekScreen({ navigation, route }: ScreenProps<'TeamWeek'>) {
       <OfflineBanner />
       <Segments<WeekMeasure>
         label={t('reports.week.measure')}
-        options={MEASURES.map(value => ({ value, label: t(`common.nutrients.${value}`) }))}
+        options={WEEK_MEASURES.map(value => ({ value, label: t(`common.nutrients.${value}`) }))}
         value={measure}
         onChange={setMeasure}
       />

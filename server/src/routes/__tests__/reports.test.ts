@@ -33,8 +33,8 @@ test("the week ends today, tells 'not logged' from 0, and agrees with the roster
   expect([week.dates[0], week.dates[6]]).toEqual(['2027-06-03', TODAY]);
   const { kcalPct } = (await t.call(coach, getRoster)).items[1];
   expect(week.items[1].days.slice(5)).toEqual([
-    { kind: 'rest', when: 'past', kcalPct: null, waterPct: 25 },
-    { kind: 'rest', when: 'today', kcalPct, waterPct: null },
+    { kind: 'rest', when: 'past', kcalPct: null, waterPct: 25, hasGap: true, low: ['water'] },
+    { kind: 'rest', when: 'today', kcalPct, waterPct: null, hasGap: false, low: [] },
   ]);
   const next = await t.call(coach, getTeamWeek, { params, query: { from: TODAY } });
   expect(next.items[1].days[1].when).toBe('future');
