@@ -157,8 +157,10 @@ test('without its stream the roster polls, and offline it survives a restart', a
   await expect(row).toContainText('Energy25%Water50%');
   await checkScreen(phone.page, 'roster-offline');
   await row.click();
-  await expect(phone.control('button', 'Try again')).toBeVisible();
-  await checkScreen(phone.page, 'athlete-view-error');
+  await expect(phone.control('heading', 'Maya Okafor')).toBeVisible();
+  await expect(phone.text('At the last sync')).toBeVisible();
+  await expect(phone.text('50%')).toBeVisible();
+  await checkScreen(phone.page, 'athlete-view-offline');
   await phone.goOnline();
   await expect(phone.text('Rest day plan')).toBeVisible();
 });

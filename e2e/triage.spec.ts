@@ -6,7 +6,8 @@ import { openAthlete, rosterRow } from './support/roster';
 import { TABLET_SIZE } from './support/sizes';
 import { test, TODAY } from './support/test';
 
-test.use({ startAt: `${TODAY}T14:00:00-05:00` });
+// Every team that trains this afternoon is past its lunch.
+test.use({ startAt: `${TODAY}T14:20:00-05:00` });
 
 const namesOf = people => people.map(({ displayName }) => displayName).sort();
 

@@ -16,6 +16,7 @@ import { spokenRow } from './wording';
 interface Props {
   row: RosterRow;
   lastLogAgo: string | null;
+  showSport: boolean;
   /** Left out unless athletes are being selected. */
   checked?: boolean;
   /** Open in the pane beside the list. */
@@ -29,6 +30,7 @@ const AVATAR_SIZE = 40;
 export const AthleteRow = memo(function ({
   row,
   lastLogAgo,
+  showSport,
   checked,
   open,
   onOpen,
@@ -59,7 +61,7 @@ export const AthleteRow = memo(function ({
           <Row justify="space-between" wrap lineGap="none">
             <Text variant="strong">{displayName}</Text>
             <Text variant="small" color="secondary">
-              {lastLogAgo}
+              {[showSport && row.sport, lastLogAgo].filter(Boolean).join(' · ')}
             </Text>
           </Row>
           <ReasonLines attention={attention} />

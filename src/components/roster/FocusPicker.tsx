@@ -1,10 +1,9 @@
 import { CONCERNS, STATES, type Focus } from '@topoff/core/staff/triage';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../i18n/formatAmounts';
-import { colors, radius, space, tint } from '../../theme/tokens';
+import { colors, radius, space, tint, type ColorName } from '../../theme/tokens';
 import { Card } from '../Card';
-import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -16,79 +15,86 @@ interface Props {
   onChange(focus: Focus | null): void;
 }
 
-const INKS = { needs_attention: 'warning', not_logged: 'soft', ok: 'mint' } as const;
+const CALM_INKS: Partial<Record<Focus, ColorName>> = {
+  not_logged: 'soft',
+  trains_unlogged: 'soft',
+  ok: 'mint',
+};
 
-/** The roster in three numbers, and the reasons behind the first. Each is a filter. */
-export function FocusPicker({ counts, focus, onChange }: Props) {
+function Count({ of, large, counts, focus, onChange }: Props & { of: Focus; large?: boolean }) {
   const { t } = useTranslation();
   const haptics = useHaptics();
-  const toggle = (tapped: Focus) => onChange(tapped === focus ? null : tapped);
-  const concerns = CONCERNS.filter(concern => counts.has(concern) || concern === focus);
-
+  const label = t(`roster.groups.${of}`);
+  const count = counts.get(of) ?? 0;
+  const ink = CALM_INKS[of] ?? 'warning';
+  const chosen = of === focus;
+  const align = large ? 'center' : undefined;
   return (
-    <>
-      <Card gap="none" style={styles.strip}>
-        {STATES.map(state => {
-          const label = t(`roster.groups.${state}`);
-          const count = counts.get(state) ?? 0;
-          const ink = INKS[state];
-          const chosen = { borderColor: colors[ink], backgroundColor: tint(ink, 0.1) };
-          return (
-            <Tappable
-              key={state}
-              role="checkbox"
-              aria-checked={state === focus}
-              aria-label={t('roster.counted', { label, count })}
-              onPress={() => {
-                haptics.step();
-                toggle(state);
-              }}
-              style={[styles.stat, state === focus && chosen]}
-            >
-              <Text variant="value" color={count > 0 ? ink : 'soft'} align="center" capped>
-                {formatNumber(count)}
-              </Text>
-              <Text variant="small" color="soft" align="center" capped>
-                {label}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </Card>
+    <Tappable
+      role="checkbox"
+      aria-checked={chosen}
+      aria-label={t('roster.counted', { label, count })}
+      onPress={() => {
+        haptics.step();
+        onChange(chosen ? null : of);
+      }}
+      style={[
+        styles.count,
+        large ? styles.state : styles.concern,
+        chosen && { borderColor: colors[ink], backgroundColor: tint(ink, 0.1) },
+      ]}
+    >
+      <Text
+        variant={large ? 'value' : 'strong'}
+        color={count > 0 ? ink : 'soft'}
+        align="center"
+        capped
+        style={styles.figure}
+      >
+        {formatNumber(count)}
+      </Text>
+      <Text variant="small" color="soft" align={align} grow={!large} capped>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** The roster in three numbers, and the reasons behind them. Each is a filter. */
+export function FocusPicker(props: Props) {
+  const concerns = CONCERNS.filter(concern => props.counts.has(concern) || concern === props.focus);
+  return (
+    <Card gap="xs" style={styles.card}>
+      <Row gap="none" align="stretch">
+        {STATES.map(state => (
+          <Count key={state} {...props} of={state} large />
+        ))}
+      </Row>
       {concerns.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <Row>
-            {concerns.map(concern => (
-              <Pill
-                key={concern}
-                role="checkbox"
-                chosen={concern === focus}
-                label={t('roster.counted', {
-                  label: t(`roster.concerns.${concern}`),
-                  count: counts.get(concern) ?? 0,
-                })}
-                onPress={() => toggle(concern)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
+        <Row gap="xs" lineGap="xs" align="stretch" wrap>
+          {concerns.map(concern => (
+            <Count key={concern} {...props} of={concern} />
+          ))}
+        </Row>
       )}
-    </>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', padding: space.xs },
-  stat: {
-    flex: 1,
-    paddingHorizontal: 2,
-    paddingVertical: space.sm,
-    borderRadius: radius.small,
-    borderWidth: 1,
-    borderColor: colors.card,
+  card: { padding: space.xs },
+  count: { borderRadius: radius.small, borderWidth: 1, borderColor: colors.card },
+  state: { flex: 1, paddingHorizontal: 2, paddingVertical: space.sm },
+  concern: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.raised,
   },
+  figure: { minWidth: space.xl, flexShrink: 0 },
 });

@@ -18,6 +18,7 @@ interface Props {
   sections: readonly { group: Group; rows: RosterRow[] }[];
   now: number;
   openId?: string;
+  showSport: boolean;
   selection: Selection;
   header: ReactElement;
   empty: ReactElement;
@@ -34,6 +35,7 @@ export function RosterList({
   sections,
   now,
   openId,
+  showSport,
   selection,
   header,
   empty,
@@ -55,6 +57,7 @@ export function RosterList({
           <AthleteRow
             row={item}
             lastLogAgo={item.lastLogAt && formatAgo(item.lastLogAt, now)}
+            showSport={showSport}
             checked={ids?.has(item.athleteId)}
             open={item.athleteId === openId}
             onOpen={onOpen}
@@ -63,7 +66,7 @@ export function RosterList({
         )}
       </View>
     ),
-    [t, firstGroup, now, ids, openId, onOpen, toggle],
+    [t, firstGroup, now, ids, openId, showSport, onOpen, toggle],
   );
 
   function noteTouch() {

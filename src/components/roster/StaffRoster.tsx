@@ -101,6 +101,7 @@ export function StaffRoster({ roster, notices, add, onMessage, onAssign, ...list
       <RosterList
         {...list}
         sections={sections}
+        showSport={!team && roster.teams.length > 1}
         selection={selection}
         header={filters}
         onTouch={touch}

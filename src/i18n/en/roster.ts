@@ -13,8 +13,6 @@ export const roster = {
     not_logged: 'Not logged',
     ok: 'On track',
     waiting: 'Not set up yet',
-  },
-  concerns: {
     not_fueled: 'Behind before training',
     missed_recovery: 'Missed recovery',
     behind_on_energy: 'Behind on energy',
@@ -93,6 +91,8 @@ export const roster = {
     editProfile: 'Edit profile',
     routine: 'Routine',
     guardian: 'Access and account',
+    lastKnown: 'At the last sync',
+    restOnline: "Meals and charts load here as soon as you're back online.",
     unlinked: "You're no longer linked to this athlete.",
   },
 } as const;

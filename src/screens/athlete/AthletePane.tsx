@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
 import { RestrictionChips } from '../../components/meals/RestrictionChips';
+import { LastKnownCard } from '../../components/roster/LastKnownCard';
 import { aboutText } from '../../components/roster/wording';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -10,6 +11,7 @@ import { DaySwitcher } from '../../components/today/DaySwitcher';
 import { hasCode } from '../../services/api/failures';
 import { useUser } from '../../state/useAccount';
 import { useAthlete } from '../../state/useAthlete';
+import { useRosterRow } from '../../state/useRosterRow';
 import { AdjustmentsSection } from '../adjustments/AdjustmentsSection';
 import { FatPointer } from '../adjustments/FatPointer';
 import { AthleteGoalsSection } from '../goals/AthleteGoalsSection';
@@ -35,6 +37,7 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
   const { t } = useTranslation();
   const isParent = useUser().role === 'parent';
   const profile = useAthlete(athleteId);
+  const row = useRosterRow(athleteId);
   const { today, date, showDate } = useShownDate(athleteId, openAt);
   if (hasCode(profile.error, 'no_link')) return <LinkEndedNotice onLeave={onLeave} />;
 
@@ -46,7 +49,7 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
       glow={false}
       header={
         <StackHeader
-          title={shown?.displayName ?? t('roster.athlete.title')}
+          title={(shown ?? row)?.displayName ?? t('roster.athlete.title')}
           subtitle={shown && aboutText(shown, today)}
           onBack={beside ? undefined : onLeave}
         />
@@ -54,23 +57,27 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
       footer={shown && <MainActions {...dayToPlan} isParent={isParent} managed={shown.managed} />}
     >
       {!beside && <SyncNotices />}
-      <Loaded from={{ ...profile, data: shown }}>
-        {athlete => (
-          <>
-            <RestrictionChips eater={athlete} />
-            <AttentionBanner athleteId={athleteId} />
-            {!isParent && <StaffActions {...dayToPlan} />}
-            <DaySwitcher date={date} today={today} onChange={showDate} />
-            <FatPointer athlete={athlete} date={date} />
-            <ReadOnlyDay athleteId={athleteId} date={date} />
-            <SectionLabel>{t('charts.title')}</SectionLabel>
-            <ChartsSection athlete={athlete} />
-            <AthleteGoalsSection athleteId={athleteId} />
-            <AdjustmentsSection athlete={athlete} />
-            <MoreSection athleteId={athleteId} />
-          </>
-        )}
-      </Loaded>
+      {!shown && row && hasCode(profile.error, 'unreachable') ? (
+        <LastKnownCard row={row} />
+      ) : (
+        <Loaded from={{ ...profile, data: shown }}>
+          {athlete => (
+            <>
+              <RestrictionChips eater={athlete} />
+              <AttentionBanner athleteId={athleteId} />
+              {!isParent && <StaffActions {...dayToPlan} />}
+              <DaySwitcher date={date} today={today} onChange={showDate} />
+              <FatPointer athlete={athlete} date={date} />
+              <ReadOnlyDay athleteId={athleteId} date={date} />
+              <SectionLabel>{t('charts.title')}</SectionLabel>
+              <ChartsSection athlete={athlete} />
+              <AthleteGoalsSection athleteId={athleteId} />
+              <AdjustmentsSection athlete={athlete} />
+              <MoreSection athleteId={athleteId} />
+            </>
+          )}
+        </Loaded>
+      )}
     </Screen>
   );
 });
