@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getDay } from '@topoff/core/api/days';
-import { acceptCode, approveLink, listLinks } from '@topoff/core/api/links';
+import { acceptCode } from '@topoff/core/api/links';
 import { saveTemplate } from '@topoff/core/api/mealPlans';
 import { listTeams } from '@topoff/core/api/teams';
 import { seedSquad } from '../dev/squad/seedSquad';
@@ -95,8 +95,11 @@ test('a shared team: invitation, approval, removal, handing on and leaving', asy
   await checkScreen(colleague.page, 'team-unapproved');
   await expect(owner.text('Approved by 0 of 2 athletes')).toBeVisible();
 
-  const [request] = (await api.call(maya, listLinks)).requests;
-  await api.call(maya, approveLink, { params: { id: request.id } });
+  const athlete = await openPhone(maya);
+  await expect(athlete.text('Priya Nair asks to follow your plan')).toBeVisible();
+  await athlete.tap('Review');
+  await checkScreen(athlete.page, 'colleague-request');
+  await athlete.tap('Approve');
   await expect(owner.text('Approved by 1 of 2 athletes')).toBeVisible();
   await checkScreen(owner.page, 'staff');
   await colleague.tap('Members', 'tab');

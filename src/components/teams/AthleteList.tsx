@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { matcherFor } from '@topoff/core/search/words';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { AsleepWhenCovered } from '../AsleepWhenCovered';
+import { RecyclingList } from '../RecyclingList';
 import { SearchField } from '../SearchField';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -17,8 +17,6 @@ interface Props<Athlete> {
 }
 
 const SEARCH_FROM = 10;
-// Otherwise the list would scroll after its top row as a search narrows it.
-const STAY_PUT = { disabled: true };
 
 /** A team's athletes, however many, with a search once they no longer fit a screen. */
 export function AthleteList<Athlete extends { id: string; displayName: string }>({
@@ -44,13 +42,11 @@ export function AthleteList<Athlete extends { id: string; displayName: string }>
   );
   return (
     <AsleepWhenCovered>
-      <FlashList
+      <RecyclingList
         data={found}
         renderItem={({ item }) => <View style={styles.line}>{renderRow(item)}</View>}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         tabIndex={0}
       />
