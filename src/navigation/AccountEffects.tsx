@@ -3,6 +3,7 @@ import { useToast } from '../components/useToast';
 import { useReminderList } from '../screens/reminders/useReminderList';
 import { useCrashConsent } from '../state/useCrashConsent';
 import { useReadReports } from '../state/useInbox';
+import { useLapseWatch } from '../state/useLapseWatch';
 import { useWatchNotificationPermission } from '../state/useNotificationPermission';
 import { useNotificationSchedule } from '../state/useNotificationSchedule';
 import { usePushes } from '../state/usePushes';
@@ -11,6 +12,7 @@ import { useNotificationTaps } from './useNotificationTaps';
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function AccountEffects() {
   useCrashConsent();
+  useLapseWatch();
   useWatchNotificationPermission();
   useNotificationSchedule(useReminderList());
   usePushes();

@@ -59,6 +59,9 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
         surroundings.onUnauthorized();
       } else if (code === 'no_link' && athleteId && athleteId !== user.id) {
         void sync.forget([athleteId]);
+      } else if (code === 'entitlement_required') {
+        // A plan has lapsed, and the open screens have yet to show their gates.
+        void queries.refreshAll();
       }
     },
   });
