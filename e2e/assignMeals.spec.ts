@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { listTemplates } from '@topoff/core/api/mealPlans';
+import { listEntitlements } from '@topoff/core/api/billing';
+import { assignMeals, listTemplates } from '@topoff/core/api/mealPlans';
 import { editProfile } from '@topoff/core/api/profile';
 import { checkScreen } from './support/checkScreen';
 import { danaAndMaya, energyBar, keepTemplate } from './support/mealPlans';
@@ -119,6 +120,45 @@ test('edits to two days outlast no network and a new allergy, and a day can be c
   await phone.tap('Go back to suggestions');
   await expect(phone.text('Maya Okafor is back on suggestions')).toBeVisible();
   expect(await mealIdsOn('2027-06-09')).toBeUndefined();
+});
+
+test('servings follow a later workout, and edits outlast a plan that lapses', async ({
+  api,
+  backend,
+  clock,
+  openPhone,
+}) => {
+  const { dana, maya } = await danaAndMaya(api);
+  await api.entitle(dana);
+  const [{ expiresAt }] = (await api.call(dana, listEntitlements)).items;
+  const date = expiresAt.slice(0, 10);
+  await clock.set(`${date}T07:25-05:00`);
+  await api.call(dana, assignMeals, {
+    params: { id: maya.id, date },
+    body: { meals: [{ slot: 'lunch', mealId: 'chicken-and-rice', servings: 1 }] },
+  });
+  await journalOf(api, maya).train({ date, durationMin: 90 });
+  const phone = await openPhone(dana);
+  await openMealPlan(phone);
+  await expect(phone.text('Servings were resized')).toBeVisible();
+  await checkScreen(phone.page, 'assign-resized');
+  await phone.tap(/^Chicken and rice/);
+  await phone.tap('Increase Servings');
+  await phone.tap('Done');
+
+  // Setting the phone's clock would be a return to the foreground, which refreshes everything.
+  await backend.dev('PUT', 'clock', { now: `${date}T12:35:00.000Z` });
+  await phone.page.clock.fastForward('10:00');
+  await expect(phone.control('button', 'Assign meals')).toBeDisabled();
+  await checkScreen(phone.page, 'assign-lapsed');
+  await phone.tap('Unlock in the Store');
+  await phone.tap('Unlock team features');
+  await phone.tap('Buy');
+  await phone.tap('Assign meals');
+  await expect(phone.text('Meal plan saved for Maya Okafor')).toBeVisible();
+  expect((await journalOf(api, maya).day(date)).assignment.meals).toMatchObject([
+    { servings: 1.75 },
+  ]);
 });
 
 test('meal plans wait behind the gate for a dietitian, and a coach has none', async ({

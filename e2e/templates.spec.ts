@@ -3,6 +3,7 @@ import { assignMeals, listTemplates } from '@topoff/core/api/mealPlans';
 import { seedSquad } from '../dev/squad/seedSquad';
 import { checkScreen } from './support/checkScreen';
 import { energyBar, keepTemplate } from './support/mealPlans';
+import { openTeam } from './support/teams';
 import { test } from './support/test';
 import { journalOf } from './support/today';
 
@@ -125,7 +126,8 @@ test("of 300 athletes, a team of 30 gets a week's templates in 5 taps, scaled an
       /^[^,]+, [^,]+, [^,]+Dinner: Chicken and riceNot vegetarianSwapped for/,
     ]);
     promised = await swaps.first().innerText();
-    await expect(phone.text('Replaces 1 day already assigned.')).toBeVisible();
+    await expect(phone.text('Replaces 1 day already assigned')).toBeVisible();
+    await expect(phone.text(`For ${light.displayName}`)).toBeVisible();
     expect(await mealsOf(heavy)).toBeUndefined();
     await checkScreen(phone.page, 'preview');
     await phone.tap('Assign to 30 athletes');
@@ -161,4 +163,32 @@ test("of 300 athletes, a team of 30 gets a week's templates in 5 taps, scaled an
   await expect(phone.text(/^839 days stay as they are/)).toBeVisible();
   await expect(phone.text('No allergy or diet conflicts.')).toBeVisible();
   await expect(phone.control('button', 'Assign to 1 athlete')).toBeVisible();
+});
+
+test('a meal that has left the catalog is pointed out until it is removed', async ({
+  api,
+  backend,
+  openPhone,
+}) => {
+  const dana = await api.account('dietitian');
+  await api.team(dana, 'Sharks', [await api.athlete()]);
+  const template = await keepTemplate(api, dana, 'rest', 'Easy day');
+  await backend.server.context.store.templates.save(dana.id, {
+    ...template,
+    meals: [...template.meals, { slot: 'lunch', mealId: 'dropped', servings: 1 }],
+  });
+  const phone = await openPhone(dana);
+  await openTeam(phone, 'Sharks');
+  await phone.tap('Assign meals');
+  await phone.tap('Preview');
+  await expect(phone.text(/^A template has a meal that is no longer listed/)).toBeVisible();
+  await expect(phone.text('No allergy or diet conflicts.')).toBeVisible();
+  await phone.tap('Close');
+  await phone.tap('Add or edit');
+  await phone.tap(/^Easy day.*A meal is no longer listed/);
+  await phone.tap('Save template');
+  await expect(phone.text(/^One of these meals isn't in the catalog/)).toBeVisible();
+  await phone.tap('Remove A meal that is no longer listed');
+  await phone.tap('Save template');
+  await expect(phone.control('button', /^Easy day.*Chicken and rice$/)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import type { Catalog } from '../schemas/catalog';
 import type { DayRecord } from '../schemas/day';
 import type { Helping } from '../schemas/logs';
 import { helpingOf, itemsById, type CatalogHelping } from './catalogItems';
+import { followTargets } from './followTargets';
 import type { Occasion, PlannedDay } from './occasions';
 import { bestPlate, type Plate } from './plates';
 import { problemsOf, type Eater, type Problem } from './restrictions';
@@ -42,10 +43,9 @@ const helpingsOn = (plate: Plate | undefined) =>
 function assignedIn(slotKey: string, catalog: Catalog, eater: Eater, day: MenuDay) {
   const helpings: CatalogHelping[] = [];
   const withheld: WithheldMeal[] = [];
-  const assigned =
-    day.assignment?.meals.filter(
-      meal => keyForAssigned(day.plan.meals, meal.slotKey) === slotKey,
-    ) ?? [];
+  const assigned = followTargets(catalog, day.plan, day.assignment?.meals).filter(
+    meal => keyForAssigned(day.plan.meals, meal.slotKey) === slotKey,
+  );
   for (const { mealId, servings } of assigned) {
     const item = itemsById(catalog).get(mealId);
     const problems = problemsOf(item, eater, day.plan.date);

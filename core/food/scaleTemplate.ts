@@ -125,7 +125,7 @@ export function scaleTemplate(
     swapsBySlot.set(slot, swaps);
     owedKcal += scaled.length > 0 ? kcal - energyOf(scaled) : 0;
     for (const { item, servings } of scaled) {
-      meals.push({ slot, slotKey: key, mealId: item.id, servings });
+      meals.push({ slot, slotKey: key, mealId: item.id, servings, targetKcal: kcal });
     }
   }
   return { meals, swaps: [...swapsBySlot.values()].flat() };

@@ -62,6 +62,8 @@ export const assignedMealSchema = z.object({
   slotKey: slotKeySchema,
   mealId: idSchema,
   servings: servingsSchema,
+  /** Its slot's target when it was saved. A draft has none. */
+  targetKcal: z.number().optional(),
 });
 export type AssignedMeal = z.infer<typeof assignedMealSchema>;
 

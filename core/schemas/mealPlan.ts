@@ -14,8 +14,10 @@ const mealsOf = <Meal extends z.ZodType>(meal: Meal) =>
     .min(1, 'Add at least one meal.')
     .max(MAX_MEALS_PER_DAY, `A day can have at most ${MAX_MEALS_PER_DAY} items.`);
 
+const draftMealSchema = assignedMealSchema.omit({ targetKcal: true });
+
 export const assignmentInputSchema = z.object({
-  meals: mealsOf(assignedMealSchema.partial({ slotKey: true })),
+  meals: mealsOf(draftMealSchema.partial({ slotKey: true })),
 });
 export type AssignmentInput = z.infer<typeof assignmentInputSchema>;
 
@@ -23,7 +25,7 @@ export const templateInputSchema = z.object({
   name: text('The name', 60),
   kind: z.enum(DAY_KINDS),
   /** Servings set the proportions within a slot. They are scaled to each athlete. */
-  meals: mealsOf(assignedMealSchema.omit({ slotKey: true })),
+  meals: mealsOf(draftMealSchema.omit({ slotKey: true })),
 });
 export type TemplateInput = z.infer<typeof templateInputSchema>;
 
@@ -70,7 +72,7 @@ export const mealPlanReportSchema = z.object({
   athleteCount: z.number(),
   assignedDays: z.record(z.enum(DAY_KINDS), z.number()),
   /** Of the assigned days, those that had a meal plan already. */
-  replacedDays: z.number(),
+  replaced: z.array(namedAthleteSchema.extend({ days: z.number() })),
   /** Left as they are: over for that athlete, or with no template meal that they can have. */
   skippedDays: z.number(),
   /** Once for each athlete and meal, by name. */

@@ -34,7 +34,8 @@ export function assertDayNotOver(date: string, today: string, field = 'date'): v
 export function requireItem(lookUp: Lookup<CatalogItem>, mealId: string, index: number) {
   const item = lookUp(mealId);
   if (!item) {
-    throw invalidField(`meals.${index}.mealId`, 'not_in_catalog', "That isn't in the catalog.");
+    const message = "One of these meals isn't in the catalog. Remove it, then save again.";
+    throw invalidField(`meals.${index}.mealId`, 'not_in_catalog', message);
   }
   return item;
 }
@@ -58,6 +59,6 @@ export function checkedMeals(
       const message = `This athlete can't have ${item.name}: ${problems.map(inWords).join(' and ')}.`;
       throw invalidField(`meals.${index}.mealId`, 'meal_conflict', message);
     }
-    return { slot, slotKey: place.key, mealId, servings };
+    return { slot, slotKey: place.key, mealId, servings, targetKcal: place.kcal };
   });
 }

@@ -1,6 +1,9 @@
+import { nutrientsOf } from '../../nutrients';
 import { dayWith, workoutsOf } from '../../plan/__tests__/builders';
+import { asTemplateMeals, suggestedMeals } from '../../staff/draftDay';
 import { alternativesFor, menuFor } from '../menu';
 import { conflictsOf } from '../restrictions';
+import { scaleTemplate } from '../scaleTemplate';
 import { eaterWith, forAnyone, idsOf, realCatalog } from './support';
 
 let catalog;
@@ -81,6 +84,23 @@ test('the assigned meal stays when only its side has left the catalog', () => {
   expect(idsOf(lunch)).toEqual(['chicken-and-rice']);
   expect(lunch.withheld).toEqual([{ mealId: 'dropped', name: null, problems: [{ kind: 'gone' }] }]);
 });
+
+test.each(['16:00 90 high', '07:30 90 high'])(
+  "a rest day's assigned meals grow with a workout added at %s",
+  workout => {
+    const rest = dayWith();
+    const template = asTemplateMeals(suggestedMeals(catalog, eaterWith(), rest));
+    const assignment = scaleTemplate(catalog, template, eaterWith(), rest.plan);
+    const helpingsOn = day => menuFor(catalog, eaterWith(), day).flatMap(slot => slot.helpings);
+    const servingsOf = meals => meals.map(meal => meal.servings);
+    expect(servingsOf(helpingsOn({ ...rest, assignment }))).toEqual(servingsOf(assignment.meals));
+
+    const training = dayWith({ assignment, workouts: workoutsOf(workout) });
+    expect(training.plan.kcal).toBeGreaterThan(rest.plan.kcal * 1.4);
+    const share = nutrientsOf(helpingsOn(training)).kcal / training.plan.kcal;
+    expect(Math.abs(share - 1)).toBeLessThan(0.12);
+  },
+);
 
 test('an assigned breakfast follows an early workout that took its slot', () => {
   const day = dayWith({

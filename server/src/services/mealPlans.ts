@@ -55,7 +55,8 @@ async function workOut(
       { athleteId, displayName, ...profile },
       plans,
     );
-    return { ...filled, replaced: filled.days.filter(day => records.get(day.date)?.assignment) };
+    const replaced = filled.days.filter(day => records.get(day.date)?.assignment);
+    return { ...filled, replaced: { athleteId, displayName, days: replaced.length } };
   });
 
   const days = outcomes.flatMap(outcome => outcome.days);
@@ -63,7 +64,7 @@ async function workOut(
   const report: MealPlanReport = {
     athleteCount: outcomes.filter(outcome => outcome.days.length > 0).length,
     assignedDays: { rest: countOf('rest'), training: countOf('training'), game: countOf('game') },
-    replacedDays: outcomes.flatMap(outcome => outcome.replaced).length,
+    replaced: outcomes.flatMap(({ replaced }) => (replaced.days > 0 ? replaced : [])),
     skippedDays: outcomes.length * dates.length - days.length,
     conflicts: outcomes.flatMap(outcome => outcome.conflicts),
   };

@@ -25,7 +25,12 @@ export function DraftMealRow({ item, servings, problemsOf, readOnly, onOpen, onD
     return readOnly ? (
       <ListRow title={name} />
     ) : (
-      <SwipeRow title={name} color="warning" {...removal} />
+      <SwipeRow
+        title={name}
+        subtitle={t('mealPlans.editor.goneHint')}
+        color="warning"
+        {...removal}
+      />
     );
   }
   const helping = helpingOf(item, servings);

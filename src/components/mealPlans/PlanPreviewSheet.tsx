@@ -8,8 +8,9 @@ import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
+import { ReplacedBanner } from './ReplacedBanner';
 import { SwapList } from './SwapList';
-import { rangeText } from './wording';
+import { counted, rangeText } from './wording';
 
 interface Props {
   visible: boolean;
@@ -20,12 +21,12 @@ interface Props {
   onClosed(): void;
 }
 
-const counted = (count: number) => ({ count, days: formatNumber(count) });
-
 export function PlanPreviewSheet({ range, report, onConfirm, ...sheet }: Props) {
   const { t } = useTranslation();
-  const { athleteCount, assignedDays, replacedDays, skippedDays, conflicts } = report;
+  const { athleteCount, assignedDays, replaced, skippedDays, conflicts } = report;
   const dates = rangeText(range);
+  // A meal that has left the catalog is missing for everyone, and is nobody's conflict.
+  const swaps = conflicts.filter(({ mealName }) => mealName !== null);
 
   if (athleteCount === 0) {
     return (
@@ -61,14 +62,15 @@ export function PlanPreviewSheet({ range, report, onConfirm, ...sheet }: Props) 
         <Text variant="caption" color="soft">
           {t('mealPlans.preview.scaled', { count: athleteCount })}
         </Text>
-        {replacedDays > 0 && (
-          <Banner tone="warning" message={t('mealPlans.preview.replaces', counted(replacedDays))} />
+        {replaced.length > 0 && <ReplacedBanner replaced={replaced} />}
+        {swaps.length < conflicts.length && (
+          <Banner tone="warning" message={t('mealPlans.preview.gone')} />
         )}
         {skippedDays > 0 && (
           <Banner message={t('mealPlans.preview.skipped', counted(skippedDays))} />
         )}
       </Stack>
-      <SwapList conflicts={conflicts} />
+      <SwapList conflicts={swaps} />
     </Sheet>
   );
 }

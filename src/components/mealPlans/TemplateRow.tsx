@@ -6,6 +6,8 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Sofa from 'lucide-react-native/icons/sofa';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
 import { SwipeRow } from '../SwipeRow';
 
 interface Props {
@@ -28,6 +30,7 @@ const mainDishes = (catalog: Catalog, { meals }: Template) =>
 
 export function TemplateRow({ template, catalog, ...actions }: Props) {
   const { t } = useTranslation();
+  const hasGone = catalog && template.meals.some(({ mealId }) => !itemsById(catalog).has(mealId));
   return (
     <SwipeRow
       {...LOOKS[template.kind]}
@@ -35,6 +38,12 @@ export function TemplateRow({ template, catalog, ...actions }: Props) {
       title={template.name}
       subtitle={catalog && mainDishes(catalog, template)}
       deleteLabel={t('mealPlans.templates.delete', { name: template.name })}
-    />
+    >
+      {hasGone && (
+        <Row>
+          <Chip color="warning" label={t('mealPlans.templates.hasGone')} />
+        </Row>
+      )}
+    </SwipeRow>
   );
 }

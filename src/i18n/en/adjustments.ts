@@ -23,7 +23,7 @@ export const adjustments = {
   standard: 'Default {{amount}}',
   hardDays: 'A hard day has a high-intensity workout, or over 2 hours of training.',
   minor: 'Under 18, energy never goes below the default.',
-  fromToday: 'Past days keep their targets, and assigned meals keep their servings.',
+  fromToday: 'Past days keep their targets. A large change resizes the servings of assigned meals.',
   byOn: 'Adjusted by {{name}} on {{date}}',
   formerDietitian: 'a former dietitian',
   reset: 'Back to defaults',

@@ -3,6 +3,7 @@ import type { Athlete } from '@topoff/core/schemas/profile';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,6 +14,9 @@ import { Screen } from '../../components/Screen';
 import { DaySwitcher } from '../../components/today/DaySwitcher';
 import { useToast } from '../../components/useToast';
 import { useCatalog } from '../../state/useCatalog';
+import { usePermissions } from '../../state/usePermissions';
+import { useRosterRow } from '../../state/useRosterRow';
+import { TeamGate } from '../store/TeamGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { AssignDaySection } from './AssignDaySection';
 import { useDayDrafts } from './useDayDrafts';
@@ -28,8 +32,11 @@ export function AssignMealsForm({ athlete, header, openAt }: Props) {
   const navigation = useNavigation();
   const toast = useToast();
   const catalog = useCatalog();
-  const { today, date, showDate, day, meals, change, drafts, save } = useDayDrafts(
-    athlete.userId,
+  const athleteId = athlete.userId;
+  const { denial } = usePermissions({ athleteId, teamIds: useRosterRow(athleteId)?.teamIds });
+  const gated = denial('assignMeals') === 'entitlement_required';
+  const { today, date, showDate, day, meals, resized, change, drafts, save } = useDayDrafts(
+    athleteId,
     openAt,
   );
   const count = drafts.length;
@@ -44,15 +51,25 @@ export function AssignMealsForm({ athlete, header, openAt }: Props) {
     navigation.goBack();
   }
 
+  // Edits made before a plan lapsed stay, to be saved once it is renewed.
+  if (gated && count === 0) {
+    return (
+      <Screen header={header}>
+        <TeamGate feature="mealPlans" />
+      </Screen>
+    );
+  }
+
   const oneDayLabel = t(`mealPlans.day.${clearing ? 'unassign' : 'assign'}`);
   const footer = (
     <>
-      {catalog.data && day.data && !over && (
+      {gated && <TeamGate compact feature="mealPlans" />}
+      {catalog.data && day.data && !over && !gated && (
         <DayTotals catalog={catalog.data} plan={day.data.plan} meals={meals} />
       )}
       <Button
         label={count > 1 ? t('mealPlans.day.saveDays', { count }) : oneDayLabel}
-        disabled={count === 0}
+        disabled={count === 0 || gated}
         onPress={saveAndLeave}
       />
     </>
@@ -63,6 +80,9 @@ export function AssignMealsForm({ athlete, header, openAt }: Props) {
       <OfflineBanner />
       <RestrictionChips eater={athlete} />
       <DaySwitcher date={date} today={today} onChange={showDate} />
+      {resized && !over && (
+        <Banner title={t('mealPlans.day.resized')} message={t('mealPlans.day.resizedHint')} />
+      )}
       {over ? (
         <EmptyState
           icon={CalendarCheck}

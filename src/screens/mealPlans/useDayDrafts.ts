@@ -1,9 +1,11 @@
 import { assignMeals, clearMeals } from '@topoff/core/api/mealPlans';
+import { followTargets } from '@topoff/core/food/followTargets';
 import type { AssignedMeal } from '@topoff/core/schemas/day';
 import { placeMeals } from '@topoff/core/staff/draftDay';
 import { useState } from 'react';
 import { useApiMutation } from '../../state/useApi';
 import { useToday } from '../../state/useAthlete';
+import { useCatalog } from '../../state/useCatalog';
 import { useDay } from '../../state/useJournal';
 
 interface Draft {
@@ -21,12 +23,17 @@ export function useDayDrafts(athleteId: string, openAt: string) {
   const assign = useApiMutation(assignMeals);
   const clear = useApiMutation(clearMeals);
   const day = useDay(athleteId, date);
+  const catalog = useCatalog().data;
 
   // A day that ends while it is being edited can't be saved, and must not hold up the others.
   const drafts = edited.filter(draft => draft.date >= today);
-  const placed = (some: AssignedMeal[] = []) => (day.data ? placeMeals(day.data.plan, some) : some);
-  const assigned = placed(day.data?.assignment?.meals);
-  const meals = placed(drafts.find(draft => draft.date === date)?.meals ?? assigned);
+  const placed = (some: AssignedMeal[]) => (day.data ? placeMeals(day.data.plan, some) : some);
+  const saved = day.data?.assignment?.meals ?? [];
+  const sized = day.data && catalog ? followTargets(catalog, day.data.plan, saved) : saved;
+  const assigned = placed(sized);
+  const edits = drafts.find(draft => draft.date === date)?.meals;
+  const meals = edits ? placed(edits) : assigned;
+  const resized = !edits && sized.some(meal => !saved.includes(meal));
 
   function change(next: AssignedMeal[]) {
     const differs = JSON.stringify(placed(next)) !== JSON.stringify(assigned);
@@ -53,5 +60,5 @@ export function useDayDrafts(athleteId: string, openAt: string) {
     }
   }
 
-  return { today, date, showDate, day, meals, change, drafts, save };
+  return { today, date, showDate, day, meals, resized, change, drafts, save };
 }

@@ -103,7 +103,7 @@ test('each date takes the template of its kind, scaled, with the swaps that the 
   expect(preview).toMatchObject({
     athleteCount: 2,
     assignedDays: { rest: 4, training: 1, game: 1 },
-    replacedDays: 1,
+    replaced: [{ displayName: 'Maya', days: 1 }],
     conflicts: [
       {
         displayName: 'Maya',
