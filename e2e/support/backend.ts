@@ -1,15 +1,20 @@
 import { servePreview } from '../../dev/preview/startPreview';
+import { createDevClock } from '../../dev/server/devClock';
 import { startDevServer } from '../../dev/server/startDevServer';
+import { systemClock } from '../../server/src/clock';
 import { createScratchDatabase } from '../../server/src/test-utils/scratchDatabase';
 
 /** The real server on a database of its own, with the built preview in front of it. */
-export async function startBackend(demoData: boolean) {
+export async function startBackend(demoData: boolean, demoUntil: string) {
+  const clock = createDevClock(systemClock);
+  clock.set(demoUntil);
   const database = await createScratchDatabase();
   try {
     const server = await startDevServer({
       databaseUrl: database.url,
       port: 0,
       demoData,
+      clock,
       limitFactor: Infinity,
     });
     const preview = await servePreview({

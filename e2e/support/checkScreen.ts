@@ -4,22 +4,8 @@ import path from 'node:path';
 import { size } from '../../src/theme/tokens';
 import { enlargeText } from './largeText';
 import { smallTargets, textFaults } from './layoutFaults';
+import { saveSideBySide, settle } from './pictures';
 import { PHONE_SIZE, SMALL_PHONE_SIZE } from './sizes';
-
-/** Waits until nothing has moved between two looks, since a new size takes a few renders. */
-function settle(page: Page) {
-  return page.evaluate(async () => {
-    const layout = () =>
-      JSON.stringify(
-        [...document.querySelectorAll('[dir=auto], svg')].map(part => part.getBoundingClientRect()),
-      );
-    // Bounded, because a spinner never comes to rest.
-    for (let looks = 0, before = ''; looks < 20 && before !== layout(); looks++) {
-      before = layout();
-      await new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), 60));
-    }
-  });
-}
 
 export async function accessFaults(page: Page): Promise<string[]> {
   // The legacy mode needs no second page, which halves the time.
@@ -32,16 +18,6 @@ export async function accessFaults(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
     );
-}
-
-async function saveSideBySide(page: Page, shots: Buffer[], file: string) {
-  const sheet = await page.context().newPage();
-  const images = shots.map(shot => `<img src="data:image/png;base64,${shot.toString('base64')}">`);
-  await sheet.setContent(
-    `<main style="display:flex;align-items:start;gap:16px;width:max-content;padding:16px;background:#555">${images.join('')}</main>`,
-  );
-  await sheet.locator('main').screenshot({ path: file });
-  await sheet.close();
 }
 
 /** Whatever is wrong with the screen as it is, 320 px wide, and with its text doubled. */

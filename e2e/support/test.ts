@@ -36,13 +36,23 @@ interface Fixtures {
   openPhone(person?: Pick<Person, 'token'> | null, options?: PhoneOptions): Promise<Phone>;
 }
 
-export const test = base.extend<Fixtures, { demoData: boolean; backend: Backend }>({
-  startAt: [`${TODAY}T07:30:00-05:00`, { option: true }],
+interface WorkerFixtures {
+  demoData: boolean;
+  /** Where the demo accounts' history ends. */
+  demoUntil: string;
+  backend: Backend;
+}
+
+const START = `${TODAY}T07:30:00-05:00`;
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  startAt: [START, { option: true }],
   demoData: [false, { option: true, scope: 'worker' }],
+  demoUntil: [START, { option: true, scope: 'worker' }],
 
   backend: [
-    async ({ demoData }, provide) => {
-      const backend = await startBackend(demoData);
+    async ({ demoData, demoUntil }, provide) => {
+      const backend = await startBackend(demoData, demoUntil);
       await provide(backend);
       await backend.stop();
     },
