@@ -1,6 +1,9 @@
+import { DatabaseError } from 'pg';
 import { CatalogError } from './catalog/readCatalog';
 import { OperatorError } from './settings';
 import { StoreUnavailable } from './store/store';
+
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** A refused connection to a host with several addresses has a code but no message. */
 export const reasonOf = (error: unknown) =>
@@ -9,6 +12,9 @@ export const reasonOf = (error: unknown) =>
 function explained(error: unknown): unknown {
   if (error instanceof StoreUnavailable) {
     return `Can't use PostgreSQL at DATABASE_URL: ${reasonOf(error.cause)}.`;
+  }
+  if (error instanceof DatabaseError && error.code === INSUFFICIENT_PRIVILEGE) {
+    return `The role in DATABASE_URL must own the database and its tables: ${error.message}.`;
   }
   if (
     error instanceof Error &&
