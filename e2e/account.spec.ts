@@ -21,7 +21,7 @@ async function confirmDeletion(phone: Phone, password = PASSWORD) {
 
 test('signing out with unsynced logs says so first, and loses none', async ({ api, openPhone }) => {
   const maya = await api.athlete();
-  const phone = await openPhone(maya);
+  const phone = await openPhone(await api.anotherSession(maya));
   await expect(phone.control('button', 'Log it')).toBeVisible();
   await phone.goOffline();
   await phone.tap(GLASS);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { signOutEverywhere } from '@topoff/core/api/account';
-import { signIn, signOut } from '@topoff/core/api/auth';
+import { signOut } from '@topoff/core/api/auth';
 import { deleteWorkout } from '@topoff/core/api/workouts';
 import { PASSWORD, type Api, type Person } from './support/api';
 import { checkScreen } from './support/checkScreen';
@@ -28,9 +28,7 @@ async function signInAs(phone: Phone, { email }: Person) {
 /** Ends the phone's session on the server, and gives the test a new one. */
 async function expireSession(api: Api, person: Person): Promise<Person> {
   await api.call(person, signOut);
-  const { token } = await api.call(null, signIn, {
-    body: { email: person.email, password: PASSWORD },
-  });
+  const { token } = await api.anotherSession(person);
   return { ...person, token };
 }
 

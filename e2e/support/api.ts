@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { signUp } from '@topoff/core/api/auth';
+import { signIn, signUp } from '@topoff/core/api/auth';
 import { listProducts, redeemReceipt } from '@topoff/core/api/billing';
 import { acceptCode, createInvite } from '@topoff/core/api/links';
 import { saveProfile } from '@topoff/core/api/profile';
@@ -60,6 +60,10 @@ export function createApi({ server, dev }: Backend, timeZone: string) {
       });
       return person;
     },
+
+    /** For a phone that will sign out, so that the test's own session goes on. */
+    anotherSession: ({ email }: Person) =>
+      call(null, signIn, { body: { email, password: PASSWORD } }),
 
     async link(adult: Person, athlete: Person) {
       const { code } = await call(adult, createInvite);

@@ -1,5 +1,4 @@
 import { deleteAccount, signOutEverywhere } from '@topoff/core/api/account';
-import { signOut } from '@topoff/core/api/auth';
 import { sync } from '@topoff/core/api/sync';
 import { Refusal } from '@topoff/core/refusal';
 import type { Session, User } from '@topoff/core/schemas/user';
@@ -13,6 +12,7 @@ import { openAccount, type Account } from './account';
 import type { Adapters } from './adapters';
 import { createApi, type Api } from './api/client';
 import { oneAtATime } from './oneAtATime';
+import { createRevocations, markedAsSignedOut, signedOutTokenIn } from './revocations';
 import { createStoreHealth } from './storeHealth';
 
 /** `unreachable`: a token was found, but the server couldn't be asked whose it is. */
@@ -37,6 +37,13 @@ export function createSessions(adapters: Adapters) {
 
   const show = (state: SessionState) => store.setState(state, true);
   const report = (error: unknown) => crashReporter.report(error);
+  const revocations = createRevocations(adapters, token =>
+    inTurn(async () => {
+      if (signedOutTokenIn(await tokenVault.read()) === token) {
+        await tokenVault.clear();
+      }
+    }).catch(report),
+  );
 
   async function open({ user, token }: Session) {
     const whileCurrent = (work: (account: Account) => Promise<unknown>) =>
@@ -85,18 +92,27 @@ export function createSessions(adapters: Adapters) {
     health.clear();
   }
 
+  /** After a session that ended without the clearing up, as when the app is killed halfway. */
+  async function clearLeftovers() {
+    const last = await readSignedInUser(await stores.device(), null);
+    if (last) {
+      await (await stores.cache(last.user.id)).erase();
+      await forgetUser();
+    }
+  }
+
   async function restore() {
     const [token, device] = await Promise.all([tokenVault.read(), stores.device()]);
     const cached = await readSignedInUser(device, token);
     if (token && cached?.ownsToken) {
       return open({ token, user: cached.user });
     }
-    if (cached) {
-      // Their session ended without the clearing up, as when the app is killed halfway through.
-      await (await stores.cache(cached.user.id)).erase();
-      await forgetUser();
+    await clearLeftovers();
+    const signedOutToken = signedOutTokenIn(token);
+    if (signedOutToken) {
+      revocations.add(signedOutToken);
     }
-    if (!token) {
+    if (!token || signedOutToken) {
       return show({ status: 'signedOut', reason: null });
     }
     const { user } = await createApi(adapters, { token })(sync, { body: { cursors: [] } });
@@ -134,6 +150,7 @@ export function createSessions(adapters: Adapters) {
     stop: () =>
       inTurn(async () => {
         show({ status: 'starting' });
+        revocations.stop();
         await current?.account.close();
         current = null;
       }),
@@ -151,9 +168,8 @@ export function createSessions(adapters: Adapters) {
     /** Takes the reply to a sign-up, a sign-in or a password reset. */
     begin: (session: Session) =>
       inTurn(async () => {
-        if (current) {
-          await end(null);
-        }
+        await (current ? end(null) : clearLeftovers());
+        revocations.retry();
         await tokenVault.save(session.token);
         await saveSignedInUser(await stores.device(), session);
         await settleUnits(
@@ -163,13 +179,14 @@ export function createSessions(adapters: Adapters) {
         await open(session);
       }),
 
-    /** Works offline: the server's session, which nobody holds the token to, then simply expires. */
+    /** Works offline: the token is then kept, only to end its session once there is a network. */
     signOut: () =>
       inTurn(async () => {
         const token = current?.token;
         await end(null);
         if (token) {
-          void Promise.allSettled([createApi(adapters, { token })(signOut)]);
+          await tokenVault.save(markedAsSignedOut(token)).catch(report);
+          revocations.add(token);
         }
       }),
 
