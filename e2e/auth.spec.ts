@@ -128,6 +128,8 @@ test('a new password, and signing out everywhere, each end the other phone', asy
   await expect(other.text('Rest day plan')).toBeVisible();
 
   await phone.tap(/^Sign out everywhere/);
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+  await checkScreen(phone.page, 'sign-out-everywhere');
   await phone.tap('Sign out everywhere');
   await expectHeading(phone, 'Topoff');
   await expect(phone.text(SIGNED_OUT)).toBeHidden();

@@ -23,6 +23,7 @@ test('an athlete changes her name, allergies and view, and sees who is waiting',
 
   await phone.tap('Change name');
   await phone.type('Name', 'Maya Okafor-Lindqvist');
+  await checkScreen(phone.page, 'change-name');
   await phone.tap('Save');
   await expect(phone.text('Maya Okafor-Lindqvist')).toBeVisible();
 

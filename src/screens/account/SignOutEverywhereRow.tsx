@@ -1,16 +1,14 @@
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useSessionActions } from '../../state/useSession';
-import { useSyncStatus } from '../../state/useSyncStatus';
+import { UnsyncedBanner } from './UnsyncedBanner';
 
 export function SignOutEverywhereRow() {
   const { t } = useTranslation();
   const { signOutEverywhere } = useSessionActions();
-  const { unsyncedCount: count } = useSyncStatus();
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -29,7 +27,7 @@ export function SignOutEverywhereRow() {
         onConfirm={signOutEverywhere}
         onClose={() => setAsking(false)}
       >
-        {count > 0 && <Banner tone="warning" message={t('account.signOut.unsynced', { count })} />}
+        <UnsyncedBanner />
       </ConfirmSheet>
     </>
   );
