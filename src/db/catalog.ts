@@ -1,4 +1,9 @@
-import { catalogSchema, type Catalog, type CatalogItem } from '@topoff/core/schemas/catalog';
+import {
+  catalogItemSchema,
+  catalogSchema,
+  type Catalog,
+  type CatalogItem,
+} from '@topoff/core/schemas/catalog';
 import { z } from 'zod';
 import type { JsonStore } from './jsonStore';
 
@@ -16,9 +21,9 @@ export async function readCatalog(cache: JsonStore): Promise<Catalog | undefined
   }
   const { chunkKeys, ...rest } = head;
   const { values } = await cache.readMany(chunkKeys, chunkSchema);
-  return values.size === chunkKeys.length
-    ? { ...rest, items: [...values.values()].flat() }
-    : undefined;
+  // One item tells whether an earlier release stored them in another shape.
+  const chunks = [...values.values()].filter(([item]) => catalogItemSchema.safeParse(item).success);
+  return chunks.length === chunkKeys.length ? { ...rest, items: chunks.flat() } : undefined;
 }
 
 export function saveCatalog(cache: JsonStore, { items, ...rest }: Catalog) {

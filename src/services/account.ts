@@ -1,10 +1,12 @@
 import { shiftDate } from '@topoff/core/dates';
 import type { Session, User } from '@topoff/core/schemas/user';
 import { readLastSync } from '../db/lastSync';
+import { openSetupDraft } from '../db/setupDraft';
 import type { Stores } from '../db/stores';
 import type { Adapters } from './adapters';
 import { createApi } from './api/client';
 import { createQueries } from './api/queries';
+import { createStamps } from './api/stamps';
 import { createCatalogCopy } from './catalog';
 import { readClock, wallClockOf } from './deviceTime';
 import { createForeground } from './foreground';
@@ -35,10 +37,11 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
   const { clock } = adapters;
 
   const [own, cache] = await Promise.all([stores.own(user.id), stores.cache(user.id)]);
-  const [outbox, preferences, lastSync] = await Promise.all([
+  const [outbox, preferences, lastSync, setupDraft] = await Promise.all([
     openOutbox(own, clock),
     openPreferences(own),
     readLastSync(cache),
+    openSetupDraft(cache),
   ]);
   if (outbox.hasGarbled) {
     health.report('lost_write');
@@ -67,7 +70,9 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
   });
 
   const journals = createJournals(replica, outbox);
-  const queries = createQueries(cache, api);
+  let accountRev = lastSync?.accountRev;
+  const stamps = createStamps({ user, clock, replica, accountRev: () => accountRev });
+  const queries = createQueries(cache, api, stamps);
   const catalog = createCatalogCopy(cache, api);
   const sync = createSync({
     adapters,
@@ -78,6 +83,7 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
     queries,
     lastSync,
     onReply(reply) {
+      accountRev = reply.accountRev;
       surroundings.onUser(reply.user);
       void catalog.load(reply.catalogVersion);
     },
@@ -103,6 +109,7 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
     queries,
     catalog,
     preferences,
+    setupDraft,
     notifier,
     foreground,
 
@@ -110,7 +117,8 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
     async close() {
       foreground.stop();
       lifetime.abort();
-      await sync.idle();
+      // A reminder pass that ended later would bring back what signing out has cleared.
+      await Promise.all([sync.idle(), notifier.idle()]);
       queries.client.clear();
     },
 

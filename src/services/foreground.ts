@@ -1,3 +1,4 @@
+import { isStaff } from '@topoff/core/permissions';
 import type { User } from '@topoff/core/schemas/user';
 import type { Adapters } from './adapters';
 import { hasCode } from './api/failures';
@@ -30,12 +31,8 @@ export function createForeground({
   writer,
 }: Parts) {
   const time = createDeviceTime(adapters.clock);
-  // One sync tells an athlete everything, but no cursor covers a supervisor's roster events.
-  const stream = createLiveStream(
-    adapters,
-    token,
-    user.role === 'athlete' ? sync.run : sync.refresh,
-  );
+  // One sync tells an athlete or a parent everything, but no cursor covers what staff see.
+  const stream = createLiveStream(adapters, token, isStaff(user.role) ? sync.refresh : sync.run);
   let subscriptions: (() => void)[] | null = null;
   let checkedZone: string | null = null;
 

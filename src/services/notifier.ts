@@ -52,6 +52,7 @@ export async function openNotifier({ notifications, clock }: Adapters, cache: Js
 
   return {
     store,
+    idle: () => inTurn(async () => undefined),
 
     showPush: (push: StreamEvents['push']) =>
       inTurn(async () => {

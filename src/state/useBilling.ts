@@ -1,8 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { listEntitlements, listProducts, redeemReceipt } from '@topoff/core/api/billing';
+import { entitlementSchema, productSchema } from '@topoff/core/schemas/billing';
 import { useMemo } from 'react';
+import { z } from 'zod';
 import { useAdapters } from './DataProvider';
 import { useAccount } from './useAccount';
+
+const shelfSchema = z.object({
+  products: productSchema.array(),
+  entitlements: entitlementSchema.array(),
+});
 
 /** What the Store sells and what the user holds. A change ends once the open screens show it. */
 export function useBilling() {
@@ -22,6 +29,7 @@ export function useBilling() {
   const shelf = useQuery(
     {
       queryKey: [null, 'billing'],
+      meta: { schema: shelfSchema },
       async queryFn() {
         const [products, entitlements] = await Promise.all([
           billing.listProducts(),

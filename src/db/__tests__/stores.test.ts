@@ -1,3 +1,7 @@
+import {
+  DEFAULT_CATALOG_FOLDER,
+  readCatalog as readSeedFiles,
+} from '../../../server/src/catalog/readCatalog';
 import { createDisk } from '../../test-utils/phone/disk';
 import { readCatalog, saveCatalog } from '../catalog';
 import { readLongText, removeLongText, saveLongText } from '../longTexts';
@@ -42,12 +46,19 @@ describe('values past what Android can read', () => {
 
   test('a catalog of 7,000 foods reads back whole, or not at all', async () => {
     const { disk, cache } = await openCache();
-    const items = Array.from({ length: 7000 }, (_, id) => ({ id, name: 'food '.repeat(80) }));
+    const [item] = (await readSeedFiles(DEFAULT_CATALOG_FOLDER)).items;
+    const items = Array.from({ length: 7000 }, (_, id) => ({ ...item, id: String(id) }));
     const catalog = { version: '1', items, beverages: [] };
     await saveCatalog(cache, catalog);
     expect(await readCatalog(cache)).toEqual(catalog);
 
     disk.damage(/catalog\/500$/, null);
+    expect(await readCatalog(cache)).toBeUndefined();
+  });
+
+  test('a catalog stored in another shape is not used', async () => {
+    const { cache } = await openCache();
+    await saveCatalog(cache, { version: '1', items: [{ id: 'oats' }], beverages: [] });
     expect(await readCatalog(cache)).toBeUndefined();
   });
 });

@@ -7,6 +7,7 @@ import { useApiQuery } from '../../state/useApi';
 /**
  * Reasons change with the clock, which no event tells of, so this reads the roster again each
  * minute while it shows. `refetchInterval` won't do: every live row would start its wait anew.
+ * A parent's cards come from the journals, so for them a read is no request unless those changed.
  */
 export function useLiveRoster() {
   const navigation = useNavigation();

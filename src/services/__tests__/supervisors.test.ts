@@ -76,6 +76,36 @@ test('what a coach has read is there after an offline restart', async () => {
   expect(roster().data.items).toHaveLength(2);
 });
 
+test('a reply that was stored in another shape is never shown', async () => {
+  const { phone } = await following('coach');
+  for (const values of phone.disk.stores.values()) {
+    values.forEach(
+      (text, key) => /roster/.test(key) && values.set(key, text.replace('items', 'rows')),
+    );
+  }
+  phone.online = false;
+  await phone.restart();
+  const roster = open(phone, getRoster);
+  await until(() => roster().error);
+  expect(roster().data).toBeUndefined();
+});
+
+test("a parent's roster is fetched again only once a journal has changed", async () => {
+  const { athlete, phone } = await following('parent');
+  await phone.restart();
+  phone.requests.length = 0;
+  const roster = open(phone, getRoster);
+  await until(() => roster().data);
+  await roster().refetch();
+  await phone.sync();
+  expect(phone.requests).toMatchObject([{ url: '/v1/sync' }]);
+
+  const body = { id: 'glass', ...drink(TODAY) };
+  await server.call(athlete, addDrinkLog, { params: { id: athlete.id }, body });
+  await phone.sync();
+  await until(() => roster().data.items[0].lastLogAt);
+});
+
 test("a roster event changes one row and refreshes that athlete's open day", async () => {
   const { adult, athlete, phone, day, roster } = await following('coach');
   const [, zoe] = roster().data.items;

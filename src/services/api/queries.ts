@@ -1,14 +1,25 @@
-import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
+import {
+  experimental_createQueryPersister as createPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
 import { QueryCache, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
 import { getRoster } from '@topoff/core/api/roster';
-import type { RequestOf, Route } from '@topoff/core/api/route';
+import type { ReplyOf, RequestOf, Route } from '@topoff/core/api/route';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@topoff/core/dates';
 import { forbidden } from '@topoff/core/permissions';
 import type { RosterRow } from '@topoff/core/schemas/roster';
+import type { z } from 'zod';
 import type { JsonStore } from '../../db/jsonStore';
 import { QUERY_PREFIX, queryStorage } from '../../db/queries';
 import { athleteIdOf, urlOf, type Api, type RequestArgs } from './client';
 import { isFinal } from './failures';
+import { stampOn, type Stamps } from './stamps';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { schema?: z.ZodType; stamp?(): string };
+  }
+}
 
 const FRESH_MS = 30_000;
 const KEPT_MS = 14 * MINUTES_PER_DAY * MS_PER_MINUTE;
@@ -21,16 +32,31 @@ const keyOf = (route: Route, request: unknown) => [
   urlOf(route, request),
 ];
 
+const withStamp = <Reply>(reply: Reply, stamp: string | undefined): Reply =>
+  stamp === undefined ? reply : { ...reply, stamp };
+
+const hasFailed = ({ state }: Query) => state.status === 'error' && !isFinal(state.error);
+
+const isOutdated = ({ state, meta }: Query) =>
+  !!meta?.stamp && state.data !== undefined && stampOn(state.data) !== meta.stamp();
+
 /** One account's copies of the server's replies, in memory and in the store. */
-export function createQueries(cache: JsonStore, api: Api) {
+export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
   const storage = queryStorage(cache);
   const persister = createPersister({
     storage,
     prefix: QUERY_PREFIX,
     maxAge: KEPT_MS,
     refetchOnRestore: 'always',
+    // A reply that an earlier release stored in another shape fails here, and is dropped.
+    deserialize(text): PersistedQuery {
+      const { state, ...entry }: PersistedQuery = JSON.parse(text);
+      const schema = queryCache.get(entry.queryHash)?.meta?.schema;
+      const data = schema ? withStamp(schema.parse(state.data), stampOn(state.data)) : state.data;
+      return { ...entry, state: { ...state, data } };
+    },
   });
-  const queryCache = new QueryCache({
+  const queryCache: QueryCache = new QueryCache({
     // An old reply stands in while the server is out of reach, but not once it has said no.
     onError(error, query) {
       if (isFinal(error)) {
@@ -56,7 +82,15 @@ export function createQueries(cache: JsonStore, api: Api) {
   const optionsFor = <R extends Route>(route: R, request?: RequestOf<R>) =>
     queryOptions({
       queryKey: keyOf(route, request),
-      queryFn: () => api(route, ...([request] as RequestArgs<R>)),
+      meta: { schema: route.reply, stamp: stamps.get(route) },
+      async queryFn({ queryKey, meta }): Promise<ReplyOf<R>> {
+        const stamp = meta?.stamp?.();
+        const { data, isInvalidated } = client.getQueryState<ReplyOf<R>>(queryKey) ?? {};
+        if (data && !isInvalidated && stamp !== undefined && stamp === stampOn(data)) {
+          return data;
+        }
+        return withStamp(await api(route, ...([request] as RequestArgs<R>)), stamp);
+      },
     });
 
   const rosterKey = optionsFor(getRoster).queryKey;
@@ -88,7 +122,7 @@ export function createQueries(cache: JsonStore, api: Api) {
     client,
     optionsFor,
     refreshAll: () => refresh(),
-    refreshFailed: () => refresh(({ state }) => state.status === 'error' && !isFinal(state.error)),
+    refreshLagging: () => refresh(query => hasFailed(query) || isOutdated(query)),
 
     /** Whom the server's roster holds now. It shares the request of an open roster's refresh. */
     async rosterIds() {

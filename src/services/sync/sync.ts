@@ -61,7 +61,7 @@ export function createSync(parts: Parts) {
     if (stale) {
       refreshing = queries.refreshAll();
     } else {
-      void queries.refreshFailed();
+      void queries.refreshLagging();
     }
     if (!isStaff(reply.user.role)) {
       return reply.athleteIds;
