@@ -212,3 +212,18 @@ test('a parent adds a child with no email, consents, and logs on their Today', a
   await phone.tap('Back');
   await expectHeading(phone, 'Settings');
 });
+
+test('answers outlast the app being closed', async ({ api, openPhone }) => {
+  const sam = await api.account('athlete');
+  const phone = await openPhone(sam);
+  await describeChild(phone, '2012');
+  await phone.restart();
+
+  await expect(phone.control('textbox', 'Year')).toHaveValue('2012');
+  await continueTo(phone, /height and weight$/);
+  await expect(phone.control('textbox', 'Height, inches')).toHaveValue('6');
+  await expect(phone.control('textbox', 'Weight')).toHaveValue('68');
+  for (const title of [/sport\?$/, /day start\?$/, /avoid\?$/, 'Your plan is ready']) {
+    await continueTo(phone, title);
+  }
+});

@@ -88,6 +88,19 @@ export function profileSetupSchema(editor: ProfileEditor) {
 export type SetupValues = z.input<ReturnType<typeof profileSetupSchema>>;
 export type SetupAnswers = z.output<ReturnType<typeof profileSetupSchema>>;
 
+/** Those of a saved draft's answers that are valid, so that one from an earlier release is safe too. */
+export function answersKeptFrom(
+  draft: Record<string, unknown>,
+  editor: ProfileEditor,
+): Partial<SetupValues> {
+  const fields = Object.entries(profileSetupSchema(editor).shape);
+  return Object.fromEntries(
+    fields.flatMap(([name, field]): unknown[][] =>
+      name in draft && field.safeParse(draft[name]).success ? [[name, draft[name]]] : [],
+    ),
+  );
+}
+
 /** Leaves out what was answered for a birth date that has since been corrected. */
 export function profileFromSetup(
   answers: SetupAnswers,

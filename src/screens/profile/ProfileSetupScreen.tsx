@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../navigation/params';
 import { useAdapters } from '../../state/DataProvider';
 import { useUser } from '../../state/useAccount';
 import { useApiMutation } from '../../state/useApi';
+import { useSetupDraft } from '../../state/useSetupDraft';
 import { SetupFlow } from './SetupFlow';
 
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) {
@@ -13,9 +14,11 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) 
   const { clock } = useAdapters();
   const { id } = useUser();
   const { run } = useApiMutation(saveProfile);
+  const draft = useSetupDraft();
   return (
     <SetupFlow
       units={usualUnitsIn(clock.timeZone())}
+      draft={draft}
       action={
         <Button
           small
@@ -24,7 +27,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) 
           onPress={() => navigation.navigate('Account')}
         />
       }
-      onSave={({ profile }) => run({ params: { id }, body: profile })}
+      onSave={({ profile }) => run({ params: { id }, body: profile }).then(draft.remove)}
     />
   );
 }

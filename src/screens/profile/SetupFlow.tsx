@@ -1,15 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Profile } from '@topoff/core/schemas/profile';
-import { profileFromSetup, profileSetupSchema } from '@topoff/core/schemas/profileForm';
+import {
+  answersKeptFrom,
+  profileFromSetup,
+  profileSetupSchema,
+} from '@topoff/core/schemas/profileForm';
 import { asTypedDate, typedDateSchema } from '@topoff/core/schemas/typedDate';
 import type { Units } from '@topoff/core/units';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { useSchemaForm } from '../../components/useSchemaForm';
 import { useAdapters } from '../../state/DataProvider';
 import { useUser } from '../../state/useAccount';
 import { useToday } from '../../state/useAthlete';
+import type { SetupDraft } from '../../state/useSetupDraft';
 import { setupSteps, type StepParams } from './setupSteps';
 import { SetupStepScreen } from './SetupStepScreen';
 
@@ -18,6 +23,8 @@ interface Props {
   units: Units;
   /** Sits at the top of every step. */
   action?: ReactNode;
+  /** Keeps the answers while the app is closed. */
+  draft?: SetupDraft;
   onSave(athlete: { displayName: string; profile: Profile }): unknown;
 }
 
@@ -25,7 +32,7 @@ interface Props {
 const Steps = createNativeStackNavigator<StepParams>();
 
 /** A first profile, step by step: an athlete's own, or the one that a parent makes for a child. */
-export function SetupFlow({ units, action, onSave }: Props) {
+export function SetupFlow({ units, action, draft, onSave }: Props) {
   const { clock } = useAdapters();
   const user = useUser();
   const today = useToday();
@@ -34,6 +41,7 @@ export function SetupFlow({ units, action, onSave }: Props) {
     () => ({ today, byParent, athleteEmail: byParent ? null : user.email }),
     [today, byParent, user.email],
   );
+  const [kept] = useState(() => draft && answersKeptFrom(draft.answers(), editor));
   const form = useSchemaForm({
     schema: useMemo(() => profileSetupSchema(editor), [editor]),
     defaultValues: {
@@ -47,6 +55,7 @@ export function SetupFlow({ units, action, onSave }: Props) {
       diets: [],
       guardianEmail: '',
       consent: false,
+      ...kept,
     },
     onSubmit: answers =>
       onSave({
@@ -54,6 +63,11 @@ export function SetupFlow({ units, action, onSave }: Props) {
         profile: profileFromSetup(answers, clock.timeZone(), editor),
       }),
   });
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => draft?.save(values) }),
+    [subscribe, draft],
+  );
   const steps = setupSteps(editor, typedDateSchema.safeParse(form.watch('birthDate')).data);
 
   return (
