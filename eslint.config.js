@@ -22,7 +22,7 @@ const zones = [
 const notInHermes = 'Hermes lacks this, although a browser has it.';
 
 module.exports = [
-  { ignores: ['android', 'ios', 'build', 'coverage', 'test-results'] },
+  { ignores: ['android', 'ios', '**/build', 'coverage', 'test-results'] },
   ...reactNative,
   {
     files: ['**/*.js'],

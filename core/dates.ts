@@ -19,6 +19,8 @@ export interface WallClock {
   minute: number;
 }
 
+const twoDigits = (part: number) => String(part).padStart(2, '0');
+
 /** Local noon, which no clock change moves to another date. */
 export function toJsDate(date: string): Date {
   return new Date(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10), 12);
@@ -31,10 +33,19 @@ export const shiftDate = (date: string, days: number) => fromJsDate(addDays(toJs
 export const daysBetween = (from: string, to: string) =>
   differenceInCalendarDays(toJsDate(to), toJsDate(from));
 
+const SHORTEST_MONTH_DAYS = 28;
+
+/** Only the end of a month needs the calendar, which is slow. */
+function dayAfter(date: string): string {
+  const day = +date.slice(8, 10);
+  return day < SHORTEST_MONTH_DAYS ? date.slice(0, 8) + twoDigits(day + 1) : shiftDate(date, 1);
+}
+
 /** Both ends included. */
 export function datesFromTo(from: string, to: string): string[] {
   const length = Math.max(0, daysBetween(from, to) + 1);
-  return Array.from({ length }, (_, index) => shiftDate(from, index));
+  let date = from;
+  return Array.from({ length }, (_, index) => (index === 0 ? from : (date = dayAfter(date))));
 }
 
 /** 1 is Monday and 7 is Sunday. */
@@ -53,8 +64,7 @@ export const toMinute = (time: string) => +time.slice(0, 2) * 60 + +time.slice(3
 /** Wraps around midnight. */
 export function toTime(minute: number): string {
   const ofDay = ((minute % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  const pad = (part: number) => String(part).padStart(2, '0');
-  return `${pad(Math.floor(ofDay / 60))}:${pad(ofDay % 60)}`;
+  return `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}`;
 }
 
 export function wallClockAt(epochMs: number, utcOffsetMin: number): WallClock {

@@ -4,7 +4,7 @@ import { basisOn } from '@topoff/core/journal/bases';
 import { emptyRecord } from '@topoff/core/progress/day';
 import { intakeOf } from '@topoff/core/progress/intake';
 import type { DayRecord } from '@topoff/core/schemas/day';
-import type { Span } from '../../server/src/store/days';
+import type { AthleteDay, Span } from '../../server/src/store/days';
 import type { DayTotals, JournalRepository, StoredPlan } from '../../server/src/store/journals';
 import { ATHLETES, hasParent } from './athletes';
 import { keyOf, type MemoryDatabase, type TableSpec } from './database';
@@ -14,8 +14,8 @@ import { logsOf } from './logs';
 import { nameOf, USERS } from './users';
 import { workoutsIn } from './workouts';
 
-const PLANS: TableSpec<{ athleteId: string; stored: StoredPlan }> = {
-  key: row => keyOf(row.athleteId, row.stored.plan.date),
+const PLANS: TableSpec<AthleteDay & StoredPlan> = {
+  key: row => keyOf(row.athleteId, row.date),
   references: { athleteId: [ATHLETES, 'cascade'] },
 };
 
@@ -94,11 +94,12 @@ export function journalRepository(db: MemoryDatabase): JournalRepository {
           gameTomorrow: journal.days.some(
             day => day.date > date && day.workouts.some(workout => workout.game),
           ),
-          stored: db.table(PLANS).get(keyOf(athleteId, date))?.stored ?? null,
+          stored: db.table(PLANS).get(keyOf(athleteId, date)) ?? null,
         }
       );
     },
-    savePlan: async stored => db.table(PLANS).put({ athleteId: stored.plan.athleteId, stored }),
+    savePlans: async plans =>
+      plans.filter(plan => athletes.get(plan.athleteId)).forEach(plan => db.table(PLANS).put(plan)),
     records: async spans => spans.flatMap(journalIn),
     recordsOn: async (athleteId, dates) =>
       recordsIn(db, { athleteId, from: '0000', to: '9999' })

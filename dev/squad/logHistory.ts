@@ -8,13 +8,18 @@ import { athleteOf } from '../../server/src/services/athletes';
 import type { Tx } from '../../server/src/services/commit';
 import { sha256 } from '../../server/src/services/secrets';
 import type { Span } from '../../server/src/store/days';
+import type { Repositories } from '../../server/src/store/store';
 import { diaristOf, drinksDrunk, mealsEaten } from './appetite';
 import { luckOf } from './luck';
 import type { Habit } from './squadPeople';
 
 const MOST_LOGS_A_DAY = 60;
 
-async function daysIn(tx: Tx, { athleteId, from, to }: Span, computedAt: string): Promise<Day[]> {
+export async function daysIn(
+  tx: Repositories,
+  { athleteId, from, to }: Span,
+  computedAt: string,
+): Promise<Day[]> {
   const [journal] = await tx.journals.records([{ athleteId, from, to: shiftDate(to, 1) }]);
   const { bases = [], days = [] } = journal ?? {};
   const recordOn = (date: string) => days.find(day => day.date === date) ?? emptyRecord(date);

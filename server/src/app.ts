@@ -1,6 +1,6 @@
 import { fastifyCompress } from '@fastify/compress';
-import { fastifyHelmet } from '@fastify/helmet';
 import { fastify, LogController } from 'fastify';
+import helmet from 'helmet';
 import type { Context, Ports } from './context';
 import { refuseUnknownRoute, sendError } from './http/errors';
 import { MAX_BODY_BYTES, parseJsonBodies } from './http/jsonBody';
@@ -35,7 +35,11 @@ export async function buildApp(ports: Ports, { trustedProxies, limitFactor = 1 }
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(refuseUnknownRoute);
   parseJsonBodies(app);
-  await app.register(fastifyHelmet);
+  // Not @fastify/helmet, which builds this anew for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, error => done(error as Error | undefined)),
+  );
   await app.register(fastifyCompress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['gzip'],

@@ -15,7 +15,10 @@ import { readSheet, type Sheet } from './sheet';
 
 export { CatalogError };
 
-export const DEFAULT_CATALOG_FOLDER = resolve(__dirname, '../../catalog');
+export const DEFAULT_CATALOG_FOLDER = resolve(
+  require.resolve('@topoff/server/package.json'),
+  '../catalog',
+);
 
 /** A file that could not be read has its own problem already, and says nothing about its ids. */
 const lacks = (sheet: Sheet<unknown>, id: string) =>

@@ -1,26 +1,31 @@
 import { emptyRecord } from '@topoff/core/progress/day';
 import type { DayRecord } from '@topoff/core/schemas/day';
-import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
 import { sql } from 'kysely';
-import type { JournalDay, JournalHead, JournalRepository, JournalSpan } from '../store/journals';
+import { jsonList } from '../jsonText';
+import type {
+  JournalDay,
+  JournalHead,
+  JournalRepository,
+  JournalSpan,
+  StoredPlan,
+} from '../store/journals';
 import { hasParentSql } from './access';
 import { prepared, type Db } from './connection';
 import { SPANS } from './days';
-import { logOf, type LogPair } from './logs';
+import { LOG_TUPLE, logOf, type LogTuple } from './logRows';
 import { BASES_IN_SPAN, readTotals } from './totals';
 import { WORKOUT_JSON } from './workouts';
 
 interface RecordRow extends Omit<DayRecord, 'foodLogs' | 'drinkLogs'> {
-  logs: LogPair<FoodLog | DrinkLog>[] | null;
+  logs: LogTuple[] | null;
 }
 
-function recordOf({ logs: pairs, ...rest }: RecordRow): DayRecord {
-  const logs = pairs?.map(logOf) ?? [];
-  return {
-    foodLogs: logs.filter(log => 'slot' in log),
-    drinkLogs: logs.filter(log => 'waterMl' in log),
-    ...rest,
-  };
+function recordOf(athleteId: string, row: RecordRow): DayRecord {
+  const { date, wakeTime, workouts, assignment, swaps } = row;
+  const logs = row.logs?.map(tuple => logOf({ athleteId, date }, tuple)) ?? [];
+  const foodLogs = logs.filter(log => 'slot' in log);
+  const drinkLogs = logs.filter(log => 'waterMl' in log);
+  return { date, wakeTime, workouts, foodLogs, drinkLogs, assignment, swaps };
 }
 
 /** A `RecordRow`, from the athlete_days row `d`. */
@@ -33,22 +38,36 @@ const RECORD_JSON = `json_build_object(
     select coalesce(json_agg(${WORKOUT_JSON} order by start_time, id), '[]')
     from workouts w where athlete_id = d.athlete_id and date = d.date and not deleted),
   'logs', (
-    select json_agg(json_build_array(entry, logged_by) order by logged_at, id collate "C")
+    select json_agg(${LOG_TUPLE} order by logged_at, id collate "C")
     from logs where athlete_id = d.athlete_id and date = d.date))`;
 
-const selectDay = prepared<Omit<JournalDay, 'record'> & { record: RecordRow | null }>(`
-  select basis,
+interface DayRow extends Pick<JournalDay, 'basis' | 'gameTomorrow'> {
+  record: RecordRow | null;
+  stamp: string | null;
+  plan: StoredPlan['plan'] | null;
+}
+
+const selectDay = prepared<DayRow>(`
+  select basis, stamp, plan::text,
     (select ${RECORD_JSON} from athlete_days d where athlete_id = $1 and date = $2) as record,
-    (select json_build_object('stamp', stamp, 'plan', plan)
-     from day_plans where athlete_id = $1 and date = $2) as stored,
     exists (
       select from workouts where athlete_id = $1 and date = $2 + 1 and game and not deleted
     ) as game_tomorrow
-  from plan_bases where athlete_id = $1 and from_date <= $2 order by from_date desc limit 1`);
+  from (
+    select basis from plan_bases where athlete_id = $1 and from_date <= $2
+    order by from_date desc limit 1) in_force
+  left join day_plans on athlete_id = $1 and date = $2`);
 
-const upsertPlan = prepared(`
+// A plan that is passed over, or lost in a crash, is simply worked out again. So this waits neither
+// for an athlete who is being erased nor for the disk. Key order keeps batches from deadlocking.
+const upsertPlans = prepared(`
   insert into day_plans (athlete_id, date, stamp, plan)
-  select user_id, $2, $3, $4 from athletes where user_id = $1 for key share
+  select distinct on (athlete_id, date) given.*
+  from rows from (unnest($1::text[]), unnest($2::date[]), unnest($3::text[]), json_array_elements($4))
+    given(athlete_id, date, stamp, plan),
+    lateral (select from athletes where user_id = athlete_id for key share skip locked) athlete,
+    set_config('synchronous_commit', 'off', true)
+  order by athlete_id, date
   on conflict (athlete_id, date) do update set stamp = excluded.stamp, plan = excluded.plan`);
 
 const selectRecords = prepared<JournalSpan<RecordRow>>(`
@@ -77,17 +96,28 @@ const selectHeads = prepared<JournalHead>(`
 export const journalRepository = (db: Db): JournalRepository => ({
   async day({ athleteId, date }) {
     const [row] = await selectDay(db, athleteId, date);
-    return row && { ...row, record: row.record ? recordOf(row.record) : emptyRecord(date) };
+    if (!row) {
+      return undefined;
+    }
+    const { basis, gameTomorrow, stamp, plan } = row;
+    const record = row.record ? recordOf(athleteId, row.record) : emptyRecord(date);
+    return { basis, record, gameTomorrow, stored: stamp && plan ? { stamp, plan } : null };
   },
-  async savePlan({ stamp, plan }) {
-    await upsertPlan(db, plan.athleteId, plan.date, stamp, JSON.stringify(plan));
+  async savePlans(plans) {
+    await upsertPlans(
+      db,
+      plans.map(({ athleteId }) => athleteId),
+      plans.map(({ date }) => date),
+      plans.map(({ stamp }) => stamp),
+      jsonList(plans.map(({ plan }) => plan)),
+    );
   },
   async records(spans) {
     const rows = await selectRecords(db, JSON.stringify(spans));
-    return rows.map(row => ({ ...row, days: row.days.map(recordOf) }));
+    return rows.map(row => ({ ...row, days: row.days.map(day => recordOf(row.athleteId, day)) }));
   },
   recordsOn: async (athleteId, dates) =>
-    (await selectRecordsOn(db, athleteId, dates)).map(row => recordOf(row.record)),
+    (await selectRecordsOn(db, athleteId, dates)).map(row => recordOf(athleteId, row.record)),
   totals: spans => readTotals(db, spans),
   lastLogTimes: athleteIds => selectLastLogTimes(db, athleteIds),
   headsKeptBy: userId => selectHeads(db, userId),

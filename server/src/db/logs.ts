@@ -1,39 +1,21 @@
-import { waterOf } from '@topoff/core/progress/intake';
 import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
 import type { LogKind, LogRepository, LogsByKind } from '../store/logs';
 import { prepared, type Db } from './connection';
 import { SPANS, TOUCH_CHANGED } from './days';
+import { LOG_COLUMNS, LOG_TUPLE, logOf, type LogTuple } from './logRows';
 
-/** The `entry` and `logged_by` columns. */
-export type LogPair<Log> = [entry: Log, loggedBy: string | null];
+const valuesOf = (kind: LogKind, log: FoodLog | DrinkLog) => [
+  log.athleteId,
+  kind,
+  log.id,
+  ...Object.values(LOG_COLUMNS).map(valueOf => valueOf(log)),
+];
 
-export const logOf = <Log extends FoodLog | DrinkLog>([entry, loggedBy]: LogPair<Log>): Log =>
-  loggedBy ? { ...entry, loggedBy } : entry;
-
-// A parent's id goes in `logged_by` alone, where deleting their account clears it.
-function valuesOf(kind: LogKind, log: FoodLog | DrinkLog): unknown[] {
-  const own = log.loggedBy === log.athleteId;
-  return [
-    log.athleteId,
-    kind,
-    log.id,
-    log.date,
-    'slotKey' in log ? log.slotKey : null,
-    log.kcal,
-    log.carbG,
-    log.proteinG,
-    log.fatG,
-    waterOf(log),
-    log.loggedAt,
-    own ? null : log.loggedBy,
-    JSON.stringify(own ? log : { ...log, loggedBy: null }),
-  ];
-}
-
+const NAMES = Object.keys(LOG_COLUMNS);
 const KEY = 'athlete_id = $1 and kind = $2 and id = $3';
-const COLUMNS =
-  'date, slot_key, kcal, carb_g, protein_g, fat_g, water_ml, logged_at, logged_by, entry';
-const VALUES = '$4, $5, $6, $7, $8, $9, $10, $11, $12, $13';
+const COLUMNS = NAMES.join();
+const VALUES = NAMES.map((_, at) => `$${4 + at}`).join();
+const MAX_PER_DAY = `$${4 + NAMES.length}`;
 
 // Bumping the rev first takes the athlete's lock, so this needs no transaction around it.
 const insertLog = prepared(`
@@ -42,7 +24,7 @@ const insertLog = prepared(`
   ), added as (
     insert into logs (athlete_id, kind, id, ${COLUMNS})
     select $1, $2, $3, ${VALUES} from bumped
-    where (select count(*) from logs where athlete_id = $1 and date = $4) < $14
+    where (select count(*) from logs where athlete_id = $1 and date = $4) < ${MAX_PER_DAY}
     on conflict do nothing returning date
   )
   insert into athlete_days (athlete_id, date, rev) select $1, date, rev from added, bumped
@@ -51,21 +33,21 @@ const insertLog = prepared(`
 const updateLog = prepared(`
   with edited as (
     update logs set (${COLUMNS}) = (${VALUES})
-    where ${KEY} and entry is not null returning athlete_id, date
+    where ${KEY} and snapshot is not null returning athlete_id, date
   ), changed as (
-    select * from edited union select athlete_id, date from logs where ${KEY} and entry is not null
+    select * from edited union select athlete_id, date from logs where ${KEY} and snapshot is not null
   ), ${TOUCH_CHANGED}`);
 
 const tombstoneLog = prepared(`
   with emptied as (
     insert into logs (athlete_id, kind, id) values ($1, $2, $3)
-    on conflict (athlete_id, kind, id) do update set (${COLUMNS}) = (${COLUMNS.replace(/\w+/g, 'null')})
+    on conflict (athlete_id, kind, id) do update set (${COLUMNS}) = (${NAMES.map(() => 'null')})
   ), changed as (
-    select athlete_id, date from logs where ${KEY} and entry is not null
+    select athlete_id, date from logs where ${KEY} and snapshot is not null
   ), ${TOUCH_CHANGED}`);
 
-const selectLog = prepared<{ entry: FoodLog | DrinkLog | null; loggedBy: string | null }>(
-  `select entry, logged_by from logs where ${KEY}`,
+const selectLog = prepared<{ date: string | null; log: LogTuple }>(
+  `select date, ${LOG_TUPLE} as log from logs where ${KEY}`,
 );
 
 const countLogs = prepared<{ count: number }>(
@@ -81,7 +63,10 @@ export const logRepository = (db: Db): LogRepository => ({
     (await insertLog(db, ...valuesOf(kind, log), maxPerDay)).length > 0,
   async find(kind, athleteId, id) {
     const [row] = await selectLog(db, athleteId, kind, id);
-    return row?.entry && (logOf([row.entry, row.loggedBy]) as LogsByKind[typeof kind]);
+    if (!row?.date) {
+      return row && null;
+    }
+    return logOf({ athleteId, date: row.date }, row.log) as LogsByKind[typeof kind];
   },
   async replace(kind, log) {
     await updateLog(db, ...valuesOf(kind, log));

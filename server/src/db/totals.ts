@@ -78,8 +78,8 @@ const selectTotalsOf = (spans: string) =>
       (select json_agg(json_build_array(date, id, start_time, duration_min, type, intensity, game))
        from workouts where ${IN_SPAN} and not deleted) as workouts,
       (select json_agg(sums) from (
-         select json_build_array(date, sum(kcal), (10 * sum(carb_g))::int, (10 * sum(protein_g))::int,
-           (10 * sum(fat_g))::int, sum(water_ml), string_agg(slot_key, ' ')) as sums
+         select json_build_array(date, sum(kcal), sum(carb_tenths), sum(protein_tenths),
+           sum(fat_tenths), sum(water_ml), string_agg(slot_key, ' ')) as sums
          from logs where ${IN_SPAN} group by date) days) as sums
     from ${spans}`);
 

@@ -5,8 +5,10 @@ import { invalidInput } from '@topoff/core/refusal';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Context } from '../context';
+import type { JsonText } from '../jsonText';
 import type { Caller } from '../services/access';
 import { admit, type GuardedRequest } from './guard';
+import { JSON_TYPE } from './jsonBody';
 import { schemaOf, successStatusOf } from './openApi';
 
 /** A request that has passed the guard and validation. Unless the route is public it is a `Caller`. */
@@ -18,10 +20,12 @@ export type Call<R extends Route> = (R['action'] extends 'public' ? unknown : Ca
   reply: FastifyReply;
 };
 
+/** A reply, its JSON or, if it is too large to hold, a stream of its JSON. */
+type Answer<Reply> = Reply | JsonText<Reply> | Readable;
+
 /** What a file in routes/ is handed. */
 export interface Api {
-  /** A reply too large to hold can be a stream of its JSON. */
-  mount<R extends Route>(route: R, handle: (call: Call<R>) => Promise<ReplyOf<R> | Readable>): void;
+  mount<R extends Route>(route: R, handle: (call: Call<R>) => Promise<Answer<ReplyOf<R>>>): void;
   context: Context;
   /** For what a JSON contract can't describe, such as a stream or a web page. */
   app: FastifyInstance;
@@ -55,7 +59,10 @@ export function createApi(app: FastifyInstance, context: Context): Api {
         const { params, query, body } = request;
         // A phone's HTTP cache would otherwise keep health data past a sign-out or an unlink.
         reply.code(successStatusOf(route)).header('cache-control', 'no-store');
-        return handle({ ...caller, params, query, body, request, reply } as Call<typeof route>);
+        if (route.reply) {
+          reply.type(JSON_TYPE);
+        }
+        return handle({ params, query, body, request, reply, ...caller } as Call<typeof route>);
       },
     });
   };

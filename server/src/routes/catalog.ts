@@ -1,22 +1,20 @@
 import { getCatalog, listBeverages, searchMeals } from '@topoff/core/api/catalog';
-import type { ReplyOf } from '@topoff/core/api/route';
 import { oncePer } from '@topoff/core/oncePer';
+import type { Catalog, CatalogItem } from '@topoff/core/schemas/catalog';
 import { searchCatalog } from '@topoff/core/search/searchCatalog';
-import { JSON_TYPE } from '../http/jsonBody';
 import type { Api } from '../http/mount';
+import { jsonList, jsonOf, jsonWith } from '../jsonText';
 
-// Catalog entries never change, and writing them out costs more than finding them.
-const cachedJson = oncePer((entry: object) => JSON.stringify(entry));
-
-const resultsJson = ({ items, suggestedTags }: ReplyOf<typeof searchMeals>) =>
-  `{"items":[${items.map(cachedJson).join()}],"suggestedTags":${JSON.stringify(suggestedTags)}}`;
+// A catalog never changes, and writing its items out costs more than finding them.
+const catalogJson = oncePer(jsonOf<Catalog>);
+const itemJson = oncePer(jsonOf<CatalogItem>);
 
 export function catalogRoutes({ mount, context }: Api): void {
   const current = () => context.catalog.current().catalog;
-  mount(getCatalog, async () => current());
+  mount(getCatalog, async () => catalogJson(current()));
   mount(listBeverages, async () => ({ items: current().beverages }));
-  mount(searchMeals, async ({ query, reply }) => {
-    reply.type(JSON_TYPE).serializer(resultsJson);
-    return searchCatalog(current(), query.q ?? '');
+  mount(searchMeals, async ({ query }) => {
+    const { items, suggestedTags } = searchCatalog(current(), query.q ?? '');
+    return jsonWith({ suggestedTags }, 'items', jsonList(items.map(itemJson)));
   });
 }

@@ -2,11 +2,12 @@ import { getDay, getHistory, setSwap, setWakeTime } from '@topoff/core/api/days'
 import { withSwap, withWakeTime } from '@topoff/core/journal/dayChoices';
 import type { Api } from '../http/mount';
 import { noProfile } from '../services/access';
-import { chooseForDay, readDay } from '../services/days';
+import { chooseForDay, createDayReader } from '../services/days';
 import { summarize } from '../services/history';
 
 export function dayRoutes({ mount, context }: Api): void {
-  mount(getDay, ({ params }) => readDay(context, { athleteId: params.id, date: params.date }));
+  const readDay = createDayReader(context);
+  mount(getDay, ({ params }) => readDay({ athleteId: params.id, date: params.date }));
   mount(setWakeTime, call => {
     const edit = { date: call.params.date, editId: call.body.editId };
     return chooseForDay(context, call, edit, (record, today) =>

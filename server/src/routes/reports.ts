@@ -1,5 +1,4 @@
 import { exportAthleteCsv, exportTeamCsv, getTeamWeek } from '@topoff/core/api/reports';
-import { JSON_TYPE } from '../http/jsonBody';
 import type { Api } from '../http/mount';
 import { requireAthlete } from '../services/athletes';
 import { visibleMembersOf } from '../services/audience';
@@ -10,14 +9,12 @@ export function reportRoutes({ mount, context }: Api): void {
   mount(getTeamWeek, ({ actor, params, query }) =>
     readTeamWeek(context, actor, params.id, query.from),
   );
-  mount(exportTeamCsv, async ({ actor, params, query, reply }) => {
-    reply.type(JSON_TYPE);
-    return exportCsv(context, actor, await visibleMembersOf(context, actor, params.id), query);
-  });
-  mount(exportAthleteCsv, async ({ actor, params, query, reply }) => {
+  mount(exportTeamCsv, async ({ actor, params, query }) =>
+    exportCsv(context, actor, await visibleMembersOf(context, actor, params.id), query),
+  );
+  mount(exportAthleteCsv, async ({ actor, params, query }) => {
     const { displayName } = await requireAthlete(context.store, params.id);
     const athletes = [{ athleteId: params.id, displayName }];
-    reply.type(JSON_TYPE);
     return exportCsv(context, actor, { name: displayName, athletes }, query);
   });
 }

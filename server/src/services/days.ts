@@ -2,11 +2,13 @@ import { daysBetween } from '@topoff/core/dates';
 import { planDay } from '@topoff/core/plan/planDay';
 import { MAX_RANGE_DAYS, type Day, type DayRecord } from '@topoff/core/schemas/day';
 import type { Context } from '../context';
+import { jsonOf, jsonWith, type JsonText } from '../jsonText';
 import type { AthleteDay } from '../store/days';
-import type { JournalDay } from '../store/journals';
+import type { JournalDay, StoredPlan } from '../store/journals';
 import type { Repositories } from '../store/store';
 import { noProfile, type Caller } from './access';
 import { commitToAthlete } from './commit';
+import { inBatches } from './inBatches';
 import { isRepeatedEdit } from './replays';
 import { sha256 } from './secrets';
 
@@ -27,23 +29,27 @@ export async function requireDay({ journals }: Repositories, day: AthleteDay): P
 }
 
 /** A stored plan holds for as long as its inputs do, so no write has to remember to refresh it. */
-export async function readDay(
-  { store, clock }: Context,
-  { athleteId, date }: AthleteDay,
-): Promise<Day> {
-  const day = await requireDay(store, { athleteId, date });
-  const { basis, record, stored, gameTomorrow } = day;
-  const stamp = stampOf(day);
-  if (stored?.stamp === stamp) {
-    return { plan: stored.plan, gameTomorrow, ...record };
+export function createDayReader({ store, clock }: Context) {
+  const savePlan = inBatches<AthleteDay & StoredPlan>(plans => store.journals.savePlans(plans));
+
+  async function planAnew(athleteId: string, { basis, record }: JournalDay, stamp: string) {
+    const { date } = record;
+    const computedAt = clock.now().toISOString();
+    const plan = jsonOf(planDay(basis, record, { athleteId, computedAt }));
+    // Paging through the centuries must not fill the database.
+    if (Math.abs(daysBetween(computedAt.slice(0, 10), date)) <= MAX_RANGE_DAYS) {
+      await savePlan({ athleteId, date, stamp, plan });
+    }
+    return plan;
   }
-  const computedAt = clock.now().toISOString();
-  const plan = planDay(basis, record, { athleteId, computedAt });
-  // Paging through the centuries must not fill the database.
-  if (Math.abs(daysBetween(computedAt.slice(0, 10), date)) <= MAX_RANGE_DAYS) {
-    await store.journals.savePlan({ stamp, plan });
-  }
-  return { plan, gameTomorrow, ...record };
+
+  return async ({ athleteId, date }: AthleteDay): Promise<JsonText<Day>> => {
+    const day = await requireDay(store, { athleteId, date });
+    const { record, stored, gameTomorrow } = day;
+    const stamp = stampOf(day);
+    const plan = stored?.stamp === stamp ? stored.plan : await planAnew(athleteId, day, stamp);
+    return jsonWith({ gameTomorrow, ...record }, 'plan', plan);
+  };
 }
 
 /** Applies a change to a day's wake time or swaps. */

@@ -2,6 +2,7 @@ import type { PlannedWorkout } from '@topoff/core/plan/schedule';
 import type { Intake } from '@topoff/core/progress/intake';
 import type { DayPlan, DayRecord } from '@topoff/core/schemas/day';
 import type { PlanBasis } from '@topoff/core/schemas/profile';
+import type { JsonText } from '../jsonText';
 import type { AthleteDay, Span } from './days';
 
 export interface JournalSpan<Day> {
@@ -22,7 +23,7 @@ export interface DayTotals {
 export interface StoredPlan {
   /** Of the inputs from which the plan was worked out. */
   stamp: string;
-  plan: DayPlan;
+  plan: JsonText<DayPlan>;
 }
 
 export interface JournalDay {
@@ -49,7 +50,8 @@ export interface JournalHead {
 /** Reads across a journal's tables, each in one statement. An athlete with no profile is left out. */
 export interface JournalRepository {
   day(day: AthleteDay): Promise<JournalDay | undefined>;
-  savePlan(stored: StoredPlan): Promise<void>;
+  /** Not durable, so never part of a transaction. */
+  savePlans(plans: readonly (AthleteDay & StoredPlan)[]): Promise<void>;
   records(spans: readonly Span[]): Promise<JournalSpan<DayRecord>[]>;
   /** Latest first. */
   recordsOn(athleteId: string, dates: readonly string[]): Promise<DayRecord[]>;

@@ -1,14 +1,17 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { join, parse } from 'node:path';
 import { startLoopbackSmtp } from '../../../dev/server/loopbackSmtp';
 import { createMailbox } from '../../../dev/server/mailbox';
 import { systemClock } from '../clock';
 import { eventually } from './eventually';
 import { createScratchDatabase } from './scratchDatabase';
 
-/** Runs the server's entry points as real processes, on loopback and a scratch database. */
+const SERVER_FOLDER = join(__dirname, '../..');
+
+/** Builds the server's entry points and runs them as real processes, on loopback and a scratch database. */
 export async function openDeployment() {
+  execFileSync(process.execPath, [join(SERVER_FOLDER, 'esbuild.config.js')]);
   const database = await createScratchDatabase();
   const smtp = await startLoopbackSmtp(createMailbox(systemClock));
   const programs = [];
@@ -25,7 +28,7 @@ export async function openDeployment() {
     };
     const child = spawn(
       process.execPath,
-      ['--import', 'tsx', join(__dirname, '..', entry), ...args],
+      ['--enable-source-maps', join(SERVER_FOLDER, 'build', `${parse(entry).name}.js`), ...args],
       { env },
     );
     const program = {

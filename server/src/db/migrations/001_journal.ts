@@ -42,6 +42,7 @@ export const journal: Migration = {
         unique (athlete_id, supervisor_id)
       );
       create index on links (supervisor_id);
+      create index on links (athlete_id) where kind = 'parent' and status = 'active';
 
       create table teams (
         id text primary key,
@@ -91,13 +92,14 @@ export const journal: Migration = {
       create index on athlete_days (athlete_id, date) where wake_time is not null;
       create index on athlete_days (assigned_by) where assigned_by is not null;
 
+      -- Uncompressed: compressing a plan takes longer than working it out.
       create table day_plans (
         athlete_id text references athletes on delete cascade,
         date date,
         stamp text not null,
         plan json not null,
         primary key (athlete_id, date)
-      );
+      ) with (toast_tuple_target = 8160);
 
       create table workouts (
         athlete_id text references athletes on delete cascade,
@@ -114,30 +116,35 @@ export const journal: Migration = {
         deleted boolean not null default false,
         primary key (athlete_id, id)
       );
-      create index on workouts (athlete_id, date) where not deleted;
+      create index on workouts (athlete_id, date)
+        include (duration_min, game, id, start_time, type, intensity) where not deleted;
       create index on workouts (team_id) where team_id is not null;
       create index on workouts (created_by);
 
       -- A deleted log keeps its key, so that a replay can't bring it back, and nothing else.
+      -- Grams are in tenths, which add up exactly. The widest types come first, to need no padding.
       create table logs (
+        logged_at timestamptz,
+        amount double precision,
+        date date,
+        kcal integer,
+        carb_tenths integer,
+        protein_tenths integer,
+        fat_tenths integer,
+        water_ml integer,
         athlete_id text references athletes on delete cascade,
         kind text check (kind in ('food', 'drink')),
         id text,
-        date date,
         slot_key text,
-        kcal integer,
-        carb_g double precision,
-        protein_g double precision,
-        fat_g double precision,
-        water_ml integer,
-        logged_at timestamptz,
+        item_id text,
+        own boolean,
         logged_by text references users on delete set null,
-        entry json,
+        snapshot json,
         primary key (athlete_id, kind, id),
-        check ((entry is null) = (date is null))
+        check ((snapshot is null) = (date is null))
       );
       create index on logs (athlete_id, date)
-        include (slot_key, kcal, carb_g, protein_g, fat_g, water_ml);
+        include (kcal, carb_tenths, protein_tenths, fat_tenths, water_ml, slot_key);
       create index on logs (athlete_id, logged_at) where logged_at is not null;
       create index on logs (logged_by) where logged_by is not null;
 

@@ -78,6 +78,32 @@ describeStores('journals', store => {
     expect(await store.logs.countIn([{ athleteId, from: TODAY, to: TODAY }])).toBe(1);
   });
 
+  test('a log reads back exactly as it was written', async () => {
+    const quickAdd = newFoodLog(
+      {
+        id: 'q',
+        date: YESTERDAY,
+        loggedAt: '2027-06-08T23:59:59.007-04:00',
+        slot: 'recovery',
+        slotKey: 'recovery:w',
+        mealId: null,
+        servings: 4 / 3,
+        serving: { ...SERVING, name: 'Açaí "bowl"', waterMl: 210 },
+      },
+      () => undefined,
+      by(athleteId),
+    );
+    await store.logs.add('food', quickAdd, 9);
+    expect(await store.logs.find('food', athleteId, 'q')).toEqual(quickAdd);
+  });
+
+  test('a batch of plans may repeat a day or name an athlete who is gone', async () => {
+    const stored = { athleteId, date: TODAY, stamp: 'new', plan: '{"kcal":2}' };
+    await store.journals.savePlans([{ ...stored, stamp: 'old', plan: '{"kcal":1}' }]);
+    await store.journals.savePlans([stored, { ...stored, athleteId: 'nobody' }, stored]);
+    expect(stored).toMatchObject((await store.journals.day(stored)).stored);
+  });
+
   test('each write touches just what it changes', async () => {
     const day = { athleteId, date: TODAY };
     const steps = [

@@ -1,0 +1,21 @@
+/**
+ * Writes one batch at a time, so that load only makes the batches larger. Each call settles as
+ * the batch with its item does.
+ */
+export function inBatches<Item>(write: (items: Item[]) => Promise<void>) {
+  let waiting: Item[] = [];
+  let latest = Promise.resolve();
+
+  function writeWaiting() {
+    const batch = waiting;
+    waiting = [];
+    return write(batch);
+  }
+
+  return (item: Item): Promise<void> => {
+    if (waiting.push(item) === 1) {
+      latest = latest.then(writeWaiting, writeWaiting);
+    }
+    return latest;
+  };
+}
