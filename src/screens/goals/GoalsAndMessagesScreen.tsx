@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/TabHeader';
 import type { TabProps } from '../../navigation/params';
 import { useUnreadCount } from '../../state/useInbox';
 import { InboxSection } from '../messages/InboxSection';
+import { NotificationsPrompt } from '../messages/NotificationsPrompt';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { OwnGoalsSection } from './OwnGoalsSection';
 
@@ -41,6 +42,7 @@ export function GoalsAndMessagesScreen({ navigation, route }: TabProps<'GoalsAnd
         onChange={segment => navigation.setParams({ segment })}
       />
       <OfflineBanner />
+      {shown === 'messages' && <NotificationsPrompt />}
       {shown === 'goals' ? (
         <OwnGoalsSection
           empty={
