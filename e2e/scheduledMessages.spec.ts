@@ -36,6 +36,7 @@ test("a scheduled message fires once with the phone offline, and a canceled one 
   await checkScreen(staff.page, 'compose-later');
   await staff.tap('Schedule');
   await expect(staff.text('Scheduled: Today, 08:15')).toBeVisible();
+  await expect(staff.control('button', /To Maya/)).toHaveText([/^Pool/, /^Time to/, /^Welcome/]);
   await checkScreen(staff.page, 'sent');
 
   const phone = await openPhone(maya, { notifications: 'granted' });
@@ -84,4 +85,14 @@ test('an open phone shows it once too, and an unlink drops what is still to come
   await expect(staff.text(/^None of its athletes/)).toBeVisible();
   await checkScreen(staff.page, 'not-sent');
   expect(await phone.notification(/Soon|Later/).count()).toBe(0);
+
+  const parent = await api.account('parent');
+  await api.link(parent, maya);
+  const parents = await openPhone(parent);
+  await parents.tap(/^Messages/, 'tab');
+  await expect(parents.page.getByTestId('message')).toHaveText([
+    /Later.*Canceled/,
+    /Soon.*Okafor$/,
+  ]);
+  await checkScreen(parents.page, 'copies-canceled');
 });

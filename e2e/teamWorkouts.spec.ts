@@ -14,11 +14,13 @@ test('check 7: a team workout reaches all three schedules, and their plans recom
   const members = await athletesNamed(api, ['Maya Okafor', 'Leo Brandt', 'Ana Silva']);
   await api.team(dietitian, 'Sharks', members);
   await api.team(dietitian, 'Varsity Cross Country');
-  const [phone, mayas] = await Promise.all([
-    openPhone(dietitian, { twelveHour: true }),
-    openPhone(members[0]),
-  ]);
-  await expectGlasses(mayas, 0, 8);
+  const phone = await openPhone(dietitian, { twelveHour: true });
+  const theirPhones = [];
+  for (const member of members) {
+    const theirs = await openPhone(member);
+    await expectGlasses(theirs, 0, 8);
+    theirPhones.push(theirs);
+  }
 
   await openTeam(phone, 'Sharks');
   await phone.tap('Add workout');
@@ -27,9 +29,11 @@ test('check 7: a team workout reaches all three schedules, and their plans recom
   await phone.tap('Save');
   await expect(phone.control('button', /^Sprint sets/)).toBeVisible();
 
-  await expectGlasses(mayas, 0, 11);
-  await mayas.tap('Schedule', 'tab');
-  await expect(mayas.text('Sprint sets')).toBeVisible();
+  for (const theirs of theirPhones) {
+    await expectGlasses(theirs, 0, 11);
+    await theirs.tap('Schedule', 'tab');
+    await expect(theirs.text('Sprint sets')).toBeVisible();
+  }
   for (const member of members) {
     const schedule = scheduleOf(api, member);
     expect(await schedule.starts()).toEqual([`${TODAY} 16:00`]);
