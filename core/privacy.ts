@@ -6,7 +6,7 @@ import type { Role } from './schemas/user';
 
 const SEEN_BY_ADULTS = [
   'See the profile, with age, height, weight, allergies and diet.',
-  'See the plan, workouts and goals, and each meal and drink as it is logged.',
+  'See the plan, workouts and goals, and see or export each logged meal and drink.',
 ];
 const STAFF_CAN = 'Add workouts, set goals and send notifications.';
 

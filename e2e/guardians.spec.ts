@@ -118,6 +118,13 @@ test('a guardian brings in a second parent, a dietitian and a team', async ({ ap
   await phone.tap('Close');
 
   await phone.tap('Invite another parent');
+  const stray = { body: { code: await shownCode(phone) } };
+  await phone.tap('Close');
+  await phone.tap(/^Cancel unused codes/);
+  await expect(phone.text('The old codes no longer work')).toBeVisible();
+  expect((await api.send(await api.account('parent'), acceptCode, stray)).statusCode).toBe(404);
+
+  await phone.tap('Invite another parent');
   const code = await shownCode(phone);
   await checkScreen(phone.page, 'child-invite');
   const second = await openPhone(await api.account('parent', 'Tom Marsh'));

@@ -57,17 +57,27 @@ test("an athlete enters a coach's code, sees what it shares, and later unlinks",
   await expect(journalOf(api, dana, maya.id).day()).rejects.toMatchObject({ code: 'no_link' });
 });
 
-test("a parent enters a teenager's code, and later unlinks", async ({ api, openPhone }) => {
+test('a teenager cancels a code, and a parent enters her next one and later unlinks', async ({
+  api,
+  openPhone,
+}) => {
   const phone = await openPhone(await api.athlete());
   const parent = await openPhone(await api.account('parent', 'Ngozi Okafor'));
   await openLinks(phone);
   const first = await shownCode(phone);
   await phone.tap('New code');
+  await checkScreen(phone.page, 'links-new-code');
+  await phone.tap(/^For one more person/);
   await expect(codeCard(phone)).not.toHaveText(first);
+  await phone.tap('New code');
+  await phone.tap(/^Cancel my old codes/);
+  await expect(phone.text('The old codes no longer work')).toBeVisible();
 
   await expect(codeCard(parent)).toBeVisible();
   await checkScreen(parent.page, 'links-empty-family');
-  await enterCode(parent, await shownCode(phone));
+  await enterCode(parent, first);
+  await expect(parent.text(NO_SUCH_CODE)).toBeVisible();
+  await typeCode(parent, await shownCode(phone));
   await expect(parent.text('You will be able to')).toBeVisible();
   await parent.tap('Accept and link');
   await expect(rosterRow(parent, 'Maya Okafor')).toBeVisible();

@@ -26,6 +26,13 @@ export const currentInvite = defineRoute({
   reply: inviteSchema,
 });
 
+export const withdrawInvites = defineRoute({
+  method: 'DELETE',
+  path: createInvite.path,
+  summary: "Cancel one's unused personal codes",
+  action: 'useOwnAccount',
+});
+
 export const createChildInvite = defineRoute({
   method: 'POST',
   path: '/v1/athletes/:id/invites',
@@ -34,6 +41,13 @@ export const createChildInvite = defineRoute({
   body: childInviteSchema,
   reply: inviteSchema,
   creates: true,
+});
+
+export const withdrawChildInvites = defineRoute({
+  method: 'DELETE',
+  path: createChildInvite.path,
+  summary: "Cancel every unused code that leads to a guardian's child, whoever made it",
+  action: 'actAsGuardian',
 });
 
 export const previewCode = defineRoute({

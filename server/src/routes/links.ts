@@ -10,12 +10,21 @@ import {
   listLinks,
   previewCode,
   unlink,
+  withdrawChildInvites,
+  withdrawInvites,
 } from '@topoff/core/api/links';
 import { clientAddress } from '../http/clientAddress';
 import type { Api } from '../http/mount';
 import { acceptOffer } from '../services/links/accept';
 import { approveRequest, endLink } from '../services/links/answers';
-import { currentPersonalCode, invite, invitePersonally, lookUpCode } from '../services/links/codes';
+import {
+  currentPersonalCode,
+  invite,
+  invitePersonally,
+  lookUpCode,
+  withdrawChildCodes,
+  withdrawPersonalCodes,
+} from '../services/links/codes';
 import { accessTo, ownAccess } from '../services/links/listAccess';
 import { previewOffer } from '../services/links/offers';
 import { leave } from '../services/teams/membership';
@@ -23,9 +32,11 @@ import { leave } from '../services/teams/membership';
 export function linkRoutes({ mount, context }: Api): void {
   mount(createInvite, ({ actor }) => invitePersonally(context, actor));
   mount(currentInvite, ({ actor }) => currentPersonalCode(context, actor));
+  mount(withdrawInvites, ({ actor }) => withdrawPersonalCodes(context, actor));
   mount(createChildInvite, ({ actor, params, body }) =>
     invite(context, actor, `guardian_to_${body.invitee}`, { athleteId: params.id }),
   );
+  mount(withdrawChildInvites, ({ params }) => withdrawChildCodes(context, params.id));
   mount(previewCode, async ({ actor, body, request }) => {
     const record = await lookUpCode(context, actor, body.code, clientAddress(request));
     return previewOffer(context, actor, record);

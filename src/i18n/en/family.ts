@@ -38,6 +38,7 @@ export const family = {
     enter: "Enter a coach's or team's code",
     code: 'Invite code',
     invitation: 'Follow {{name}} on Topoff.',
+    withdraw: { title: 'Cancel unused codes', hint: 'If one went to the wrong person' },
     parent: {
       title: 'Invite another parent',
       message: 'They create a parent account and enter it.',

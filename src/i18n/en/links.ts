@@ -8,7 +8,10 @@ export const links = {
     expired: 'This code has expired',
     share: 'Share code',
     renew: 'New code',
-    renewed: 'Codes you already shared still work',
+    another: { title: 'For one more person', hint: 'Codes you already shared keep working' },
+    replace: { title: 'Cancel my old codes', hint: 'If one went to the wrong person' },
+    alreadyUsed: 'Anyone who already used a code stays linked until you unlink them.',
+    withdrawn: 'The old codes no longer work',
     shareTitle: 'Topoff code',
     invitation: 'Link with {{name}} on Topoff.',
     shareText:

@@ -1,7 +1,8 @@
-import { createChildInvite } from '@topoff/core/api/links';
+import { createChildInvite, withdrawChildInvites } from '@topoff/core/api/links';
 import type { Invite } from '@topoff/core/schemas/link';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldX from 'lucide-react-native/icons/shield-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roleIcons } from '../../components/icons/roleIcons';
@@ -10,6 +11,7 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
+import { useToast } from '../../components/useToast';
 import { useApi } from '../../state/useApi';
 import { EnterCodeSheet } from '../links/EnterCodeSheet';
 import { InviteSection } from '../links/InviteSection';
@@ -19,6 +21,7 @@ type Invitee = 'parent' | 'staff';
 export function InviteOthersSection({ child }: { child: Athlete }) {
   const { t } = useTranslation();
   const api = useApi();
+  const toast = useToast();
   const [entering, setEntering] = useState(false);
   const { subject: made, ...sheet } = useSheet<{ invitee: Invitee; invite: Invite }>();
   const { userId: id, displayName: name } = child;
@@ -26,6 +29,11 @@ export function InviteOthersSection({ child }: { child: Athlete }) {
   async function makeCode(invitee: Invitee) {
     const invite = await api(createChildInvite, { params: { id }, body: { invitee } });
     sheet.open({ invitee, invite });
+  }
+
+  async function withdrawCodes() {
+    await api(withdrawChildInvites, { params: { id } });
+    toast.show(t('links.code.withdrawn'));
   }
 
   return (
@@ -45,6 +53,13 @@ export function InviteOthersSection({ child }: { child: Athlete }) {
           {...roleIcons.parent}
           title={t('family.invite.parent.title')}
           onPress={() => makeCode('parent')}
+        />
+        <SettingsRow
+          icon={ShieldX}
+          color="warning"
+          title={t('family.invite.withdraw.title')}
+          subtitle={t('family.invite.withdraw.hint')}
+          onPress={withdrawCodes}
         />
       </RowGroup>
       <EnterCodeSheet visible={entering} childId={id} onClose={() => setEntering(false)} />

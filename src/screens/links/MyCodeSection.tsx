@@ -1,7 +1,9 @@
-import { createInvite, currentInvite } from '@topoff/core/api/links';
+import { createInvite, currentInvite, withdrawInvites } from '@topoff/core/api/links';
 import { CONSENT_AGE } from '@topoff/core/schemas/profile';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { NewCodeSheet } from '../../components/links/NewCodeSheet';
 import { Loading } from '../../components/Loading';
 import { useToast } from '../../components/useToast';
 import { errorText } from '../../i18n/errorText';
@@ -25,21 +27,37 @@ export function MyCodeSection() {
   const audience = useNeedsConsent(user.id) ? 'child' : AUDIENCES[user.role];
   const { data: invite, error, refetch } = useApiQuery(currentInvite);
   const making = useApiMutation(createInvite);
+  const withdrawal = useApiMutation(withdrawInvites);
+  const [choosing, setChoosing] = useState(false);
 
-  async function renew() {
+  async function makeAnother() {
     await making.run();
-    toast.show(t('links.code.renewed'));
+    setChoosing(false);
+  }
+
+  async function replace() {
+    await withdrawal.run();
+    setChoosing(false);
+    toast.show(t('links.code.withdrawn'));
   }
 
   if (invite) {
     return (
-      <InviteSection
-        invite={invite}
-        label={t('links.code.mine')}
-        message={t(`links.code.audience.${audience}`, { age: CONSENT_AGE })}
-        invitation={t('links.code.invitation', { name: user.displayName })}
-        onRenew={renew}
-      />
+      <>
+        <InviteSection
+          invite={invite}
+          label={t('links.code.mine')}
+          message={t(`links.code.audience.${audience}`, { age: CONSENT_AGE })}
+          invitation={t('links.code.invitation', { name: user.displayName })}
+          onRenew={() => setChoosing(true)}
+        />
+        <NewCodeSheet
+          visible={choosing}
+          onAnother={makeAnother}
+          onReplace={replace}
+          onClose={() => setChoosing(false)}
+        />
+      </>
     );
   }
   return error ? (

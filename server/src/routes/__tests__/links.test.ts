@@ -1,16 +1,19 @@
 import { getDay } from '@topoff/core/api/days';
 import {
+  createChildInvite,
   createInvite,
   currentInvite,
   listLinks,
   previewCode,
   unlink,
+  withdrawChildInvites,
+  withdrawInvites,
 } from '@topoff/core/api/links';
 import { getRoster } from '@topoff/core/api/roster';
 import { sync } from '@topoff/core/api/sync';
 import { MS_PER_DAY } from '../../clock';
 import { journalOf } from '../../test-utils/journal';
-import { accept, link, teamOf } from '../../test-utils/people';
+import { accept, family, link, teamOf } from '../../test-utils/people';
 import { TODAY } from '../../test-utils/stores';
 import { setUpTestApp } from '../../test-utils/testApp';
 
@@ -33,6 +36,26 @@ test.each([
   expect((await t.call(ana, listLinks)).items).toMatchObject([
     { supervisorName: adult.displayName, supervisorRole: role, canUnlink: true },
   ]);
+});
+
+test("withdrawn codes stop working, and nobody else's do", async () => {
+  const [ana, bo, coach] = [await t.athlete(), await t.athlete(), await t.signUp('coach')];
+  const { child, parent } = await family(t);
+  const params = { id: child.id };
+  const forChild = async invitee =>
+    (await t.call(parent, createChildInvite, { params, body: { invitee } })).code;
+  const withdrawn = await Promise.all([
+    ...[ana, ana, child].map(codeFrom),
+    ...['parent', 'staff'].map(forChild),
+  ]);
+  const kept = await codeFrom(bo);
+
+  await t.call(ana, withdrawInvites);
+  await t.call(parent, withdrawChildInvites, { params });
+  for (const code of withdrawn) {
+    await expect(accept(t, coach, code)).rejects.toMatchObject({ code: 'code_unknown' });
+  }
+  expect(await accept(t, coach, kept)).toMatchObject({ athleteId: bo.id });
 });
 
 test('the current code stays until it is used or nearly over', async () => {

@@ -13,6 +13,7 @@ import type { Context } from '../../context';
 import type { Repositories } from '../../store/store';
 import { noProfile } from '../access';
 import { limitGuesses, spendAttempt } from '../attempts';
+import { commit } from '../commit';
 import { readStanding } from './standings';
 
 type CodeHolders = Partial<Pick<CodeRecord, 'issuerId' | 'athleteId' | 'teamId'>>;
@@ -77,6 +78,23 @@ export async function currentPersonalCode(context: Context, actor: Actor): Promi
   return newest && newest.expiresAt > isoAfter(context.clock.now(), MS_PER_DAY)
     ? { code: newest.code, expiresAt: newest.expiresAt }
     : invite(context, actor, purpose, holders);
+}
+
+export async function withdrawPersonalCodes(context: Context, actor: Actor): Promise<void> {
+  const [purpose] = await personalTerms(context, actor);
+  await commit(context, async tx => {
+    await tx.codes.removeOf(purpose, 'issuerId', actor.id);
+    tx.accountsChanged([actor.id]);
+  });
+}
+
+export function withdrawChildCodes(context: Context, athleteId: string): Promise<void> {
+  return commit(context, async tx => {
+    for (const purpose of ['guardian_to_parent', 'guardian_to_staff', 'from_athlete'] as const) {
+      await tx.codes.removeOf(purpose, 'athleteId', athleteId);
+    }
+    tx.accountsChanged([athleteId]);
+  });
 }
 
 /** A wrong, used and expired code all get the same answer. */

@@ -109,6 +109,7 @@ DELETE /v1/athletes/:id/account                                    R  R  R  R  L
 GET    /v1/athletes/:id/account/export                    child    R  +  R  R  L  L  L  L  S
 GET    /v1/athletes/:id/account/export                             R  R  R  R  L  L  L  L  S
 POST   /v1/athletes/:id/invites                           child    R  +  R  R  L  L  L  L  S
+DELETE /v1/athletes/:id/invites                           child    R  +  R  R  L  L  L  L  S
 GET    /v1/athletes/:id/links                                      +  R  R  R  L  L  L  L  S
 GET    /v1/athletes/:id/links                             child    +  +  R  R  L  L  L  L  S
 DELETE /v1/athletes/:id/teams/:teamId                              +  R  R  R  L  L  L  L  S
@@ -117,6 +118,7 @@ DELETE /v1/athletes/:id/teams/:teamId                     child    +  +  R  R  L
 GET    /v1/links                                                   +  +  +  +  +  +  +  +  S
 POST   /v1/links/invites                                           +  +  +  +  +  +  +  +  S
 POST   /v1/links/invites                                  locked   G  +  +  +  +  +  +  +  S
+DELETE /v1/links/invites                                           +  +  +  +  +  +  +  +  S
 PUT    /v1/links/invites/current                                   +  +  +  +  +  +  +  +  S
 POST   /v1/links/preview                                           +  +  +  +  +  +  +  +  S
 POST   /v1/links/accept                                            +  +  +  +  +  +  +  +  S
