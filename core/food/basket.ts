@@ -11,12 +11,6 @@ const BASKET_DAYS = 14;
 const BASKETS = 4;
 const COST_OF_RAREST = 0.35;
 
-export interface Grocery {
-  place: number;
-  /** While it is out of the basket. */
-  cost: number;
-}
-
 const boughtFor = (catalog: Catalog, itemId: string) =>
   foodsIn(catalog, itemId).flatMap(({ food }) =>
     food.aisle === 'staples' ? [] : shopNameOf(food),
@@ -30,14 +24,15 @@ const recipeCounts = oncePer((catalog: Catalog) => {
   return counts;
 });
 
-export const groceriesOf = (catalog: Catalog, itemId: string): Grocery[] =>
-  boughtFor(catalog, itemId).map(name => ({
+/** The cost of having to buy an item's foods, under each of the baskets. */
+export function costByBasket(catalog: Catalog, itemId: string): number[] {
+  const foods = boughtFor(catalog, itemId).map(name => ({
     place: placeOnWheel(name),
     cost: COST_OF_RAREST / Math.sqrt(recipeCounts(catalog).get(name) ?? 1),
   }));
-
-/** The cost on this date of having to buy these foods. */
-export function basketCost(date: string): (groceries: readonly Grocery[]) => number {
-  const turn = Math.floor(dayNumberOf(date) / BASKET_DAYS);
-  return groceries => sumBy(groceries, ({ place, cost }) => ((turn + place) % BASKETS ? cost : 0));
+  return Array.from({ length: BASKETS }, (_, basket) =>
+    sumBy(foods, ({ place, cost }) => ((basket + place) % BASKETS === 0 ? 0 : cost)),
+  );
 }
+
+export const basketOn = (date: string) => Math.floor(dayNumberOf(date) / BASKET_DAYS) % BASKETS;

@@ -1,7 +1,7 @@
 import { oncePer } from '../oncePer';
 import { SLOTS, type Catalog, type CatalogItem, type Content, type Slot } from '../schemas/catalog';
 import { headWordOf } from '../search/words';
-import { groceriesOf, type Grocery } from './basket';
+import { costByBasket } from './basket';
 import { foodsIn } from './catalogItems';
 import { isSavory, roleOf, rolesBeside, type Role } from './pairing';
 import { placeOnWheel } from './rotation';
@@ -10,7 +10,7 @@ export interface Choice {
   item: CatalogItem;
   place: number;
   packable: boolean;
-  groceries: Grocery[];
+  costByBasket: number[];
   /** What its substitutes stand in for, as soy milk does for milk. */
   replaces: Content[];
 }
@@ -43,7 +43,7 @@ function choiceOf(item: CatalogItem, catalog: Catalog): Choice {
     item,
     place: placeOnWheel(item.id),
     packable: item.tags.includes('packable'),
-    groceries: groceriesOf(catalog, item.id),
+    costByBasket: costByBasket(catalog, item.id),
     replaces: SUBSTITUTES.flatMap(([tag, replaced]) => (tags.includes(tag) ? replaced : [])),
   };
 }

@@ -43,24 +43,27 @@ export const hasRestrictions = ({ allergens, diets }: Restrictions) =>
 export const labelsOf = (contains: readonly Label[] | null): readonly Label[] =>
   contains ?? ['unknown'];
 
+const hasAny = (labels: readonly Label[], contents: readonly Content[]) =>
+  contents.some(content => labels.includes(content));
+
 /** Why someone can't have a food, allergies first. Empty when they can. */
 export function conflictsOf(
   contains: readonly Label[] | null,
   { allergens, diets }: Restrictions,
 ): Conflict[] {
-  const held = (label: Label) => labelsOf(contains).includes(label);
+  const labels = labelsOf(contains);
   const conflicts: Conflict[] = [];
   for (const allergen of allergens) {
-    if (sourcesOf(allergen).some(held)) {
+    if (hasAny(labels, sourcesOf(allergen))) {
       conflicts.push({ kind: 'allergen', allergen });
     }
   }
   for (const diet of diets) {
-    if (NOT_IN_DIET[diet].some(held)) {
+    if (hasAny(labels, NOT_IN_DIET[diet])) {
       conflicts.push({ kind: 'diet', diet });
     }
   }
-  if (held('unknown') && hasRestrictions({ allergens, diets })) {
+  if (labels.includes('unknown') && hasRestrictions({ allergens, diets })) {
     conflicts.push({ kind: 'unknown' });
   }
   return conflicts;

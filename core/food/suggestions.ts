@@ -1,7 +1,7 @@
 import { ageOn } from '../dates';
 import type { Nutrients } from '../nutrients';
 import type { Catalog } from '../schemas/catalog';
-import { basketCost } from './basket';
+import { basketOn } from './basket';
 import { choicesIn, type Choice, type MealChoice, type SideChoice } from './choices';
 import { aimFor, makeUp, shareEaten, type Aim } from './fit';
 import { occasionsOf, type Occasion, type PlannedDay } from './occasions';
@@ -79,8 +79,9 @@ function aimMakingUp(occasion: Occasion, age: number, owed: Nutrients): Aim {
 export function suggestDay(catalog: Catalog, eater: Eater, day: PlannedDay): Suggestion[] {
   const safe = safeFor(eater, day.plan.date);
   const age = ageOn(eater.birthDate, day.plan.date);
-  const offBasket = basketCost(day.plan.date);
-  const toBuy = (choice: Choice) => offBasket(choice.groceries) + substituteCost(choice, eater);
+  const basket = basketOn(day.plan.date);
+  const needless = substituteCost(eater);
+  const toBuy = (choice: Choice) => (choice.costByBasket[basket] ?? 0) + needless(choice);
   const owed = { kcal: 0, carbG: 0, proteinG: 0, fatG: 0 };
   const plates: Plate[] = [];
 

@@ -1,3 +1,4 @@
+import { CONTENTS, type Content } from '../schemas/catalog';
 import { ADULT_AGE } from '../schemas/profile';
 import type { Choice, MealChoice, SideChoice } from './choices';
 import { TEEN_AGE } from './fit';
@@ -30,8 +31,12 @@ export const unsuitedCost = (meal: MealChoice, { away, target }: Occasion, age: 
   (meal.kidFriendly ? 0 : grownUpCost(age));
 
 /** Nobody wants to buy soy milk as well for an athlete who drinks milk. */
-export const substituteCost = ({ replaces }: Choice, eater: Restrictions) =>
-  replaces.length > 0 && conflictsOf(replaces, eater).length === 0 ? COST.needlessSubstitute : 0;
+export function substituteCost(eater: Restrictions): (choice: Choice) => number {
+  const ruledOut = CONTENTS.filter(content => conflictsOf([content], eater).length > 0);
+  const needed = (content: Content) => ruledOut.includes(content);
+  return ({ replaces }) =>
+    replaces.length === 0 || replaces.some(needed) ? 0 : COST.needlessSubstitute;
+}
 
 /** Many schools and children's teams ask for no nuts. */
 const travels = (side: SideChoice, age: number) =>
