@@ -18,7 +18,11 @@ const node = {
 };
 
 module.exports = {
-  projects: [node, '<rootDir>/src/test-utils/jest.config.js'],
+  projects: [
+    node,
+    '<rootDir>/src/test-utils/jest.config.js',
+    '<rootDir>/src/test-utils/native/{android,ios}.config.js',
+  ],
   testTimeout: 60_000,
   collectCoverageFrom: ['{core,server/src,src}/**/*.{ts,tsx}', '!**/{__tests__,test-utils}/**'],
   coverageReporters: ['json'],

@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import type { PickerProps } from '../services/adapters/ui';
 import { clock } from './clock';
+import { crashReporter } from './crashReporter';
 
 /** Times are picked on a day when no clocks changed, so that every minute exists. */
 const PLAIN_DAY = '2025-01-15';
@@ -54,13 +55,17 @@ function AndroidDialog(props: PickerProps) {
       startOnYearSelection: spansManyYears(props),
       onValueChange: (_event, picked) => finish(picked),
       onDismiss: () => finish(),
+      onError(error) {
+        crashReporter.report(error);
+        finish();
+      },
     }),
   );
 
   useEffect(() => {
     open();
     return () => {
-      void DateTimePickerAndroid.dismiss(mode);
+      DateTimePickerAndroid.dismiss(mode).catch(crashReporter.report);
     };
   }, [mode]);
 
