@@ -125,6 +125,12 @@ test('a parent reads copies of what staff send, and writes to both children for 
   await phone.tap('Show older messages');
   await expect(phone.text('Practice 1')).toBeVisible();
   await expect(phone.control('tab', 'Messages')).toBeVisible();
+
+  const staff = await openPhone(coach);
+  await staff.tap('Messages', 'tab');
+  await staff.tap('Show older messages');
+  await expect(staff.text(/^Practice \d+$/)).toHaveCount(51);
+  await expect(staff.text('Sent')).toHaveCount(1);
 });
 
 test('writing to several needs the team features, and a team gets one message', async ({

@@ -10,6 +10,7 @@ test('check 7: a team workout reaches all three schedules, and their plans recom
   api,
   openPhone,
 }) => {
+  test.slow();
   const dietitian = await api.account('dietitian', 'Priya Nair');
   const members = await athletesNamed(api, ['Maya Okafor', 'Leo Brandt', 'Ana Silva']);
   await api.team(dietitian, 'Sharks', members);

@@ -135,7 +135,7 @@ export const messages = {
     action: 'Cancel message',
     title: 'Cancel this message?',
     message:
-      "It won't reach anyone's inbox. A phone that already has it may still show the notification, unless Topoff is opened online before then.",
+      "It won't reach any athlete's inbox. A phone that already has it may still show the notification, unless Topoff is opened online before then.",
     parentsSee: 'Parents of athletes under 18 still get a copy, marked as canceled.',
     keep: 'Keep it',
     done: 'Message canceled',
