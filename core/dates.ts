@@ -7,6 +7,8 @@ import { getISODay } from 'date-fns/getISODay';
 
 export const MINUTES_PER_DAY = 1440;
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 /** Closes a range that has no end. */
 export const END_OF_TIME = '9999-12-31';
 /** Monday to Sunday. */
@@ -32,6 +34,9 @@ export const shiftDate = (date: string, days: number) => fromJsDate(addDays(toJs
 
 export const daysBetween = (from: string, to: string) =>
   differenceInCalendarDays(toJsDate(to), toJsDate(from));
+
+export const earlierOf = (a: string, b: string) => (a < b ? a : b);
+export const laterOf = (a: string, b: string) => (a > b ? a : b);
 
 const SHORTEST_MONTH_DAYS = 28;
 

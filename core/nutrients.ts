@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundTo } from './numbers';
 
 export const nutrientsSchema = z.object({
   kcal: z.number(),
@@ -19,7 +20,7 @@ export const portionSchema = z.object({
 });
 export type Portion = z.infer<typeof portionSchema>;
 
-const toTenth = (grams: number) => Math.round(grams * 10) / 10;
+const toTenth = (grams: number) => roundTo(grams, 1);
 
 /** Energy comes out whole and grams to a tenth, so that every total agrees with its parts. */
 export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {

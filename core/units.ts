@@ -1,3 +1,5 @@
+import { roundTo } from './numbers';
+
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type Units = (typeof UNIT_SYSTEMS)[number];
 
@@ -10,10 +12,10 @@ const CM_PER_INCH = 2.54;
 export const flOzToMl = (flOz: number) => Math.round(flOz * ML_PER_FL_OZ);
 export const mlToFlOz = (ml: number) => ml / ML_PER_FL_OZ;
 
-// Kept to the gram and the tenth of a millimetre, so that a typed value always reads back the same.
-export const lbToKg = (lb: number) => Math.round(lb * KG_PER_LB * 1000) / 1000;
+// Kept to the gram and the tenth of a millimeter, so that a typed value always reads back the same.
+export const lbToKg = (lb: number) => roundTo(lb * KG_PER_LB, 3);
 export const kgToLb = (kg: number) => kg / KG_PER_LB;
-export const inchesToCm = (inches: number) => Math.round(inches * CM_PER_INCH * 100) / 100;
+export const inchesToCm = (inches: number) => roundTo(inches * CM_PER_INCH, 2);
 export const cmToInches = (cm: number) => cm / CM_PER_INCH;
 
 const US_ZONES =

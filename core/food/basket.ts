@@ -1,5 +1,5 @@
+import { sumBy } from '../numbers';
 import { oncePer } from '../oncePer';
-import { sumBy } from '../plan/rounding';
 import type { Catalog } from '../schemas/catalog';
 import { foodsIn, shopNameOf } from './catalogItems';
 import { dayNumberOf, placeOnWheel } from './rotation';

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers';
 import type { Nutrients } from '../nutrients';
 import { KCAL_PER_G } from '../plan/macros';
 import { MAIN_SLOTS } from '../schemas/profile';
@@ -54,7 +55,7 @@ export const shareEaten = ({ target, reason }: Occasion) =>
 
 /** How much of what earlier slots fell short by, or went over by, a slot of this size takes on. */
 export const makeUp = (owed: number, size: number) =>
-  Math.max(-MAX_MAKE_UP * size, Math.min(MAX_MAKE_UP * size, owed));
+  clamp(owed, -MAX_MAKE_UP * size, MAX_MAKE_UP * size);
 
 const excess = (value: number, limit: number) => (value > limit ? value - limit : 0);
 

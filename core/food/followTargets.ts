@@ -1,4 +1,4 @@
-import { sumBy } from '../plan/rounding';
+import { sumBy } from '../numbers';
 import { keyForAssigned } from '../plan/slotKeys';
 import type { Catalog } from '../schemas/catalog';
 import type { AssignedMeal, DayPlan } from '../schemas/day';

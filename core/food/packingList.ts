@@ -1,5 +1,5 @@
+import { sumBy } from '../numbers';
 import { drinkPlan } from '../plan/drinkPlan';
-import { sumBy } from '../plan/rounding';
 import type { Catalog, CatalogItem } from '../schemas/catalog';
 import { foodsOn } from './catalogItems';
 import type { MenuSlot } from './menu';

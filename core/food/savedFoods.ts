@@ -1,6 +1,6 @@
 import { servingOf } from '../journal/logs';
+import { roundTo, sumBy } from '../numbers';
 import { FOOD_GROUPS, nutrientsOf, waterIn, type Portion } from '../nutrients';
-import { sumBy } from '../plan/rounding';
 import { LABELS, type Catalog } from '../schemas/catalog';
 import type { Helping, SavedFood, Serving } from '../schemas/logs';
 import { itemsById } from './catalogItems';
@@ -19,7 +19,7 @@ function foodGroupsOf(parts: readonly Helping[]): Portion[] {
   return FOOD_GROUPS.flatMap(group => {
     const ofGroup = portions.filter(portion => portion.group === group);
     const amount = sumBy(ofGroup, portion => portion.amount);
-    return ofGroup[0] ? [{ ...ofGroup[0], amount: Math.round(amount * 100) / 100 }] : [];
+    return ofGroup[0] ? [{ ...ofGroup[0], amount: roundTo(amount, 2) }] : [];
   });
 }
 

@@ -1,6 +1,6 @@
+import { leastBy, sumBy } from '../numbers';
 import { oncePer } from '../oncePer';
 import { KCAL_PER_G } from '../plan/macros';
-import { sumBy } from '../plan/rounding';
 import { SLOTS, type Catalog, type CatalogItem, type Slot } from '../schemas/catalog';
 import type { AssignedMeal, DayPlan } from '../schemas/day';
 import { itemsById } from './catalogItems';
@@ -95,7 +95,7 @@ function scaledTo(kcal: number, parts: readonly Part[]): Part[] {
   if (total === 0) {
     return [...parts];
   }
-  const lead = parts.reduce((most, part) => (energyOf([part]) > energyOf([most]) ? part : most));
+  const lead = leastBy(parts, part => -energyOf([part]));
   const rounded = ({ item, servings }: Part) => ({
     item,
     servings: nearestServings(item.kind, (servings * kcal) / total),

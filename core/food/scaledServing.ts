@@ -1,6 +1,5 @@
-import { FRACTIONS, partsOf, type ServingPart } from './servingParts';
-
-const QUARTERS = ['', '¼', '½', '¾'];
+import { leastBy, wholeSteps } from '../numbers';
+import { FRACTIONS, partsOf, QUARTERS, type ServingPart } from './servingParts';
 
 const SAME_IN_PLURAL = /^(fl oz|oz|tbsp|tsp|g|ml|lb|falafel|idli|injera|pierogi)\b/i;
 const MEASURE = /^(cup|slice|piece|scoop|bowl|plate|glass|handful|bottle|can|bag|packet)(e?s)?\b/i;
@@ -39,20 +38,17 @@ function inHandyMeasure(part: Amount): Amount {
   );
 }
 
-const toStep = (step: number, exact: number) => Math.max(1, Math.round(exact / step)) * step;
-
 /** The nearest amount that a kitchen measures: the larger it is, the rounder. */
 function kitchenAmount({ amount, words }: Amount, inRecipe: boolean): number {
-  if (/^(g|ml)\b/.test(words)) return toStep(amount < 20 ? 1 : 5, amount);
-  if (/^tb?sp\b/.test(words)) return toStep(amount < 2 || amount === 2.5 ? 0.5 : 1, amount);
+  if (/^(g|ml)\b/.test(words)) return wholeSteps(amount, amount < 20 ? 1 : 5);
+  if (/^tb?sp\b/.test(words)) return wholeSteps(amount, amount < 2 || amount === 2.5 ? 0.5 : 1);
   if (inRecipe && !MEASURED_OUT.test(words)) {
-    return toStep(amount < 2 && HALVED.test(words) ? 0.5 : 1, amount);
+    return wholeSteps(amount, amount < 2 && HALVED.test(words) ? 0.5 : 1);
   }
   if (amount < 7 / 8) {
-    const miss = (value: number) => Math.abs(Math.log(value / amount));
-    return Object.values(FRACTIONS).reduce((a, b) => (miss(b) < miss(a) ? b : a));
+    return leastBy(Object.values(FRACTIONS), value => Math.abs(Math.log(value / amount)));
   }
-  return toStep(amount < 3 ? 0.25 : amount < 8 ? 0.5 : 1, amount);
+  return wholeSteps(amount, amount < 3 ? 0.25 : amount < 8 ? 0.5 : 1);
 }
 
 const numeralOf = (amount: number) =>

@@ -6,6 +6,7 @@ export const FRACTIONS: Record<string, number> = {
   '⅔': 2 / 3,
   '¾': 3 / 4,
 };
+export const QUARTERS = ['', '¼', '½', '¾'];
 
 /** An amount and its words, up to where the list goes on with another amount. */
 const PART = /(?=[\d⅛¼⅓½⅔¾])(\d*)([⅛¼⅓½⅔¾]?) ([^\d⅛¼⅓½⅔¾]+?)((?:, | and )(?=[\d⅛¼⅓½⅔¾])|$)/g;

@@ -1,3 +1,4 @@
+import { leastBy } from '../numbers';
 import type { CatalogItem } from '../schemas/catalog';
 
 export interface Step {
@@ -28,6 +29,4 @@ const KITCHEN_SERVINGS = {
 };
 
 export const nearestServings = (kind: CatalogItem['kind'], exact: number) =>
-  KITCHEN_SERVINGS[kind].reduce((best, servings) =>
-    Math.abs(servings - exact) < Math.abs(best - exact) ? servings : best,
-  );
+  leastBy(KITCHEN_SERVINGS[kind], servings => Math.abs(servings - exact));

@@ -1,4 +1,4 @@
-import { sumBy } from '../plan/rounding';
+import { sumBy } from '../numbers';
 import type { FoodAmount } from './catalogItems';
 import { partsOf } from './servingParts';
 

@@ -1,18 +1,10 @@
-import { ageOn, datesFromTo } from '../dates';
-import { roundUp, sumBy } from '../plan/rounding';
+import { ageOn, datesFromTo, earlierOf, laterOf } from '../dates';
+import { roundUp, sumBy } from '../numbers';
 import { glassesIn } from '../progress/intake';
 import type { DateRange, DaySummary } from '../schemas/day';
 import type { Goal, GoalMetric, GoalProgress } from '../schemas/goal';
 import { ADULT_AGE } from '../schemas/profile';
-import {
-  countedRange,
-  currentPeriod,
-  DAYS_IN,
-  earlierOf,
-  laterOf,
-  periodsIn,
-  type GoalDates,
-} from './periods';
+import { countedRange, currentPeriod, DAYS_IN, periodsIn, type GoalDates } from './periods';
 
 const VALUE_OF: Record<GoalMetric, (day: DaySummary) => number> = {
   water_glasses: day => glassesIn(day.waterMl),

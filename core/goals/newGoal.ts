@@ -1,7 +1,7 @@
 import { ageOn, datesFromTo, daysBetween, shiftDate } from '../dates';
 import { basisOn } from '../journal/bases';
+import { sumBy } from '../numbers';
 import { dayTargets } from '../plan/dayTargets';
-import { sumBy } from '../plan/rounding';
 import type { Effort } from '../plan/schedule';
 import { TOO_MUCH_WATER_FACTOR } from '../progress/overDrinking';
 import { invalidField } from '../refusal';

@@ -1,13 +1,10 @@
-import { datesFromTo, mondayOf, shiftDate } from '../dates';
+import { datesFromTo, earlierOf, laterOf, mondayOf, shiftDate } from '../dates';
 import type { DateRange } from '../schemas/day';
 import { MAX_GOAL_DAYS, type Goal, type GoalPeriod } from '../schemas/goal';
 
 export type GoalDates = Pick<Goal, 'period' | 'startDate' | 'endDate'>;
 
 export const DAYS_IN: Record<GoalPeriod, number> = { daily: 1, weekly: 7 };
-
-export const earlierOf = (a: string, b: string) => (a < b ? a : b);
-export const laterOf = (a: string, b: string) => (a > b ? a : b);
 
 /** The day or the week that holds a date. A week begins on Monday, and ends early if the goal does. */
 function periodAround({ period, endDate }: GoalDates, date: string): DateRange {

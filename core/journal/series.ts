@@ -1,4 +1,4 @@
-import { datesFromTo, daysBetween, shiftDate, weekdayOf, WEEKDAYS } from '../dates';
+import { datesFromTo, daysBetween, laterOf, shiftDate, weekdayOf, WEEKDAYS } from '../dates';
 import { invalidField } from '../refusal';
 import { MAX_SERIES_DAYS, type Occurrence, type Repeat } from '../schemas/workout';
 
@@ -31,7 +31,7 @@ export function repeatOf(target: Occurrence, others: readonly Occurrence[]): Rep
     ({ id, seriesId }) => seriesId === target.seriesId && id !== target.id,
   );
   const dates = [target, ...repeats].map(({ date }) => date);
-  const until = dates.reduce((a, b) => (b > a ? b : a));
+  const until = dates.reduce(laterOf);
   const lastWeek = shiftDate(until, -6);
   const held = dates.filter(date => date >= target.date || date >= lastWeek).map(weekdayOf);
   const timesOn = (weekday: number) => held.filter(day => day === weekday).length;

@@ -1,11 +1,9 @@
+import { MS_PER_DAY } from '../dates';
 import { forbidden, type Actor } from '../permissions';
 import { Refusal } from '../refusal';
 import type { Role } from '../schemas/user';
 import { isGuardian, isInCare } from './authority';
 import { isActive, isLocked, linkTo, type Standing, type TeamRecord } from './records';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 interface CodeRule {
   lifeMs: number;
@@ -20,22 +18,22 @@ const ATHLETE = { takers: ['athlete', 'parent'], meantFor: 'an athlete' } as con
 
 export const CODE_RULES = {
   from_athlete: {
-    lifeMs: 7 * DAY_MS,
+    lifeMs: 7 * MS_PER_DAY,
     takers: ['parent', 'coach', 'dietitian'],
     meantFor: 'a parent, coach or dietitian',
   },
-  from_parent: { lifeMs: 7 * DAY_MS, takers: ['athlete'], meantFor: 'an athlete' },
-  from_staff: { lifeMs: 7 * DAY_MS, ...ATHLETE },
-  consent: { lifeMs: 7 * DAY_MS, ...PARENT },
-  guardian_to_parent: { lifeMs: 2 * DAY_MS, ...PARENT },
-  guardian_to_staff: { lifeMs: 7 * DAY_MS, ...STAFF },
-  team: { lifeMs: 30 * DAY_MS, ...ATHLETE },
-  colleague: { lifeMs: 7 * DAY_MS, ...STAFF },
+  from_parent: { lifeMs: 7 * MS_PER_DAY, takers: ['athlete'], meantFor: 'an athlete' },
+  from_staff: { lifeMs: 7 * MS_PER_DAY, ...ATHLETE },
+  consent: { lifeMs: 7 * MS_PER_DAY, ...PARENT },
+  guardian_to_parent: { lifeMs: 2 * MS_PER_DAY, ...PARENT },
+  guardian_to_staff: { lifeMs: 7 * MS_PER_DAY, ...STAFF },
+  team: { lifeMs: 30 * MS_PER_DAY, ...ATHLETE },
+  colleague: { lifeMs: 7 * MS_PER_DAY, ...STAFF },
 } as const satisfies Record<string, CodeRule>;
 
 export type CodePurpose = keyof typeof CODE_RULES;
 
-export const daysOfLife = (purpose: CodePurpose) => CODE_RULES[purpose].lifeMs / DAY_MS;
+export const daysOfLife = (purpose: CodePurpose) => CODE_RULES[purpose].lifeMs / MS_PER_DAY;
 
 export interface CodeRecord {
   code: string;

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers';
 import type { FoodGroup, Nutrients } from '../nutrients';
 
 /** USDA's Healthy U.S.-Style Dietary Pattern: grains and protein foods in oz, the rest in cups. */
@@ -19,7 +20,7 @@ const CUPS_PER_OZ_OF_GRAINS = 0.5;
 
 /** Read between the pattern's columns, and scaled in proportion past its ends. */
 function patternAmount(group: FoodGroup, kcal: number): number {
-  const within = Math.min(Math.max(kcal, PATTERN_KCAL.first), PATTERN_KCAL.last);
+  const within = clamp(kcal, PATTERN_KCAL.first, PATTERN_KCAL.last);
   const column = (within - PATTERN_KCAL.first) / PATTERN_KCAL.step;
   const below = PATTERN[group][Math.floor(column)] ?? 0;
   const above = PATTERN[group][Math.ceil(column)] ?? 0;
@@ -34,7 +35,7 @@ export function dayPortions({ kcal, carbG }: Nutrients): Record<FoodGroup, numbe
   const fruit = patternAmount('fruit', kcal);
   const wantedG = carbG * CARBS_FROM_GROUPS - vegetables * CARB_G.vegetables - dairy * CARB_G.dairy;
   const givenG = grains * CARB_G.grains + fruit * CARB_G.fruit;
-  const scale = Math.min(Math.max(wantedG / givenG, CARB_SCALE.min), CARB_SCALE.max);
+  const scale = clamp(wantedG / givenG, CARB_SCALE.min, CARB_SCALE.max);
   return {
     grains: grains * scale * CUPS_PER_OZ_OF_GRAINS,
     protein: patternAmount('protein', kcal),

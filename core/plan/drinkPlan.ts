@@ -1,7 +1,7 @@
+import { clamp, leastBy, sumBy } from '../numbers';
 import type { DayPlan } from '../schemas/day';
 import { GLASS_ML } from '../units';
 import { drinkStops, type DrinkStop } from './drinkStops';
-import { sumBy } from './rounding';
 import { spansOf, type Effort, type PlannedWorkout } from './schedule';
 import { MAX_PLANNED_ML_PER_HOUR } from './sweatRate';
 
@@ -40,7 +40,7 @@ function hasRoomFor(ml: number, minute: number, stops: readonly DrinkStop[]): bo
   const roomMl = SAFE_ML_PER_HOUR - ml;
   const near = stops.filter(stop => stop.untilMinute > minute - 60 && stop.minute < minute + 60);
   const safeUpTo = (edge: number) => {
-    const end = Math.min(Math.max(edge, minute), minute + 59);
+    const end = clamp(edge, minute, minute + 59);
     return waterDueBy(near, end) - waterDueBy(near, end - 60) <= roomMl;
   };
   return (
@@ -66,7 +66,7 @@ function fillWorkouts(stops: readonly DrinkStop[], plan: DayPlan): number {
 /** Every stop gets a first pour, the weightiest first, before any gets a second. */
 function thirstiest(stops: readonly DrinkStop[], pourMl: number): DrinkStop {
   const fullness = (stop: DrinkStop) => (stop.waterMl + pourMl) / WEIGHT[stop.occasion];
-  return stops.reduce((a, b) => (fullness(b) < fullness(a) ? b : a));
+  return leastBy(stops, fullness);
 }
 
 /** Pours whole glasses where there are enough to go round. Returns what no hour has room for. */

@@ -1,4 +1,5 @@
 import { toMinute } from '../dates';
+import { nearestStep } from '../numbers';
 import type { DayPlan } from '../schemas/day';
 import type { Span } from './schedule';
 
@@ -45,7 +46,7 @@ function stopsBetween(from: number, to: number, maxGapMin: number): DrinkStop[] 
   const stops = [];
   for (let part = 1; part < parts; part++) {
     const minute = from + ((to - from) * part) / parts;
-    stops.push(stopAt('between', Math.round(minute / CLOCK_STEP_MIN) * CLOCK_STEP_MIN));
+    stops.push(stopAt('between', nearestStep(minute, CLOCK_STEP_MIN)));
   }
   return stops;
 }

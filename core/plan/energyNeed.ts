@@ -1,6 +1,6 @@
+import { sumBy } from '../numbers';
 import type { PlanFacts } from '../schemas/profile';
 import type { Intensity } from '../schemas/workout';
-import { sumBy } from './rounding';
 import type { Effort } from './schedule';
 
 const DAILY_LIVING_FACTOR = 1.4;

@@ -1,6 +1,6 @@
+import { roundHalfUp, roundUp, sumBy } from '../numbers';
 import type { Nutrients } from '../nutrients';
 import type { Adjustments } from '../schemas/profile';
-import { roundHalfUp, roundUp, sumBy } from './rounding';
 import type { Effort } from './schedule';
 
 /** Atwater's general factors. */

@@ -1,7 +1,7 @@
+import { roundHalfUp, roundUp, shareOut, sumBy } from '../numbers';
 import type { Nutrients } from '../nutrients';
 import type { MealSlot } from '../schemas/day';
 import { KCAL_PER_G } from './macros';
-import { roundHalfUp, roundUp, shareOut, sumBy } from './rounding';
 import { isMain } from './usualTimes';
 
 type Macros = Omit<Nutrients, 'kcal'>;

@@ -1,7 +1,7 @@
+import { roundHalfUp, shareOut } from '../numbers';
 import { FOOD_GROUPS, type FoodGroup, type Nutrients, type Portion } from '../nutrients';
 import type { MealSlot } from '../schemas/day';
 import { dayPortions } from './dayPortions';
-import { roundHalfUp, shareOut } from './rounding';
 
 export const unitOf = (group: FoodGroup): Portion['unit'] => (group === 'protein' ? 'oz' : 'cup');
 

@@ -1,4 +1,5 @@
 import { toMinute } from '../dates';
+import { leastBy } from '../numbers';
 import type { PlanFacts } from '../schemas/profile';
 import { CLEARANCE_MIN, withRemainingMeals } from './remainingMeals';
 import { spansOf, wakeTimeOn, type DaySchedule, type Span } from './schedule';
@@ -24,9 +25,7 @@ function fueledFor({ workout, start }: Span, meals: TimedMeal[], wake: number): 
   }
   const early = isShortGap(wake, start);
   const mainAt = start - MAIN_BEFORE_MIN;
-  const nearestMain = meals
-    .filter(isMain)
-    .reduce((a, b) => (Math.abs(b.minute - mainAt) < Math.abs(a.minute - mainAt) ? b : a));
+  const nearestMain = leastBy(meals.filter(isMain), meal => Math.abs(meal.minute - mainAt));
   const movedTo = clearOfPins(nearestMain, mainAt, meals, wake);
   const crowds = (meal: TimedMeal) =>
     meal !== nearestMain && isMain(meal) && Math.abs(meal.minute - movedTo) < CLEARANCE_MIN;

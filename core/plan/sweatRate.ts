@@ -1,6 +1,6 @@
+import { roundHalfUp } from '../numbers';
 import { invalidField } from '../refusal';
 import type { SweatTest } from '../schemas/sweatTest';
-import { roundHalfUp } from './rounding';
 
 const DEFAULT_ML_PER_HOUR = 600;
 export const MAX_PLANNED_ML_PER_HOUR = 1000;

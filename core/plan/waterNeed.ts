@@ -1,5 +1,5 @@
+import { roundHalfUp, roundUp, sumBy } from '../numbers';
 import type { PlanFacts } from '../schemas/profile';
-import { roundHalfUp, roundUp, sumBy } from './rounding';
 import type { Effort } from './schedule';
 import { plannedMlPerHour } from './sweatRate';
 

@@ -1,10 +1,10 @@
+import { sumBy } from '../numbers';
 import { drinkPlan } from '../plan/drinkPlan';
 import { FUEL_LASTS_MIN } from '../plan/mealTimes';
-import { sumBy } from '../plan/rounding';
 import { spansOf, type PlannedWorkout, type Span } from '../plan/schedule';
 import { loggedKeys } from '../plan/slotKeys';
 import type { Attention, AttentionReason } from '../schemas/attention';
-import type { DayPlan, DaySummary, MealSlot } from '../schemas/day';
+import type { DayPlan, MealSlot } from '../schemas/day';
 import { GLASS_ML } from '../units';
 import { glassesIn, progressOf, type Intake } from './intake';
 import { LOW_SHARE, type LookBack } from './lookBack';

@@ -1,5 +1,5 @@
+import { sumBy } from '../numbers';
 import { sumNutrients, waterIn, type Nutrients } from '../nutrients';
-import { sumBy } from '../plan/rounding';
 import type { DayRecord, DayTargets } from '../schemas/day';
 import type { DrinkLog, FoodLog } from '../schemas/logs';
 import { GLASS_ML } from '../units';

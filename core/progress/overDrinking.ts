@@ -1,6 +1,6 @@
 import { epochMsOf, MS_PER_MINUTE, type WallClock } from '../dates';
+import { sumBy } from '../numbers';
 import { SAFE_ML_PER_HOUR } from '../plan/drinkPlan';
-import { sumBy } from '../plan/rounding';
 import type { Day } from '../schemas/day';
 import { GLASS_ML } from '../units';
 import { intakeOf, waterOf } from './intake';

@@ -1,6 +1,6 @@
+import { roundHalfUp, sumBy } from '../numbers';
 import { FOOD_GROUPS, type FoodGroup, type Portion } from '../nutrients';
 import { PORTION_STEP, unitOf } from '../plan/mealPortions';
-import { roundHalfUp, sumBy } from '../plan/rounding';
 import type { MealSlot } from '../schemas/day';
 import type { Helping } from '../schemas/logs';
 

@@ -1,8 +1,8 @@
 import { basisOn } from '../journal/bases';
+import { sumBy } from '../numbers';
 import { scaleNutrients, sumNutrients, type Nutrients } from '../nutrients';
 import { dayTargets } from '../plan/dayTargets';
 import { mealTimes } from '../plan/mealTimes';
-import { sumBy } from '../plan/rounding';
 import { dayKindOf, type DaySchedule } from '../plan/schedule';
 import { loggedKeys } from '../plan/slotKeys';
 import type { DayRecord, DaySummary } from '../schemas/day';

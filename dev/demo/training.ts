@@ -1,6 +1,6 @@
 import { addTeamWorkout } from '@topoff/core/api/teamWorkouts';
 import { addWorkout } from '@topoff/core/api/workouts';
-import { daysBetween, mondayOf, shiftDate } from '@topoff/core/dates';
+import { daysBetween, earlierOf, mondayOf, shiftDate } from '@topoff/core/dates';
 import { Refusal } from '@topoff/core/refusal';
 import type { DateRange } from '@topoff/core/schemas/day';
 import type { Intensity } from '@topoff/core/schemas/workout';
@@ -66,7 +66,7 @@ async function book({ call }: Stage, series: Series, { from, to }: DateRange) {
 }
 
 function bookAll(stage: Stage, all: Series[], from: string, days: number) {
-  return stage.backAt(from < stage.firstDay ? from : stage.firstDay, '04:00', async () => {
+  return stage.backAt(earlierOf(from, stage.firstDay), '04:00', async () => {
     for (const series of all) await book(stage, series, { from, to: shiftDate(from, days - 1) });
   });
 }

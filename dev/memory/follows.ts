@@ -1,5 +1,5 @@
 import type { LinkRecord } from '@topoff/core/links/records';
-import { sumBy } from '@topoff/core/plan/rounding';
+import { sumBy } from '@topoff/core/numbers';
 import type { Follow, FollowRepository, RosterEntry } from '../../server/src/store/follows';
 import { activeLinksOf, ATHLETES, hasParent } from './athletes';
 import { keyOf, type MemoryDatabase } from './database';

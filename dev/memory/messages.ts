@@ -1,3 +1,4 @@
+import { earlierOf } from '@topoff/core/dates';
 import type { Recipient, SentMessage } from '@topoff/core/schemas/message';
 import {
   NAMES_IN_SUMMARY,
@@ -104,7 +105,7 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
       if (!message || message.claimedAt) {
         return false;
       }
-      const sendAt = message.sendAt < now ? message.sendAt : now;
+      const sendAt = earlierOf(message.sendAt, now);
       messages.update(row => row.id === id, { status: 'cancelled', sendAt });
       drop(row => row.messageId === id);
       return true;

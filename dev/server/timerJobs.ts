@@ -1,7 +1,7 @@
+import { MS_PER_HOUR } from '@topoff/core/dates';
 import type { Clock } from '../../server/src/clock';
 import { PATROL_MS, type Jobs } from '../../server/src/jobs/jobs';
 
-const HOUR_MS = 3_600_000;
 const TICK_MS = 25;
 const RETRY_MS = 5000;
 
@@ -45,7 +45,7 @@ export function createTimerJobs(clock: Clock): TimerJobs {
       },
 
     hourly(_name, run) {
-      recurring.push({ everyMs: HOUR_MS, run });
+      recurring.push({ everyMs: MS_PER_HOUR, run });
     },
 
     patrol(run) {

@@ -2,8 +2,8 @@ import { helpingOf, itemsById } from '@topoff/core/food/catalogItems';
 import { menuFor } from '@topoff/core/food/menu';
 import { safeFor } from '@topoff/core/food/restrictions';
 import { nearestServings } from '@topoff/core/food/servingSteps';
+import { nearestStep, sumBy } from '@topoff/core/numbers';
 import { drinkPlan, waterDueBy } from '@topoff/core/plan/drinkPlan';
-import { sumBy } from '@topoff/core/plan/rounding';
 import { dealMeals } from '@topoff/core/progress/day';
 import {
   SLOTS,
@@ -100,7 +100,7 @@ export function drinksDrunk({ eater, habit, beverages }: Diarist, day: Day, stre
   return stops.flatMap(({ untilMinute: minute, occasion }) => {
     const owedMl = waterDueBy(stops, minute) * share - drunkMl;
     const leastMl = drunkMl === 0 && owedMl > 0 ? GLASS_ML : 0;
-    const volumeMl = Math.max(leastMl, Math.min(BOTTLE_ML, Math.round(owedMl / pourMl) * pourMl));
+    const volumeMl = Math.max(leastMl, Math.min(BOTTLE_ML, nearestStep(owedMl, pourMl)));
     if (volumeMl === 0 || !isIn(stretch, minute)) return [];
 
     const others =

@@ -7,8 +7,6 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() };
 
-export const MS_PER_DAY = 86_400_000;
-
 export const isoAfter = (now: Date, ms: number) => new Date(now.getTime() + ms).toISOString();
 
 const lastOffsets = new Map<string, { minute: number; offset: number }>();

@@ -1,3 +1,4 @@
+import { sumBy } from '@topoff/core/numbers';
 import { tint } from '../theme/tokens';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -13,7 +14,7 @@ function initials(name: string): string {
 }
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
-  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  const sum = sumBy([...name], letter => letter.charCodeAt(0));
   const backgroundColor = tint(HUES[sum % HUES.length] ?? 'mint', 0.26);
   return (
     <Stack

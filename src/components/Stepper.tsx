@@ -1,3 +1,4 @@
+import { clamp } from '@topoff/core/numbers';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,7 @@ export function Stepper({
 
   function move(by: number) {
     // Rounded, so that steps of 0.1 don't drift.
-    const next = Math.min(max, Math.max(min, Number((value + by).toFixed(4))));
+    const next = clamp(Number((value + by).toFixed(4)), min, max);
     haptics.step();
     announce(format(next));
     onChange(next);

@@ -1,6 +1,8 @@
+import { clamp } from '@topoff/core/numbers';
+
 /** From 0 to 1. A target of zero gives NaN, which counts as nothing done. */
 export function clampProgress(progress: number): number {
-  return Math.min(1, Math.max(0, progress || 0));
+  return clamp(progress || 0, 0, 1);
 }
 
 export function progressProps(label: string, progress: number, valueText?: string) {

@@ -1,14 +1,14 @@
+import { QUARTERS } from '@topoff/core/food/servingParts';
+import { roundTo } from '@topoff/core/numbers';
 import type { Nutrients, Portion } from '@topoff/core/nutrients';
 import { cmToInches, kgToLb, mlToFlOz, type Units } from '@topoff/core/units';
 import { t } from './i18n';
 
 const numbers = new Intl.NumberFormat('en-US');
-const QUARTERS = ['', '¼', '½', '¾'];
 
 export function formatNumber(value: number, decimals = 0): string {
-  const scale = 10 ** decimals;
   // Adding 0 turns -0 into 0.
-  return numbers.format(Math.round(value * scale) / scale + 0);
+  return numbers.format(roundTo(value, decimals) + 0);
 }
 
 export const formatKcal = (kcal: number): string => t('units.kcal', { amount: formatNumber(kcal) });

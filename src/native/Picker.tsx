@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { MS_PER_MINUTE } from '@topoff/core/dates';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
@@ -10,7 +11,7 @@ import { crashReporter } from './crashReporter';
 const PLAIN_DAY = '2025-01-15';
 const YEARS_WORTH_A_LIST = 5;
 
-const offsetMs = (at: number) => clock.utcOffsetMin(at) * 60_000;
+const offsetMs = (at: number) => clock.utcOffsetMin(at) * MS_PER_MINUTE;
 
 // The system's pickers use the phone's current zone, which Date's local getters may not.
 function toInstant(date: string, time = '12:00') {

@@ -1,7 +1,6 @@
+import { MS_PER_MINUTE } from '@topoff/core/dates';
 import { getTimeZone } from 'react-native-localize';
 import type { Clock } from '../services/adapters';
-
-const MINUTE_MS = 60_000;
 
 const wallClockFields: Intl.DateTimeFormatOptions = {
   year: 'numeric',
@@ -35,7 +34,7 @@ function utcOffsetMin(at: number) {
     .map(Number);
   // Some engines write the hour after midnight as 24.
   const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
-  return wallClock / MINUTE_MS - Math.floor(at / MINUTE_MS);
+  return wallClock / MS_PER_MINUTE - Math.floor(at / MS_PER_MINUTE);
 }
 
 export const clock: Clock = { now: () => Date.now(), timeZone: getTimeZone, utcOffsetMin };

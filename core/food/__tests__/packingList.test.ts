@@ -1,4 +1,4 @@
-import { sumBy } from '../../plan/rounding';
+import { sumBy } from '../../numbers';
 import { dayWith, workoutsOf } from '../../plan/__tests__/builders';
 import { helpingOf, itemsById } from '../catalogItems';
 import { menuFor } from '../menu';

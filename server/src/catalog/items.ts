@@ -1,3 +1,4 @@
+import { nearestStep, sumBy } from '@topoff/core/numbers';
 import { FOOD_GROUPS, scaleNutrients, type FoodGroup, type Portion } from '@topoff/core/nutrients';
 import { CONTENTS, SLOTS, type Beverage, type CatalogItem } from '@topoff/core/schemas/catalog';
 import { metricServing, type Part } from './metricServing';
@@ -20,13 +21,13 @@ const GROUP_PER_100G: Record<FoodGroup, (food: FoodRow) => number> = {
 };
 
 const total = (parts: Part[], per100g: (food: FoodRow) => number) =>
-  parts.reduce((sum, { food, grams }) => sum + (per100g(food) * grams) / 100, 0);
+  sumBy(parts, ({ food, grams }) => (per100g(food) * grams) / 100);
 
 function foodGroupsOf(parts: Part[]): Portion[] {
   return FOOD_GROUPS.map((group): Portion => {
     const unit = group === 'protein' ? 'oz' : 'cup';
-    const step = KITCHEN_STEP[unit];
-    return { group, amount: Math.round(total(parts, GROUP_PER_100G[group]) / step) * step, unit };
+    const amount = nearestStep(total(parts, GROUP_PER_100G[group]), KITCHEN_STEP[unit]);
+    return { group, amount, unit };
   }).filter(portion => portion.amount > 0);
 }
 

@@ -1,4 +1,5 @@
 import { partsOf, type ServingPart } from '@topoff/core/food/servingParts';
+import { wholeSteps } from '@topoff/core/numbers';
 import type { FoodRow } from './rows';
 
 export interface Part {
@@ -9,10 +10,7 @@ export interface Part {
 const US_MEASURE = /^(cups?|oz)\b/;
 const CUP_ML = 240;
 
-function rounded(exact: number): number {
-  const step = exact < 100 ? 5 : 10;
-  return Math.max(1, Math.round(exact / step)) * step;
-}
+const rounded = (exact: number) => wholeSteps(exact, exact < 100 ? 5 : 10);
 
 const isPoured = ({ tags }: FoodRow) => tags.includes('drink') || tags.includes('soup');
 

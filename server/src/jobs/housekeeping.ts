@@ -1,4 +1,5 @@
-import { isoAfter, MS_PER_DAY } from '../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
+import { isoAfter } from '../clock';
 import type { Ports } from '../context';
 
 const KEEP_UNADDRESSED_MS = 7 * MS_PER_DAY;

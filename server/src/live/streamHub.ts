@@ -1,5 +1,5 @@
+import { sumBy } from '@topoff/core/numbers';
 import { isStaff } from '@topoff/core/permissions';
-import { sumBy } from '@topoff/core/plan/rounding';
 import { HEARTBEAT_MS } from '@topoff/core/schemas/stream';
 import type { Role } from '@topoff/core/schemas/user';
 import type { Context } from '../context';

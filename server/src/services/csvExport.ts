@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { daysBetween, shiftDate } from '@topoff/core/dates';
+import { daysBetween, earlierOf, shiftDate } from '@topoff/core/dates';
 import type { Actor } from '@topoff/core/permissions';
 import { invalidField } from '@topoff/core/refusal';
 import type { NamedAthlete } from '@topoff/core/schemas/audience';
@@ -45,7 +45,7 @@ function* readsFor(athletes: readonly NamedAthlete[], range: DateRange, daysPerR
       yield {
         batch: athletes.slice(start, start + perRead),
         from,
-        to: last < range.to ? last : range.to,
+        to: earlierOf(last, range.to),
       };
     }
   }

@@ -1,6 +1,7 @@
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { Refusal } from '@topoff/core/refusal';
 import type { Session, User } from '@topoff/core/schemas/user';
-import { isoAfter, MS_PER_DAY } from '../clock';
+import { isoAfter } from '../clock';
 import type { Context } from '../context';
 import { randomToken, sha256 } from './secrets';
 

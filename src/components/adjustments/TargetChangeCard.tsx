@@ -1,6 +1,6 @@
+import { sumBy } from '@topoff/core/numbers';
 import { fatShareOf } from '@topoff/core/plan/adjustments';
 import { dayTargets } from '@topoff/core/plan/dayTargets';
-import { sumBy } from '@topoff/core/plan/rounding';
 import type { SampleDay } from '@topoff/core/plan/sampleDay';
 import type { DayTargets } from '@topoff/core/schemas/day';
 import type { Adjustments, PlanFacts } from '@topoff/core/schemas/profile';

@@ -1,4 +1,4 @@
-import { sumBy } from '@topoff/core/plan/rounding';
+import { sumBy } from '@topoff/core/numbers';
 import type { MealPlanReport } from '@topoff/core/schemas/mealPlan';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,3 +1,4 @@
+import { sumBy } from '@topoff/core/numbers';
 import { FOOD_GROUPS, type FoodGroup } from '@topoff/core/nutrients';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -46,7 +47,7 @@ function iconPlace(group: FoodGroup) {
 /** A plate that fills as food is logged. Its face always smiles, and wider the fuller it is. */
 export function PlatePicture({ shareOf }: Props) {
   const { x, y, well, face } = PLATE;
-  const fullness = FOOD_GROUPS.reduce((sum, group) => sum + shareOf(group), 0) / FOOD_GROUPS.length;
+  const fullness = sumBy(FOOD_GROUPS, shareOf) / FOOD_GROUPS.length;
   const smile = 4 + 4 * fullness;
   return (
     <View aria-hidden style={BOX}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { setAdjustments } from '@topoff/core/api/profile';
-import { ageOn } from '@topoff/core/dates';
+import { ageOn, laterOf } from '@topoff/core/dates';
 import { adjustsAnything, NO_ADJUSTMENTS } from '@topoff/core/plan/adjustments';
 import { TRAINING_LOADS, type TrainingLoad } from '@topoff/core/plan/macros';
 import { adjustmentsSchema, ADULT_AGE, type Athlete } from '@topoff/core/schemas/profile';
@@ -38,7 +38,7 @@ export function AdjustmentsForm({ athlete, header, openAt }: Props) {
   const id = athlete.userId;
   const today = useToday(id);
   const save = useApiMutation(setAdjustments);
-  const { load, showLoad, sample } = useSampleDay(id, openAt && openAt > today ? openAt : today);
+  const { load, showLoad, sample } = useSampleDay(id, laterOf(openAt ?? today, today));
   const { control, submit, dirty, saving, watch, reset } = useSchemaForm({
     schema: adjustmentsSchema,
     defaultValues: athlete.adjustments ?? NO_ADJUSTMENTS,

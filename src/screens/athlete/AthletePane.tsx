@@ -1,3 +1,4 @@
+import { laterOf } from '@topoff/core/dates';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
@@ -43,7 +44,7 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
 
   // A child whose consent was withdrawn is not shown from the offline copy either.
   const shown = hasCode(profile.error, 'pending_guardian') ? undefined : profile.data;
-  const dayToPlan = { athleteId, date: date > today ? date : today };
+  const dayToPlan = { athleteId, date: laterOf(date, today) };
   return (
     <Screen
       glow={false}

@@ -1,5 +1,5 @@
+import { sumBy } from '@topoff/core/numbers';
 import { waterIn } from '@topoff/core/nutrients';
-import { sumBy } from '@topoff/core/plan/rounding';
 import type { MealSlot } from '@topoff/core/schemas/day';
 import type { Helping } from '@topoff/core/schemas/logs';
 import { useTranslation } from 'react-i18next';

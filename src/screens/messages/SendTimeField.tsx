@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE, toMinute, toTime, type WallClock } from '@topoff/core/dates';
+import { MS_PER_HOUR, toMinute, toTime, type WallClock } from '@topoff/core/dates';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
@@ -19,13 +19,11 @@ interface Props {
   onGrow(): void;
 }
 
-const HOUR_MS = 60 * MS_PER_MINUTE;
-
 export function SendTimeField({ value, onChange, error, onGrow }: Props) {
   const { t } = useTranslation();
   const { toWallClock, toEpochMs } = useLocalTime();
   const today = useToday();
-  const comingHour = new Date((Math.round(useNow() / HOUR_MS) + 1) * HOUR_MS).toISOString();
+  const comingHour = new Date((Math.round(useNow() / MS_PER_HOUR) + 1) * MS_PER_HOUR).toISOString();
   const at = value && toWallClock(Date.parse(value));
   const moveTo = (time: WallClock) => onChange(new Date(toEpochMs(time)).toISOString());
   const lastHeight = useRef(0);

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { MS_PER_HOUR } from '@topoff/core/dates';
 import { Refusal } from '@topoff/core/refusal';
 import type { User } from '@topoff/core/schemas/user';
 import { sha256 } from '../../../server/src/services/secrets';
@@ -14,7 +15,6 @@ import { screenOf } from './things';
 import { assertConverged } from './verdict';
 
 const STEPS = 70;
-const HOUR_MS = 3_600_000;
 const ZONES = ['America/Los_Angeles', 'America/New_York', 'Europe/Berlin', 'Asia/Tokyo'];
 
 export type Tally = Record<string, number>;
@@ -99,7 +99,7 @@ async function createPlayer({ server, user, dice, model, doomed, count, unique }
     signOut: () => phone.sessions().signOut(),
     fillDisk: () => (phone.disk.full = true),
     freeDisk: () => (phone.disk.full = false),
-    hoursPass: () => server.clock.advance((4 + dice.below(16)) * HOUR_MS),
+    hoursPass: () => server.clock.advance((4 + dice.below(16)) * MS_PER_HOUR),
     travel() {
       phone.timeZone = dice.pick(ZONES);
       [true, false].forEach(phone.sessions().setOnScreen);

@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { sha256 } from '../../services/secrets';
 import { setUpTestApp } from '../../test-utils/testApp';
 

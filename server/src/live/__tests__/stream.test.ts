@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { signOut } from '@topoff/core/api/auth';
 import { openStream } from '@topoff/core/api/stream';
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { eventually } from '../../test-utils/eventually';
 import { journalOf } from '../../test-utils/journal';
 import { listen } from '../../test-utils/streams';

@@ -1,6 +1,6 @@
 import { signIn, signOut, signUp } from '@topoff/core/api/auth';
 import { getProfile } from '@topoff/core/api/profile';
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { PASSWORD, setUpTestApp } from '../../test-utils/testApp';
 
 const t = setUpTestApp({ trustedProxies: ['10.0.0.1'] });

@@ -1,5 +1,5 @@
 import { addGoal, deleteGoal, listGoals } from '@topoff/core/api/goals';
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { journalOf } from '../../test-utils/journal';
 import { addLink, TODAY } from '../../test-utils/stores';
 import { setUpTestApp } from '../../test-utils/testApp';

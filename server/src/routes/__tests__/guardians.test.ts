@@ -13,7 +13,7 @@ import {
 import { editProfile, getProfile } from '@topoff/core/api/profile';
 import { sync } from '@topoff/core/api/sync';
 import { getTeam } from '@topoff/core/api/teams';
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { createLogger } from '../../logger';
 import { eventually } from '../../test-utils/eventually';
 import { journalOf } from '../../test-utils/journal';

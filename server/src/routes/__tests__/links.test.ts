@@ -11,7 +11,7 @@ import {
 } from '@topoff/core/api/links';
 import { getRoster } from '@topoff/core/api/roster';
 import { sync } from '@topoff/core/api/sync';
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY, MS_PER_HOUR } from '@topoff/core/dates';
 import { journalOf } from '../../test-utils/journal';
 import { accept, family, link, teamOf } from '../../test-utils/people';
 import { TODAY } from '../../test-utils/stores';
@@ -175,7 +175,7 @@ test('wrong guesses, previews included, are limited by account', async () => {
   }
   const code = await codeFrom(coach);
   await expect(accept(t, athlete, code)).rejects.toMatchObject({ status: 429 });
-  t.clock.advance(MS_PER_DAY / 24);
+  t.clock.advance(MS_PER_HOUR);
   expect(await accept(t, athlete, code)).toMatchObject({ status: 'active' });
 });
 

@@ -14,7 +14,7 @@ import {
 } from '@topoff/core/api/teams';
 import { addTeamWorkout, getTeamWorkout, setExcused } from '@topoff/core/api/teamWorkouts';
 import { exportAccount } from '@topoff/core/api/account';
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { journalOf, WORKOUT } from '../../test-utils/journal';
 import { accept, approveAll, entitle, joinStaff, link, teamOf } from '../../test-utils/people';
 import { setUpTestApp } from '../../test-utils/testApp';

@@ -1,5 +1,5 @@
 import { deleteWorkout, editWorkout, listWorkouts } from '@topoff/core/api/workouts';
-import { MS_PER_DAY } from '../../clock';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { journalOf } from '../../test-utils/journal';
 import { setUpTestApp } from '../../test-utils/testApp';
 

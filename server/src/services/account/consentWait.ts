@@ -1,9 +1,9 @@
-import { ageOn } from '@topoff/core/dates';
+import { ageOn, MS_PER_DAY } from '@topoff/core/dates';
 import { isActive } from '@topoff/core/links/records';
 import type { Actor } from '@topoff/core/permissions';
 import { CONSENT_WAIT_DAYS } from '@topoff/core/schemas/account';
 import { CONSENT_AGE, type Profile } from '@topoff/core/schemas/profile';
-import { isoAfter, MS_PER_DAY, wallClockIn } from '../../clock';
+import { isoAfter, wallClockIn } from '../../clock';
 import type { Context } from '../../context';
 import type { Tx } from '../commit';
 import { settleLinks, type LinkDecision } from '../links/settleLinks';

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import {
   CODE_RULES,
   unknownCode,
@@ -8,7 +9,7 @@ import {
 import { isLocked } from '@topoff/core/links/records';
 import { forbidden, type Actor } from '@topoff/core/permissions';
 import { CODE_ALPHABET, CODE_LENGTH, type Invite } from '@topoff/core/schemas/link';
-import { isoAfter, MS_PER_DAY } from '../../clock';
+import { isoAfter } from '../../clock';
 import type { Context } from '../../context';
 import type { Repositories } from '../../store/store';
 import { noProfile } from '../access';

@@ -5,6 +5,21 @@ export const roundUp = (value: number) => Math.max(0, Math.ceil(value - NOISE));
 
 export const roundHalfUp = (value: number) => Math.round(value + NOISE);
 
+export const roundTo = (value: number, decimals: number) =>
+  Math.round(value * 10 ** decimals) / 10 ** decimals;
+
+export const nearestStep = (value: number, step: number) => Math.round(value / step) * step;
+
+/** Never down to nothing. */
+export const wholeSteps = (value: number, step: number) => Math.max(step, nearestStep(value, step));
+
+export const clamp = (value: number, min: number, max: number) =>
+  Math.min(max, Math.max(min, value));
+
+/** The first on a tie. There must be at least one item. */
+export const leastBy = <Item>(items: readonly Item[], valueOf: (item: Item) => number) =>
+  items.reduce((least, item) => (valueOf(item) < valueOf(least) ? item : least));
+
 export function sumBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
