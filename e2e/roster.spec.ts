@@ -75,7 +75,7 @@ test('a parent sees each child at a glance, and logs for the one without a phone
   await clock.set(`${TODAY}T14:40-05:00`);
 
   const [mayas, sams] = [0, 1].map(index => phone.page.getByTestId('child-card').nth(index));
-  await expect(mayas).toContainText(/Trains at 4:00.pm and hasn't fueled/);
+  await expect(mayas).toContainText(/Trains at 4:00.pm, 1 meal not logged/);
   await expect(mayas).toContainText(/Energy snack3:00.pmSwim practice4:00.pm/);
   await expect(sams).toContainText('Has not logged today');
   await expect(phone.control('button', /^(Select|Log for Maya Okafor)$/)).toHaveCount(0);
@@ -191,5 +191,8 @@ test('reasons keep up with the clock while nobody logs', async ({ api, openPhone
   // Only the server's clock moves, since moving the phone's is a return to the foreground.
   await backend.dev('PUT', 'clock', { now: `${TODAY}T19:30:00.000Z` });
   await phone.page.clock.fastForward('01:00');
+  await expect(row).toContainText('Trains at 16:00, 1 meal not logged');
+  await expect(row).not.toContainText('Has not logged');
+  await eat(api, maya, 'lunch', 50);
   await expect(row).toContainText("Trains at 16:00 and hasn't fueled");
 });

@@ -51,7 +51,7 @@ export function ReasonLines({ attention, reassure }: Props) {
           key={reason.kind}
           icon={ICONS[reason.kind]}
           color="warning"
-          text={reasonText(reason)}
+          text={reasonText(reason, attention)}
         />
       ))}
       {unlogged ? <Line icon={CircleDashed} color="soft" text={unlogged} /> : null}

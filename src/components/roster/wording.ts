@@ -13,10 +13,13 @@ export interface Standing extends Pick<RosterRow, 'kcalPct' | 'waterPct'> {
 export const aboutText = ({ sport, birthDate }: Athlete, today: string): string =>
   t('roster.about', { sport, age: ageOn(birthDate, today) });
 
-export function reasonText(reason: AttentionReason): string {
+export function reasonText(reason: AttentionReason, { unloggedMeals }: Attention): string {
   switch (reason.kind) {
     case 'not_fueled':
-      return t('roster.reasons.not_fueled', { time: formatTime(reason.startTime) });
+      return t('roster.reasons.not_fueled', {
+        time: formatTime(reason.startTime),
+        count: unloggedMeals,
+      });
     case 'missed_recovery':
       return t('roster.reasons.missed_recovery', { time: formatTime(reason.dueTime) });
     case 'behind_on_energy':
@@ -30,15 +33,14 @@ export function reasonText(reason: AttentionReason): string {
   }
 }
 
-export function unloggedText({
-  state,
-  notLogged,
-  unloggedMeals,
-  trainsAt,
-}: Attention): string | null {
+/** These reasons say themselves that a meal has no log. */
+const namesGap = ({ kind }: AttentionReason) => kind === 'not_fueled' || kind === 'missed_recovery';
+
+export function unloggedText(attention: Attention): string | null {
+  const { state, reasons, notLogged, unloggedMeals, trainsAt } = attention;
   const [first, second] = notLogged;
   if (state === 'ok') return second ? t('roster.unlogged.notDue') : null;
-  if (unloggedMeals > 0) {
+  if (unloggedMeals > 0 && !reasons.some(namesGap)) {
     return t(`roster.unlogged.${first ? 'mealsOrDrinks' : 'meals'}`, { count: unloggedMeals });
   }
   if (!first) return null;
@@ -80,7 +82,7 @@ export function spokenRow(row: RosterRow, lastLogAgo: string | null): string {
   const { attention } = row;
   const facts = attention
     ? [
-        ...attention.reasons.map(reasonText),
+        ...attention.reasons.map(reason => reasonText(reason, attention)),
         unloggedText(attention),
         ...pacesOf({ ...row, attention }).map(({ label, spoken }) =>
           t('common.labeled', { label, value: spoken }),

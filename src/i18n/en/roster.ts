@@ -22,8 +22,10 @@ export const roster = {
   },
   counted: '{{label}} · {{count}}',
   reasons: {
-    not_fueled: "Trains at {{time}} and hasn't fueled",
-    missed_recovery: 'Missed the {{time}} recovery meal',
+    not_fueled_zero: "Trains at {{time}} and hasn't fueled",
+    not_fueled_one: 'Trains at {{time}}, {{count}} meal not logged',
+    not_fueled_other: 'Trains at {{time}}, {{count}} meals not logged',
+    missed_recovery: '{{time}} recovery meal not logged',
     behind_on_energy: 'Meals so far are well under the plan',
     behind_on_water: '{{glasses}} behind on water',
     shortYesterday: '{{glasses}} short on water yesterday',

@@ -5,13 +5,13 @@ import { useStanding } from '../../state/useStanding';
 
 export function AttentionBanner({ athleteId }: { athleteId: string }) {
   const { t } = useTranslation();
-  const reasons = useStanding(athleteId)?.attention.reasons ?? [];
-  if (reasons.length === 0) return null;
+  const attention = useStanding(athleteId)?.attention;
+  if (attention?.state !== 'needs_attention') return null;
   return (
     <Banner
       tone="warning"
       title={t('roster.groups.needs_attention')}
-      message={reasons.map(reasonText).join('\n')}
+      message={attention.reasons.map(reason => reasonText(reason, attention)).join('\n')}
     />
   );
 }
