@@ -106,7 +106,7 @@ test('an allergy added later reaches assigned, recent and saved food', async ({
   await phone.tap('See all');
   await expect(optionsOn(phone).filter({ hasText: oatmeal.name })).toContainText('Contains peanut');
   await phone.tap('Add Peanut butter oatmeal');
-  await expect(phone.page.getByRole('dialog')).toContainText(/Contains peanut.*check the packet/);
+  await expect(phone.page.getByRole('dialog')).toContainText(/Contains peanut.*check the label/);
   await checkScreen(phone.page, 'ask-first');
   await phone.tap("Don't log it");
 

@@ -121,7 +121,7 @@ test("a team's goal reaches those whom it suits, and names the rest", async ({
   const phone = await openPhone(coach);
   await phone.tap('Teams', 'tab');
   await phone.tap(/^Sharks/);
-  await phone.tap('Set a goal');
+  await phone.tap('Set goal');
   await phone.tap('Energy', 'radio');
   await phone.type('Target', '1500');
   await phone.tap('Save goal');

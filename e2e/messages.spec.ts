@@ -166,7 +166,7 @@ test('writing to several needs the team features, and a team gets one message', 
   await expect(phone.page.getByRole('dialog').getByRole('checkbox')).toHaveCount(1);
   await phone.tap(/^Zoë Park/, 'checkbox');
   await phone.tap('Clear search');
-  await expect(phone.text('1 chosen')).toBeVisible();
+  await expect(phone.text('1 selected')).toBeVisible();
   await checkScreen(phone.page, 'audience');
   await phone.tap('Sharks', 'radio');
 

@@ -63,7 +63,7 @@ test('check 1: a new athlete signs up, types as people do, and lands on her plan
   await checkScreen(phone.page, 'setup-day');
   await continueTo(phone, 'Any foods to avoid?');
   await phone.tap('Peanut', 'checkbox');
-  await expect(phone.text('Always check the packet')).toBeVisible();
+  await expect(phone.text('Always check the label')).toBeVisible();
   await checkScreen(phone.page, 'setup-food');
 
   await continueTo(phone, 'Your plan is ready');

@@ -72,7 +72,7 @@ test('after a lapse a team can be read but not changed, until the plan is renewe
   await expect(phone.text('Team features are locked')).toBeVisible();
   await expect(phone.control('button', /^(Add workout|Rename team)$/)).toHaveCount(0);
   await checkScreen(phone.page, 'team-lapsed');
-  await phone.tap('Set a goal');
+  await phone.tap('Set goal');
   await expect(phone.control('button', 'Unlock in the Store')).toBeVisible();
   await expect(phone.control('button', 'Save goal')).toBeDisabled();
   await checkScreen(phone.page, 'team-goal-gate');

@@ -181,7 +181,7 @@ test('a team of 30 gets a week of meals within 8 taps of the roster, then a goal
   await expect(phone.text('Meals assigned to 30 athletes')).toBeVisible();
   expect(taps).toBeLessThanOrEqual(8);
 
-  await phone.tap('Set a goal');
+  await phone.tap('Set goal');
   await phone.type('Target', '8');
   await phone.tap('Save goal');
   await expect(phone.text(/^Goal set for 30/)).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Roster } from '@topoff/core/schemas/roster';
-import Users from 'lucide-react-native/icons/users';
+import Shield from 'lucide-react-native/icons/shield';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../CheckRow';
@@ -23,7 +23,7 @@ export function TeamFilter({ teams, team, onChange }: Props) {
   return (
     <>
       <Pill
-        icon={Users}
+        icon={Shield}
         label={label}
         aria-label={t('common.labeled', { label, value: (team ?? all).name })}
         chosen={team !== undefined}

@@ -5,7 +5,7 @@ import { GLASS_ML } from '@topoff/core/units';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Trophy from 'lucide-react-native/icons/trophy';
-import Users from 'lucide-react-native/icons/users';
+import Shield from 'lucide-react-native/icons/shield';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFraction, formatGlasses } from '../../i18n/formatAmounts';
@@ -64,7 +64,7 @@ export const WorkoutStop = memo(function ({
       </Stack>
       <Row gap="xs" wrap>
         {unsynced && <UnsyncedChip />}
-        {workout.teamName ? <Chip icon={Users} label={workout.teamName} /> : null}
+        {workout.teamName ? <Chip icon={Shield} color="water" label={workout.teamName} /> : null}
         {pours.length > 0 && <Chip icon={Droplet} color="water" label={pours.join(', ')} />}
       </Row>
     </TimelineStop>

@@ -24,7 +24,7 @@ export const meals = {
     gone: 'No longer on the menu',
   },
   allergy: 'Allergy: {{allergen}}',
-  checkPacket: 'Brands and recipes differ. Always check the packet, or ask who made it.',
+  checkPacket: 'Brands and recipes differ. Always check the label, or ask who made it.',
   ask: {
     title: 'Check this first',
     confirm: 'Log it anyway',
@@ -94,7 +94,7 @@ export const meals = {
     },
     groups: 'What was on the plate?',
     estimated: '1 meal, by eye',
-    unchecked: "We can't check this for allergies or diets, so check the packet.",
+    unchecked: "We can't check this for allergies or diets, so check the label.",
   },
 
   swap: {

@@ -19,7 +19,7 @@ export const messages = {
 
   audience: {
     choose: 'Choose athletes',
-    chosen: '{{count}} chosen',
+    chosen: '{{count}} selected',
     search: 'Search by name or sport',
     wholeTeam: 'A whole team',
     athletes_one: '{{count}} athlete',
@@ -30,7 +30,7 @@ export const messages = {
     many: '{{first}} and {{count}} others',
     all: 'Select all',
     clear: 'Clear',
-    nobodyFound: 'Nobody matches. Try fewer letters.',
+    nobodyFound: 'Nobody matches that. Try part of a name.',
   },
 
   compose: {
@@ -89,7 +89,7 @@ export const messages = {
     praise: {
       label: 'Nice work',
       title: 'Nice work',
-      body: 'I can see the effort you are putting in. Keep it up!',
+      body: "I can see the effort you're putting in. Keep it up!",
     },
     proud: {
       label: 'Proud of you',

@@ -50,7 +50,7 @@ export const profile = {
     title: 'Allergies and diet',
     allergens: 'Allergies',
     diets: 'Diet',
-    packet: 'Always check the packet',
+    packet: 'Always check the label',
     packetWhy: 'Topoff leaves these out of its suggestions, but brands and recipes differ.',
   },
   guardian: {

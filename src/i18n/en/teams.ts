@@ -1,5 +1,5 @@
 export const teams = {
-  eyebrow: 'Your squads',
+  eyebrow: 'Train together',
   title: 'Teams',
   team: 'Team',
   athletes_zero: 'No athletes yet',
@@ -32,7 +32,7 @@ export const teams = {
     },
     details: "See who's going",
     message: 'Message',
-    goal: 'Set a goal',
+    goal: 'Set goal',
     meals: 'Assign meals',
     manage: 'Manage',
   },

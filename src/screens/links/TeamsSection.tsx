@@ -1,7 +1,7 @@
 import { leaveTeam } from '@topoff/core/api/links';
 import type { Access } from '@topoff/core/schemas/link';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Users from 'lucide-react-native/icons/users';
+import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PointList } from '../../components/links/PointList';
@@ -33,7 +33,7 @@ export function TeamsSection({ athleteId, teams }: { athleteId: string; teams: r
           {teams.map(team => (
             <ListRow
               key={team.id}
-              icon={Users}
+              icon={Shield}
               color="water"
               title={team.name}
               subtitle={t('links.teams.owner', { name: team.ownerName })}
