@@ -100,12 +100,12 @@ export function newFoodLog(
   lookUp: Lookup<Serving>,
   context: WriteContext,
 ): FoodLog {
-  return {
-    ...stamp(input, context),
-    ...placeIn(input.slot, input.slotKey),
-    mealId: input.mealId,
-    ...eaten(input.serving ?? found('mealId', input.mealId, lookUp), input.servings),
-  };
+  return Object.assign(
+    stamp(input, context),
+    placeIn(input.slot, input.slotKey),
+    { mealId: input.mealId },
+    eaten(input.serving ?? found('mealId', input.mealId, lookUp), input.servings),
+  );
 }
 
 /** The snapshot stays unless the patch names another food. */
@@ -132,11 +132,11 @@ export function newDrinkLog(
   lookUp: Lookup<BeverageFacts>,
   context: WriteContext,
 ): DrinkLog {
-  return {
-    ...stamp(input, context),
-    beverageId: input.beverageId,
-    ...poured(input.beverage ?? found('beverageId', input.beverageId, lookUp), input.volumeMl),
-  };
+  return Object.assign(
+    stamp(input, context),
+    { beverageId: input.beverageId },
+    poured(input.beverage ?? found('beverageId', input.beverageId, lookUp), input.volumeMl),
+  );
 }
 
 /** The snapshot stays unless the patch names another beverage. */

@@ -117,11 +117,14 @@ const underTarget = (days: number): AttentionReason | null =>
   days >= UNDER_TARGET_LEAST_DAYS ? { kind: 'under_target', days } : null;
 
 /** Judges only what was logged, against what the plan expected by this minute. */
-export function attentionOf(today: AthleteToday): Attention {
+export function attentionOf(
+  today: AthleteToday,
+  stops = drinkPlan(today.plan, today.workouts),
+): Attention {
   const { plan, workouts, intake, past, minute } = today;
   const spans = spansOf(workouts).filter(isDemanding);
   const soon = spans.find(({ start }) => start > minute && start <= minute + FUEL.soonMin);
-  const pace = waterPace(drinkPlan(plan, workouts), intake.waterMl ?? 0, minute);
+  const pace = waterPace(stops, intake.waterMl ?? 0, minute);
   const eating = eatingOf(today);
 
   const hasLog = { food: eating.logged.length > 0, drinks: intake.waterMl !== null };

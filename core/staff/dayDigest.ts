@@ -1,5 +1,7 @@
 import { shiftDate, toMinute } from '../dates';
 import { basisOn } from '../journal/bases';
+import { oncePer } from '../oncePer';
+import { drinkPlan } from '../plan/drinkPlan';
 import { planDay, type PlanStamp } from '../plan/planDay';
 import { spansOf, type DaySchedule, type PlannedWorkout } from '../plan/schedule';
 import { attentionOf } from '../progress/attention';
@@ -56,16 +58,19 @@ export function digestOf(
 }
 export type DayDigest = ReturnType<typeof digestOf>;
 
+const drinkStopsOf = oncePer(({ plan, workouts }: DayDigest) => drinkPlan(plan, workouts));
+
 /** How the day stands at a minute of the athlete's own clock. */
-export function standingAt({ coming, ...day }: DayDigest, minute: number) {
-  const { date } = day.plan;
-  const { kcalPct, waterPct } = progressOf(day.plan, day.intake);
+export function standingAt(digest: DayDigest, minute: number) {
+  const { plan, workouts, intake, past, coming } = digest;
+  const { date } = plan;
+  const { kcalPct, waterPct } = progressOf(plan, intake);
   return {
     date,
     kcalPct,
     waterPct,
     nextWorkout:
       coming.find(next => next.date > date || toMinute(next.startTime) >= minute) ?? null,
-    attention: attentionOf({ ...day, minute }),
+    attention: attentionOf({ plan, workouts, intake, past, minute }, drinkStopsOf(digest)),
   };
 }

@@ -35,8 +35,8 @@ export const accessRepository = (db: Db): AccessRepository => ({
     if (!row) {
       return undefined;
     }
-    const { accountRev, expiresAt, subject, ...user } = row;
-    return { user, accountRev, expiresAt, subject };
+    const { id, role, displayName, email, createdAt, accountRev, expiresAt, subject } = row;
+    return { user: { id, role, displayName, email, createdAt }, accountRev, expiresAt, subject };
   },
   subjects: async (actorId, athleteIds) =>
     (await selectSubjects(db, actorId, athleteIds)).map(row => row.facts),

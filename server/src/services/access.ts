@@ -30,15 +30,15 @@ export interface Caller {
 }
 
 export function subjectOf(
-  { birthDate, timeZone, hasParent, handedOverAt, ...facts }: SubjectFacts,
+  { athleteId, linked, managed, birthDate, timeZone, hasParent, handedOverAt }: SubjectFacts,
   now: Date,
 ): DatedSubject {
   if (birthDate === null || timeZone === null) {
-    return { ...facts, today: null, age: null, locked: false };
+    return { athleteId, linked, managed, today: null, age: null, locked: false };
   }
   const today = wallClockIn(timeZone, now).date;
   const locked = statusOf(birthDate, today, hasParent) === 'pending_guardian';
-  const subject = { ...facts, today, age: ageOn(birthDate, today), locked };
+  const subject = { athleteId, linked, managed, today, age: ageOn(birthDate, today), locked };
   if (handedOverAt === null) {
     return subject;
   }

@@ -19,7 +19,7 @@ export type Cell = string | number | null | undefined;
 
 interface Sheet {
   headings: string[];
-  /** About 150 rows' worth, which bounds the memory that an export takes. */
+  /** A few hundred rows' worth, which bounds the memory that an export takes. */
   daysPerRead: number;
   /** The rows of each athlete. */
   read(store: Repositories, spans: Span[]): Promise<Map<string, Cell[][]>>;
@@ -30,7 +30,8 @@ function sheetOf<Row>(
   daysPerRead: number,
   columns: Record<string, (row: Row) => Cell>,
 ): Sheet {
-  const cellsOf = (row: Row) => Object.values(columns).map(column => column(row));
+  const readers = Object.values(columns);
+  const cellsOf = (row: Row) => readers.map(readCell => readCell(row));
   return {
     headings: Object.keys(columns),
     daysPerRead,
@@ -39,7 +40,7 @@ function sheetOf<Row>(
   };
 }
 
-const totals = sheetOf<DaySummary>(summarize, 150, {
+const totals = sheetOf<DaySummary>(summarize, 300, {
   Date: day => day.date,
   Day: day => day.kind,
   'Energy (kcal)': day => day.eaten?.kcal,
@@ -87,7 +88,7 @@ async function readLogs(store: Repositories, spans: Span[]): Promise<Map<string,
   );
 }
 
-const logs = sheetOf<LogRow>(readLogs, 14, {
+const logs = sheetOf<LogRow>(readLogs, 56, {
   Date: ({ log }) => log.date,
   Meal: row => row.meal,
   Item: ({ log }) => log.name,

@@ -1,4 +1,4 @@
-import { ageOn, type WallClock } from '@topoff/core/dates';
+import { ageOn } from '@topoff/core/dates';
 import type { Profile } from '@topoff/core/schemas/profile';
 import { digestOf, digestRange, standingAt, type DayDigest } from '@topoff/core/staff/dayDigest';
 import { LruMap } from 'toad-cache';
@@ -6,36 +6,24 @@ import { wallClockIn } from '../clock';
 import type { Context } from '../context';
 
 const CACHED_ATHLETES = 5000;
+/** Many journals are read in parts, so that PostgreSQL sums one while the last is being digested. */
+const READ = { athletes: 40, atOnce: 3 };
 
 interface Digested extends Pick<Profile, 'timeZone' | 'birthDate' | 'sport'> {
   rev: number | undefined;
   lastLogAt: string | null;
   digest: DayDigest;
-  latest?: { minute: number; figures: Figures };
 }
 
-const figuresAt = ({ digest, lastLogAt, sport, birthDate }: Digested, now: WallClock) => ({
-  ...standingAt(digest, now.minute),
-  lastLogAt,
-  sport,
-  age: ageOn(birthDate, now.date),
-});
-type Figures = ReturnType<typeof figuresAt>;
+const todayOf = ({ timeZone }: Pick<Profile, 'timeZone'>, now: Date) =>
+  wallClockIn(timeZone, now).date;
 
-export interface AthleteFigures {
-  birthDate: string;
-  figures: Figures;
+function figuresAt({ digest, lastLogAt, sport, birthDate, timeZone }: Digested, now: Date) {
+  const { date, minute } = wallClockIn(timeZone, now);
+  const figures = { lastLogAt, sport, age: ageOn(birthDate, date), ...standingAt(digest, minute) };
+  return { birthDate, figures };
 }
-
-/** Looking a zone up is slow, and a roster has few of them. */
-function wallClocksAt(now: Date) {
-  const byZone = new Map<string, WallClock>();
-  return ({ timeZone }: Pick<Profile, 'timeZone'>) => {
-    const wallClock = byZone.get(timeZone) ?? wallClockIn(timeZone, now);
-    byZone.set(timeZone, wallClock);
-    return wallClock;
-  };
-}
+export type AthleteFigures = ReturnType<typeof figuresAt>;
 
 /**
  * Returns the way to get athletes' figures, given the revs that their journals have now. Only a
@@ -45,20 +33,19 @@ export function createFigureReader({ store, clock }: Context) {
   const cache = new LruMap<Digested>(CACHED_ATHLETES);
 
   async function digest(ids: string[], revs: Map<string, number>, now: Date) {
-    const wallClockOf = wallClocksAt(now);
     const athletes = await store.athletes.findMany(ids);
     const [journals, lastLogs] = await Promise.all([
       store.journals.totals(
         athletes.map(({ userId, profile }) => ({
           athleteId: userId,
-          ...digestRange(wallClockOf(profile).date),
+          ...digestRange(todayOf(profile, now)),
         })),
       ),
       store.journals.lastLogTimes(ids),
     ]);
     const journalsById = new Map(journals.map(journal => [journal.athleteId, journal]));
     const lastLogsById = new Map(lastLogs.map(log => [log.athleteId, log.lastLogAt]));
-    return athletes.flatMap(({ userId: athleteId, profile }): [string, Digested][] => {
+    return athletes.flatMap(({ userId: athleteId, profile }): [string, AthleteFigures][] => {
       const journal = journalsById.get(athleteId);
       if (!journal) {
         return [];
@@ -70,35 +57,32 @@ export function createFigureReader({ store, clock }: Context) {
         birthDate: profile.birthDate,
         sport: profile.sport,
         lastLogAt: lastLogsById.get(athleteId) ?? null,
-        digest: digestOf(journal, wallClockOf(profile).date, stamp),
+        digest: digestOf(journal, todayOf(profile, now), stamp),
       };
       cache.set(athleteId, digested);
-      return [[athleteId, digested]];
+      return [[athleteId, figuresAt(digested, now)]];
     });
   }
 
   return async (revs: Map<string, number>): Promise<Map<string, AthleteFigures>> => {
     const now = clock.now();
-    const wallClockOf = wallClocksAt(now);
-    const current: [string, Digested][] = [];
+    const figures = new Map<string, AthleteFigures>();
     const staleIds: string[] = [];
     for (const [id, rev] of revs) {
       const kept = cache.get(id);
-      if (kept?.rev === rev && kept.digest.plan.date === wallClockOf(kept).date) {
-        current.push([id, kept]);
+      if (kept?.rev === rev && kept.digest.plan.date === todayOf(kept, now)) {
+        figures.set(id, figuresAt(kept, now));
       } else {
         staleIds.push(id);
       }
     }
-    const renewed = staleIds.length > 0 ? await digest(staleIds, revs, now) : [];
-    return new Map(
-      [...current, ...renewed].map(([id, digested]) => {
-        const wallClock = wallClockOf(digested);
-        if (digested.latest?.minute !== wallClock.minute) {
-          digested.latest = { minute: wallClock.minute, figures: figuresAt(digested, wallClock) };
-        }
-        return [id, { birthDate: digested.birthDate, figures: digested.latest.figures }];
-      }),
-    );
+    async function renewStale() {
+      while (staleIds.length > 0) {
+        const renewed = await digest(staleIds.splice(0, READ.athletes), revs, now);
+        renewed.forEach(entry => figures.set(...entry));
+      }
+    }
+    await Promise.all(Array.from({ length: READ.atOnce }, renewStale));
+    return figures;
   };
 }

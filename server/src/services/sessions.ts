@@ -35,7 +35,7 @@ export async function resumeSession(
   if (leftMs < LIFETIME_MS - EXTEND_EVERY_MS) {
     await store.sessions.extend(tokenHash, isoAfter(now, LIFETIME_MS));
   }
-  return { ...session, tokenHash };
+  return Object.assign(session, { tokenHash });
 }
 
 export async function endSession(
