@@ -30,18 +30,20 @@ const PARENT_ERASED =
   'Your account and links are erased at once. Your children keep their own history.';
 const CHILD_LOCKS = `A child under ${CONSENT_AGE} with no other parent can't log until one links again.`;
 const MESSAGES_STAY = 'Messages that you sent stay with those who got them, without your name.';
-
-export const DELETION_EFFECTS = [
-  ERASED,
+const STAFF_ERASED = "Your account and links are erased at once. This can't be undone.";
+const AFTER_STAFF_LEAVE = [
   MESSAGES_STAY,
   'Teams that you own end. Their athletes keep their own history.',
   "A subscription isn't canceled for you. Cancel it in the app store where you bought it.",
 ];
 
+export const DELETION_EFFECTS = [ERASED, ...AFTER_STAFF_LEAVE];
+
 /** Only staff have teams or a subscription, and athletes send no messages. */
 export function deletionEffectsFor(role: Role): string[] {
   if (role === 'athlete') return [ERASED, ACCESS_ENDS];
-  return role === 'parent' ? [PARENT_ERASED, MESSAGES_STAY, CHILD_LOCKS] : DELETION_EFFECTS;
+  if (role === 'parent') return [PARENT_ERASED, MESSAGES_STAY, CHILD_LOCKS];
+  return [STAFF_ERASED, ...AFTER_STAFF_LEAVE];
 }
 
 export const PRIVACY_SECTIONS = [
