@@ -5,7 +5,7 @@ import { foodsOn } from './catalogItems';
 import type { MenuSlot } from './menu';
 import { timeAway, within, type PlannedDay } from './occasions';
 
-export interface Bottles {
+interface Bottles {
   /** The ones to take, largest first. */
   bottlesMl: number[];
   /** How many times the largest has to be filled again. */

@@ -12,7 +12,7 @@ import { nearestServings } from './servingSteps';
 
 type TemplateMeal = Omit<AssignedMeal, 'slotKey'>;
 
-export interface TemplateSwap {
+interface TemplateSwap {
   slot: Slot;
   mealId: string;
   problems: Problem[];

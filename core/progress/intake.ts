@@ -41,7 +41,7 @@ export const NO_INTAKE = intakeOf({ foodLogs: [], drinkLogs: [] });
 export const glassesIn = (waterMl: number | null) => Math.floor((waterMl ?? 0) / GLASS_ML);
 
 /** Whole, and not capped at 100. */
-export const percentOf = (value: number, target: number) => Math.round((100 * value) / target);
+const percentOf = (value: number, target: number) => Math.round((100 * value) / target);
 
 export function progressOf(
   targets: Pick<DayTargets, 'kcal' | 'waterGlasses'>,

@@ -9,7 +9,7 @@ import { dealMeals, type DealtMeal } from './day';
 import { intakeOf } from './intake';
 import { openStops } from './waterPace';
 
-export interface MealEntry extends DealtMeal {
+interface MealEntry extends DealtMeal {
   kind: 'meal';
   /** To drink with it. Water around a workout is on the workout's entry. */
   waterMl: number;
@@ -24,7 +24,7 @@ export interface WorkoutEntry {
 }
 
 /** Water planned between meals. */
-export interface WaterEntry {
+interface WaterEntry {
   kind: 'water';
   waterMl: number;
   /** Whether the day's drinks so far cover it. */

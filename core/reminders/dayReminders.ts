@@ -8,7 +8,7 @@ import type { Day, MealSlot } from '../schemas/day';
 import type { Workout } from '../schemas/workout';
 
 export const REMINDER_KINDS = ['meals', 'snack', 'recovery', 'water'] as const;
-export type ReminderKind = (typeof REMINDER_KINDS)[number];
+type ReminderKind = (typeof REMINDER_KINDS)[number];
 export type ReminderToggles = Record<ReminderKind, boolean>;
 
 export interface Reminder {

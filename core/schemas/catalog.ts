@@ -33,8 +33,7 @@ export const contentsSchema = z.array(z.enum(CONTENTS)).max(CONTENTS.length).nul
 export const LABELS = [...CONTENTS, 'unknown'] as const;
 export type Label = (typeof LABELS)[number];
 
-export const ingredientSchema = z.object({ foodId: z.string(), grams: z.number() });
-export type Ingredient = z.infer<typeof ingredientSchema>;
+const ingredientSchema = z.object({ foodId: z.string(), grams: z.number() });
 
 export const AISLES = [
   'produce',

@@ -9,7 +9,7 @@ import { workoutSchema } from './workout';
 export const DAY_KINDS = ['rest', 'training', 'game'] as const;
 export type DayKind = (typeof DAY_KINDS)[number];
 
-export const mealSlotSchema = nutrientsSchema.extend({
+const mealSlotSchema = nutrientsSchema.extend({
   /** Stable and distinct within a day. */
   key: z.string(),
   slot: z.enum(SLOTS),
@@ -37,7 +37,7 @@ export const mealSlotSchema = nutrientsSchema.extend({
 });
 export type MealSlot = z.infer<typeof mealSlotSchema>;
 
-export const dayTargetsSchema = nutrientsSchema.extend({
+const dayTargetsSchema = nutrientsSchema.extend({
   /** The need before it is rounded up to glasses. Progress is measured against the glasses. */
   waterMl: z.number(),
   waterGlasses: z.number(),
@@ -68,16 +68,15 @@ export const assignedMealSchema = z.object({
 export type AssignedMeal = z.infer<typeof assignedMealSchema>;
 
 /** A dietitian's meal plan for one day. */
-export const assignmentSchema = z.object({
+const assignmentSchema = z.object({
   meals: z.array(assignedMealSchema),
   /** Both are null once that account is gone. */
   assignedBy: z.string().nullable(),
   assignedByName: z.string().nullable(),
 });
-export type Assignment = z.infer<typeof assignmentSchema>;
 
 /** The athlete's choice of another suggested meal for a slot. */
-export const swapSchema = z.object({ slotKey: slotKeySchema, mealId: idSchema });
+const swapSchema = z.object({ slotKey: slotKeySchema, mealId: idSchema });
 export type Swap = z.infer<typeof swapSchema>;
 
 /** Everything entered for one of an athlete's days. It is the unit of sync and of phone storage. */

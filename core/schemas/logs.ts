@@ -16,7 +16,7 @@ export const SERVINGS = { min: 0.25, max: 3 };
 export const DRINK_ML = { min: 50, max: 2000 };
 export const SERVING_KCAL = { min: 0, max: 5000 };
 export const SERVING_GRAMS = { min: 0, max: 1000 };
-export const MAX_SAVED_MEAL_PARTS = 20;
+const MAX_SAVED_MEAL_PARTS = 20;
 
 export const servingsSchema = numberIn('Servings', SERVINGS);
 export const volumeSchema = wholeNumberIn('A drink', DRINK_ML, 'ml');
@@ -95,7 +95,7 @@ export const foodLogPatchSchema = foodLogInputSchema
 export type FoodLogPatch = z.infer<typeof foodLogPatchSchema>;
 
 /** A beverage as it was when it was logged. */
-export const beverageFactsSchema = beverageSchema
+const beverageFactsSchema = beverageSchema
   .pick({
     waterPct: true,
     kcalPer100ml: true,

@@ -5,8 +5,8 @@ import { ALLERGENS, DIETS, SLOTS } from './catalog';
 import { assignedMealSchema, DAY_KINDS, dateRangeSchema } from './day';
 import { idSchema, text } from './fields';
 
-export const MAX_MEALS_PER_DAY = 40;
-export const MAX_PLAN_DAYS = 31;
+const MAX_MEALS_PER_DAY = 40;
+const MAX_PLAN_DAYS = 31;
 
 const mealsOf = <Meal extends z.ZodType>(meal: Meal) =>
   z
@@ -27,7 +27,6 @@ export const templateInputSchema = z.object({
   /** Servings set the proportions within a slot. They are scaled to each athlete. */
   meals: mealsOf(draftMealSchema.omit({ slotKey: true })),
 });
-export type TemplateInput = z.infer<typeof templateInputSchema>;
 
 export const templateSchema = templateInputSchema.extend({ id: z.string() });
 export type Template = z.infer<typeof templateSchema>;

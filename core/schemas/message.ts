@@ -25,7 +25,7 @@ const messageTextSchema = z.object({
 export type MessageText = z.infer<typeof messageTextSchema>;
 
 /** A message as its sender sees it. Athletes who have unlinked since are left out. */
-export const sentMessageSchema = messageTextSchema.extend({
+const sentMessageSchema = messageTextSchema.extend({
   /** It has `failed` when none of its recipients was still linked when its time came. */
   status: z.enum(['scheduled', 'sent', 'failed']),
   teamName: z.string().nullable(),

@@ -5,7 +5,7 @@ import { coverageSchema } from './billing';
 import { listOf } from './fields';
 import { workoutDetailsSchema } from './workout';
 
-export const rosterRowSchema = namedAthleteSchema.extend({
+const rosterRowSchema = namedAthleteSchema.extend({
   linkId: z.string(),
   /** Among the reader's teams. */
   teamIds: z.array(z.string()),

@@ -21,7 +21,7 @@ export const syncRequestSchema = z.object({
   cursors: z.array(z.object({ athleteId: idSchema, cursor: z.string().max(100) })).max(100),
 });
 
-export const journalUpdateSchema = z.object({
+const journalUpdateSchema = z.object({
   athleteId: z.string(),
   cursor: z.string(),
   /** More days are waiting: ask again with the new cursor. */

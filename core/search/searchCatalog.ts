@@ -14,7 +14,7 @@ export interface SearchResult<Item> {
   suggestedTags: string[];
 }
 
-export interface SavedItem extends Serving {
+interface SavedItem extends Serving {
   id: string;
   kind: 'saved';
 }

@@ -13,24 +13,14 @@ interface Props {
   onChange(value: boolean): void;
   /** `radio` where only one of the rows can be chosen. */
   role?: 'checkbox' | 'radio';
-  disabled?: boolean;
 }
 
-export function CheckRow({
-  title,
-  subtitle,
-  detail,
-  value,
-  onChange,
-  role = 'checkbox',
-  disabled,
-}: Props) {
+export function CheckRow({ title, subtitle, detail, value, onChange, role = 'checkbox' }: Props) {
   const haptics = useHaptics();
   return (
     <Tappable
       role={role}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => {
         haptics.step();
         onChange(!value);

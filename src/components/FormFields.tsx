@@ -6,7 +6,6 @@ import { HeightField, type HeightFieldProps } from './HeightField';
 import { MultiPills, type MultiPillsProps } from './MultiPills';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { Pills, type PillsProps } from './Pills';
-import { Stepper, type StepperProps } from './Stepper';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
 import { TimeField, type TimeFieldProps } from './TimeField';
@@ -99,14 +98,6 @@ export function FormWeekdayPicker<V extends FieldValues, O>({
 }: Bound<WeekdayPickerProps, V, O>) {
   const field = useBinding({ control, name });
   return <WeekdayPicker {...props} {...field} value={field.value ?? []} />;
-}
-
-export function FormStepper<V extends FieldValues, O>({
-  control,
-  name,
-  ...props
-}: Bound<StepperProps, V, O>) {
-  return <Stepper {...props} {...useBinding({ control, name })} />;
 }
 
 export function FormSwitchRow<V extends FieldValues, O>({

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, type ColorName } from '../theme/tokens';
-import { CheckMark } from './CheckMark';
 import { Icon, type IconShape } from './icons/Icon';
 import { IconTile } from './icons/IconTile';
 import { Row } from './Row';
@@ -19,8 +18,6 @@ export interface ListRowProps {
   color?: ColorName;
   icon?: IconShape;
   leading?: ReactNode;
-  /** A mint tick. Say it in words as well. */
-  done?: boolean;
   /** A mint outline, for the row that is open or next. */
   highlighted?: boolean;
   /** Sits beside the row's own button, so it can be a button too. */
@@ -36,7 +33,6 @@ export function ListRow({
   color,
   icon,
   leading,
-  done,
   highlighted,
   trailing,
   onPress,
@@ -51,7 +47,6 @@ export function ListRow({
       {leading}
       {icon && <IconTile icon={icon} color={color} />}
       <RowText {...words} />
-      {done && <CheckMark checked round />}
     </>
   );
   return (
@@ -59,7 +54,7 @@ export function ListRow({
       {onPress ? (
         <Tappable aria-label={label} onPress={onPress} style={bodyStyle}>
           {content}
-          {!trailing && !done && <Icon icon={ChevronRight} color="secondary" size={18} />}
+          {!trailing && <Icon icon={ChevronRight} color="secondary" size={18} />}
         </Tappable>
       ) : (
         <View style={bodyStyle}>{content}</View>

@@ -1,19 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { colors, space, type ColorName } from '../theme/tokens';
+import { colors, space } from '../theme/tokens';
 import { Card } from './Card';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 interface Props {
-  stats: readonly { label: string; value: string; color?: ColorName }[];
+  stats: readonly { label: string; value: string }[];
 }
 
 export function StatStrip({ stats }: Props) {
   return (
     <Card gap="none" style={styles.strip}>
-      {stats.map(({ label, value, color }, index) => (
+      {stats.map(({ label, value }, index) => (
         <Stack key={label} accessible gap="none" style={[styles.stat, index > 0 && styles.divided]}>
-          <Text variant="value" color={color} align="center">
+          <Text variant="value" align="center">
             {value}
           </Text>
           <Text variant="small" color="secondary" align="center">

@@ -8,7 +8,7 @@ import { Icon } from './icons/Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { useSinglePress } from './useSinglePress';
 
-interface Props extends ListRowProps {
+interface Props extends Omit<ListRowProps, 'trailing'> {
   /** Names the button, such as "Delete Banana". */
   deleteLabel: string;
   onDelete(): unknown;
@@ -25,7 +25,7 @@ function renderBin() {
 }
 
 /** A ListRow that a swipe to the left deletes, as does its button. */
-export function SwipeRow({ deleteLabel, onDelete, onPress, trailing, ...row }: Props) {
+export function SwipeRow({ deleteLabel, onDelete, onPress, ...row }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   // A drag with a mouse ends in a click, which must not count as a tap.
   const swiping = useRef(false);
@@ -47,15 +47,12 @@ export function SwipeRow({ deleteLabel, onDelete, onPress, trailing, ...row }: P
         {...row}
         onPress={onPress && (() => !swiping.current && onPress())}
         trailing={
-          <>
-            {trailing}
-            <IconButton
-              icon={Trash}
-              color="secondary"
-              label={deleteLabel}
-              onPress={() => !swiping.current && remove()}
-            />
-          </>
+          <IconButton
+            icon={Trash}
+            color="secondary"
+            label={deleteLabel}
+            onPress={() => !swiping.current && remove()}
+          />
         }
       />
     </Swipeable>

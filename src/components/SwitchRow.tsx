@@ -15,20 +15,11 @@ export interface SwitchRowProps {
   color?: ColorName;
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
 }
 
 const TRAVEL = 20;
 
-export function SwitchRow({
-  title,
-  subtitle,
-  icon,
-  color,
-  value,
-  onChange,
-  disabled,
-}: SwitchRowProps) {
+export function SwitchRow({ title, subtitle, icon, color, value, onChange }: SwitchRowProps) {
   const haptics = useHaptics();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? TRAVEL : 0, { duration: motion.segment }) }],
@@ -39,7 +30,6 @@ export function SwitchRow({
       aria-label={title}
       accessibilityHint={subtitle}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => {
         haptics.step();
         onChange(!value);

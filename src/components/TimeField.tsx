@@ -8,26 +8,17 @@ export interface TimeFieldProps extends FieldProps {
   /** `HH:mm`, or empty until one is chosen. */
   value: string | null | undefined;
   onChange(value: string): void;
-  /** Where the picker opens while the field is empty. */
-  openAt?: string;
-  placeholder?: string;
 }
 
-export function TimeField({
-  value,
-  onChange,
-  openAt = '12:00',
-  placeholder,
-  ...field
-}: TimeFieldProps) {
+export function TimeField({ value, onChange, ...field }: TimeFieldProps) {
   const { t } = useTranslation();
   return (
     <PickerField
       {...field}
       icon={Clock}
       text={value ? formatTime(value) : undefined}
-      placeholder={placeholder ?? t('common.chooseTime')}
-      picker={{ mode: 'time', value: value || openAt, onChange }}
+      placeholder={t('common.chooseTime')}
+      picker={{ mode: 'time', value: value || '12:00', onChange }}
     />
   );
 }

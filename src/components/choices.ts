@@ -6,7 +6,6 @@ export interface Choice<Value extends ChoiceValue> {
   value: Value;
   label: string;
   icon?: IconShape;
-  disabled?: boolean;
 }
 
 export function toggled<Value>(chosen: readonly Value[], value: Value): Value[] {

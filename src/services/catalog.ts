@@ -6,8 +6,6 @@ import type { JsonStore } from '../db/jsonStore';
 import type { Api } from './api/client';
 import { oneAtATime } from './oneAtATime';
 
-export type CatalogCopy = ReturnType<typeof createCatalogCopy>;
-
 /** The whole catalog, kept on the phone so that search and logging need no network. */
 export function createCatalogCopy(cache: JsonStore, api: Api) {
   const store = createStore<{ data?: Catalog; error: unknown }>(() => ({ error: null }));

@@ -14,7 +14,6 @@ const SILENCE_MS = 2.5 * HEARTBEAT_MS;
 /** A phone keeps everything that one stream has ever sent in memory. */
 const RECYCLE_MS = 15 * 60_000;
 
-export type LiveStream = ReturnType<typeof createLiveStream>;
 type TimerName = 'poll' | 'silence' | 'connect';
 
 /** Keeps one stream open while started. `catchUp` is called whenever events may have been missed. */

@@ -51,7 +51,6 @@ export const space = {
   xl: 20,
   xxl: 24,
   section: 32,
-  hero: 48,
 } as const;
 export type SpaceName = keyof typeof space;
 

@@ -12,7 +12,7 @@ import { JSON_TYPE } from './jsonBody';
 import { schemaOf, successStatusOf } from './openApi';
 
 /** A request that has passed the guard and validation. Unless the route is public it is a `Caller`. */
-export type Call<R extends Route> = (R['action'] extends 'public' ? unknown : Caller) & {
+type Call<R extends Route> = (R['action'] extends 'public' ? unknown : Caller) & {
   params: ParamsOf<R>;
   query: QueryOf<R>;
   body: BodyOf<R>;

@@ -1,13 +1,13 @@
 import type { z } from 'zod';
 
-export interface JobOptions {
+interface JobOptions {
   /** At once if left out. */
   runAt?: Date;
   /** Replaces a waiting job of the same task and key. */
   key?: string;
 }
 
-export type Enqueue<Payload> = (payload: Payload, options?: JobOptions) => Promise<void>;
+type Enqueue<Payload> = (payload: Payload, options?: JobOptions) => Promise<void>;
 
 export const PATROL_MS = 2000;
 

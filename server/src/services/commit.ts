@@ -41,7 +41,7 @@ export async function commit<Result>(
  * Locks the athletes and only then reads the actor's links. An unlink takes the same lock, so
  * what this returns holds until the commit.
  */
-export async function lockSubjects(
+async function lockSubjects(
   { clock }: Context,
   tx: Repositories,
   actorId: string,

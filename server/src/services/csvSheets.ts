@@ -15,7 +15,7 @@ import { athleteIdsOf } from './access';
 import { summarize } from './history';
 
 /** What wasn't logged is an empty cell, which a spreadsheet's average leaves out. */
-export type Cell = string | number | null | undefined;
+type Cell = string | number | null | undefined;
 
 interface Sheet {
   headings: string[];

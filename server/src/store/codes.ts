@@ -1,6 +1,6 @@
 import type { CodePurpose, CodeRecord } from '@topoff/core/links/codes';
 
-export type CodeHolder = 'issuerId' | 'athleteId' | 'teamId';
+type CodeHolder = 'issuerId' | 'athleteId' | 'teamId';
 
 /** Reads return expired codes too. */
 export interface CodeRepository {

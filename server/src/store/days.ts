@@ -10,7 +10,7 @@ export interface Span extends DateRange {
   athleteId: string;
 }
 
-export interface DayAssignment extends AthleteDay {
+interface DayAssignment extends AthleteDay {
   /** Null clears the day's meal plan. */
   meals: AssignedMeal[] | null;
   assignedBy: string | null;

@@ -25,7 +25,7 @@ export interface RecipientRecord {
   dropped: boolean;
 }
 
-export type Addressee = Pick<RecipientRecord, 'athleteId' | 'sharedWithParents'>;
+type Addressee = Pick<RecipientRecord, 'athleteId' | 'sharedWithParents'>;
 
 /** Starts behind the message `after`. */
 export interface Page {

@@ -17,7 +17,7 @@ export interface UserRecord {
   rev: number;
 }
 
-export type UserPatch = Partial<Omit<UserRecord, 'id' | 'role' | 'createdAt' | 'rev'>>;
+type UserPatch = Partial<Omit<UserRecord, 'id' | 'role' | 'createdAt' | 'rev'>>;
 
 export interface UserRepository {
   /** False when the email is taken. */

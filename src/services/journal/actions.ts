@@ -26,7 +26,6 @@ import type { Moment, Writer } from './writer';
 export type FoodDraft = Helping & Pick<FoodLog, 'date' | 'slot'> & { slotKey?: string };
 export type DrinkDraft = Pick<DrinkLog, 'date' | 'beverageId' | 'beverage' | 'volumeMl'>;
 export type Undo = () => Promise<void>;
-export type JournalActions = ReturnType<typeof journalActions>;
 
 interface Item {
   id: string;

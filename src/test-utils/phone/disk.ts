@@ -3,8 +3,6 @@ import type { KeyValueStore } from '../../db/keyValueStore';
 /** Android's SQLite cursor can't read a larger row. */
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
-export type Disk = ReturnType<typeof createDisk>;
-
 /** A phone's storage, which outlives the app, and can fill up, break or lose power. */
 export function createDisk() {
   const stores = new Map<string, Map<string, string>>();

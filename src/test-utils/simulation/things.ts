@@ -4,7 +4,7 @@ import type { TestPhone } from '../phone/testPhone';
 import type { Thing } from './model';
 
 /** Holds every date that a schedule can reach. */
-export const RANGE = { from: '2027-06-01', to: '2027-07-31' };
+const RANGE = { from: '2027-06-01', to: '2027-07-31' };
 
 export function thingsOf(days: readonly DayRecord[], savedFoods: readonly SavedFood[]): Thing[] {
   return [
