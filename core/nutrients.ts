@@ -9,6 +9,9 @@ export const nutrientsSchema = z.object({
 });
 export type Nutrients = z.infer<typeof nutrientsSchema>;
 
+export const MACROS = ['carbG', 'proteinG', 'fatG'] as const;
+export const NUTRIENTS = ['kcal', ...MACROS] as const;
+
 export const FOOD_GROUPS = ['grains', 'protein', 'vegetables', 'fruit', 'dairy'] as const;
 export type FoodGroup = (typeof FOOD_GROUPS)[number];
 

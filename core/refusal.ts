@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { NAMING_THE_FIELD } from './issueWording';
 
 /** Messages by the dotted path of the field that they concern. */
@@ -18,6 +18,14 @@ export class Refusal extends Error {
     this.fields = fields;
   }
 }
+
+export const errorReplySchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
 
 export const invalidField = (field: string, code: string, message: string) =>
   new Refusal(400, code, message, { [field]: message });

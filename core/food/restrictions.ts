@@ -1,6 +1,5 @@
-import { ageOn } from '../dates';
 import type { Allergen, Content, Diet, Label } from '../schemas/catalog';
-import { ADULT_AGE } from '../schemas/profile';
+import { isMinor } from '../schemas/profile';
 
 export interface Restrictions {
   allergens: readonly Allergen[];
@@ -79,7 +78,7 @@ export function problemsOf(item: Labeled | undefined, eater: Eater, date: string
     return [{ kind: 'gone' }];
   }
   const conflicts = conflictsOf(item.contains, eater);
-  const tooYoung = item.caffeinated && ageOn(eater.birthDate, date) < ADULT_AGE;
+  const tooYoung = item.caffeinated && isMinor(eater.birthDate, date);
   return tooYoung ? [...conflicts, { kind: 'caffeine' }] : conflicts;
 }
 

@@ -1,9 +1,9 @@
-import { ageOn, datesFromTo, earlierOf, laterOf } from '../dates';
+import { datesFromTo, earlierOf, laterOf } from '../dates';
 import { roundUp, sumBy } from '../numbers';
 import { glassesIn } from '../progress/intake';
 import type { DateRange, DaySummary } from '../schemas/day';
 import type { Goal, GoalMetric, GoalProgress } from '../schemas/goal';
-import { ADULT_AGE } from '../schemas/profile';
+import { isMinor } from '../schemas/profile';
 import { countedRange, currentPeriod, DAYS_IN, periodsIn, type GoalDates } from './periods';
 
 const VALUE_OF: Record<GoalMetric, (day: DaySummary) => number> = {
@@ -29,7 +29,7 @@ export function goalProgress(
   const byDate = new Map(summaries.map(day => [day.date, day]));
   // A minor's energy goal is never lower than the plan, even when training is added later.
   const leastOn = (day: DaySummary) =>
-    goal.metric === 'kcal' && ageOn(birthDate, day.date) < ADULT_AGE ? day.target.kcal : 0;
+    goal.metric === 'kcal' && isMinor(birthDate, day.date) ? day.target.kcal : 0;
   const standingOver = (dates: readonly string[]) => {
     const days = dates.flatMap(date => byDate.get(date) ?? []);
     const asked = roundUp((goal.target * dates.length) / DAYS_IN[goal.period]);

@@ -1,4 +1,4 @@
-import { ageOn, datesFromTo, daysBetween, shiftDate } from '../dates';
+import { datesFromTo, daysBetween, shiftDate } from '../dates';
 import { basisOn } from '../journal/bases';
 import { sumBy } from '../numbers';
 import { dayTargets } from '../plan/dayTargets';
@@ -8,7 +8,7 @@ import { invalidField } from '../refusal';
 import type { DateRange } from '../schemas/day';
 import type { Range } from '../schemas/fields';
 import { MAX_GOAL_DAYS, type GoalInput, type GoalMetric } from '../schemas/goal';
-import { ADULT_AGE, type PlanBasis } from '../schemas/profile';
+import { ADULT_AGE, isMinor, type PlanBasis } from '../schemas/profile';
 import { DAYS_IN } from './periods';
 
 type NewGoal = Omit<GoalInput, 'id'>;
@@ -38,8 +38,8 @@ export const firstWeekOf = ({ startDate }: Pick<NewGoal, 'startDate'>): DateRang
   to: shiftDate(startDate, DAYS_IN.weekly - 1),
 });
 
-const isMinor = ({ bases, today }: GoalContext) =>
-  ageOn(basisOn(bases, today).birthDate, today) < ADULT_AGE;
+const isForMinor = ({ bases, today }: GoalContext) =>
+  isMinor(basisOn(bases, today).birthDate, today);
 
 /** The targets allowed for this athlete, and what the plan itself asks over the goal's first period. */
 export function goalLimits(
@@ -75,7 +75,7 @@ export function goalLimits(
       const adultMin = Math.min(planned, ADULT_MIN_KCAL_A_DAY * days.length);
       return {
         planned,
-        min: isMinor(context) ? planned : adultMin,
+        min: isForMinor(context) ? planned : adultMin,
         max: planned * MAX_KCAL_FACTOR,
       };
     }
@@ -109,7 +109,7 @@ export function assertGoalAllowed(goal: NewGoal, context: GoalContext): void {
   const { metric, target } = goal;
   const { min, max, planned } = goalLimits(goal, context);
   const unit = `${UNIT[metric]} a ${goal.period === 'daily' ? 'day' : 'week'}`;
-  if (metric === 'kcal' && target < min && isMinor(context)) {
+  if (metric === 'kcal' && target < min && isForMinor(context)) {
     throw invalidField(
       'target',
       'weight_change_goal',

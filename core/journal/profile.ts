@@ -4,6 +4,8 @@ import {
   ADULT_AGE,
   AGE,
   CONSENT_AGE,
+  isMinor,
+  isUnderConsentAge,
   profileSchema,
   type Athlete,
   type Profile,
@@ -11,7 +13,7 @@ import {
 } from '../schemas/profile';
 import { definedOf } from './writeContext';
 
-const PROFILE_KEYS = profileSchema.keyof().options;
+export const PROFILE_KEYS = profileSchema.keyof().options;
 const SOON_DAYS = 90;
 
 export interface ProfileEditor {
@@ -23,7 +25,7 @@ export interface ProfileEditor {
 }
 
 export function statusOf(birthDate: string, today: string, hasParent: boolean): Athlete['status'] {
-  return ageOn(birthDate, today) < CONSENT_AGE && !hasParent ? 'pending_guardian' : 'active';
+  return isUnderConsentAge(birthDate, today) && !hasParent ? 'pending_guardian' : 'active';
 }
 
 /** Whether the athlete's own screens show portions in place of kcal and grams. */
@@ -31,7 +33,7 @@ export function showsPlate(
   profile: Pick<Profile, 'plateView' | 'birthDate'>,
   today: string,
 ): boolean {
-  return profile.plateView ?? ageOn(profile.birthDate, today) < CONSENT_AGE;
+  return profile.plateView ?? isUnderConsentAge(profile.birthDate, today);
 }
 
 export function assertAgeInRange(birthDate: string, today: string): void {
@@ -47,7 +49,7 @@ export function assertAgeInRange(birthDate: string, today: string): void {
 
 /** A parent can make a profile only for a minor. */
 export function assertMinor(birthDate: string, today: string): void {
-  if (ageOn(birthDate, today) >= ADULT_AGE) {
+  if (!isMinor(birthDate, today)) {
     const message = `From ${ADULT_AGE}, athletes make their own account.`;
     throw invalidField('birthDate', 'child_is_adult', message);
   }
@@ -58,7 +60,7 @@ export const isSchoolAge = (birthDate: string, today: string) =>
   ageOn(birthDate, today) <= ADULT_AGE;
 
 export const needsGuardianAddress = (birthDate: string, { byParent, today }: ProfileEditor) =>
-  !byParent && ageOn(birthDate, today) < CONSENT_AGE;
+  !byParent && isUnderConsentAge(birthDate, today);
 
 export function assertGuardianAddress(
   { birthDate, guardianEmail }: Pick<Profile, 'birthDate' | 'guardianEmail'>,
@@ -105,7 +107,7 @@ export function newProfile(input: ProfileInput, editor: ProfileEditor): Profile 
 /** Moving a birthday to next week escapes a rule as surely as moving it to last week. */
 function escapesAgeRule(birthDate: string, edited: string, today: string): boolean {
   const age = ageOn(birthDate, today);
-  const adultSoon = ageOn(edited, shiftDate(today, SOON_DAYS)) >= ADULT_AGE;
+  const adultSoon = !isMinor(edited, shiftDate(today, SOON_DAYS));
   return edited < birthDate && (age < CONSENT_AGE || (age < ADULT_AGE && adultSoon));
 }
 

@@ -1,7 +1,6 @@
-import { ageOn } from '../dates';
 import { denialOf, type Action, type Actor } from '../permissions';
 import { Refusal } from '../refusal';
-import { CONSENT_AGE } from '../schemas/profile';
+import { isUnderConsentAge } from '../schemas/profile';
 import {
   isLocked,
   linkTo,
@@ -16,7 +15,7 @@ export const may = (actor: Actor, action: Action, standing: Standing) =>
 
 /** Whether a guardian, rather than the athlete, decides who gets access. */
 export const isInCare = (standing: Standing) =>
-  standing.managed || ageOn(standing.birthDate, standing.today) < CONSENT_AGE;
+  standing.managed || isUnderConsentAge(standing.birthDate, standing.today);
 
 export const isGuardian = (actor: Actor, standing: Standing) =>
   may(actor, 'actAsGuardian', standing);

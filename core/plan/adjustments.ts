@@ -1,7 +1,6 @@
-import { ageOn } from '../dates';
 import type { Nutrients } from '../nutrients';
 import { invalidField } from '../refusal';
-import { ADULT_AGE, type Adjustments } from '../schemas/profile';
+import { ADULT_AGE, isMinor, type Adjustments } from '../schemas/profile';
 import { KCAL_PER_G } from './macros';
 
 const HIGH_FAT_SHARE = 0.45;
@@ -26,7 +25,7 @@ export function assertAdjustmentsAllowed(
   birthDate: string,
   today: string,
 ): void {
-  if (adjustments && adjustments.extraKcal < 0 && ageOn(birthDate, today) < ADULT_AGE) {
+  if (adjustments && adjustments.extraKcal < 0 && isMinor(birthDate, today)) {
     throw invalidField(
       'adjustments.extraKcal',
       'minor_energy_deficit',

@@ -7,7 +7,7 @@ import { AFTER_WAKE_MIN } from './usualTimes';
 
 export type Pin = Routine['pins'][number];
 
-const SCHOOL_DAYS = [1, 2, 3, 4, 5];
+export const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 /** Enough for a snack and the trip, at the least cost in sleep. */
 const WAKE_BEFORE_MIN = 45;
 const BREAKFAST_AFTER_MIN = 30;

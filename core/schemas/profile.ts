@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ageOn } from '../dates';
 import { UNIT_SYSTEMS } from '../units';
 import { ALLERGENS, DIETS } from './catalog';
 import {
@@ -22,6 +23,10 @@ export const MAX_BOTTLES = 3;
 /** Below this age an account needs a parent's consent. */
 export const CONSENT_AGE = 13;
 export const ADULT_AGE = 18;
+
+export const isMinor = (birthDate: string, date: string) => ageOn(birthDate, date) < ADULT_AGE;
+export const isUnderConsentAge = (birthDate: string, date: string) =>
+  ageOn(birthDate, date) < CONSENT_AGE;
 
 export const LEVELS = ['recreational', 'competitive', 'elite'] as const;
 export const MAIN_SLOTS = ['breakfast', 'lunch', 'dinner'] as const;

@@ -1,4 +1,5 @@
 import { shiftDate } from '@topoff/core/dates';
+import { SCHOOL_DAYS } from '@topoff/core/plan/routine';
 import type { ProfileInput, Routine } from '@topoff/core/schemas/profile';
 import { GLASS_ML } from '@topoff/core/units';
 import { luckOf } from '../squad/luck';
@@ -14,7 +15,6 @@ export interface DemoAthlete {
   profile: Omit<ProfileInput, 'birthDate' | 'timeZone'>;
 }
 
-export const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 export const WEEKEND = [6, 7];
 
 export const weekendsAt = (time: string) => WEEKEND.map(weekday => ({ weekday, time }));

@@ -1,12 +1,13 @@
 import { addTeamWorkout } from '@topoff/core/api/teamWorkouts';
 import { addWorkout } from '@topoff/core/api/workouts';
 import { daysBetween, earlierOf, mondayOf, shiftDate } from '@topoff/core/dates';
+import { SCHOOL_DAYS } from '@topoff/core/plan/routine';
 import { Refusal } from '@topoff/core/refusal';
 import type { DateRange } from '@topoff/core/schemas/day';
 import type { Intensity } from '@topoff/core/schemas/workout';
 import { sha256 } from '../../server/src/services/secrets';
 import { COACH, DIETITIAN, PARENT, RUNNER, SWIMMER } from './accounts';
-import { JORDAN, LEO, MAYA, SCHOOL_DAYS, WEEKEND } from './athletes';
+import { JORDAN, LEO, MAYA, WEEKEND } from './athletes';
 import type { Stage } from './stage';
 import { ROWING_TEAM, SOCCER_TEAM, SWIM_TEAM } from './teams';
 

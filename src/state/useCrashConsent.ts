@@ -1,5 +1,4 @@
-import { ageOn } from '@topoff/core/dates';
-import { CONSENT_AGE } from '@topoff/core/schemas/profile';
+import { isUnderConsentAge } from '@topoff/core/schemas/profile';
 import { useEffect } from 'react';
 import { useAdapters } from './DataProvider';
 import { useUser } from './useAccount';
@@ -12,7 +11,7 @@ export function useCrashConsent() {
   const athlete = useAthlete(role === 'athlete' ? id : undefined).data;
   const today = useToday();
   const oldEnough =
-    role !== 'athlete' || (!!athlete && ageOn(athlete.birthDate, today) >= CONSENT_AGE);
+    role !== 'athlete' || (!!athlete && !isUnderConsentAge(athlete.birthDate, today));
 
   // Signing out turns them off. A cleanup here would do so after a crash too, and lose its report.
   useEffect(() => {

@@ -1,17 +1,10 @@
 import { fastifySwagger } from '@fastify/swagger';
 import type { Route } from '@topoff/core/api/route';
+import { errorReplySchema } from '@topoff/core/refusal';
 import { dateSchema, idSchema } from '@topoff/core/schemas/fields';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-
-export const errorReplySchema = z.object({
-  error: z.object({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
-});
 
 export function successStatusOf({ reply, creates }: Route): number {
   if (!reply) {

@@ -1,10 +1,11 @@
 import { fastifySSE } from '@fastify/sse';
 import { getRoster } from '@topoff/core/api/roster';
 import { openStream } from '@topoff/core/api/stream';
+import { errorReplySchema } from '@topoff/core/refusal';
 import { z } from 'zod';
 import { admit, type GuardedRequest } from '../http/guard';
 import type { Api } from '../http/mount';
-import { errorReplySchema, schemaOf } from '../http/openApi';
+import { schemaOf } from '../http/openApi';
 import { EventQueue } from '../live/eventQueue';
 import { startStreamHub } from '../live/streamHub';
 import { createRosterReader } from '../services/roster';

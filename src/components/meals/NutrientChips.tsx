@@ -1,11 +1,9 @@
-import type { Nutrients } from '@topoff/core/nutrients';
+import { MACROS, type Nutrients } from '@topoff/core/nutrients';
 import { useTranslation } from 'react-i18next';
 import { formatGrams, formatKcal } from '../../i18n/formatAmounts';
 import { nutrientColors } from '../../theme/tokens';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
-
-export const MACROS = ['carbG', 'proteinG', 'fatG'] as const;
 
 export function NutrientChips({ nutrients }: { nutrients: Nutrients }) {
   const { t } = useTranslation();

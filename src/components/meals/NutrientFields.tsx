@@ -1,10 +1,9 @@
-import type { Nutrients } from '@topoff/core/nutrients';
+import { MACROS, type Nutrients } from '@topoff/core/nutrients';
 import { SERVING_GRAMS, SERVING_KCAL } from '@topoff/core/schemas/logs';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../FieldRow';
 import { FormNumberField } from '../FormFields';
-import { MACROS } from './NutrientChips';
 
 export const NO_MACROS = { carbG: null, proteinG: null, fatG: null };
 

@@ -1,4 +1,4 @@
-import type { Nutrients } from '@topoff/core/nutrients';
+import { NUTRIENTS, type Nutrients } from '@topoff/core/nutrients';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
 import { nutrientColors } from '../../theme/tokens';
@@ -6,9 +6,6 @@ import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { MACROS } from './NutrientChips';
-
-const NUTRIENTS = ['kcal', ...MACROS] as const;
 
 interface Props {
   target: Nutrients;

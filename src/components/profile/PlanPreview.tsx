@@ -1,4 +1,4 @@
-import type { Nutrients } from '@topoff/core/nutrients';
+import { MACROS, type Nutrients } from '@topoff/core/nutrients';
 import { plateOf, type GroupProgress } from '@topoff/core/progress/plate';
 import type { DayPlan } from '@topoff/core/schemas/day';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { colors, nutrientColors, space, type ColorName } from '../../theme/token
 import { Card } from '../Card';
 import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
-import { MACROS } from '../meals/NutrientChips';
 import { Row } from '../Row';
 import { RowText } from '../RowText';
 import { Stack } from '../Stack';

@@ -1,4 +1,4 @@
-import { nutrientsSchema, type Nutrients } from '@topoff/core/nutrients';
+import { NUTRIENTS, type Nutrients } from '@topoff/core/nutrients';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
@@ -14,8 +14,6 @@ interface Props {
   /** Under 18 a target is a floor. */
   atLeast: boolean;
 }
-
-const NUTRIENTS = nutrientsSchema.keyof().options;
 
 interface CaptionProps {
   name: string;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { setAdjustments } from '@topoff/core/api/profile';
-import { ageOn, laterOf } from '@topoff/core/dates';
+import { laterOf } from '@topoff/core/dates';
 import { adjustsAnything, NO_ADJUSTMENTS } from '@topoff/core/plan/adjustments';
 import { TRAINING_LOADS, type TrainingLoad } from '@topoff/core/plan/macros';
-import { adjustmentsSchema, ADULT_AGE, type Athlete } from '@topoff/core/schemas/profile';
+import { adjustmentsSchema, isMinor, type Athlete } from '@topoff/core/schemas/profile';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,7 @@ export function AdjustmentsForm({ athlete, header, openAt }: Props) {
     },
   });
   const draft = watch();
-  const minor = ageOn(athlete.birthDate, today) < ADULT_AGE;
+  const minor = isMinor(athlete.birthDate, today);
   const notes = [
     minor && t('adjustments.minor'),
     t('adjustments.hardDays'),

@@ -1,6 +1,6 @@
-import { ageOn, toMinute } from '@topoff/core/dates';
+import { toMinute } from '@topoff/core/dates';
 import { hasRestrictions } from '@topoff/core/food/restrictions';
-import { ADULT_AGE } from '@topoff/core/schemas/profile';
+import { isMinor } from '@topoff/core/schemas/profile';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
   // Settled on arrival, so that the cards don't trade places under a thumb that is logging.
   const [started] = useState(logs.length > 0);
   const future = day.date > today;
-  const minor = ageOn(athlete.birthDate, day.date) < ADULT_AGE;
+  const minor = isMinor(athlete.birthDate, day.date);
   const awake = meal.minute - toMinute(day.plan.wakeTime);
   const usualTime =
     awake > 0 ? t('meals.afterWaking', { gap: formatDuration(awake) }) : t('meals.onWaking');

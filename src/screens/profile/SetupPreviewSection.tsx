@@ -1,7 +1,6 @@
-import { ageOn } from '@topoff/core/dates';
 import { showsPlate, type ProfileEditor } from '@topoff/core/journal/profile';
 import { planDay } from '@topoff/core/plan/planDay';
-import { ADULT_AGE } from '@topoff/core/schemas/profile';
+import { isMinor } from '@topoff/core/schemas/profile';
 import { profileFromSetup, profileSetupSchema } from '@topoff/core/schemas/profileForm';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +26,7 @@ export function SetupPreviewSection({ editor }: { editor: ProfileEditor }) {
       <PlanPreview
         plan={planDay(facts, { date: today, workouts: [] }, UNSAVED)}
         plate={showsPlate(profile, today)}
-        atLeast={ageOn(profile.birthDate, today) < ADULT_AGE}
+        atLeast={isMinor(profile.birthDate, today)}
       />
       <RestrictionChips eater={profile} />
       <Text variant="caption" color="secondary">

@@ -1,6 +1,5 @@
-import { ageOn } from '@topoff/core/dates';
 import { daysUpTo, trendsOf, type Measure } from '@topoff/core/progress/trend';
-import { ADULT_AGE, type Athlete } from '@topoff/core/schemas/profile';
+import { isMinor, type Athlete } from '@topoff/core/schemas/profile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AverageRows } from '../../components/charts/AverageRows';
@@ -21,7 +20,7 @@ export function ChartsSection({ athlete, plate = false }: { athlete: Athlete; pl
   const history = useHistory(athlete.userId, daysUpTo(today, LONG_SPAN));
   const [span, setSpan] = useState(SHORT_SPAN);
   const [charted, setCharted] = useState<Measure>('kcal');
-  const voice = { units: useUnits(), plate, atLeast: ageOn(athlete.birthDate, today) < ADULT_AGE };
+  const voice = { units: useUnits(), plate, atLeast: isMinor(athlete.birthDate, today) };
   const spans = [SHORT_SPAN, LONG_SPAN].map(count => ({
     value: count,
     label: t('charts.days', { count }),

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ageOn } from '@topoff/core/dates';
 import type { Day } from '@topoff/core/schemas/day';
-import { ADULT_AGE, type Athlete } from '@topoff/core/schemas/profile';
+import { isMinor, type Athlete } from '@topoff/core/schemas/profile';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -38,8 +37,7 @@ export function DaySection({ athlete, day }: { athlete: Athlete; day: Day }) {
   }
 
   const amount = formatKcal(plan.kcal);
-  const energy =
-    ageOn(athlete.birthDate, date) < ADULT_AGE ? t('schedule.day.atLeast', { amount }) : amount;
+  const energy = isMinor(athlete.birthDate, date) ? t('schedule.day.atLeast', { amount }) : amount;
   const water = t('schedule.day.water', { glasses: formatGlasses(plan.waterGlasses) });
 
   return (

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ageOn } from '@topoff/core/dates';
 import type { Nutrients } from '@topoff/core/nutrients';
 import { intakeOf } from '@topoff/core/progress/intake';
 import { plateOf } from '@topoff/core/progress/plate';
 import type { Day } from '@topoff/core/schemas/day';
-import { ADULT_AGE, type Athlete } from '@topoff/core/schemas/profile';
+import { isMinor, type Athlete } from '@topoff/core/schemas/profile';
 import { memo, useCallback } from 'react';
 import { AdjustedNote } from '../../components/adjustments/AdjustedNote';
 import { Plate } from '../../components/today/Plate';
@@ -58,7 +57,7 @@ export function TargetsSection({ athlete, day, ...options }: AthleteDay & Option
       plan={day.plan}
       foodLogs={day.foodLogs}
       adjustedBy={athlete.adjustedBy}
-      minor={ageOn(athlete.birthDate, day.date) < ADULT_AGE}
+      minor={isMinor(athlete.birthDate, day.date)}
     />
   );
 }

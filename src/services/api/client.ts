@@ -1,19 +1,10 @@
 import type { ReplyOf, RequestOf, Route } from '@topoff/core/api/route';
 import { concernsAthlete } from '@topoff/core/permissions';
-import { Refusal } from '@topoff/core/refusal';
-import { z } from 'zod';
+import { errorReplySchema, Refusal } from '@topoff/core/refusal';
 import type { Adapters } from '../adapters';
 import { unreachable } from './failures';
 
 const TIMEOUT_MS = 20_000;
-
-const errorReplySchema = z.object({
-  error: z.object({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
-});
 
 interface RequestParts {
   params?: Record<string, string>;

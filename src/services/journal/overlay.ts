@@ -1,15 +1,13 @@
 import { revisedBases } from '@topoff/core/journal/bases';
 import { withSwap } from '@topoff/core/journal/dayChoices';
+import { PROFILE_KEYS } from '@topoff/core/journal/profile';
 import { definedOf } from '@topoff/core/journal/writeContext';
 import { oncePer } from '@topoff/core/oncePer';
 import type { DayRecord } from '@topoff/core/schemas/day';
 import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
-import { profileSchema } from '@topoff/core/schemas/profile';
 import type { AthleteFile } from '@topoff/core/schemas/sync';
 import type { Workout } from '@topoff/core/schemas/workout';
 import type { DayChange, OutboxEntry } from '../../db/outbox';
-
-const PROFILE_KEYS = profileSchema.keyof().options;
 
 const newOverlay = () => ({
   entries: new Array<OutboxEntry>(),

@@ -1,8 +1,8 @@
-import { ageOn, MS_PER_DAY } from '@topoff/core/dates';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { isActive } from '@topoff/core/links/records';
 import type { Actor } from '@topoff/core/permissions';
 import { CONSENT_WAIT_DAYS } from '@topoff/core/schemas/account';
-import { CONSENT_AGE, type Profile } from '@topoff/core/schemas/profile';
+import { isUnderConsentAge, type Profile } from '@topoff/core/schemas/profile';
 import { isoAfter, wallClockIn } from '../../clock';
 import type { Context } from '../../context';
 import type { Tx } from '../commit';
@@ -40,7 +40,7 @@ export async function trackConsent(
   const now = context.clock.now();
   const today = wallClockIn(after.timeZone, now).date;
   const isChild = (profile: Profile | null) =>
-    profile !== null && ageOn(profile.birthDate, today) < CONSENT_AGE;
+    profile !== null && isUnderConsentAge(profile.birthDate, today);
   if (!isChild(after) || (isChild(before) && before?.guardianEmail === after.guardianEmail)) {
     return { athleteId, mailDue: false };
   }
