@@ -6,12 +6,7 @@ import { migrate, type Migration } from './migrations';
 /** `lost_write` is damage to a write that the server never got. Any other damage is refilled. */
 export type StoreFault = 'full' | 'damaged' | 'lost_write';
 
-export const storeFull = () =>
-  new Refusal(
-    507,
-    'store_full',
-    "Your phone couldn't save that. Free up some space and try again.",
-  );
+export const storeFull = () => new Refusal(507, 'store_full', 'The store refused a write.');
 
 export type JsonStore = Awaited<ReturnType<typeof openJsonStore>>;
 

@@ -25,6 +25,10 @@ export function formatDay(date: string, today: string, style: DateStyle = 'short
   return name ? t(`common.${name}`) : formatDate(date, style);
 }
 
+export function formatDateRange(from: string, to: string): string {
+  return t('units.range', { from: formatDate(from, 'monthDay'), to: formatDate(to, 'monthDay') });
+}
+
 /** 1 is Monday and 7 is Sunday. */
 export function formatWeekday(weekday: number, style: 'long' | 'short' = 'long'): string {
   const day = WEEKDAY_KEYS[weekday - 1];

@@ -3,6 +3,7 @@ import type { DrinkLog } from '@topoff/core/schemas/logs';
 import type { Units } from '@topoff/core/units';
 import { formatVolume } from '../../i18n/formatAmounts';
 import { formatTime } from '../../i18n/formatDates';
+import { formatFacts } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 
 /** The words of a logged drink, for any kind of row. */
@@ -15,6 +16,6 @@ export function drinkRow(log: DrinkLog, units: Units, utcOffsetMin: number) {
   return {
     title: log.name,
     value: formatVolume(log.volumeMl, units),
-    subtitle: details.filter(Boolean).join(' · '),
+    subtitle: formatFacts(details),
   };
 }

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { formatNumber, formatPercent } from '../../i18n/formatAmounts';
 import { formatDate } from '../../i18n/formatDates';
+import { formatFacts } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
@@ -46,13 +47,11 @@ function targetText({ goal: { metric, period, target }, minor, plate }: Props): 
 
 function termsText(props: Props) {
   const { startDate, endDate } = props.goal;
-  return [
+  return formatFacts([
     targetText(props),
     startDate > props.today && t('goals.starts', { date: formatDate(startDate, 'monthDay') }),
     endDate && t('goals.until', { date: formatDate(endDate, 'monthDay') }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function GoalCard(props: Props) {

@@ -1,4 +1,5 @@
 import type { LinkView } from '@topoff/core/schemas/link';
+import { formatFacts } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 
 export const teamNames = (teams: readonly { name: string }[]) =>
@@ -14,7 +15,7 @@ export const requestNames = (link: LinkView) => ({
 /** "Coach · Sharks" */
 export const supervisorOf = ({ supervisorName, supervisorRole, teams }: LinkView) => ({
   name: supervisorName,
-  subtitle: [t(`common.roles.${supervisorRole}`), teamNames(teams)].filter(Boolean).join(' · '),
+  subtitle: formatFacts([t(`common.roles.${supervisorRole}`), teamNames(teams)]),
 });
 
 export const athleteOf = ({ athleteName, teams }: LinkView) => ({

@@ -2,6 +2,7 @@ import { nutrientsOf } from '@topoff/core/nutrients';
 import type { Helping } from '@topoff/core/schemas/logs';
 import { useTranslation } from 'react-i18next';
 import { formatKcal } from '../../i18n/formatAmounts';
+import { formatFacts } from '../../i18n/formatLists';
 import { DishPicture } from '../dishes/DishPicture';
 import { ListRow } from '../ListRow';
 import { useSinglePress } from '../useSinglePress';
@@ -26,7 +27,7 @@ export function AlternativeRow({ helpings, plate, onPick }: Props) {
       testID="alternative"
       leading={<DishPicture name={meal} />}
       title={meal}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={formatFacts(facts)}
       onPress={press}
     />
   );

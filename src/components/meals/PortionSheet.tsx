@@ -5,6 +5,7 @@ import type { Serving } from '@topoff/core/schemas/logs';
 import type { Units } from '@topoff/core/units';
 import { useState, type ReactNode } from 'react';
 import { formatPortion } from '../../i18n/formatAmounts';
+import { formatContents } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -36,9 +37,8 @@ function contentsText(contains: Serving['contains']): string {
   if (labels.length === 0) return t('meals.portion.containsNone');
   const known = labels.filter(label => label !== 'unknown');
   if (known.length === 0) return t('meals.portion.containsUnknown');
-  const contents = known.map(content => t(`common.allergens.${content}`).toLowerCase()).join(', ');
   return t(`meals.portion.${known.length < labels.length ? 'containsSome' : 'contains'}`, {
-    contents,
+    contents: formatContents(known),
   });
 }
 

@@ -4,12 +4,12 @@ import { servingIn } from '@topoff/core/food/servingIn';
 import type { Helping } from '@topoff/core/schemas/logs';
 import type { Units } from '@topoff/core/units';
 import { formatFraction, formatServings } from '../../i18n/formatAmounts';
+import { formatContents } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 
 export function problemText(problem: Problem): string {
   if (problem.kind === 'allergen') {
-    const allergen = t(`common.allergens.${problem.allergen}`).toLowerCase();
-    return t('meals.problems.allergen', { allergen });
+    return t('meals.problems.allergen', { allergen: formatContents([problem.allergen]) });
   }
   return t(`meals.problems.${problem.kind === 'diet' ? problem.diet : problem.kind}`);
 }

@@ -7,6 +7,7 @@ import type { Day } from '@topoff/core/schemas/day';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { formatVolume } from '../../i18n/formatAmounts';
 import { formatTime } from '../../i18n/formatDates';
+import { formatFacts } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 import { amountText, type Display } from '../meals/wording';
 import { slotName } from '../today/slots';
@@ -24,7 +25,7 @@ export function outingsText(day: Day): string {
     t('prep.packing.workout', { type: workout.type, time: formatTime(workout.startTime) }),
   );
   const outings = [...(isSchoolDay(day) ? [t('prep.packing.school')] : []), ...workouts];
-  return outings.join(' · ') || t('prep.packing.home');
+  return formatFacts(outings) || t('prep.packing.home');
 }
 
 export function packingGroups(

@@ -8,6 +8,7 @@ import { ALLERGENS, type Catalog, type CatalogItem } from '@topoff/core/schemas/
 import type { Athlete } from '@topoff/core/schemas/profile';
 import type { Units } from '@topoff/core/units';
 import { formatFraction, formatNumber } from '../../i18n/formatAmounts';
+import { formatContents } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 import { problemText, type Display } from '../meals/wording';
 import type { ChecklistGroup } from './checklist';
@@ -39,7 +40,7 @@ function warningOn(contains: CatalogItem['contains'], athletes: readonly Athlete
 /** Names what to look for on a packet. Undefined when nobody has an allergy. */
 export function packetWarning(athletes: readonly Athlete[]): string | undefined {
   const held = ALLERGENS.filter(one => athletes.some(({ allergens }) => allergens.includes(one)));
-  const allergens = held.map(one => t(`common.allergens.${one}`).toLowerCase()).join(', ');
+  const allergens = formatContents(held);
   return allergens ? t('prep.shopping.labels', { allergens }) : undefined;
 }
 

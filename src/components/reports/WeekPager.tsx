@@ -2,7 +2,7 @@ import { shiftDate } from '@topoff/core/dates';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../i18n/formatDates';
+import { formatDateRange } from '../../i18n/formatDates';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -20,10 +20,7 @@ export function WeekPager({ from, isLatest, onPrevious, onNext }: Props) {
     <Row gap="none">
       <IconButton icon={ChevronLeft} label={t('reports.week.previous')} onPress={onPrevious} />
       <Text variant="subheading" role="heading" aria-live="polite" align="center" grow capped>
-        {t('units.range', {
-          from: formatDate(from, 'monthDay'),
-          to: formatDate(shiftDate(from, 6), 'monthDay'),
-        })}
+        {formatDateRange(from, shiftDate(from, 6))}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -1,6 +1,7 @@
 import type { RosterRow } from '@topoff/core/schemas/roster';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatFacts } from '../../i18n/formatLists';
 import { colors, radius, space } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
 import { CheckMark } from '../CheckMark';
@@ -61,7 +62,7 @@ export const AthleteRow = memo(function ({
           <Row justify="space-between" wrap lineGap="none">
             <Text variant="strong">{displayName}</Text>
             <Text variant="small" color="secondary">
-              {[showSport && row.sport, lastLogAgo].filter(Boolean).join(' · ')}
+              {formatFacts([showSport && row.sport, lastLogAgo])}
             </Text>
           </Row>
           <ReasonLines attention={attention} />

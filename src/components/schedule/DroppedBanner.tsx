@@ -1,6 +1,7 @@
 import type { Occurrence } from '@topoff/core/schemas/workout';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../i18n/formatDates';
+import { formatFacts } from '../../i18n/formatLists';
 import { Banner } from '../Banner';
 
 const MAX_LISTED = 3;
@@ -16,7 +17,7 @@ export function DroppedBanner({ dropped }: { dropped: readonly Occurrence[] }) {
     <Banner
       tone="warning"
       title={t('schedule.form.drops', { count })}
-      message={count > MAX_LISTED ? span : dates.join(' · ')}
+      message={count > MAX_LISTED ? span : formatFacts(dates)}
     />
   );
 }

@@ -4,6 +4,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { formatDuration, formatTimeRange } from '../../i18n/formatDates';
+import { formatFacts } from '../../i18n/formatLists';
 import { Chip } from '../Chip';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Row } from '../Row';
@@ -29,7 +30,7 @@ export function WorkoutRow({ workout, unsynced, note, ...row }: Props) {
       color={game ? 'carbs' : 'mint'}
       title={type}
       value={formatTimeRange(startTime, durationMin)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={formatFacts(facts)}
     >
       {game || teamName || unsynced ? (
         <Row gap="xs" wrap>

@@ -6,6 +6,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatTime } from '../../i18n/formatDates';
+import { formatFacts } from '../../i18n/formatLists';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Icon } from '../icons/Icon';
@@ -39,7 +40,7 @@ export function TeamCard({ team, owned, today, onPress }: Props) {
           <Stack gap="none" grow>
             <Text variant="subheading">{name}</Text>
             <Text variant="caption" color="secondary">
-              {facts.filter(Boolean).join(' · ')}
+              {formatFacts(facts)}
             </Text>
           </Stack>
           <Icon icon={ChevronRight} color="secondary" size={18} />

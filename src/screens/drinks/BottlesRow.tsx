@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../../components/SettingsRow';
 import { formatVolume } from '../../i18n/formatAmounts';
+import { formatFacts } from '../../i18n/formatLists';
 import { useAthlete } from '../../state/useAthlete';
 import { useUnits } from '../../state/usePreferences';
 import { BottlesSheet } from './BottlesSheet';
@@ -14,7 +15,7 @@ export function BottlesRow({ athleteId }: { athleteId: string }) {
   const [editing, setEditing] = useState(false);
   if (!athlete) return null;
 
-  const sizes = athlete.bottlesMl.map(ml => formatVolume(ml, units)).join(' · ');
+  const sizes = formatFacts(athlete.bottlesMl.map(ml => formatVolume(ml, units)));
   return (
     <>
       <SettingsRow

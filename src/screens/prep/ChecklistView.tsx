@@ -21,6 +21,7 @@ import { ChecklistGroups } from '../../components/prep/ChecklistGroups';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { formatFacts } from '../../i18n/formatLists';
 import { useAdapters } from '../../state/DataProvider';
 import type { Loadable } from '../../state/useHeld';
 import { OfflineBanner } from '../sync/OfflineBanner';
@@ -64,7 +65,7 @@ export function ChecklistView({
   const empty = household.athletes.length > 0 ? (`${kind}.empty` as const) : 'nobody';
 
   function share() {
-    const heading = [title, household.childName, period].filter(Boolean).join(' · ');
+    const heading = formatFacts([title, household.childName, period]);
     return sharing.text(
       title,
       checklistText(warning ? `${heading}\n${warning}` : heading, leftOf(groups, ticks)),

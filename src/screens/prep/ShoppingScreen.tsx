@@ -3,7 +3,7 @@ import { SHOPPING_DAYS } from '@topoff/core/food/shoppingList';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { packetWarning, shoppingGroups } from '../../components/prep/shoppingGroups';
-import { formatDate } from '../../i18n/formatDates';
+import { formatDateRange } from '../../i18n/formatDates';
 import type { ScreenProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
 import { useUnits } from '../../state/usePreferences';
@@ -34,10 +34,7 @@ export function ShoppingScreen({ route }: ScreenProps<'Shopping'>) {
     <ChecklistView
       kind="shopping"
       title={t('prep.shopping.title')}
-      period={t('units.range', {
-        from: formatDate(today, 'monthDay'),
-        to: formatDate(lastDay, 'monthDay'),
-      })}
+      period={formatDateRange(today, lastDay)}
       summary={
         data && t('prep.shopping.about', { meals: data.menus.flatMap(day => day.menu).length })
       }

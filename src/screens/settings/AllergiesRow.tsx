@@ -9,6 +9,7 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
 import { useSchemaForm } from '../../components/useSchemaForm';
 import { useSheet } from '../../components/useSheet';
+import { formatFacts } from '../../i18n/formatLists';
 import { useJournalActions } from '../../state/useJournal';
 
 interface SheetProps {
@@ -55,7 +56,7 @@ export function AllergiesRow({ athlete }: { athlete: Athlete }) {
         icon={NutOff}
         color="fat"
         title={t('profile.food.title')}
-        subtitle={chosen.join(' · ') || t('common.none')}
+        subtitle={formatFacts(chosen) || t('common.none')}
         onPress={() => sheet.open(athlete)}
       />
       {sheet.subject && <AllergiesSheet key={sheet.key} {...sheet.props} athlete={sheet.subject} />}

@@ -5,6 +5,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { errorText } from '../../i18n/errorText';
 import { formatDate } from '../../i18n/formatDates';
+import { formatFacts } from '../../i18n/formatLists';
 import { useUser } from '../../state/useAccount';
 import { useHeldAthletes } from '../../state/useAthlete';
 import { useRefusedWrites, useStoreFault } from '../../state/useSyncStatus';
@@ -33,13 +34,13 @@ function RefusedWriteBanner() {
   if (!write) return null;
 
   const child = athletes.find(({ userId }) => userId === write.athleteId && userId !== user.id);
-  const details = [child?.displayName, write.name, formatDate(write.date)].filter(Boolean);
+  const details = [child?.displayName, write.name, formatDate(write.date)];
   return (
     <Banner
       key={write.id}
       tone="danger"
       title={t(`sync.refused.${write.kind}`)}
-      message={`${details.join(' · ')}\n${errorText(write.error)}`}
+      message={`${formatFacts(details)}\n${errorText(write.error)}`}
     >
       <Row wrap>
         <Button small variant="secondary" label={t('common.tryAgain')} onPress={write.retry} />

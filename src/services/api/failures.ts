@@ -1,7 +1,6 @@
 import { Refusal } from '@topoff/core/refusal';
 
-export const unreachable = () =>
-  new Refusal(503, 'unreachable', "We can't reach Topoff. Check your connection and try again.");
+export const unreachable = () => new Refusal(503, 'unreachable', 'No reply from the server.');
 
 export const hasCode = (error: unknown, code: string) =>
   error instanceof Refusal && error.code === code;
