@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { PickerProps } from '../services/adapters/ui';
+import { ChoiceBox } from './ChoiceBox';
 import { Field, type FieldProps } from './Field';
-import { Icon, type IconShape } from './icons/Icon';
-import { inputStyles } from './inputStyles';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
+import type { IconShape } from './icons/Icon';
 import { useUiAdapters } from './UiAdaptersProvider';
 
 interface Props extends FieldProps {
   icon: IconShape;
-  /** The chosen value in words, if there is one. */
   text?: string;
   placeholder: string;
   picker: Omit<PickerProps, 'label' | 'onClose'>;
@@ -26,20 +23,12 @@ export function PickerField({ icon, text, placeholder, picker, ...field }: Props
   const inPlace = open && Platform.OS !== 'android';
   return (
     <Field {...field} wide={inPlace}>
-      <Tappable
-        aria-label={t('common.labeled', { label: field.label, value: text ?? placeholder })}
-        aria-expanded={open}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(!open);
-        }}
-        style={[inputStyles.box, open && inputStyles.active, !!field.error && inputStyles.invalid]}
-      >
-        <Text variant="input" style={inputStyles.chosen} grow color={text ? 'text' : 'secondary'}>
-          {text ?? placeholder}
-        </Text>
-        <Icon icon={icon} color={open ? 'mint' : 'secondary'} size={18} />
-      </Tappable>
+      <ChoiceBox
+        {...{ icon, text, placeholder, open }}
+        label={field.label}
+        invalid={!!field.error}
+        onPress={() => setOpen(!open)}
+      />
       {open && <Picker {...picker} label={field.label} onClose={() => setOpen(false)} />}
     </Field>
   );

@@ -10,8 +10,6 @@ import { useApiQuery } from './useApi';
 import { useToday } from './useAthlete';
 import { useHeld, useJournals, type Loadable } from './useHeld';
 
-const RECENT_DAYS = 28;
-
 function itemsOf<Item>({ data, error, refetch }: Loadable<{ items: Item[] }>): Loadable<Item[]> {
   return { data: data?.items, error, refetch };
 }
@@ -58,16 +56,6 @@ export function useHeldDays(athleteIds: readonly string[], { from, to }: DateRan
     const days = ids.flatMap(id => datesFromTo(from, to).map(date => views.day(id, date)));
     return days.every(day => day !== undefined) ? days : undefined;
   });
-}
-
-/** The last four weeks', for recents. Empty while loading, and for staff. */
-export function useRecentFoodLogs(id: string) {
-  const today = useToday(id);
-  const range = { from: shiftDate(today, -RECENT_DAYS), to: today };
-  const logs = useHeld(id, range, ({ journals }) =>
-    journals.recordsIn(id, range)?.flatMap(day => day.foodLogs),
-  )?.data;
-  return useMemo(() => logs ?? [], [logs]);
 }
 
 /** By name. Empty for staff. */

@@ -4,14 +4,10 @@ import { membersOf } from '@topoff/core/staff/audience';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button } from '../Button';
+import { ChoiceBox } from '../ChoiceBox';
 import { Field, type FieldProps } from '../Field';
-import { Icon } from '../icons/Icon';
-import { inputStyles } from '../inputStyles';
 import { Sheet } from '../Sheet';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 import { AudienceList } from './AudienceList';
 import { namesText } from './wording';
 
@@ -30,7 +26,6 @@ export function AudienceField({ roster, value, onChange, ...field }: Props) {
   const count = names.length;
   const team = roster.teams.find(({ id }) => id === value.teamId);
   const chosen = team ? t('messages.audience.team', { name: team.name, count }) : namesText(names);
-  const text = chosen || t('messages.audience.choose');
 
   function choose(audience: Audience) {
     onChange(audience);
@@ -39,19 +34,14 @@ export function AudienceField({ roster, value, onChange, ...field }: Props) {
 
   return (
     <Field {...field}>
-      <Tappable
-        aria-label={t('common.labeled', { label: field.label, value: text })}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
-        style={[inputStyles.box, !!field.error && inputStyles.invalid]}
-      >
-        <Text variant="input" style={inputStyles.chosen} grow color={chosen ? 'text' : 'secondary'}>
-          {text}
-        </Text>
-        <Icon icon={Users} color="secondary" size={18} />
-      </Tappable>
+      <ChoiceBox
+        label={field.label}
+        icon={Users}
+        text={chosen}
+        placeholder={t('messages.audience.choose')}
+        invalid={!!field.error}
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         scroll={false}
         visible={open}

@@ -1,8 +1,7 @@
 import type { TeamGoalReport } from '@topoff/core/schemas/teamGoal';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../Avatar';
 import { Button } from '../Button';
-import { ListRow } from '../ListRow';
+import { PersonRow } from '../links/PersonRow';
 import { Sheet } from '../Sheet';
 
 interface Props {
@@ -28,12 +27,7 @@ export function TeamGoalSheet({ report: { setCount, refused }, ...sheet }: Props
       }
     >
       {refused.map(({ athleteId, displayName, message }) => (
-        <ListRow
-          key={athleteId}
-          title={displayName}
-          subtitle={message}
-          leading={<Avatar name={displayName} />}
-        />
+        <PersonRow key={athleteId} name={displayName} subtitle={message} />
       ))}
     </Sheet>
   );

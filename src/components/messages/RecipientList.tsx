@@ -3,11 +3,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
-import { Avatar } from '../Avatar';
 import { Banner } from '../Banner';
 import { Chip } from '../Chip';
 import { LeadCard } from '../LeadCard';
-import { ListRow } from '../ListRow';
+import { PersonRow } from '../links/PersonRow';
 import { Row } from '../Row';
 import { RecyclingList } from '../RecyclingList';
 import { SectionLabel } from '../SectionLabel';
@@ -35,11 +34,10 @@ export function RecipientList({ report, time }: { report: MessageReport; time: s
 
   const renderRecipient = ({ item }: { item: Recipient }) => (
     <View style={styles.line}>
-      <ListRow
+      <PersonRow
         testID="recipient"
-        title={item.displayName}
+        name={item.displayName}
         subtitle={item.sharedWithParents ? t('messages.sent.parentsSee') : undefined}
-        leading={<Avatar name={item.displayName} />}
       >
         {status === 'sent' && (
           <Row gap="xs" wrap>
@@ -47,7 +45,7 @@ export function RecipientList({ report, time }: { report: MessageReport; time: s
             {item.read && <Chip icon={Eye} color="mint" label={t('messages.sent.read')} />}
           </Row>
         )}
-      </ListRow>
+      </PersonRow>
     </View>
   );
 

@@ -7,6 +7,7 @@ import { Icon, type IconShape } from '../icons/Icon';
 import { Row } from '../Row';
 import { RowText } from '../RowText';
 import { Stack } from '../Stack';
+import { TapArea } from '../TapArea';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { PaceBars } from './PaceBars';
@@ -34,8 +35,8 @@ interface Props {
 export function ChildCard({ name, about, standing, lastLog, comingUp, onOpen, children }: Props) {
   // A thumb can tap anywhere. A screen reader gets each fact by itself, and the name as the button.
   return (
-    <Tappable role="none" accessible={false} tabIndex={-1} onPress={onOpen} testID="child-card">
-      <Card>
+    <TapArea onPress={onOpen}>
+      <Card testID="child-card">
         <Tappable aria-label={`${name}. ${about}`} onPress={onOpen}>
           <Row gap="md">
             <Avatar name={name} size={48} />
@@ -65,6 +66,6 @@ export function ChildCard({ name, about, standing, lastLog, comingUp, onOpen, ch
         ))}
         {children}
       </Card>
-    </Tappable>
+    </TapArea>
   );
 }

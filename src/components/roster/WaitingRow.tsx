@@ -1,10 +1,8 @@
 import type { RosterRow } from '@topoff/core/schemas/roster';
-import { Avatar } from '../Avatar';
-import { ListRow } from '../ListRow';
+import { PersonRow } from '../links/PersonRow';
 import { waitingText } from './wording';
 
 /** A linked athlete who has no day to open yet. */
 export function WaitingRow({ row }: { row: RosterRow }) {
-  const name = row.displayName;
-  return <ListRow title={name} subtitle={waitingText(row)} leading={<Avatar name={name} />} />;
+  return <PersonRow name={row.displayName} subtitle={waitingText(row)} />;
 }

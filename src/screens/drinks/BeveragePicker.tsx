@@ -8,7 +8,7 @@ import { Loaded } from '../../components/Loaded';
 import { SearchField } from '../../components/SearchField';
 import { useToday } from '../../state/useAthlete';
 import { useCatalog } from '../../state/useCatalog';
-import { useRecentDrinkLogs } from '../../state/useRecentDrinkLogs';
+import { useRecentDrinkLogs } from '../../state/useRecentLogs';
 
 interface Props {
   athlete: Athlete;

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/icons/Icon';
 import { Loaded } from '../../components/Loaded';
+import { LockBanner } from '../../components/meals/LockBanner';
 import { MealTargetsCard } from '../../components/meals/MealTargetsCard';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -16,7 +17,6 @@ import { useCatalog } from '../../state/useCatalog';
 import { usePermissions } from '../../state/usePermissions';
 import { OverDrinkingBanner } from '../drinks/OverDrinkingBanner';
 import { SyncNotices } from '../sync/SyncNotices';
-import { LockNotice } from '../today/DayNotice';
 import { AgainSection } from './AgainSection';
 import { LoggedSection } from './LoggedSection';
 import { MenuSection } from './MenuSection';
@@ -55,7 +55,7 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
   return (
     <>
       <SyncNotices />
-      <LockNotice athlete={athlete} />
+      {athlete.status === 'pending_guardian' && <LockBanner />}
       {canLog && <OverDrinkingBanner day={day} />}
       {future && mayLog && <Banner message={t('meals.future')} />}
       <Row>

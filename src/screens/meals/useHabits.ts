@@ -1,7 +1,8 @@
 import { frequentFoods, recentFoods } from '@topoff/core/food/recents';
 import type { Catalog } from '@topoff/core/schemas/catalog';
 import { useMemo } from 'react';
-import { useRecentFoodLogs, useSavedFoods } from '../../state/useJournal';
+import { useSavedFoods } from '../../state/useJournal';
+import { useRecentFoodLogs } from '../../state/useRecentLogs';
 import type { OpenMeal } from './openMeal';
 
 /** The athlete's own foods, and those they have had lately and often. */

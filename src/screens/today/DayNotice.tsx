@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { comingWeek } from '@topoff/core/plan/routine';
 import { spansOf } from '@topoff/core/plan/schedule';
-import type { Athlete } from '@topoff/core/schemas/profile';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -12,21 +10,6 @@ import { useToday } from '../../state/useAthlete';
 import { useReminderPrompt } from '../reminders/useReminderPrompt';
 import { WakeTimeSheet } from '../routine/WakeTimeSheet';
 import type { AthleteDay } from './LoadedDay';
-
-const isLocked = (athlete: Athlete) => athlete.status === 'pending_guardian';
-
-export function LockNotice({ athlete }: { athlete: Athlete }) {
-  const { t } = useTranslation();
-  if (!isLocked(athlete)) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon={Lock}
-      title={t('today.locked.title')}
-      message={t('today.locked.message')}
-    />
-  );
-}
 
 /** Only the most pressing of the day's questions, and none while the account is locked. */
 export function DayNotice({ athlete, day }: AthleteDay) {
@@ -59,7 +42,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
 
   return (
     <>
-      {!isLocked(athlete) && (earlyStart || reminderPrompt)}
+      {athlete.status === 'active' && (earlyStart || reminderPrompt)}
       <WakeTimeSheet
         athlete={athlete}
         day={day}
