@@ -1,10 +1,10 @@
 import { useCallback, useId, useState } from 'react';
 
 /**
- * The state of a sheet that is opened about something. The subject stays while the sheet slides
+ * Whether a sheet is open, and what it is about. The subject stays while the sheet slides
  * away, and `key` changes at each opening, so that a form keyed by it starts afresh.
  */
-export function useSheet<Subject>() {
+export function useSheet<Subject = void>() {
   const id = useId();
   const [state, setState] = useState<{ subject?: Subject; visible: boolean; key: number }>({
     visible: false,

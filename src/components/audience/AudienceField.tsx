@@ -2,12 +2,12 @@ import type { Audience } from '@topoff/core/schemas/audience';
 import type { Roster } from '@topoff/core/schemas/roster';
 import { membersOf } from '@topoff/core/staff/audience';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { ChoiceBox } from '../ChoiceBox';
 import { Field, type FieldProps } from '../Field';
 import { Sheet } from '../Sheet';
+import { useSheet } from '../useSheet';
 import { AudienceList } from './AudienceList';
 import { namesText } from './wording';
 
@@ -20,8 +20,7 @@ interface Props extends FieldProps {
 /** Picks some athletes, or one team. */
 export function AudienceField({ roster, value, onChange, ...field }: Props) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const sheet = useSheet();
   const names = membersOf(roster.items, value).map(row => row.displayName);
   const count = names.length;
   const team = roster.teams.find(({ id }) => id === value.teamId);
@@ -29,7 +28,7 @@ export function AudienceField({ roster, value, onChange, ...field }: Props) {
 
   function choose(audience: Audience) {
     onChange(audience);
-    if (audience.teamId) close();
+    if (audience.teamId) sheet.props.onClose();
   }
 
   return (
@@ -40,15 +39,15 @@ export function AudienceField({ roster, value, onChange, ...field }: Props) {
         text={chosen}
         placeholder={t('messages.audience.choose')}
         invalid={!!field.error}
-        onPress={() => setOpen(true)}
+        onPress={sheet.open}
       />
       <Sheet
         scroll={false}
-        visible={open}
+        {...sheet.props}
         title={t('messages.audience.choose')}
         subtitle={t('messages.audience.chosen', { count })}
-        onClose={close}
-        footer={<Button label={t('common.done')} onPress={close} />}
+
+        footer={<Button label={t('common.done')} onPress={sheet.props.onClose} />}
       >
         <AudienceList roster={roster} value={value} onChange={choose} />
       </Sheet>

@@ -1,11 +1,11 @@
 import type { Roster } from '@topoff/core/schemas/roster';
 import Shield from 'lucide-react-native/icons/shield';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../CheckRow';
 import { Pill } from '../Pill';
 import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
+import { useSheet } from '../useSheet';
 
 type Team = Roster['teams'][number];
 
@@ -17,7 +17,7 @@ interface Props {
 
 export function TeamFilter({ teams, team, onChange }: Props) {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
+  const sheet = useSheet();
   const label = t('roster.team');
   const all = { id: undefined, name: t('roster.allTeams') };
   return (
@@ -27,9 +27,9 @@ export function TeamFilter({ teams, team, onChange }: Props) {
         label={label}
         aria-label={t('common.labeled', { label, value: (team ?? all).name })}
         chosen={team !== undefined}
-        onPress={() => setChoosing(true)}
+        onPress={sheet.open}
       />
-      <Sheet visible={choosing} title={label} onClose={() => setChoosing(false)}>
+      <Sheet {...sheet.props} title={label}>
         <Stack gap="none" role="radiogroup" aria-label={label}>
           {[all, ...teams].map(({ id, name }) => (
             <CheckRow
@@ -39,7 +39,7 @@ export function TeamFilter({ teams, team, onChange }: Props) {
               value={id === team?.id}
               onChange={() => {
                 onChange(id);
-                setChoosing(false);
+                sheet.props.onClose();
               }}
             />
           ))}

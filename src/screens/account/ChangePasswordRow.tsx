@@ -1,7 +1,6 @@
 import { changePassword } from '@topoff/core/api/account';
 import { passwordChangeSchema } from '@topoff/core/schemas/account';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { credentialInputs } from '../../components/auth/credentialInputs';
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { FormTextField } from '../../components/FormFields';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Sheet } from '../../components/Sheet';
 import { useSchemaForm } from '../../components/useSchemaForm';
+import { useSheet } from '../../components/useSheet';
 import { useToast } from '../../components/useToast';
 import { useApi } from '../../state/useApi';
 
@@ -18,26 +18,25 @@ export function ChangePasswordRow() {
   const { t } = useTranslation();
   const toast = useToast();
   const api = useApi();
-  const [editing, setEditing] = useState(false);
+  const sheet = useSheet();
   const { control, submit, saving, dirty, setFocus, reset } = useSchemaForm({
     schema: passwordChangeSchema,
     defaultValues: BLANK,
     async onSubmit(body) {
       await api(changePassword, { body });
-      setEditing(false);
+      sheet.props.onClose();
       toast.show(t('account.password.changed'));
     },
   });
   const title = t('account.password.change');
   return (
     <>
-      <SettingsRow icon={KeyRound} color="carbs" title={title} onPress={() => setEditing(true)} />
+      <SettingsRow icon={KeyRound} color="carbs" title={title} onPress={sheet.open} />
       <Sheet
-        visible={editing}
+        {...sheet.props}
         title={title}
         subtitle={t('account.password.note')}
         dirty={dirty}
-        onClose={() => setEditing(false)}
         onClosed={() => reset(BLANK)}
         footer={<Button label={t('common.save')} busy={saving} onPress={submit} />}
       >

@@ -10,6 +10,7 @@ import { PersonRow } from '../../components/links/PersonRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { useSheet } from '../../components/useSheet';
 import { errorText } from '../../i18n/errorText';
 import type { ScreenProps } from '../../navigation/params';
 import { hasCode } from '../../services/api/failures';
@@ -25,7 +26,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { deleteAccount } = useSessionActions();
   const managed = useHeldAthletes().filter(athlete => athlete.managed);
   const scroll = useRef<ScrollView>(null);
-  const [asking, setAsking] = useState(false);
+  const question = useSheet();
   const [obstacle, setObstacle] = useState<string>();
 
   async function confirm(password: string) {
@@ -47,13 +48,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen
       scrollRef={scroll}
       header={<StackHeader title={t('account.delete.action')} onBack={navigation.goBack} />}
-      footer={
-        <Button
-          variant="danger"
-          label={t('account.delete.start')}
-          onPress={() => setAsking(true)}
-        />
-      }
+      footer={<Button variant="danger" label={t('account.delete.start')} onPress={question.open} />}
     >
       <OfflineBanner />
       {obstacle !== undefined && (
@@ -74,12 +69,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <ExportRow />
       </RowGroup>
       <PasswordSheet
-        visible={asking}
+        {...question.props}
         title={t('account.delete.title')}
         message={t('account.delete.message')}
         confirmLabel={t('account.delete.confirm')}
         onConfirm={confirm}
-        onClose={() => setAsking(false)}
       />
     </Screen>
   );

@@ -1,15 +1,15 @@
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useSheet } from '../../components/useSheet';
 import { useSessionActions } from '../../state/useSession';
 import { UnsyncedBanner } from './UnsyncedBanner';
 
 export function SignOutEverywhereRow() {
   const { t } = useTranslation();
   const { signOutEverywhere } = useSessionActions();
-  const [asking, setAsking] = useState(false);
+  const question = useSheet();
   return (
     <>
       <SettingsRow
@@ -17,15 +17,14 @@ export function SignOutEverywhereRow() {
         color="soft"
         title={t('account.everywhere.action')}
         subtitle={t('account.everywhere.hint')}
-        onPress={() => setAsking(true)}
+        onPress={question.open}
       />
       <ConfirmSheet
-        visible={asking}
+        {...question.props}
         title={t('account.everywhere.title')}
         message={t('account.everywhere.message')}
         confirmLabel={t('account.everywhere.action')}
         onConfirm={signOutEverywhere}
-        onClose={() => setAsking(false)}
       >
         <UnsyncedBanner />
       </ConfirmSheet>

@@ -1,7 +1,7 @@
 import Milk from 'lucide-react-native/icons/milk';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useSheet } from '../../components/useSheet';
 import { formatVolume } from '../../i18n/formatAmounts';
 import { formatFacts } from '../../i18n/formatLists';
 import { useAthlete } from '../../state/useAthlete';
@@ -12,7 +12,7 @@ export function BottlesRow({ athleteId }: { athleteId: string }) {
   const { t } = useTranslation();
   const units = useUnits();
   const athlete = useAthlete(athleteId).data;
-  const [editing, setEditing] = useState(false);
+  const sheet = useSheet();
   if (!athlete) return null;
 
   const sizes = formatFacts(athlete.bottlesMl.map(ml => formatVolume(ml, units)));
@@ -23,9 +23,9 @@ export function BottlesRow({ athleteId }: { athleteId: string }) {
         color="water"
         title={t('drinks.bottles.title')}
         subtitle={sizes || t('drinks.bottles.none')}
-        onPress={() => setEditing(true)}
+        onPress={sheet.open}
       />
-      <BottlesSheet athlete={athlete} visible={editing} onClose={() => setEditing(false)} />
+      <BottlesSheet athlete={athlete} {...sheet.props} />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { PLAIN_WATER, WATER_ID } from '@topoff/core/schemas/catalog';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { GLASS_ML } from '@topoff/core/units';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { QuickAddButton } from '../../components/drinks/QuickAddButton';
 import { Row } from '../../components/Row';
+import { useSheet } from '../../components/useSheet';
 import { formatVolume } from '../../i18n/formatAmounts';
 import { useCatalog } from '../../state/useCatalog';
 import { useUnits } from '../../state/usePreferences';
@@ -18,7 +19,7 @@ export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete;
   const catalog = useCatalog();
   const water = catalog.data?.beverages.find(({ id }) => id === WATER_ID) ?? PLAIN_WATER;
   const logDrink = useLogDrink(athlete.userId, date);
-  const [editing, setEditing] = useState(false);
+  const bottles = useSheet();
   if (!catalog.data && !catalog.error) return null;
 
   return (
@@ -45,11 +46,11 @@ export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete;
             small
             variant="secondary"
             label={t('drinks.bottles.add')}
-            onPress={() => setEditing(true)}
+            onPress={bottles.open}
           />
         )}
       </Row>
-      <BottlesSheet athlete={athlete} visible={editing} onClose={() => setEditing(false)} />
+      <BottlesSheet athlete={athlete} {...bottles.props} />
     </>
   );
 });

@@ -3,7 +3,6 @@ import type { Invite } from '@topoff/core/schemas/link';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldX from 'lucide-react-native/icons/shield-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roleIcons } from '../../components/icons/roleIcons';
 import { RowGroup } from '../../components/RowGroup';
@@ -22,7 +21,7 @@ export function InviteOthersSection({ child }: { child: Athlete }) {
   const { t } = useTranslation();
   const api = useApi();
   const toast = useToast();
-  const [entering, setEntering] = useState(false);
+  const codeEntry = useSheet();
   const { subject: made, ...sheet } = useSheet<{ invitee: Invitee; invite: Invite }>();
   const { userId: id, displayName: name } = child;
 
@@ -39,11 +38,7 @@ export function InviteOthersSection({ child }: { child: Athlete }) {
   return (
     <>
       <RowGroup label={t('family.invite.label')}>
-        <SettingsRow
-          icon={KeyRound}
-          title={t('family.invite.enter')}
-          onPress={() => setEntering(true)}
-        />
+        <SettingsRow icon={KeyRound} title={t('family.invite.enter')} onPress={codeEntry.open} />
         <SettingsRow
           {...roleIcons.coach}
           title={t('family.invite.staff.title')}
@@ -62,7 +57,7 @@ export function InviteOthersSection({ child }: { child: Athlete }) {
           onPress={withdrawCodes}
         />
       </RowGroup>
-      <EnterCodeSheet visible={entering} childId={id} onClose={() => setEntering(false)} />
+      <EnterCodeSheet {...codeEntry.props} childId={id} />
       {made && (
         <Sheet {...sheet.props} title={t(`family.invite.${made.invitee}.title`)}>
           <InviteSection

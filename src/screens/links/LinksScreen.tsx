@@ -2,12 +2,12 @@ import { listLinks } from '@topoff/core/api/links';
 import { isStaff } from '@topoff/core/permissions';
 import type { Access } from '@topoff/core/schemas/link';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { useSheet } from '../../components/useSheet';
 import type { ScreenProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
 import { useApiQuery } from '../../state/useApi';
@@ -27,7 +27,7 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>) {
   const athlete = useAthlete(id).data;
   const links = useApiQuery(listLinks);
   const { sheets, ...openers } = useLinkSheets();
-  const [entering, setEntering] = useState(false);
+  const codeEntry = useSheet();
 
   function sectionFor(access: Access) {
     if (athlete) return <AthleteLinksSection athlete={athlete} access={access} {...openers} />;
@@ -45,7 +45,7 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>) {
             variant="secondary"
             icon={KeyRound}
             label={t('links.enter.action')}
-            onPress={() => setEntering(true)}
+            onPress={codeEntry.open}
           />
         )
       }
@@ -55,7 +55,7 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>) {
         {sectionFor}
       </Loaded>
       {sheets}
-      <EnterCodeSheet visible={entering} onClose={() => setEntering(false)} />
+      <EnterCodeSheet {...codeEntry.props} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { createInvite, currentInvite, withdrawInvites } from '@topoff/core/api/links';
 import { CONSENT_AGE } from '@topoff/core/schemas/profile';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { NewCodeSheet } from '../../components/links/NewCodeSheet';
 import { Loading } from '../../components/Loading';
+import { useSheet } from '../../components/useSheet';
 import { useToast } from '../../components/useToast';
 import { errorText } from '../../i18n/errorText';
 import { useUser } from '../../state/useAccount';
@@ -28,16 +28,16 @@ export function MyCodeSection() {
   const { data: invite, error, refetch } = useApiQuery(currentInvite);
   const making = useApiMutation(createInvite);
   const withdrawal = useApiMutation(withdrawInvites);
-  const [choosing, setChoosing] = useState(false);
+  const renewal = useSheet();
 
   async function makeAnother() {
     await making.run();
-    setChoosing(false);
+    renewal.props.onClose();
   }
 
   async function replace() {
     await withdrawal.run();
-    setChoosing(false);
+    renewal.props.onClose();
     toast.show(t('links.code.withdrawn'));
   }
 
@@ -49,14 +49,9 @@ export function MyCodeSection() {
           label={t('links.code.mine')}
           message={t(`links.code.audience.${audience}`, { age: CONSENT_AGE })}
           invitation={t('links.code.invitation', { name: user.displayName })}
-          onRenew={() => setChoosing(true)}
+          onRenew={renewal.open}
         />
-        <NewCodeSheet
-          visible={choosing}
-          onAnother={makeAnother}
-          onReplace={replace}
-          onClose={() => setChoosing(false)}
-        />
+        <NewCodeSheet {...renewal.props} onAnother={makeAnother} onReplace={replace} />
       </>
     );
   }

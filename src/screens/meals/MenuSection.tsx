@@ -1,12 +1,12 @@
 import { leftToLog } from '@topoff/core/food/menu';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { MenuCard } from '../../components/meals/MenuCard';
 import { WithheldBanner } from '../../components/meals/WithheldBanner';
 import { Row } from '../../components/Row';
+import { useSheet } from '../../components/useSheet';
 import type { OpenMeal } from './openMeal';
 import { SwapSheet } from './SwapSheet';
 import type { MealLogger } from './useMealLogger';
@@ -21,7 +21,7 @@ interface Props {
 export function MenuSection({ open, logger, lead }: Props) {
   const { t } = useTranslation();
   const { athlete, day, meal, logs, plate, canLog } = open;
-  const [swapping, setSwapping] = useState(false);
+  const swapping = useSheet();
   const slot = useMenu(athlete, day)?.find(({ target }) => target.key === meal.key);
   if (!slot) return null;
 
@@ -51,20 +51,13 @@ export function MenuSection({ open, logger, lead }: Props) {
                 variant="secondary"
                 icon={ArrowLeftRight}
                 label={t('meals.swap.action')}
-                onPress={() => setSwapping(true)}
+                onPress={swapping.open}
               />
             )}
           </Row>
         )}
       </MenuCard>
-      <SwapSheet
-        visible={swapping}
-        athlete={athlete}
-        day={day}
-        slot={slot}
-        plate={plate}
-        onClose={() => setSwapping(false)}
-      />
+      <SwapSheet {...swapping.props} athlete={athlete} day={day} slot={slot} plate={plate} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
+import { useSheet } from '../../components/useSheet';
 import type { TabProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
 import { useHeldAthletes } from '../../state/useAthlete';
@@ -31,7 +32,7 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
   const sideBySide = useWindowDimensions().width >= size.tablet && hasAnyone;
 
   const access = useAccessPrompt();
-  const [entering, setEntering] = useState(false);
+  const codeEntry = useSheet();
   const [chosenId, setChosenId] = useState<string>();
   const openId = sideBySide ? chosenId : undefined;
   const close = useCallback(() => setChosenId(undefined), []);
@@ -56,9 +57,7 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
               <FamilySection athletes={children} rows={rows} onOpen={open} />
             ) : (
               <Loaded from={roster}>
-                {() => (
-                  <EmptyRosterSection isParent={isParent} onEnterCode={() => setEntering(true)} />
-                )}
+                {() => <EmptyRosterSection isParent={isParent} onEnterCode={codeEntry.open} />}
               </Loaded>
             )}
           </Screen>
@@ -75,7 +74,7 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
         </Stack>
       )}
       {access.sheet}
-      <EnterCodeSheet visible={entering} onClose={() => setEntering(false)} />
+      <EnterCodeSheet {...codeEntry.props} />
     </Row>
   );
 }

@@ -1,11 +1,11 @@
 import { acceptSweatTest } from '@topoff/core/api/profile';
 import type { Athlete } from '@topoff/core/schemas/profile';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { LeadCard } from '../../components/LeadCard';
 import { capText, plannedAmount } from '../../components/routine/sweatWording';
+import { useSheet } from '../../components/useSheet';
 import { useApiMutation } from '../../state/useApi';
 import { usePermissions } from '../../state/usePermissions';
 import { useUnits } from '../../state/usePreferences';
@@ -16,7 +16,7 @@ export function SweatRateSection({ athlete }: { athlete: Athlete }) {
   const { userId: id, sweatMlPerHour: rate } = athlete;
   const { can } = usePermissions({ athleteId: id });
   const { run } = useApiMutation(acceptSweatTest);
-  const [asking, setAsking] = useState(false);
+  const question = useSheet();
   const source =
     rate === null
       ? [t('routine.sweat.standard')]
@@ -34,16 +34,15 @@ export function SweatRateSection({ athlete }: { athlete: Athlete }) {
           pill
           variant="secondary"
           label={t('routine.sweat.reset')}
-          onPress={() => setAsking(true)}
+          onPress={question.open}
         />
       )}
       <ConfirmSheet
-        visible={asking}
+        {...question.props}
         title={t('routine.sweat.resetTitle', { amount: plannedAmount(null, units) })}
         message={t('routine.sweat.resetMessage')}
         confirmLabel={t('routine.sweat.resetConfirm')}
         onConfirm={() => run({ params: { id }, body: { test: null } })}
-        onClose={() => setAsking(false)}
       />
     </LeadCard>
   );

@@ -4,11 +4,11 @@ import { isMinor, type Athlete } from '@topoff/core/schemas/profile';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LeadCard } from '../../components/LeadCard';
 import { Row } from '../../components/Row';
+import { useSheet } from '../../components/useSheet';
 import { formatGlasses, formatKcal } from '../../i18n/formatAmounts';
 import { formatDay, formatTime } from '../../i18n/formatDates';
 import { useUser } from '../../state/useAccount';
@@ -26,7 +26,7 @@ export function DaySection({ athlete, day }: { athlete: Athlete; day: Day }) {
   const today = useToday(athleteId);
   const plate = useShowsPlate(athleteId);
   const { can } = usePermissions({ athleteId });
-  const [waking, setWaking] = useState(false);
+  const wakeSheet = useSheet();
   const { date, plan } = day;
   const open = date >= today;
 
@@ -77,16 +77,11 @@ export function DaySection({ athlete, day }: { athlete: Athlete; day: Day }) {
             variant="secondary"
             icon={AlarmClock}
             label={t('routine.wake.row', { time: formatTime(plan.wakeTime) })}
-            onPress={() => setWaking(true)}
+            onPress={wakeSheet.open}
           />
         )}
       </Row>
-      <WakeTimeSheet
-        athlete={athlete}
-        day={day}
-        visible={waking}
-        onClose={() => setWaking(false)}
-      />
+      <WakeTimeSheet athlete={athlete} day={day} {...wakeSheet.props} />
     </LeadCard>
   );
 }

@@ -1,11 +1,11 @@
 import { renewTeamCode } from '@topoff/core/api/teams';
 import type { Team } from '@topoff/core/schemas/team';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { LeadCard } from '../../components/LeadCard';
 import { ownerNameOf } from '../../components/teams/wording';
+import { useSheet } from '../../components/useSheet';
 import { useUser } from '../../state/useAccount';
 import { useApiMutation } from '../../state/useApi';
 import { InviteSection } from '../links/InviteSection';
@@ -15,7 +15,7 @@ export function TeamCodeSection({ team }: { team: Team }) {
   const { id, code, codeExpiresAt: expiresAt } = team;
   const owned = useUser().id === team.ownerId;
   const renewal = useApiMutation(renewTeamCode);
-  const [asking, setAsking] = useState(false);
+  const question = useSheet();
   const renew = () => renewal.run({ params: { id } });
   const label = t('teams.code.label');
 
@@ -40,15 +40,14 @@ export function TeamCodeSection({ team }: { team: Team }) {
         label={label}
         message={t('teams.code.message')}
         invitation={t('teams.code.invitation', { team: team.name })}
-        onRenew={owned ? () => setAsking(true) : undefined}
+        onRenew={owned ? question.open : undefined}
       />
       <ConfirmSheet
-        visible={asking}
+        {...question.props}
         title={t('teams.code.renewTitle')}
         message={t('teams.code.renewMessage')}
         confirmLabel={t('teams.code.renew')}
         onConfirm={renew}
-        onClose={() => setAsking(false)}
       />
     </>
   );

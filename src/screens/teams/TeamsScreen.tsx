@@ -33,7 +33,7 @@ export function TeamsScreen({ navigation }: TabProps<'Teams'>) {
   const mayCreate = usePermissions({ teamIds: [] }).can('runTeams');
   const { subject: newTeamId, ...naming } = useSheet<string>();
   const [createdId, setCreatedId] = useState<string>();
-  const [entering, setEntering] = useState(false);
+  const codeEntry = useSheet();
 
   const open = (teamId: string) => navigation.navigate('Team', { teamId });
   const create = { label: t('teams.create'), onPress: () => naming.open(newId()) };
@@ -85,7 +85,7 @@ export function TeamsScreen({ navigation }: TabProps<'Teams'>) {
                 color="soft"
                 title={t('teams.join.title')}
                 subtitle={t('teams.join.hint')}
-                onPress={() => setEntering(true)}
+                onPress={codeEntry.open}
               />
             </RowGroup>
           </>
@@ -101,7 +101,7 @@ export function TeamsScreen({ navigation }: TabProps<'Teams'>) {
           onClosed={() => createdId === newTeamId && open(newTeamId)}
         />
       )}
-      <EnterCodeSheet visible={entering} onClose={() => setEntering(false)} />
+      <EnterCodeSheet {...codeEntry.props} />
     </Screen>
   );
 }

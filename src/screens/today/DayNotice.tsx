@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { comingWeek } from '@topoff/core/plan/routine';
 import { spansOf } from '@topoff/core/plan/schedule';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useSheet } from '../../components/useSheet';
 import { formatTime } from '../../i18n/formatDates';
 import { useToday } from '../../state/useAthlete';
 import { useReminderPrompt } from '../reminders/useReminderPrompt';
@@ -16,7 +16,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
   const { t } = useTranslation();
   const today = useToday(athlete.userId);
   const navigation = useNavigation();
-  const [changingWake, setChangingWake] = useState(false);
+  const wakeSheet = useSheet();
   const reminderPrompt = useReminderPrompt({ athlete, day });
   const { wakeTime } = day.plan;
   const first = spansOf(day.workouts)[0]?.workout;
@@ -25,7 +25,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
     // A weekly practice is settled once, in the routine, rather than date by date.
     const weekly = first?.seriesId && !day.wakeTime && day.date <= comingWeek(today).to;
     if (weekly) navigation.navigate('Routine', { athleteId: athlete.userId });
-    else setChangingWake(true);
+    else wakeSheet.open();
   }
 
   const earlyStart = first && first.startTime < wakeTime && day.date >= today && (
@@ -43,12 +43,7 @@ export function DayNotice({ athlete, day }: AthleteDay) {
   return (
     <>
       {athlete.status === 'active' && (earlyStart || reminderPrompt)}
-      <WakeTimeSheet
-        athlete={athlete}
-        day={day}
-        visible={changingWake}
-        onClose={() => setChangingWake(false)}
-      />
+      <WakeTimeSheet athlete={athlete} day={day} {...wakeSheet.props} />
     </>
   );
 }
