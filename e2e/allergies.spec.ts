@@ -7,9 +7,8 @@ import { managedChild, sharedText } from './support/links';
 import { eat, openMeal, search } from './support/meals';
 import { signInAs } from './support/profile';
 import { openAthlete } from './support/roster';
-import { test, TODAY } from './support/test';
+import { test, TODAY, TOMORROW } from './support/test';
 
-const TOMORROW = '2027-06-10';
 const PB_AND_J = 'PB&J lunch box';
 
 async function withPeanutLunches(api, profile = {}) {

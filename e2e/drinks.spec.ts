@@ -1,10 +1,8 @@
 import { expect } from '@playwright/test';
 import { getRoster } from '@topoff/core/api/roster';
 import { checkScreen } from './support/checkScreen';
-import { test } from './support/test';
+import { test, YESTERDAY } from './support/test';
 import { expectDay, GLASS, journalOf } from './support/today';
-
-const YESTERDAY = '2027-06-08';
 
 test('check 3: 500 ml of a drink that is 90% water adds 450 ml', async ({ api, openPhone }) => {
   const maya = await api.athlete();

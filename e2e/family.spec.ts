@@ -6,10 +6,8 @@ import { checkScreen } from './support/checkScreen';
 import { managedChild, openChild, openLinks, personRow } from './support/links';
 import { continueTo, describeChild, signInAs } from './support/profile';
 import { openAthlete } from './support/roster';
-import { test } from './support/test';
+import { test, TOMORROW } from './support/test';
 import { expectDay, GLASS, journalOf } from './support/today';
-
-const TOMORROW = '2027-06-10';
 
 test('a parent sets up a 9-year-old, logs offline, packs for tomorrow and hands the account over', async ({
   api,

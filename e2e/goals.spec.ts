@@ -6,10 +6,9 @@ import { checkScreen } from './support/checkScreen';
 import { coachAndAthlete } from './support/messages';
 import type { Phone } from './support/Phone';
 import { eat, openAthlete } from './support/roster';
-import { test, TODAY } from './support/test';
+import { test, TODAY, YESTERDAY } from './support/test';
 import { expectGlasses, GLASS, journalOf } from './support/today';
 
-const YESTERDAY = '2027-06-08';
 const goalCard = (phone: Phone, hasText: string | RegExp) =>
   phone.page.getByTestId('goal').filter({ hasText });
 

@@ -9,10 +9,9 @@ import {
   openMeal,
   optionsOn,
   search,
-  YESTERDAY,
 } from './support/meals';
 import { openAthlete } from './support/roster';
-import { test, TODAY } from './support/test';
+import { test, TODAY, YESTERDAY } from './support/test';
 import { journalOf } from './support/today';
 
 const NOTCH_AND_HOME_BAR = 59 + 34;

@@ -5,10 +5,9 @@ import { PIN_STARTS } from '@topoff/core/plan/routine';
 import { checkScreen } from './support/checkScreen';
 import { managedChild, sharedText } from './support/links';
 import type { Phone } from './support/Phone';
-import { test } from './support/test';
+import { test, TOMORROW } from './support/test';
 import { journalOf } from './support/today';
 
-const TOMORROW = '2027-06-10';
 const AT_SCHOOL = { routine: { wakeTimes: [], pins: [PIN_STARTS.schoolLunch] } };
 
 const boxes = ({ page }: Phone, checked?: boolean) => page.getByRole('checkbox', { checked });

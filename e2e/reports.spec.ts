@@ -7,10 +7,8 @@ import { checkScreen } from './support/checkScreen';
 import type { Phone } from './support/Phone';
 import { eat } from './support/roster';
 import { athletesNamed, openTeam, teamOf } from './support/teams';
-import { test, TODAY } from './support/test';
+import { test, TODAY, YESTERDAY } from './support/test';
 import { expectDay, journalOf } from './support/today';
-
-const YESTERDAY = shiftDate(TODAY, -1);
 
 async function shareCsv(phone: Phone, delimiter = ',') {
   const download = phone.page.waitForEvent('download');

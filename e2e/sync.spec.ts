@@ -2,9 +2,10 @@ import { expect } from '@playwright/test';
 import { signOutEverywhere } from '@topoff/core/api/account';
 import { signOut } from '@topoff/core/api/auth';
 import { deleteWorkout } from '@topoff/core/api/workouts';
-import { PASSWORD, type Api, type Person } from './support/api';
+import type { Api, Person } from './support/api';
 import { checkScreen } from './support/checkScreen';
 import type { Phone } from './support/Phone';
+import { signInAs } from './support/profile';
 import { test, TODAY } from './support/test';
 import { expectDay, expectGlasses, GLASS, journalOf } from './support/today';
 import { fillWorkout } from './support/workoutForm';
@@ -16,13 +17,6 @@ async function drinkOffline(phone: Phone, glasses: number) {
     await phone.tap(GLASS);
     await expectGlasses(phone, drunk);
   }
-}
-
-async function signInAs(phone: Phone, { email }: Person) {
-  await phone.tap('Sign in');
-  await phone.type('Email', email);
-  await phone.page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await phone.tap('Sign in');
 }
 
 /** Ends the phone's session on the server, and gives the test a new one. */
@@ -134,7 +128,7 @@ test('queued drinks outlast a 401 and a restart, and are never shown to or sent 
   await expect(phone.text(/^You've been signed out/)).toBeVisible();
 
   await phone.restart();
-  await signInAs(phone, sam);
+  await signInAs(phone, sam.email);
   await expectGlasses(phone, 0, 10);
   await phone.tap(GLASS);
   await expect.poll(journalOf(api, sam).waterMl).toEqual([250]);
@@ -143,7 +137,7 @@ test('queued drinks outlast a 401 and a restart, and are never shown to or sent 
   await api.call(sam, signOutEverywhere);
   await expect(phone.text(/^You've been signed out/)).toBeVisible();
   await phone.restart();
-  await signInAs(phone, maya);
+  await signInAs(phone, maya.email);
   await expectGlasses(phone, 2);
   await expect.poll(journalOf(api, maya).waterMl).toEqual([250, 250]);
 });

@@ -4,10 +4,8 @@ import { seedSquad } from '../dev/squad/seedSquad';
 import { checkScreen } from './support/checkScreen';
 import { energyBar, keepTemplate } from './support/mealPlans';
 import { openTeam } from './support/teams';
-import { test } from './support/test';
+import { test, TOMORROW } from './support/test';
 import { journalOf } from './support/today';
-
-const TOMORROW = '2027-06-10';
 
 async function openTemplates(phone) {
   await phone.tap('Settings', 'tab');

@@ -3,10 +3,8 @@ import type { FoodLogInput } from '@topoff/core/schemas/logs';
 import { randomUUID } from 'node:crypto';
 import type { Api, Person } from './api';
 import type { Phone } from './Phone';
-import { TODAY } from './test';
+import { TODAY, YESTERDAY } from './test';
 import { journalOf } from './today';
-
-export const YESTERDAY = '2027-06-08';
 
 export const eat = (api: Api, who: Person, mealId: string, log: Partial<FoodLogInput> = {}) =>
   api.call(who, addFoodLog, {

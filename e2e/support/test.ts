@@ -16,6 +16,8 @@ import { createSharedClock, type SharedClock } from './sharedClock';
 
 /** A Wednesday. Tests start at 07:30 in Chicago. */
 export const TODAY = '2027-06-09';
+export const YESTERDAY = '2027-06-08';
+export const TOMORROW = '2027-06-10';
 
 interface PhoneOptions {
   viewport?: ViewportSize;
