@@ -41,11 +41,11 @@ export class FakeBilling implements Billing {
       choices: [
         { label: 'Buy', answer: 'purchased' },
         { label: 'Decline the payment', answer: 'refused' },
-        { label: 'Cancel', answer: 'cancelled' },
+        { label: 'Cancel', answer: 'canceled' },
       ],
     });
     if (outcome === 'purchased') await this.backend.redeem(await this.issueReceipt(productId));
-    return outcome ?? 'cancelled';
+    return outcome ?? 'canceled';
   };
 
   private async issueReceipt(productId: string): Promise<string> {

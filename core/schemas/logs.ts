@@ -44,7 +44,7 @@ export type Serving = z.infer<typeof servingSchema>;
 const ownServingSchema = servingSchema.extend({ contains: contentsSchema });
 export type OwnServing = z.infer<typeof ownServingSchema>;
 
-/** An amount of something. `mealId` names a catalogue item or a saved food; a quick add has none. */
+/** An amount of something. `mealId` names a catalog item or a saved food; a quick add has none. */
 export const helpingSchema = z.object({
   mealId: idSchema.nullable(),
   servings: servingsSchema,
@@ -83,7 +83,7 @@ export const foodLogInputSchema = z.object({
   slotKey: slotKeySchema.optional(),
   mealId: idSchema.nullable(),
   servings: servingsSchema,
-  /** What the phone showed. Without it the server looks `mealId` up in the catalogue. */
+  /** What the phone showed. Without it the server looks `mealId` up in the catalog. */
   serving: servingSchema.optional(),
 });
 export type FoodLogInput = z.infer<typeof foodLogInputSchema>;
@@ -119,7 +119,7 @@ export const drinkLogInputSchema = z.object({
   ...newLogFields,
   beverageId: idSchema,
   volumeMl: volumeSchema,
-  /** What the phone showed. Without it the server looks `beverageId` up in the catalogue. */
+  /** What the phone showed. Without it the server looks `beverageId` up in the catalog. */
   beverage: beverageFactsSchema.optional(),
 });
 export type DrinkLogInput = z.infer<typeof drinkLogInputSchema>;

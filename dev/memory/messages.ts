@@ -41,7 +41,7 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
   }
 
   function sentOf(message: MessageRecord): SentMessage | [] {
-    if (message.status === 'cancelled') {
+    if (message.status === 'canceled') {
       return [];
     }
     const reached = recipientsOf(message);
@@ -82,7 +82,7 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
     findSent: async (fromId, id) =>
       messages.filter(row => row.id === id && row.fromId === fromId).flatMap(sentOf)[0],
     async listSent(fromId, page) {
-      const all = oldestFirst(db, row => row.fromId === fromId && row.status !== 'cancelled');
+      const all = oldestFirst(db, row => row.fromId === fromId && row.status !== 'canceled');
       const scheduled = all.filter(row => row.status === 'scheduled');
       const rest = all.filter(row => row.status !== 'scheduled').reverse();
       return pageOf([...scheduled, ...rest], page).flatMap(sentOf);
@@ -106,7 +106,7 @@ export function messageRepository(db: MemoryDatabase): MessageRepository {
         return false;
       }
       const sendAt = earlierOf(message.sendAt, now);
-      messages.update(row => row.id === id, { status: 'cancelled', sendAt });
+      messages.update(row => row.id === id, { status: 'canceled', sendAt });
       drop(row => row.messageId === id);
       return true;
     },

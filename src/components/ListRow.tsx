@@ -14,7 +14,7 @@ export interface ListRowProps {
   subtitle?: string;
   /** A time or an amount opposite the title. */
   value?: string;
-  /** Colours the icon, or without one a bar down the edge. */
+  /** Colors the icon, or without one a bar down the edge. */
   color?: ColorName;
   icon?: IconShape;
   leading?: ReactNode;

@@ -36,7 +36,7 @@ export const nutrientColors = {
   water: 'water',
 } as const satisfies Record<string, ColorName>;
 
-/** A see-through wash of one of the solid colours. */
+/** A see-through wash of one of the solid colors. */
 export function tint(color: ColorName, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return colors[color] + alpha.toString(16).padStart(2, '0');

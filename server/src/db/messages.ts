@@ -31,7 +31,7 @@ const PAGE_SQL = `
 
 const sentSql = (which: string) => `
   select messages.id, title, body, send_at, status, teams.name as team_name, reached.*
-  from (select * from messages where from_id = $1 and status <> 'cancelled' ${which}) messages
+  from (select * from messages where from_id = $1 and status <> 'canceled' ${which}) messages
   left join teams on teams.id = team_id
   cross join lateral (
     select count(*) as recipient_count, count(*) filter (where delivered) as delivered_count,
@@ -80,13 +80,13 @@ const finishMessage = prepared(`
   update messages set status = $2 where id = $1`);
 
 const cancelMessage = prepared(`
-  with cancelled as (
-    update messages set status = 'cancelled', send_at = least(send_at, $2)
+  with canceled as (
+    update messages set status = 'canceled', send_at = least(send_at, $2)
     where id = $1 and claimed_at is null returning id
   ), unreached as (
-    update message_recipients set dropped = true from cancelled where message_id = id
+    update message_recipients set dropped = true from canceled where message_id = id
   )
-  select id from cancelled`);
+  select id from canceled`);
 
 const dropFromScheduled = prepared(`
   update message_recipients set dropped = true

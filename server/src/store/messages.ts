@@ -9,7 +9,7 @@ export interface MessageRecord extends MessageText {
   fromRole: Role;
   teamId: string | null;
   /** Every message starts as `scheduled`, an immediate one too. */
-  status: SentMessage['status'] | 'cancelled';
+  status: SentMessage['status'] | 'canceled';
   /** When a process took on sending it. */
   claimedAt: string | null;
   createdAt: string;
@@ -41,7 +41,7 @@ export interface MessageRepository {
   recipients(id: string): Promise<Recipient[]>;
   /** The parents who get a copy, those of dropped recipients included. */
   copiedParentIds(id: string): Promise<string[]>;
-  /** Neither of these two has cancelled messages. */
+  /** Neither of these two has canceled messages. */
   findSent(fromId: string, id: string): Promise<SentMessage | undefined>;
   /** The scheduled ones, soonest first, and then the rest, newest first. */
   listSent(fromId: string, page: Page): Promise<SentMessage[]>;

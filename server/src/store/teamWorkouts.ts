@@ -14,7 +14,7 @@ export interface TeamWorkoutRepository {
   find(teamId: string, id: string): Promise<TeamWorkout | undefined>;
   /** Each team's workouts from its date on, or the first `limit` of them, in time order. */
   from(starts: readonly { teamId: string; date: string }[], limit?: number): Promise<TeamWorkout[]>;
-  /** Whether a workout or a series has had this id, even one that is cancelled now. */
+  /** Whether a workout or a series has had this id, even one that is canceled now. */
   hasHad(teamId: string, id: string): Promise<boolean>;
   /** Adds each, or replaces the details of the one with its id. */
   save(workouts: readonly TeamWorkoutRow[]): Promise<void>;

@@ -32,7 +32,7 @@ export const store = {
     message:
       'Athletes and parents never pay for Topoff. Only coaches and dietitians do, for team features.',
   },
-  cancelled: "Canceled. You weren't charged.",
+  canceled: "Canceled. You weren't charged.",
   setbacks: {
     dismiss: 'Got it',
     refused: {

@@ -1,7 +1,7 @@
 import { native } from '../../test-utils/native/nativeModules';
 import { sharing } from '../sharing';
 
-test('a file reaches the share sheet under its name as UTF-8, and cancelling is no error', async () => {
+test('a file reaches the share sheet under its name as UTF-8, and canceling is no error', async () => {
   const content = '\uFEFFZoë,Açaí bowl 🍌\r\n';
   native.RNShare.open.mockResolvedValueOnce({ success: false });
   await sharing.file({ name: 'team.csv', mimeType: 'text/csv', content });

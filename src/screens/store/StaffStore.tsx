@@ -29,7 +29,7 @@ export function StaffStore({ header, onUnlocked }: Props) {
   async function buy(productId: string) {
     const outcome = await purchase(productId);
     if (outcome === 'purchased') onUnlocked();
-    else if (outcome === 'cancelled') toast.show(t('store.cancelled'));
+    else if (outcome === 'canceled') toast.show(t('store.canceled'));
     else setback.open(outcome);
   }
 

@@ -37,12 +37,12 @@ export function TeamWorkoutScreen({ navigation, route }: ScreenProps<'TeamWorkou
   const excusal = useApiMutation(setExcused);
   const cancellation = useApiMutation(cancelTeamWorkout);
   const deletion = useSheet<Occurrence>();
-  const [cancelled, setCancelled] = useState(false);
+  const [canceled, setCanceled] = useState(false);
   const workout = attendance.data?.workout;
 
   async function cancel(scope: WorkoutScope) {
     await cancellation.run({ params, query: { scope } });
-    setCancelled(true);
+    setCanceled(true);
   }
 
   const excuse = (athleteId: string, excused: boolean) =>
@@ -110,7 +110,7 @@ export function TeamWorkoutScreen({ navigation, route }: ScreenProps<'TeamWorkou
           workout={deletion.subject}
           note={t('teams.workout.forEveryone')}
           onDelete={cancel}
-          onClosed={() => cancelled && navigation.goBack()}
+          onClosed={() => canceled && navigation.goBack()}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import type { Entitlement, Product } from '@topoff/core/schemas/billing';
 
-export type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused' | 'unavailable';
+export type PurchaseOutcome = 'purchased' | 'canceled' | 'refused' | 'unavailable';
 
 export interface Billing {
   listProducts(): Promise<Product[]>;

@@ -82,7 +82,7 @@ describe('what is derived', () => {
     expect(await loadItem('ham')).toMatchObject({ tags: [] });
   });
 
-  test('an unlabelled food is unknown, and so is every meal made with it', async () => {
+  test('an unlabeled food is unknown, and so is every meal made with it', async () => {
     const changed = { foods: foods.replace('produce,none', 'produce,') };
     expect(await loadItem('banana', changed)).toMatchObject({
       contains: null,

@@ -26,7 +26,7 @@ test('the catalog is complete and fits its schema', () => {
   expect(new Set(catalog.items.map(item => item.name)).size).toBe(catalog.items.length);
 });
 
-test('every food and beverage cites a USDA code and is labelled', async () => {
+test('every food and beverage cites a USDA code and is labeled', async () => {
   const sheets = [
     await readSheet(DEFAULT_CATALOG_FOLDER, 'foods.csv', foodRowSchema),
     await readSheet(DEFAULT_CATALOG_FOLDER, 'beverages.csv', beverageRowSchema),
@@ -118,7 +118,7 @@ test.each([
   ['meat', /chicken|beef|turkey|steak|lamb/i],
   ['pork', /pork|\bham\b|pepperoni|salami|gelatin|marshmallow|gummy/i],
   ['honey', /honey\b/i],
-])('whatever is named for %s is labelled with it', (content, pattern) => {
+])('whatever is named for %s is labeled with it', (content, pattern) => {
   const named = catalog.items.filter(item => pattern.test(item.name));
   expect(named).not.toEqual([]);
   expect(namesWhere(named, item => !item.contains.includes(content))).toEqual([]);

@@ -10,7 +10,7 @@ export const staff: Migration = {
         primary key (user_id, product_id)
       );
 
-      -- A cancelled message keeps its id, so that a replay can't bring it back.
+      -- A canceled message keeps its id, so that a replay can't bring it back.
       create table messages (
         id text primary key,
         seq bigint generated always as identity,
@@ -19,7 +19,7 @@ export const staff: Migration = {
         team_id text references teams on delete set null,
         title text not null,
         body text not null,
-        status text not null check (status in ('scheduled', 'sent', 'failed', 'cancelled')),
+        status text not null check (status in ('scheduled', 'sent', 'failed', 'canceled')),
         send_at timestamptz not null,
         claimed_at timestamptz,
         created_at timestamptz not null

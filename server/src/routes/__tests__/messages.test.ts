@@ -131,7 +131,7 @@ describe('a scheduled message', () => {
     });
   });
 
-  test('stays cancelled, even if its request is repeated', async () => {
+  test('stays canceled, even if its request is repeated', async () => {
     const { id } = await send(coach, [athlete], { sendAt: LATER });
     await t.call(coach, cancelMessage, { params: { id } });
     await t.call(coach, cancelMessage, { params: { id } });

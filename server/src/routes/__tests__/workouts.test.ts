@@ -48,7 +48,7 @@ test('of clashing workouts sent at once, one is saved', async () => {
   expect(await schedule()).toEqual(['06-09 16:00']);
 });
 
-test('a repeat is edited and cancelled one at a time, or from one on', async () => {
+test('a repeat is edited and canceled one at a time, or from one on', async () => {
   await sam.train(WEDNESDAYS);
   await sam.call(editWorkout, {
     itemId: 'swim_2027-06-23',

@@ -90,7 +90,7 @@ describeStores('links and teams', store => {
     expect(await store.teamWorkouts.from(starts, 1)).toEqual([others, early]);
   });
 
-  test('an excuse outlasts an edit, and a cancelled workout leaves its id behind', async () => {
+  test('an excuse outlasts an edit, and a canceled workout leaves its id behind', async () => {
     const [team, athleteId] = [await addTeam(), await userId()];
     const { teamWorkouts } = store;
     const workout = workoutOf(team, 'a', '2027-06-10');

@@ -155,7 +155,7 @@ describeStores('messages and inboxes', store => {
 
     await store.users.remove(ana.id);
     await store.messages.removeUnaddressed(NOW);
-    expect(await store.messages.find(id)).toMatchObject({ status: 'cancelled' });
+    expect(await store.messages.find(id)).toMatchObject({ status: 'canceled' });
     await store.messages.removeUnaddressed(LATER);
     expect(await store.messages.find(id)).toBeUndefined();
     expect(await store.messages.find(sent.id)).toBeDefined();
