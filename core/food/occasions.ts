@@ -33,7 +33,7 @@ export interface Stretch {
 
 const SCHOOL: Stretch = { from: 8 * 60, to: 15 * 60 + 30 };
 const FRIDAY = 5;
-const SHORT_GAP_MIN = 240;
+const CLOSE_GAMES_MIN = 240;
 const AT_VENUE_MIN = { before: 60, after: 30 };
 const HOME_AFTER_WAKE_MIN = 90;
 
@@ -53,7 +53,7 @@ function shortGapsBetweenGames({ workouts }: PlannedDay): Stretch[] {
   const games = spansOf(workouts.filter(workout => workout.game));
   return games.flatMap((game, at) => {
     const next = games[at + 1];
-    return next && next.start - game.end <= SHORT_GAP_MIN
+    return next && next.start - game.end <= CLOSE_GAMES_MIN
       ? [{ from: game.end, to: next.start }]
       : [];
   });

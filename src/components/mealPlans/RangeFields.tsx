@@ -19,7 +19,7 @@ type Span = (typeof SPANS)[number];
 const weekFrom = (from: string) => ({ from, to: shiftDate(from, 6) });
 
 /** It leaves out today, which is already partly eaten and packed for. */
-export const comingWeek = (today: string) => weekFrom(shiftDate(today, 1));
+export const weekFromTomorrow = (today: string) => weekFrom(shiftDate(today, 1));
 
 /** Starts on the coming week. */
 export function RangeFields({ today, value, error, onChange }: Props) {
@@ -29,7 +29,7 @@ export function RangeFields({ today, value, error, onChange }: Props) {
 
   function choose(next: Span) {
     setSpan(next);
-    if (next === 'coming') onChange(comingWeek(today));
+    if (next === 'coming') onChange(weekFromTomorrow(today));
     if (next === 'nextWeek') onChange(weekFrom(shiftDate(mondayOf(today), 7)));
   }
 

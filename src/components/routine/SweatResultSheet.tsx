@@ -9,7 +9,7 @@ import { formatGlasses, formatVolume } from '../../i18n/formatAmounts';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { LeadCard } from '../LeadCard';
 import { ChangeLine } from '../schedule/ChangeLine';
-import { capText, plannedAmount } from './sweatWording';
+import { capText, plannedAmount } from './wording';
 
 interface Props {
   test: SweatTest;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/params';
-import { AthleteGate } from '../schedule/AthleteGate';
+import { AthleteGate } from '../athlete/AthleteGate';
 import { AdjustmentsForm } from './AdjustmentsForm';
 
 export function AdjustmentsScreen({ route }: ScreenProps<'Adjustments'>) {

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { AudienceField } from '../../components/audience/AudienceField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { comingWeek, RangeFields } from '../../components/mealPlans/RangeFields';
+import { weekFromTomorrow, RangeFields } from '../../components/mealPlans/RangeFields';
 import { TemplatePills } from '../../components/mealPlans/TemplatePills';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -48,7 +48,7 @@ export function AssignTemplatesForm({ header, roster, templates, openFor }: Prop
   const templateIds = DAY_KINDS.flatMap(kind => chosenId(templates, choices, kind) ?? []);
   const { control, submit } = useSchemaForm({
     schema: mealPlanScopeSchema,
-    defaultValues: { audience: asWholeTeam(roster.items, openFor), ...comingWeek(today) },
+    defaultValues: { audience: asWholeTeam(roster.items, openFor), ...weekFromTomorrow(today) },
     onSubmit: scope => preview({ ...scope, templateIds }),
   });
   const audience = useBinding({ control, name: 'audience' });

@@ -26,7 +26,7 @@ import { useUser } from '../../state/useAccount';
 import { useToday } from '../../state/useAthlete';
 import { useJournalActions } from '../../state/useJournal';
 import { useUnits } from '../../state/usePreferences';
-import { AthleteGate } from '../schedule/AthleteGate';
+import { AthleteGate } from '../athlete/AthleteGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
 
 interface FormProps {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/params';
 import { useShowsPlate } from '../../state/useShowsPlate';
-import { AthleteGate } from '../schedule/AthleteGate';
+import { AthleteGate } from '../athlete/AthleteGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { ChartsSection } from './ChartsSection';
 

@@ -49,7 +49,7 @@ function notificationOf(reminder: Reminder, athlete: Athlete, food: string): Loc
 }
 
 /** The clock of a child who lives in another zone than this phone's. */
-const timeAway = ({ utcOffsetMin }: Athlete) => ({
+const timeThere = ({ utcOffsetMin }: Athlete) => ({
   toWallClock: (epochMs: number) => wallClockAt(epochMs, utcOffsetMin),
   toEpochMs: (time: WallClock) => epochMsOf(time, utcOffsetMin),
 });
@@ -81,7 +81,7 @@ export function useReminderList() {
         // A parent can add an allergy while this phone stays closed, so later days name no food.
         const soon = days.filter(day => day.date <= shiftDate(today, 1));
         const time =
-          athlete.managed && athlete.timeZone !== clock.timeZone() ? timeAway(athlete) : timeHere;
+          athlete.managed && athlete.timeZone !== clock.timeZone() ? timeThere(athlete) : timeHere;
         return planReminders(days, time.toWallClock(clock.now()), toggles, share).map(reminder => ({
           ...notificationOf(reminder, athlete, foodFor(reminder, athlete, soon, catalog)),
           fireAt: time.toEpochMs(reminder.at),

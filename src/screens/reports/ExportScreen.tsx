@@ -19,7 +19,7 @@ import { useAdapters } from '../../state/DataProvider';
 import { useApi } from '../../state/useApi';
 import { useToday } from '../../state/useAthlete';
 import { useSendAll } from '../../state/useSendAll';
-import { AthleteHeader } from '../schedule/AthleteHeader';
+import { AthleteHeader } from '../athlete/AthleteHeader';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { TeamHeader } from '../teams/TeamHeader';
 

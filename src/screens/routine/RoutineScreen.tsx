@@ -15,7 +15,7 @@ import { useToast } from '../../components/useToast';
 import type { ScreenProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
 import { useJournalActions } from '../../state/useJournal';
-import { AthleteGate } from '../schedule/AthleteGate';
+import { AthleteGate } from '../athlete/AthleteGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { useComingWeek } from './useComingWeek';
 

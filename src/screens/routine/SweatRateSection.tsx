@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { LeadCard } from '../../components/LeadCard';
-import { capText, plannedAmount } from '../../components/routine/sweatWording';
+import { capText, plannedAmount } from '../../components/routine/wording';
 import { useSheet } from '../../components/useSheet';
 import { useApiMutation } from '../../state/useApi';
 import { usePermissions } from '../../state/usePermissions';

@@ -18,7 +18,7 @@ import { FormNumberField } from '../../components/FormFields';
 import { volumeIn, weightIn } from '../../components/measures';
 import { SweatResultSheet } from '../../components/routine/SweatResultSheet';
 import { SweatStepsCard } from '../../components/routine/SweatStepsCard';
-import { plannedAmount } from '../../components/routine/sweatWording';
+import { plannedAmount } from '../../components/routine/wording';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../components/useSchemaForm';

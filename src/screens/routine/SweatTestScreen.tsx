@@ -5,7 +5,7 @@ import { SweatStepsCard } from '../../components/routine/SweatStepsCard';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/params';
 import { usePermissions } from '../../state/usePermissions';
-import { AthleteGate } from '../schedule/AthleteGate';
+import { AthleteGate } from '../athlete/AthleteGate';
 import { SweatRateSection } from './SweatRateSection';
 import { SweatTestForm } from './SweatTestForm';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/params';
-import { AthleteGate } from './AthleteGate';
+import { AthleteGate } from '../athlete/AthleteGate';
 import { WorkoutEditor } from './WorkoutEditor';
 
 export function AddWorkoutScreen({ route: { params } }: ScreenProps<'AddWorkout'>) {

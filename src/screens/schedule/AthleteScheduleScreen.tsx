@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import type { ScreenProps } from '../../navigation/params';
-import { AthleteHeader } from './AthleteHeader';
+import { AthleteHeader } from '../athlete/AthleteHeader';
 import { ScheduleView } from './ScheduleView';
 
 export function AthleteScheduleScreen({ route }: ScreenProps<'AthleteSchedule'>) {
