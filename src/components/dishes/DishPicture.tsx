@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { foodColors } from '../../theme/foodColors';
 import { tint } from '../../theme/tokens';
+import { CAPPED_SCALE } from '../../theme/typography';
 import { CANVAS, type Layer } from './drawing';
 import { drawingFor } from './drawingFor';
 
@@ -24,8 +25,9 @@ function renderLayer([color, path, lineWidth]: Layer, index: number) {
   );
 }
 
-/** Decoration: it shows the kind of dish, not its ingredients. */
+/** Decoration: it shows the kind of dish, not its ingredients, and gives its room to large text. */
 export const DishPicture = memo(function ({ name, size = 40 }: Props) {
+  if (useWindowDimensions().fontScale > CAPPED_SCALE) return null;
   return (
     <View aria-hidden style={[styles.tile, { borderRadius: size * 0.3 }]}>
       <Svg

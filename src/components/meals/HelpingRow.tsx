@@ -2,6 +2,7 @@ import type { Problem } from '@topoff/core/food/restrictions';
 import { scaleNutrients } from '@topoff/core/nutrients';
 import type { Helping } from '@topoff/core/schemas/logs';
 import { formatKcal } from '../../i18n/formatAmounts';
+import { DishPicture } from '../dishes/DishPicture';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { SwipeRow } from '../SwipeRow';
 import { ProblemChips } from './ProblemChips';
@@ -20,6 +21,7 @@ export function HelpingRow({ helping, problems = [], plate, removal, children, .
   const amountText = useAmountText(plate);
   const { kcal } = scaleNutrients(helping.serving, helping.servings);
   const row = {
+    leading: <DishPicture name={helping.serving.name} />,
     title: helping.serving.name,
     subtitle: plate ? amountText(helping) : `${formatKcal(kcal)} · ${amountText(helping)}`,
     ...rest,

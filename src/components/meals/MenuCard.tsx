@@ -3,6 +3,8 @@ import { nutrientsOf } from '@topoff/core/nutrients';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
+import { DishPicture } from '../dishes/DishPicture';
+import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { MealCard } from './MealCard';
@@ -30,12 +32,17 @@ export function MenuCard({ slot, assignedBy, lead, plate, children }: Props) {
   return (
     <MealCard testID="meal-menu" lead={lead} label={t(`meals.menu.${slot.source}`)}>
       <Stack gap="xs">
-        <Text variant={lead ? 'heading' : 'subheading'} role="heading">
-          {main.serving.name}
-        </Text>
-        <Text variant="caption" color="soft">
-          {amountText(main)}
-        </Text>
+        <Row gap="md">
+          <Stack gap="xs" grow>
+            <Text variant={lead ? 'heading' : 'subheading'} role="heading">
+              {main.serving.name}
+            </Text>
+            <Text variant="caption" color="soft">
+              {amountText(main)}
+            </Text>
+          </Stack>
+          <DishPicture name={main.serving.name} size={68} />
+        </Row>
         {sides.map((side, index) => (
           <Text key={index} variant="caption" color="soft">
             <Text variant="captionStrong">{t('meals.menu.side', { name: side.serving.name })}</Text>{' '}

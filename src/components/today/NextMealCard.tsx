@@ -2,10 +2,9 @@ import type { MenuSlot } from '@topoff/core/food/menu';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatServings } from '../../i18n/formatAmounts';
 import { formatDuration, formatTime } from '../../i18n/formatDates';
-import { CAPPED_SCALE } from '../../theme/typography';
 import { Button } from '../Button';
 import { DishPicture } from '../dishes/DishPicture';
 import { IconButton } from '../IconButton';
@@ -58,7 +57,6 @@ function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
 
 export function NextMealCard({ slot, minutesUntil, plate, assignedBy, actions }: Props) {
   const { t } = useTranslation();
-  const roomForPicture = useWindowDimensions().fontScale <= CAPPED_SCALE;
   const amountText = useAmountText(plate);
   const { target, withheld } = slot;
   const [main, ...sides] = slot.helpings;
@@ -98,7 +96,7 @@ export function NextMealCard({ slot, minutesUntil, plate, assignedBy, actions }:
               </Text>
               {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
             </Stack>
-            {main && roomForPicture && <DishPicture name={main.serving.name} size={68} />}
+            {main && <DishPicture name={main.serving.name} size={68} />}
           </Row>
         </Stack>
       </TapArea>
