@@ -1,5 +1,4 @@
 import type { RequestListener, ServerResponse } from 'node:http';
-import { forbidden } from '@topoff/core/permissions';
 import { Refusal } from '@topoff/core/refusal';
 import { z } from 'zod';
 
@@ -18,7 +17,8 @@ function refusalFor(faults: Faults, url: string): Refusal | undefined {
     return new Refusal(503, 'unavailable', 'The dev server is set to fail.');
   }
   if (faults.forbid && /^\/v1\/(?!auth\/|me$)/.test(url)) {
-    return forbidden(url.startsWith('/v1/athletes/') ? 'no_link' : 'not_allowed');
+    const code = url.startsWith('/v1/athletes/') ? 'no_link' : 'not_allowed';
+    return new Refusal(403, code, 'The dev server is set to answer 403.');
   }
 }
 
