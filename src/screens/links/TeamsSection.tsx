@@ -3,6 +3,7 @@ import type { Access } from '@topoff/core/schemas/link';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PointList } from '../../components/links/PointList';
 import { ListRow } from '../../components/ListRow';
@@ -37,9 +38,15 @@ export function TeamsSection({ athleteId, teams }: { athleteId: string; teams: r
               color="water"
               title={team.name}
               subtitle={t('links.teams.owner', { name: team.ownerName })}
-              value={t('links.teams.leave')}
-              aria-label={t('links.teams.leaveNamed', { team: team.name })}
-              onPress={() => question.open(team)}
+              trailing={
+                <Button
+                  small
+                  variant="quiet"
+                  label={t('links.teams.leave')}
+                  aria-label={t('links.teams.leaveNamed', { team: team.name })}
+                  onPress={() => question.open(team)}
+                />
+              }
             />
           ))}
         </Stack>

@@ -9,6 +9,7 @@ import { Loading } from '../../components/Loading';
 import { ChildCard, type ComingUp } from '../../components/roster/ChildCard';
 import { aboutText } from '../../components/roster/wording';
 import { SLOT_ICONS, slotName } from '../../components/today/slots';
+import { firstName } from '../../i18n/firstName';
 import { formatAgo, formatDay, formatTime } from '../../i18n/formatDates';
 import { t } from '../../i18n/i18n';
 import { useNow, useWallClock } from '../../state/useAthlete';
@@ -68,7 +69,7 @@ export function ChildSection({ athlete, lastSyncedLogAt, onOpen }: Props) {
     >
       {athlete.managed && (
         <Button
-          label={t('roster.family.logFor', { name })}
+          label={t('roster.family.logFor', { name: firstName(name) })}
           onPress={() => navigation.navigate('ChildToday', { athleteId })}
         />
       )}

@@ -39,11 +39,13 @@ export function FamilySection({ athletes, rows, onOpen }: Props) {
       <RowGroup>
         <SettingsRow
           icon={Backpack}
+          color="carbs"
           title={t('roster.family.pack')}
           onPress={() => navigation.navigate('Packing')}
         />
         <SettingsRow
           icon={ShoppingBasket}
+          color="fat"
           title={t('roster.family.shopping')}
           onPress={() => navigation.navigate('Shopping')}
         />

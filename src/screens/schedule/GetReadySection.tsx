@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isStaff } from '@topoff/core/permissions';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Backpack from 'lucide-react-native/icons/backpack';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Droplets from 'lucide-react-native/icons/droplets';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function GetReadySection({ athleteId }: { athleteId: string }) {
       )}
       {can('editProfile') && (
         <SettingsRow
-          icon={CalendarClock}
+          icon={AlarmClock}
           title={t(user.id === athleteId ? 'routine.title' : 'routine.titleForOther')}
           subtitle={t('routine.hint')}
           onPress={() => navigate('Routine', { athleteId })}

@@ -29,7 +29,6 @@ export function PeopleSection() {
       {can('addChild') && (
         <SettingsRow
           icon={UserPlus}
-          color="fat"
           title={t('profile.addChild')}
           subtitle={t('settings.addChildHint')}
           onPress={() => navigate('AddChild')}

@@ -20,7 +20,6 @@ export function PlanSection({ athlete }: { athlete: Athlete }) {
         <AllergiesRow athlete={athlete} />
         <SettingsRow
           icon={AlarmClock}
-          color="carbs"
           title={t('routine.title')}
           subtitle={t('routine.hint')}
           onPress={() => navigate('Routine', own)}

@@ -4,6 +4,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { DaySwitcher } from '../../components/today/DaySwitcher';
+import { firstName } from '../../i18n/firstName';
 import type { ScreenProps } from '../../navigation/params';
 import { useAthlete } from '../../state/useAthlete';
 import { usePermissions } from '../../state/usePermissions';
@@ -25,7 +26,7 @@ export function ChildTodayScreen({ navigation, route }: ScreenProps<'ChildToday'
       glow
       header={
         <StackHeader
-          title={name ? t('today.child.title', { name }) : t('common.today')}
+          title={name ? t('today.child.title', { name: firstName(name) }) : t('common.today')}
           subtitle={logs ? t('today.child.logging') : undefined}
           onBack={navigation.goBack}
           action={

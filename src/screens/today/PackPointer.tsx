@@ -24,6 +24,7 @@ export const PackPointer = memo(function ({
   return (
     <ListRow
       icon={Backpack}
+      color="carbs"
       title={t('today.pack.title')}
       subtitle={t('today.pack.hint')}
       onPress={() => navigation.navigate('Packing', { athleteId })}

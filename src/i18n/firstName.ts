@@ -1,0 +1,2 @@
+/** What a family calls its own. */
+export const firstName = (name: string) => name.replace(/\s.*/, '');
