@@ -12,6 +12,9 @@ export interface Pantry {
   savedFoods: readonly SavedFood[];
 }
 
+export const nameOfSaved = (food: SavedFood) =>
+  food.kind === 'meal' ? food.name : food.serving.name;
+
 function foodGroupsOf(parts: readonly Helping[]): Portion[] {
   const portions = parts.flatMap(({ serving, servings }) =>
     serving.foodGroups.map(portion => ({ ...portion, amount: portion.amount * servings })),

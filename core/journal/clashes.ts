@@ -1,4 +1,5 @@
 import { epochMsOf, MINUTES_PER_DAY, MS_PER_MINUTE, toMinute } from '../dates';
+import { groupBy } from '../groupBy';
 import { Refusal } from '../refusal';
 import type { Occurrence } from '../schemas/workout';
 
@@ -27,10 +28,8 @@ export function findClashes(
   existing: readonly Occurrence[],
 ): Clash[] {
   const replaced = new Set(planned.map(occurrence => occurrence.id));
-  const spansByDay = new Map<number, ReturnType<typeof spanOf>[]>();
-  for (const span of existing.filter(({ id }) => !replaced.has(id)).map(spanOf)) {
-    spansByDay.set(span.day, [...(spansByDay.get(span.day) ?? []), span]);
-  }
+  const others = existing.filter(({ id }) => !replaced.has(id));
+  const spansByDay = groupBy(others.map(spanOf), span => span.day);
   return planned.map(spanOf).flatMap(({ occurrence, start, end, day }) => {
     const other = [day - 1, day, day + 1]
       .flatMap(nearby => spansByDay.get(nearby) ?? [])

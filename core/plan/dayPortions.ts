@@ -16,7 +16,7 @@ const CARB_G = { grains: 15, fruit: 27, vegetables: 15, dairy: 12 };
 /** Sauces, spreads and drinks bring the rest of the carbs. */
 const CARBS_FROM_GROUPS = 0.9;
 const CARB_SCALE = { min: 0.75, max: 1.75 };
-const CUPS_PER_OZ_OF_GRAINS = 0.5;
+export const CUPS_PER_OZ_OF_GRAINS = 0.5;
 
 /** Read between the pattern's columns, and scaled in proportion past its ends. */
 function patternAmount(group: FoodGroup, kcal: number): number {

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../dates';
 import { isStaff, type Subject } from '../permissions';
 import { invalidField } from '../refusal';
 import { ADULT_AGE } from '../schemas/profile';
@@ -6,7 +6,7 @@ import type { Role } from '../schemas/user';
 
 /** How far a phone's clock may be from the server's, or a form lie unsent. */
 export const CLOCK_SLACK_MS = 5 * MS_PER_MINUTE;
-const MAX_AHEAD_MS = 366 * MINUTES_PER_DAY * MS_PER_MINUTE;
+const MAX_AHEAD_MS = 366 * MS_PER_DAY;
 
 /** The instant, in UTC, at which a message goes out. */
 export function sendTimeOf(sendAt: string | undefined, now: string): string {

@@ -1,5 +1,7 @@
 import { nearestStep, sumBy } from '@topoff/core/numbers';
 import { FOOD_GROUPS, scaleNutrients, type FoodGroup, type Portion } from '@topoff/core/nutrients';
+import { CUPS_PER_OZ_OF_GRAINS } from '@topoff/core/plan/dayPortions';
+import { PORTION_STEP, unitOf } from '@topoff/core/plan/mealPortions';
 import { CONTENTS, SLOTS, type Beverage, type CatalogItem } from '@topoff/core/schemas/catalog';
 import { metricServing, type Part } from './metricServing';
 import type { BeverageRow, FoodRow, MealRow } from './rows';
@@ -9,11 +11,8 @@ import { tagsOf } from './tags';
 const CAFFEINATED_MG_PER_SERVING = 10;
 const CAFFEINATED_MG_PER_100ML = 4;
 
-const CUPS_PER_GRAIN_OZ = 0.5;
-const KITCHEN_STEP = { cup: 0.25, oz: 0.5 };
-
 const GROUP_PER_100G: Record<FoodGroup, (food: FoodRow) => number> = {
-  grains: food => food.grains_oz * CUPS_PER_GRAIN_OZ,
+  grains: food => food.grains_oz * CUPS_PER_OZ_OF_GRAINS,
   protein: food => food.protein_foods_oz,
   vegetables: food => food.vegetables_cups,
   fruit: food => food.fruit_cups,
@@ -25,8 +24,8 @@ const total = (parts: Part[], per100g: (food: FoodRow) => number) =>
 
 function foodGroupsOf(parts: Part[]): Portion[] {
   return FOOD_GROUPS.map((group): Portion => {
-    const unit = group === 'protein' ? 'oz' : 'cup';
-    const amount = nearestStep(total(parts, GROUP_PER_100G[group]), KITCHEN_STEP[unit]);
+    const unit = unitOf(group);
+    const amount = nearestStep(total(parts, GROUP_PER_100G[group]), PORTION_STEP[unit]);
     return { group, amount, unit };
   }).filter(portion => portion.amount > 0);
 }

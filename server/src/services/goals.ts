@@ -1,12 +1,13 @@
 import { goalProgress, goalsRange } from '@topoff/core/goals/goalProgress';
 import { assertGoalAllowed, firstWeekOf } from '@topoff/core/goals/newGoal';
+import { groupBy } from '@topoff/core/groupBy';
 import type { WriteContext } from '@topoff/core/journal/writeContext';
 import { Refusal } from '@topoff/core/refusal';
 import type { Goal, GoalInput, GoalProgress } from '@topoff/core/schemas/goal';
 import type { Context } from '../context';
 import type { GoalRecord } from '../store/goals';
 import type { Repositories } from '../store/store';
-import { noProfile, writeContextOf, type Caller } from './access';
+import { athleteIdsOf, noProfile, writeContextOf, type Caller } from './access';
 import { requireAthlete } from './athletes';
 import { capReached, CAPS } from './caps';
 import { commitToAthlete, type Tx } from './commit';
@@ -24,24 +25,21 @@ const recordOf = (input: GoalInput, { athleteId, actorId }: WriteContext): GoalR
 
 /** Sets one goal for each of some locked athletes, and returns those for whom it was refused. */
 export async function setGoals(tx: Tx, input: GoalInput, writes: readonly WriteContext[]) {
-  const athleteIds = writes.map(write => write.athleteId);
+  const athleteIds = athleteIdsOf(writes);
   const marks = await tx.replays.find(athleteIds, [usedMark(input.id)]);
-  const replayed = new Set(marks.map(mark => mark.athleteId));
+  const replayed = new Set(athleteIdsOf(marks));
   const weeks = await tx.journals.totals(
     athleteIds.map(athleteId => ({ athleteId, ...firstWeekOf(input) })),
   );
   const weekOf = new Map(weeks.map(week => [week.athleteId, week]));
-  const goalCounts = new Map<string, number>();
-  for (const { athleteId } of await tx.goals.list(...athleteIds)) {
-    goalCounts.set(athleteId, (goalCounts.get(athleteId) ?? 0) + 1);
-  }
+  const goalsOf = groupBy(await tx.goals.list(...athleteIds), goal => goal.athleteId);
 
   function assertSettable({ athleteId, today }: WriteContext): void {
     const week = weekOf.get(athleteId);
     if (!week) {
       throw noProfile();
     }
-    if ((goalCounts.get(athleteId) ?? 0) >= CAPS.goals) {
+    if ((goalsOf.get(athleteId)?.length ?? 0) >= CAPS.goals) {
       throw capReached('goals');
     }
     const workouts = week.days.flatMap(day =>
@@ -63,7 +61,7 @@ export async function setGoals(tx: Tx, input: GoalInput, writes: readonly WriteC
       refused.push({ athleteId: write.athleteId, refusal: error });
     }
   }
-  const acceptedIds = accepted.map(goal => goal.athleteId);
+  const acceptedIds = athleteIdsOf(accepted);
   await tx.goals.add(accepted);
   await tx.replays.add(acceptedIds, [usedMark(input.id)]);
   tx.athletesChanged(acceptedIds);

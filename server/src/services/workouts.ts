@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { END_OF_TIME, shiftDate } from '@topoff/core/dates';
+import { groupBy } from '@topoff/core/groupBy';
 import { assertNoClash } from '@topoff/core/journal/clashes';
 import {
   assertOwnWorkout,
@@ -49,11 +50,9 @@ async function saveIfFree(
 ): Promise<void> {
   const nearby = await schedulesAround(tx, [athleteId], planned);
   assertNoClash(planned, nearby);
-  const perDate = new Map<string, number>();
-  for (const date of new Map([...nearby, ...planned].map(each => [each.id, each.date])).values()) {
-    perDate.set(date, (perDate.get(date) ?? 0) + 1);
-  }
-  if (planned.some(({ date }) => (perDate.get(date) ?? 0) > CAPS['workouts in a day'])) {
+  const afterSaving = new Map([...nearby, ...planned].map(each => [each.id, each]));
+  const byDate = groupBy(afterSaving.values(), each => each.date);
+  if (planned.some(({ date }) => (byDate.get(date)?.length ?? 0) > CAPS['workouts in a day'])) {
     throw capReached('workouts in a day');
   }
   await tx.workouts.save(planned);

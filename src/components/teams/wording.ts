@@ -1,3 +1,4 @@
+import { groupBy } from '@topoff/core/groupBy';
 import type { Team, TeamSchedule } from '@topoff/core/schemas/team';
 import { formatDate, formatTime } from '../../i18n/formatDates';
 import { t } from '../../i18n/i18n';
@@ -11,22 +12,12 @@ export const ownerNameOf = ({ staff: [owner] }: Team) => owner?.displayName ?? '
 export const datesText = (dates: readonly string[]) =>
   dates.map(date => formatDate(date, 'monthDay')).join(', ');
 
-function groupsOf<Item>(items: readonly Item[], keyOf: (item: Item) => string) {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return [...groups.values()];
-}
-
 /** One entry for each member, with a line for each workout of theirs that is in the way. */
 export const clashesByMember = (clashes: TeamSchedule['clashes']) =>
-  groupsOf(clashes, clash => clash.athleteId).map(own => ({
+  [...groupBy(clashes, clash => clash.athleteId).values()].map(own => ({
     athleteId: own[0].athleteId,
     name: own[0].displayName,
-    lines: groupsOf(own, clash => `${clash.startTime} ${clash.type}`).map(alike =>
+    lines: [...groupBy(own, clash => `${clash.startTime} ${clash.type}`).values()].map(alike =>
       t('teams.clashes.line', {
         type: alike[0].type,
         time: formatTime(alike[0].startTime),

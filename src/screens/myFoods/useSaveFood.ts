@@ -1,3 +1,4 @@
+import { nameOfSaved } from '@topoff/core/food/savedFoods';
 import type { SavedFood } from '@topoff/core/schemas/logs';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/useToast';
@@ -10,7 +11,6 @@ export function useSaveFood(athleteId: string) {
   const toast = useToast();
   return async (food: SavedFood) => {
     await actions.saveFood(food);
-    const { name } = food.kind === 'meal' ? food : food.serving;
-    toast.show(t('myFoods.saved', { name }));
+    toast.show(t('myFoods.saved', { name: nameOfSaved(food) }));
   };
 }

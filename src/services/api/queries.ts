@@ -5,7 +5,7 @@ import {
 import { QueryCache, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
 import { getRoster } from '@topoff/core/api/roster';
 import type { ReplyOf, RequestOf, Route } from '@topoff/core/api/route';
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@topoff/core/dates';
+import { MS_PER_DAY } from '@topoff/core/dates';
 import { forbidden } from '@topoff/core/permissions';
 import type { RosterRow } from '@topoff/core/schemas/roster';
 import type { z } from 'zod';
@@ -22,7 +22,7 @@ declare module '@tanstack/react-query' {
 }
 
 const FRESH_MS = 30_000;
-const KEPT_MS = 14 * MINUTES_PER_DAY * MS_PER_MINUTE;
+const KEPT_MS = 14 * MS_PER_DAY;
 
 export type Queries = ReturnType<typeof createQueries>;
 

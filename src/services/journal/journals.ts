@@ -1,3 +1,4 @@
+import { nameOfSaved } from '@topoff/core/food/savedFoods';
 import { emptyRecord } from '@topoff/core/progress/day';
 import type { DateRange, DayRecord } from '@topoff/core/schemas/day';
 import type { AthleteFile } from '@topoff/core/schemas/sync';
@@ -6,7 +7,6 @@ import { createMemo } from '../memo';
 import type { Outbox } from './outbox';
 import { dayWith, fileWith, idsIn, overlayOf } from './overlay';
 import type { Replica } from './replica';
-import { nameOfSaved } from './writes';
 
 export type Journals = ReturnType<typeof createJournals>;
 

@@ -1,4 +1,5 @@
 import { END_OF_TIME, shiftDate } from '@topoff/core/dates';
+import { nameOfSaved } from '@topoff/core/food/savedFoods';
 import { assertNoClash } from '@topoff/core/journal/clashes';
 import { withWakeTime } from '@topoff/core/journal/dayChoices';
 import { editedDrinkLog, editedFoodLog, newDrinkLog, newFoodLog } from '@topoff/core/journal/logs';
@@ -19,7 +20,6 @@ import type { User } from '@topoff/core/schemas/user';
 import type { Workout, WorkoutScope } from '@topoff/core/schemas/workout';
 import type { DayChange, OutboxEntry, Write } from '../../db/outbox';
 import type { Journals } from './journals';
-import { nameOfSaved } from './writes';
 
 type Outcome = Pick<OutboxEntry, 'changes' | 'name'>;
 type Item = FoodLog | DrinkLog | Workout;

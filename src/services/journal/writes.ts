@@ -2,7 +2,6 @@ import { setSwap, setWakeTime } from '@topoff/core/api/days';
 import * as logs from '@topoff/core/api/logs';
 import { editProfile } from '@topoff/core/api/profile';
 import { addWorkout, deleteWorkout, editWorkout } from '@topoff/core/api/workouts';
-import type { SavedFood } from '@topoff/core/schemas/logs';
 import type { Write } from '../../db/outbox';
 import type { Api } from '../api/client';
 import { hasCode } from '../api/failures';
@@ -74,6 +73,3 @@ export async function sendWrite(api: Api, athleteId: string, write: Write): Prom
     }
   }
 }
-
-export const nameOfSaved = (food: SavedFood) =>
-  food.kind === 'meal' ? food.name : food.serving.name;
