@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { PickerProps } from '../services/adapters/ui';
 import { ChoiceBox } from './ChoiceBox';
@@ -16,7 +15,6 @@ interface Props extends FieldProps {
 
 /** What DateField and TimeField share: a box that opens the platform's picker. */
 export function PickerField({ icon, text, placeholder, picker, ...field }: Props) {
-  const { t } = useTranslation();
   const { Picker } = useUiAdapters();
   const [open, setOpen] = useState(false);
   // Android's picker is a dialog. iOS's wheels open in place and need the whole width.
