@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { signIn } from '@topoff/core/api/auth';
-import { addChild } from '@topoff/core/api/children';
 import { readFile } from 'node:fs/promises';
 import { PASSWORD, type Api, type Person } from './support/api';
 import { checkScreen } from './support/checkScreen';
+import { managedChild } from './support/links';
 import type { Phone } from './support/Phone';
 import { expectHeading, openAccount, signInAs } from './support/profile';
 import { test, TODAY } from './support/test';
@@ -71,17 +71,7 @@ test('an athlete exports her data, then deletes her account', async ({ api, open
 
 test("a child's last parent is stopped, and led to the child", async ({ api, openPhone }) => {
   const dana = await api.account('parent', 'Dana Park');
-  const profile = {
-    birthDate: '2018-03-14',
-    sex: 'm',
-    heightCm: 135,
-    weightKg: 30,
-    sport: 'Soccer',
-    level: 'recreational',
-    wakeTime: '07:00',
-    timeZone: 'America/Chicago',
-  } as const;
-  await api.call(dana, addChild, { body: { displayName: 'Theo', profile, consent: true } });
+  await managedChild(api, dana, 'Theo');
   const phone = await openPhone(dana);
   await openAccount(phone);
   await phone.tap('Delete account');

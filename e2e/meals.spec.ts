@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { addChild } from '@topoff/core/api/children';
 import { checkScreen } from './support/checkScreen';
+import { managedChild } from './support/links';
 import {
   dayOnServer,
   eat,
@@ -214,17 +214,7 @@ test('a parent logs for a child without a phone, and Athlete view only reads', a
   openPhone,
 }) => {
   const parent = await api.account('parent');
-  const profile = {
-    birthDate: '2018-03-01',
-    sex: 'm',
-    heightCm: 134,
-    weightKg: 30,
-    sport: 'Soccer',
-    level: 'recreational',
-    wakeTime: '07:00',
-    timeZone: 'America/Chicago',
-  } as const;
-  await api.call(parent, addChild, { body: { displayName: 'Sam', profile, consent: true } });
+  await managedChild(api, parent, 'Sam', { heightCm: 134, weightKg: 30 });
   const phone = await openPhone(parent, { twelveHour: true });
   await phone.tap('Log for Sam');
   await openMeal(phone, 'Breakfast');

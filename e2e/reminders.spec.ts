@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { addChild } from '@topoff/core/api/children';
 import { checkScreen } from './support/checkScreen';
+import { managedChild } from './support/links';
 import { coachAndAthlete, message } from './support/messages';
 import type { Phone } from './support/Phone';
 import { signInAs } from './support/profile';
@@ -9,16 +9,6 @@ import { test, TODAY } from './support/test';
 import { expectGlasses, GLASS, journalOf } from './support/today';
 
 const PROMPT = 'Want a nudge at the right time?';
-const SAM = {
-  birthDate: '2018-03-14',
-  sex: 'm',
-  heightCm: 135,
-  weightKg: 30,
-  sport: 'Soccer',
-  level: 'recreational',
-  wakeTime: '07:00',
-  timeZone: 'America/Chicago',
-} as const;
 const at = (time: string, date = TODAY) => Date.parse(`${date}T${time}:00-05:00`);
 
 /** The titles of what is pending between two of today's times. */
@@ -141,9 +131,7 @@ test("after an account switch only the new user's remain: a parent's, for a chil
   const hello = await message(api, coach, maya, { sendAt: new Date(at('09:10')).toISOString() });
   const parent = await api.account('parent');
   await api.link(parent, maya);
-  const sam = await api.call(parent, addChild, {
-    body: { displayName: 'Sam', profile: SAM, consent: true },
-  });
+  const samId = await managedChild(api, parent, 'Sam', { heightCm: 135, weightKg: 30 });
   const phone = await openPhone(maya, { notifications: 'granted' });
   await pending(phone).toEqual(expect.arrayContaining(['Hello', 'Lunch time']));
 
@@ -157,7 +145,7 @@ test("after an account switch only the new user's remain: a parent's, for a chil
   await switchTo(parent);
   await pending(phone).toContain('Sam: Lunch time');
   for (const { target } of await phone.scheduled())
-    expect(target).toMatchObject({ athleteId: sam.userId });
+    expect(target).toMatchObject({ athleteId: samId });
   await clock.set(at('11:00'));
   await expect.poll(hello.report).toMatchObject({ status: 'sent' });
   await clock.advance(1);

@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
-import { addChild } from '@topoff/core/api/children';
 import { getDay } from '@topoff/core/api/days';
-import { randomUUID } from 'node:crypto';
 import type { Api } from './support/api';
 import { checkScreen } from './support/checkScreen';
+import { managedChild } from './support/links';
 import { message } from './support/messages';
 import { eat, openAthlete, rosterRow } from './support/roster';
 import { test, TODAY } from './support/test';
@@ -56,19 +55,7 @@ test('a parent sees each child at a glance, and logs for the one without a phone
 
   const maya = await api.athlete('Maya Okafor', { allergens: ['peanut'] });
   await api.link(parent, maya);
-  const profile = {
-    birthDate: '2018-03-01',
-    sex: 'm',
-    heightCm: 133,
-    weightKg: 29,
-    sport: 'Soccer',
-    level: 'recreational',
-    wakeTime: '07:00',
-    timeZone: 'America/Chicago',
-  } as const;
-  await api.call(parent, addChild, {
-    body: { id: randomUUID(), displayName: 'Sam', profile, consent: true },
-  });
+  await managedChild(api, parent, 'Sam', { heightCm: 133, weightKg: 29 });
   await journalOf(api, maya).train();
   await journalOf(api, maya).drink('water', 1000);
   await eat(api, maya, 'breakfast', 400);

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { getCatalog } from '@topoff/core/api/catalog';
-import { addChild } from '@topoff/core/api/children';
 import { assignMeals } from '@topoff/core/api/mealPlans';
 import { editProfile } from '@topoff/core/api/profile';
 import { addTeamWorkout } from '@topoff/core/api/teamWorkouts';
 import { checkScreen } from './support/checkScreen';
+import { managedChild } from './support/links';
 import type { Phone } from './support/Phone';
 import { test, TODAY } from './support/test';
 import { expectDay, expectGlasses, GLASS, journalOf, SWIM } from './support/today';
@@ -245,22 +245,7 @@ test('plate view shows portions and progress, and no kcal or grams', async ({ ap
 
 test("a parent logs on a child's own Today, offline too", async ({ api, openPhone }) => {
   const parent = await api.account('parent');
-  const { userId } = await api.call(parent, addChild, {
-    body: {
-      displayName: 'Sam',
-      consent: true,
-      profile: {
-        birthDate: '2018-02-01',
-        sex: 'm',
-        heightCm: 134,
-        weightKg: 30,
-        sport: 'Soccer',
-        level: 'recreational',
-        wakeTime: '07:00',
-        timeZone: 'America/Chicago',
-      },
-    },
-  });
+  const userId = await managedChild(api, parent, 'Sam', { heightCm: 134, weightKg: 30 });
   const phone = await openPhone(parent);
   await phone.tap('Log for Sam');
   await expect(phone.text("Sam's day")).toBeVisible();

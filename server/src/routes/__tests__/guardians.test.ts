@@ -17,6 +17,7 @@ import { MS_PER_DAY } from '@topoff/core/dates';
 import { createLogger } from '../../logger';
 import { eventually } from '../../test-utils/eventually';
 import { journalOf } from '../../test-utils/journal';
+import { outcomeOf } from '../../test-utils/outcomeOf';
 import {
   accept,
   approveAll,
@@ -35,7 +36,6 @@ import { PASSWORD, setUpTestApp } from '../../test-utils/testApp';
 const t = setUpTestApp({ ports: { logger: createLogger('silent') } });
 
 const on = (child, caller = child) => journalOf(t, child, caller);
-const refusal = promise => promise.then(() => 'allowed').catch(error => error.code);
 const inviteFor = async (child, parent, invitee) =>
   (await on(child, parent).call(createChildInvite, { body: { invitee } })).code;
 
@@ -46,7 +46,7 @@ test("the mailed code, which the child never sees, unlocks the child's phone", a
   const consent = await on(child).call(getConsent);
   expect(consent).toMatchObject({ mailedAt: NOW, erasesAt: '2027-06-23T13:00:00.000Z' });
   expect(JSON.stringify([first, consent, await t.call(child, exportAccount)])).not.toContain(code);
-  expect(await refusal(on(child).drink())).toBe('pending_guardian');
+  expect(await outcomeOf(on(child).drink())).toBe('pending_guardian');
 
   expect(await t.call(parent, previewCode, { body: { code } })).toMatchObject({
     effect: 'guardian',
@@ -57,23 +57,23 @@ test("the mailed code, which the child never sees, unlocks the child's phone", a
   await eventually(() => expect(phone.sync).not.toEqual([]));
   const next = await t.call(child, sync, { body: { cursors: first.journals } });
   expect(next.journals[0].file.athlete.status).toBe('active');
-  expect(await refusal(on(child).drink())).toBe('allowed');
+  expect(await outcomeOf(on(child).drink())).toBe('allowed');
 });
 
 test("a parent links only by the mail or by a guardian's invitation", async () => {
   const [locked, stranger] = [await lockedChild(t), await t.signUp('parent')];
   const coach = await t.signUp('coach');
-  expect(await refusal(link(t, stranger, locked))).toBe('guardian_code_needed');
-  expect(await refusal(link(t, coach, locked))).toBe('pending_guardian');
-  expect(await refusal(t.call(locked, createInvite))).toBe('pending_guardian');
+  expect(await outcomeOf(link(t, stranger, locked))).toBe('guardian_code_needed');
+  expect(await outcomeOf(link(t, coach, locked))).toBe('pending_guardian');
+  expect(await outcomeOf(t.call(locked, createInvite))).toBe('pending_guardian');
   const mailed = mailedCode(t, locked.guardianEmail);
-  expect(await refusal(accept(t, coach, mailed))).toBe('code_for_other_role');
+  expect(await outcomeOf(accept(t, coach, mailed))).toBe('code_for_other_role');
 
   const { child, parent } = await family(t);
-  expect(await refusal(link(t, stranger, child))).toBe('guardian_code_needed');
-  expect(await refusal(link(t, child, stranger))).toBe('guardian_code_needed');
+  expect(await outcomeOf(link(t, stranger, child))).toBe('guardian_code_needed');
+  expect(await outcomeOf(link(t, child, stranger))).toBe('guardian_code_needed');
   const forStaff = await inviteFor(child, parent, 'staff');
-  expect(await refusal(accept(t, stranger, forStaff))).toBe('code_for_other_role');
+  expect(await outcomeOf(accept(t, stranger, forStaff))).toBe('code_for_other_role');
   const forParent = await inviteFor(child, parent, 'parent');
   expect(await accept(t, stranger, forParent)).toMatchObject({ kind: 'parent', status: 'active' });
 });
@@ -84,22 +84,22 @@ test('a guardian can remove a later parent, whose invitations then stop working'
   t.clock.advance(1000);
   const second = await accept(t, later, await inviteFor(child, parent, 'parent'));
   const spare = await inviteFor(child, later, 'parent');
-  expect(await refusal(t.call(later, unlink, { params: { id: first.id } }))).toBe('not_allowed');
+  expect(await outcomeOf(t.call(later, unlink, { params: { id: first.id } }))).toBe('not_allowed');
   await t.call(parent, unlink, { params: { id: second.id } });
-  expect(await refusal(accept(t, later, spare))).toBe('code_unknown');
+  expect(await outcomeOf(accept(t, later, spare))).toBe('code_unknown');
 });
 
 test('the guardian approves each staff link', async () => {
   const [{ child, parent }, coach] = [await family(t), await t.signUp('coach')];
   const { id, status } = await link(t, coach, child);
   expect(status).toBe('invited');
-  expect(await refusal(on(child, coach).day())).toBe('no_link');
+  expect(await outcomeOf(on(child, coach).day())).toBe('no_link');
   for (const party of [child, coach]) {
     expect((await t.call(party, listLinks)).requests).toMatchObject([{ id, canApprove: false }]);
-    expect(await refusal(t.call(party, approveLink, { params: { id } }))).toBe('not_allowed');
+    expect(await outcomeOf(t.call(party, approveLink, { params: { id } }))).toBe('not_allowed');
   }
   await approveAll(t, parent);
-  expect(await refusal(on(child, coach).day())).toBe('allowed');
+  expect(await outcomeOf(on(child, coach).day())).toBe('allowed');
   expect((await on(child, parent).call(getAthleteAccess)).items).toHaveLength(2);
 });
 
@@ -124,11 +124,11 @@ test('a new address voids the code that went to the old one', async () => {
   const [child, parent] = [await lockedChild(t), await t.signUp('parent')];
   const astray = mailedCode(t, child.guardianEmail);
   const resend = guardianEmail => on(child).call(sendConsentMail, { body: { guardianEmail } });
-  expect(await refusal(resend(child.email))).toBe('guardian_email_own');
+  expect(await outcomeOf(resend(child.email))).toBe('guardian_email_own');
   await resend(' Mom.Right@Example.com');
-  expect(await refusal(accept(t, parent, astray))).toBe('code_unknown');
+  expect(await outcomeOf(accept(t, parent, astray))).toBe('code_unknown');
   await accept(t, parent, mailedCode(t, 'mom.right@example.com'));
-  expect(await refusal(resend(undefined))).toBe('consent_not_needed');
+  expect(await outcomeOf(resend(undefined))).toBe('consent_not_needed');
 });
 
 test('mails are limited, through the profile too', async () => {
@@ -136,7 +136,7 @@ test('mails are limited, through the profile too', async () => {
   for (let sent = 1; sent < 5; sent++) {
     await on(child).call(sendConsentMail, { body: {} });
   }
-  expect(await refusal(on(child).call(sendConsentMail, { body: {} }))).toBe('too_many_attempts');
+  expect(await outcomeOf(on(child).call(sendConsentMail, { body: {} }))).toBe('too_many_attempts');
   await on(child).call(editProfile, { body: { guardianEmail: 'sixth@example.com' } });
   expect(mailsTo(t, child.guardianEmail)).toHaveLength(5);
   expect(mailsTo(t, 'sixth@example.com')).toEqual([]);
@@ -145,7 +145,7 @@ test('mails are limited, through the profile too', async () => {
 test('a mail failure keeps the profile, and shows', async () => {
   const send = jest.spyOn(t.ports.mailer, 'send').mockRejectedValue(new Error('refused'));
   const child = await lockedChild(t);
-  expect(await refusal(on(child).call(sendConsentMail, { body: {} }))).toBe('mail_failed');
+  expect(await outcomeOf(on(child).call(sendConsentMail, { body: {} }))).toBe('mail_failed');
   send.mockRestore();
   expect(await on(child).call(getProfile)).toMatchObject({ status: 'pending_guardian' });
   expect(await on(child).call(getConsent)).toMatchObject({ mailedAt: null });
@@ -157,8 +157,8 @@ test('losing the last parent locks the child again, and shuts staff out', async 
   await accept(t, coach, await inviteFor(child, parent, 'staff'));
   await on(child).drink();
   await t.call(parent, deleteAccount, { body: { password: PASSWORD } });
-  expect(await refusal(on(child).drink())).toBe('pending_guardian');
-  expect(await refusal(on(child, coach).day())).toBe('pending_guardian');
+  expect(await outcomeOf(on(child).drink())).toBe('pending_guardian');
+  expect(await outcomeOf(on(child, coach).day())).toBe('pending_guardian');
 
   t.clock.advance(20 * MS_PER_DAY);
   await t.ports.jobs.runRecurring();
@@ -186,9 +186,9 @@ test("staff let in under a wrong birth date need the guardian's approval afterwa
     body: { birthDate: CHILD_BIRTH_DATE, guardianEmail: parent.email },
   });
   await accept(t, parent, mailedCode(t, parent.email));
-  expect(await refusal(on(child, coach).day())).toBe('no_link');
+  expect(await outcomeOf(on(child, coach).day())).toBe('no_link');
   await approveAll(t, parent);
-  expect(await refusal(on(child, coach).day())).toBe('allowed');
+  expect(await outcomeOf(on(child, coach).day())).toBe('allowed');
 });
 
 test("a parent whom a child let in while claiming 16 isn't made a guardian by the child's correction", async () => {

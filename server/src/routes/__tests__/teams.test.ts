@@ -16,14 +16,14 @@ import { addTeamWorkout, getTeamWorkout, setExcused } from '@topoff/core/api/tea
 import { exportAccount } from '@topoff/core/api/account';
 import { MS_PER_DAY } from '@topoff/core/dates';
 import { journalOf, WORKOUT } from '../../test-utils/journal';
+import { outcomeOf } from '../../test-utils/outcomeOf';
 import { accept, approveAll, entitle, joinStaff, link, teamOf } from '../../test-utils/people';
 import { setUpTestApp } from '../../test-utils/testApp';
 
 const t = setUpTestApp();
 
-const refusal = promise => promise.then(() => 'allowed').catch(error => error.code);
 const sees = async (staff, athlete) =>
-  (await refusal(journalOf(t, athlete, staff).day())) === 'allowed';
+  (await outcomeOf(journalOf(t, athlete, staff).day())) === 'allowed';
 const callerOn =
   ({ id }) =>
   (person, route, { body, ...params }: Record<string, any> = {}): Promise<any> =>
@@ -46,10 +46,10 @@ async function unlinkFrom(athlete, staff) {
 test('a team needs an entitlement, and a repeated request makes one', async () => {
   const [coach, other] = [await t.signUp('coach'), await t.signUp('coach')];
   const create = person => t.call(person, createTeam, { body: { id: 'otters', name: 'Otters' } });
-  expect(await refusal(create(coach))).toBe('entitlement_required');
+  expect(await outcomeOf(create(coach))).toBe('entitlement_required');
   await Promise.all([entitle(t, coach), entitle(t, other)]);
   expect(await create(coach)).toEqual(await create(coach));
-  expect(await refusal(create(other))).toBe('id_taken');
+  expect(await outcomeOf(create(other))).toBe('id_taken');
   expect((await t.call(coach, listTeams)).items).toMatchObject([{ name: 'Otters' }]);
 });
 
@@ -57,10 +57,10 @@ test("a team's code works until it is renewed or expires", async () => {
   const { owner, team, call } = await sharedTeam();
   const [cy, di] = [await t.athlete(), await t.athlete()];
   const { code } = await call(owner, renewTeamCode);
-  expect(await refusal(accept(t, cy, team.code))).toBe('code_unknown');
+  expect(await outcomeOf(accept(t, cy, team.code))).toBe('code_unknown');
   expect(await accept(t, cy, code)).toEqual(await accept(t, cy, code));
   t.clock.advance(30 * MS_PER_DAY);
-  expect(await refusal(accept(t, di, code))).toBe('code_unknown');
+  expect(await outcomeOf(accept(t, di, code))).toBe('code_unknown');
   expect(await call(owner, getTeam)).toMatchObject({ code: null, members: [{}, {}, {}] });
 });
 
@@ -79,12 +79,12 @@ test('only its owner runs a team, and strangers find none', async () => {
     removeColleague,
     handOnTeam,
   ]) {
-    expect(await refusal(call(colleague, route, request))).toBe('not_team_owner');
-    expect(await refusal(call(stranger, route, request))).toBe('not_found');
+    expect(await outcomeOf(call(colleague, route, request))).toBe('not_team_owner');
+    expect(await outcomeOf(call(stranger, route, request))).toBe('not_found');
   }
-  expect(await refusal(call(owner, removeColleague, request))).toBe('owner_stays');
+  expect(await outcomeOf(call(owner, removeColleague, request))).toBe('owner_stays');
   const toStranger = { body: { userId: stranger.id } };
-  expect(await refusal(call(owner, handOnTeam, toStranger))).toBe('not_a_colleague');
+  expect(await outcomeOf(call(owner, handOnTeam, toStranger))).toBe('not_a_colleague');
 });
 
 test.each(['leaving', 'removal', 'deletion'])('%s ends only the links the team gave', async way => {
@@ -123,7 +123,7 @@ test("a colleague learns only a count of those who haven't approved them", async
   expect(replies[0]).toMatchObject({ members: [{ displayName: 'Ana' }], hiddenCount: 1 });
   expect(JSON.stringify(replies)).not.toMatch(new RegExp(`${bo.id}|Bodhi|Physio`));
   const excuse = { itemId: 'w', athleteId: bo.id, body: { excused: false } };
-  expect(await refusal(call(colleague, setExcused, excuse))).toBe('not_found');
+  expect(await outcomeOf(call(colleague, setExcused, excuse))).toBe('not_found');
   expect(await sees(colleague, bo)).toBe(false);
 });
 
@@ -143,7 +143,7 @@ test('removing a colleague takes away only what the team gave', async () => {
   await link(t, colleague, bo);
   await call(owner, removeColleague, { userId: colleague.id });
   expect([await sees(colleague, ana), await sees(colleague, bo)]).toEqual([false, true]);
-  expect(await refusal(call(colleague, getTeam))).toBe('not_found');
+  expect(await outcomeOf(call(colleague, getTeam))).toBe('not_found');
 });
 
 test("access given for a colleague's own team does not carry over to the shared one", async () => {
@@ -162,7 +162,7 @@ test('handing a team on gives no access, and declining the new owner leaves it',
   const [{ id }] = (await t.call(bo, listLinks)).requests;
   await t.call(bo, declineLink, { params: { id } });
   await call(owner, removeColleague, { userId: owner.id });
-  expect(await refusal(accept(t, owner, spare.code))).toBe('code_unknown');
+  expect(await outcomeOf(accept(t, owner, spare.code))).toBe('code_unknown');
   expect(await sees(owner, ana)).toBe(false);
   expect(await call(colleague, getTeam)).toMatchObject({
     ownerId: colleague.id,
@@ -192,7 +192,7 @@ test('after the entitlement lapses a team can be read and wound up, but not plan
   const call = callerOn(team);
   await accept(t, ana, team.code);
   await joinStaff(t, owner, team.id, colleague);
-  const schedule = id => refusal(call(colleague, addTeamWorkout, { body: { ...WORKOUT, id } }));
+  const schedule = id => outcomeOf(call(colleague, addTeamWorkout, { body: { ...WORKOUT, id } }));
   expect(await schedule('covered')).toBe('allowed');
 
   t.clock.set('2027-06-09T15:00:00.000Z');
