@@ -27,8 +27,12 @@ export const errorReplySchema = z.object({
   }),
 });
 
+/** A form shows it beside that field. */
+export const fieldRefusal = (status: number, field: string, code: string, message: string) =>
+  new Refusal(status, code, message, { [field]: message });
+
 export const invalidField = (field: string, code: string, message: string) =>
-  new Refusal(400, code, message, { [field]: message });
+  fieldRefusal(400, field, code, message);
 
 export const notFound = (what: string) =>
   new Refusal(404, 'not_found', `That ${what} doesn't exist any more.`);

@@ -1,6 +1,6 @@
 import { epochMsOf, MINUTES_PER_DAY, MS_PER_MINUTE, toMinute } from '../dates';
 import { groupBy } from '../groupBy';
-import { Refusal } from '../refusal';
+import { fieldRefusal } from '../refusal';
 import type { Occurrence } from '../schemas/workout';
 
 const MAX_OVERLAP_MIN = 15;
@@ -46,6 +46,6 @@ export function assertNoClash(
   if (first) {
     const howOften = rest.length > 0 ? `, on ${rest.length + 1} dates` : '';
     const message = `This overlaps ${first.existing.type} by more than ${MAX_OVERLAP_MIN} minutes${howOften}.`;
-    throw new Refusal(409, 'workout_clash', message, { startTime: message });
+    throw fieldRefusal(409, 'startTime', 'workout_clash', message);
   }
 }

@@ -1,5 +1,5 @@
 import { ageOn, shiftDate } from '../dates';
-import { invalidField, Refusal } from '../refusal';
+import { fieldRefusal, invalidField } from '../refusal';
 import {
   ADULT_AGE,
   AGE,
@@ -121,7 +121,7 @@ export function editedProfile<P extends Profile>(
     assertAgeInRange(edited.birthDate, editor.today);
     if (!editor.byParent && escapesAgeRule(current.birthDate, edited.birthDate, editor.today)) {
       const message = 'Only a linked parent can make this change to your birth date.';
-      throw new Refusal(403, 'parent_needed', message, { birthDate: message });
+      throw fieldRefusal(403, 'birthDate', 'parent_needed', message);
     }
   }
   if (edited.birthDate !== current.birthDate || edited.guardianEmail !== current.guardianEmail) {

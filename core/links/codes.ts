@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '../dates';
 import { forbidden, type Actor } from '../permissions';
-import { Refusal } from '../refusal';
+import { fieldRefusal } from '../refusal';
 import type { Role } from '../schemas/user';
 import { isGuardian, isInCare } from './authority';
 import { isActive, isLocked, linkTo, type Standing, type TeamRecord } from './records';
@@ -48,7 +48,7 @@ export interface CodeRecord {
 
 /** Shown beside the field in which the code was typed. */
 export const codeRefusal = (status: number, code: string, message: string) =>
-  new Refusal(status, code, message, { code: message });
+  fieldRefusal(status, 'code', code, message);
 
 export const unknownCode = () =>
   codeRefusal(404, 'code_unknown', "That code doesn't work. Check it, or ask for a new one.");

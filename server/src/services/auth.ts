@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { signIn, signUp } from '@topoff/core/api/auth';
 import type { BodyOf } from '@topoff/core/api/route';
-import { Refusal } from '@topoff/core/refusal';
+import { fieldRefusal, Refusal } from '@topoff/core/refusal';
 import type { User } from '@topoff/core/schemas/user';
 import type { Context } from '../context';
 import { limitGuesses, spendAttempt } from './attempts';
@@ -9,7 +9,7 @@ import { hashPassword, passwordMatches } from './secrets';
 
 export function emailTaken(): Refusal {
   const message = 'That email already has an account.';
-  return new Refusal(409, 'email_taken', message, { email: message });
+  return fieldRefusal(409, 'email', 'email_taken', message);
 }
 
 export async function createAccount(

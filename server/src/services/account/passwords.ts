@@ -1,5 +1,5 @@
 import { codeRefusal } from '@topoff/core/links/codes';
-import { Refusal } from '@topoff/core/refusal';
+import { fieldRefusal } from '@topoff/core/refusal';
 import type { PasswordChange, PasswordReset } from '@topoff/core/schemas/account';
 import type { User } from '@topoff/core/schemas/user';
 import { MS_PER_MINUTE } from '@topoff/core/dates';
@@ -20,7 +20,7 @@ const hashCode = (userId: string, code: string) => sha256(`${userId}:${code}`);
 /** Not a 401, which tells the app that its session is over. */
 export async function confirmPassword(context: Context, user: User, password: string, ip: string) {
   const message = "That isn't your password.";
-  const refusal = new Refusal(403, 'wrong_password', message, { password: message });
+  const refusal = fieldRefusal(403, 'password', 'wrong_password', message);
   await verifyCredentials(context, { email: user.email, password }, ip, refusal);
 }
 
