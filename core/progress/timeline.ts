@@ -18,7 +18,6 @@ interface MealEntry extends DealtMeal {
 export interface WorkoutEntry {
   kind: 'workout';
   workout: Workout;
-  endMinute: number;
   waterMl: { before: number; during: number; after: number };
   carbsDuring: boolean;
 }
@@ -53,7 +52,6 @@ function workoutEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] 
       kind: 'workout',
       key: `workout:${workout.id}`,
       minute: start,
-      endMinute: end,
       workout,
       waterMl: {
         before: mlAt('before_workout'),

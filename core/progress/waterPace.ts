@@ -8,8 +8,6 @@ export interface WaterPace {
   /** What was due long enough ago to have been drunk and logged. */
   expectedMl: number;
   glassesBehind: number;
-  /** The first stop, now or later, that what was drunk doesn't already cover. */
-  next: DrinkStop | null;
 }
 
 const GRACE_MIN = 45;
@@ -35,6 +33,5 @@ export function waterPace(stops: readonly DrinkStop[], drunkMl: number, minute: 
   } else if (drunkMl >= waterDueBy(stops, minute) + GLASS_ML) {
     pace = 'ahead';
   }
-  const next = open.find(stop => stop.untilMinute > minute - GRACE_MIN) ?? null;
-  return { pace, expectedMl, glassesBehind, next };
+  return { pace, expectedMl, glassesBehind };
 }

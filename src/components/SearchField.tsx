@@ -14,7 +14,6 @@ interface Props {
   value: string;
   onChange(value: string): void;
   onFocus?(): void;
-  autoFocus?: boolean;
   ref?: Ref<TextInput>;
 }
 
