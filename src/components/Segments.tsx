@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, motion, radius, space } from '../theme/tokens';
 import { Badge } from './Badge';
-import type { ChoiceValue } from './choices';
+import type { ChoiceValue } from './forms/choices';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useHaptics } from './UiAdaptersProvider';

@@ -4,14 +4,14 @@ import { ActivityIndicator } from 'react-native';
 import { renderUi, tap, wait } from '../../test-utils/renderUi';
 import { Button } from '../Button';
 import { ErrorState } from '../ErrorState';
+import { SearchField } from '../forms/SearchField';
+import { Stepper } from '../forms/Stepper';
+import { WeekdayPicker } from '../forms/WeekdayPicker';
 import { ProgressBar } from '../ProgressBar';
 import { Ring } from '../Ring';
-import { SearchField } from '../SearchField';
 import { Segments } from '../Segments';
-import { Stepper } from '../Stepper';
 import { SwipeRow } from '../SwipeRow';
 import { SwitchRow } from '../SwitchRow';
-import { WeekdayPicker } from '../WeekdayPicker';
 
 function Held({ control: Control, initial, ...props }) {
   const [value, setValue] = useState(initial);

@@ -8,12 +8,12 @@ import { z } from 'zod';
 import { renderUi, tap, wait } from '../../test-utils/renderUi';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { DiscardGuard } from '../DiscardGuard';
-import { FormTextField } from '../FormFields';
+import { DiscardGuard } from '../forms/DiscardGuard';
+import { FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { Screen } from '../Screen';
 import { Sheet } from '../Sheet';
 import { StackHeader } from '../StackHeader';
-import { useSchemaForm } from '../useSchemaForm';
 import { useToast } from '../useToast';
 
 beforeEach(() => jest.useFakeTimers());

@@ -2,9 +2,9 @@ import { nameChangeSchema } from '@topoff/core/schemas/account';
 import { useTranslation } from 'react-i18next';
 import { credentialInputs } from '../auth/credentialInputs';
 import { Button } from '../Button';
-import { FormTextField } from '../FormFields';
+import { FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { Sheet } from '../Sheet';
-import { useSchemaForm } from '../useSchemaForm';
 
 interface Props {
   visible: boolean;

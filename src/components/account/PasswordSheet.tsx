@@ -2,10 +2,10 @@ import { deletionSchema } from '@topoff/core/schemas/account';
 import { useTranslation } from 'react-i18next';
 import { credentialInputs } from '../auth/credentialInputs';
 import { Button } from '../Button';
-import { FormTextField } from '../FormFields';
+import { FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { useSchemaForm } from '../useSchemaForm';
 
 interface Props {
   visible: boolean;

@@ -2,8 +2,8 @@ import { NO_ADJUSTMENTS } from '@topoff/core/plan/adjustments';
 import type { Adjustments } from '@topoff/core/schemas/profile';
 import type { Units } from '@topoff/core/units';
 import type { Control } from 'react-hook-form';
-import { Stepper } from '../Stepper';
-import { useBinding } from '../useBinding';
+import { Stepper } from '../forms/Stepper';
+import { useBinding } from '../forms/useBinding';
 import { dialWords, type Dial } from './dials';
 
 interface Props {

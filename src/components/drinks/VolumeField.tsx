@@ -3,9 +3,9 @@ import { flOzToMl, GLASS_ML, type Units } from '@topoff/core/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatGlasses, formatVolume } from '../../i18n/formatAmounts';
-import { volumeIn, type Conversion } from '../measures';
-import { NumberField, type NumberFieldProps } from '../NumberField';
-import { Pills } from '../Pills';
+import { volumeIn, type Conversion } from '../forms/measures';
+import { NumberField, type NumberFieldProps } from '../forms/NumberField';
+import { Pills } from '../forms/Pills';
 import { Segments } from '../Segments';
 import { Stack } from '../Stack';
 

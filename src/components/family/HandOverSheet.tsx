@@ -6,12 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { credentialInputs } from '../auth/credentialInputs';
 import { Button } from '../Button';
-import { FormTextField } from '../FormFields';
+import { FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { PointList } from '../links/PointList';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { useSchemaForm } from '../useSchemaForm';
 import { EmailLine } from './EmailLine';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { GOAL_TARGET, type GoalMetric } from '@topoff/core/schemas/goal';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NumberField } from '../NumberField';
-import { useTypedBinding } from '../useBinding';
+import { NumberField } from '../forms/NumberField';
+import { useTypedBinding } from '../forms/useBinding';
 import type { GoalFormState } from './useGoalForm';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { goalInputSchema, type GoalInput } from '@topoff/core/schemas/goal';
 import { useState } from 'react';
 import { newId } from '../../services/newId';
-import { useSchemaForm } from '../useSchemaForm';
+import { useSchemaForm } from '../forms/useSchemaForm';
 
 export type GoalFormState = ReturnType<typeof useGoalForm>;
 

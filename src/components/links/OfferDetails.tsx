@@ -2,7 +2,7 @@ import type { CodePreview } from '@topoff/core/schemas/link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
-import { Pills } from '../Pills';
+import { Pills } from '../forms/Pills';
 import { SectionLabel } from '../SectionLabel';
 import { Stack } from '../Stack';
 import { PersonRow } from './PersonRow';

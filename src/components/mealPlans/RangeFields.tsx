@@ -2,8 +2,8 @@ import { daysBetween, mondayOf, shiftDate } from '@topoff/core/dates';
 import type { DateRange } from '@topoff/core/schemas/day';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../DateField';
-import { Pills } from '../Pills';
+import { DateField } from '../forms/DateField';
+import { Pills } from '../forms/Pills';
 import { rangeText } from './wording';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { DayKind } from '@topoff/core/schemas/day';
 import type { Template } from '@topoff/core/schemas/mealPlan';
 import { useTranslation } from 'react-i18next';
-import { Pills } from '../Pills';
+import { Pills } from '../forms/Pills';
 
 interface Props {
   kind: DayKind;

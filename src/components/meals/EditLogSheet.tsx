@@ -5,7 +5,7 @@ import type { Units } from '@topoff/core/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/formatDates';
-import { Pills } from '../Pills';
+import { Pills } from '../forms/Pills';
 import { slotName } from '../today/slots';
 import { PortionSheet } from './PortionSheet';
 

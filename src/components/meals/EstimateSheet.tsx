@@ -3,9 +3,9 @@ import type { MealSlot } from '@topoff/core/schemas/day';
 import { estimateSchema } from '@topoff/core/schemas/ownFood';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { FormMultiPills, FormPills, FormTextField } from '../FormFields';
+import { FormMultiPills, FormPills, FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { Sheet } from '../Sheet';
-import { useSchemaForm } from '../useSchemaForm';
 import type { QuickAddProps } from './QuickAddSheet';
 
 const AMOUNTS = [

@@ -6,7 +6,7 @@ import { searchCatalog } from '@topoff/core/search/searchCatalog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { SearchField } from '../SearchField';
+import { SearchField } from '../forms/SearchField';
 import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
 import { HelpingRow } from './HelpingRow';

@@ -2,8 +2,8 @@ import { MACROS, type Nutrients } from '@topoff/core/nutrients';
 import { SERVING_GRAMS, SERVING_KCAL } from '@topoff/core/schemas/logs';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '../FieldRow';
-import { FormNumberField } from '../FormFields';
+import { FieldRow } from '../forms/FieldRow';
+import { FormNumberField } from '../forms/FormFields';
 
 export const NO_MACROS = { carbG: null, proteinG: null, fatG: null };
 

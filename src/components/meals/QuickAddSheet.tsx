@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { FormTextField } from '../FormFields';
+import { FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { Sheet } from '../Sheet';
-import { useSchemaForm } from '../useSchemaForm';
 import { NO_MACROS, NutrientFields } from './NutrientFields';
 
 export interface QuickAddProps {

@@ -1,8 +1,8 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TextField } from '../TextField';
-import { useTypedBinding, type Binding } from '../useBinding';
+import { TextField } from '../forms/TextField';
+import { useTypedBinding, type Binding } from '../forms/useBinding';
 
 interface Props<Values extends FieldValues, Output> extends Binding<Values, Output> {
   label: string;

@@ -7,7 +7,7 @@ import Star from 'lucide-react-native/icons/star';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { Pills } from '../Pills';
+import { Pills } from '../forms/Pills';
 import { useToast } from '../useToast';
 import { wordsFor, type ReadyText } from './readyTexts';
 

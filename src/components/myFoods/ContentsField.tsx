@@ -1,6 +1,6 @@
 import { CONTENTS, type Content } from '@topoff/core/schemas/catalog';
 import { useTranslation } from 'react-i18next';
-import { MultiPills } from '../MultiPills';
+import { MultiPills } from '../forms/MultiPills';
 
 interface Props {
   /** Null until something is picked: only "None of these" says that a food is free of them all. */

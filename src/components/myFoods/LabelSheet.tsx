@@ -3,11 +3,11 @@ import { labelSchema } from '@topoff/core/schemas/ownFood';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { FormTextField } from '../FormFields';
+import { FormTextField } from '../forms/FormFields';
+import { useBinding } from '../forms/useBinding';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { NO_MACROS, NutrientFields } from '../meals/NutrientFields';
 import { Sheet } from '../Sheet';
-import { useBinding } from '../useBinding';
-import { useSchemaForm } from '../useSchemaForm';
 import { ContentsField } from './ContentsField';
 
 interface Props {

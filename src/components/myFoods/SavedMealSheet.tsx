@@ -3,7 +3,8 @@ import { savedMealSchema, type Helping, type SavedMeal } from '@topoff/core/sche
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { FormTextField } from '../FormFields';
+import { FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { IconButton } from '../IconButton';
 import { HelpingLines } from '../meals/HelpingLines';
 import { NutrientChips } from '../meals/NutrientChips';
@@ -11,7 +12,6 @@ import { ServingsStepper } from '../meals/ServingsStepper';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
-import { useSchemaForm } from '../useSchemaForm';
 
 interface PartProps {
   part: Helping;

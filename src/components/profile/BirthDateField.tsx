@@ -6,10 +6,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { formatDate } from '../../i18n/formatDates';
-import { Field } from '../Field';
-import { FieldRow } from '../FieldRow';
-import { TextField } from '../TextField';
-import { useTypedBinding } from '../useBinding';
+import { Field } from '../forms/Field';
+import { FieldRow } from '../forms/FieldRow';
+import { TextField } from '../forms/TextField';
+import { useTypedBinding } from '../forms/useBinding';
 
 /** Typed, because a picker would need a preset date and hundreds of swipes to leave it. */
 export function BirthDateField({ today }: { today: string }) {

@@ -11,9 +11,9 @@ import {
   FormPills,
   FormTextField,
   FormTimeField,
-} from '../FormFields';
-import { weightIn } from '../measures';
-import { Pills } from '../Pills';
+} from '../forms/FormFields';
+import { weightIn } from '../forms/measures';
+import { Pills } from '../forms/Pills';
 import { Stack } from '../Stack';
 import { BirthDateField } from './BirthDateField';
 import { UnitSegments } from './UnitSegments';

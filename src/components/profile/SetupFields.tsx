@@ -9,15 +9,15 @@ import { useTranslation } from 'react-i18next';
 import { credentialInputs } from '../auth/credentialInputs';
 import { Card } from '../Card';
 import { CheckRow } from '../CheckRow';
-import { Field } from '../Field';
-import { FormTextField } from '../FormFields';
+import { Field } from '../forms/Field';
+import { FormTextField } from '../forms/FormFields';
+import { TimeField } from '../forms/TimeField';
+import { useBinding } from '../forms/useBinding';
 import { IconTile } from '../icons/IconTile';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { SwitchRow } from '../SwitchRow';
 import { Text } from '../Text';
-import { TimeField } from '../TimeField';
-import { useBinding } from '../useBinding';
 
 const CONSENT_POINTS = [
   { key: 'kept', icon: NotebookText, color: 'carbs' },

@@ -3,7 +3,7 @@ import { daysUpTo } from '@topoff/core/progress/trend';
 import type { DateRange } from '@topoff/core/schemas/day';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pills } from '../Pills';
+import { Pills } from '../forms/Pills';
 import { monthOf } from '../schedule/months';
 
 interface Props {

@@ -3,10 +3,10 @@ import { invalidField } from '@topoff/core/refusal';
 import { MAIN_SLOTS, routineSchema } from '@topoff/core/schemas/profile';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { FormPills, FormTimeField, FormWeekdayPicker } from '../FormFields';
+import { FormPills, FormTimeField, FormWeekdayPicker } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { Sheet } from '../Sheet';
 import { slotName } from '../today/slots';
-import { useSchemaForm } from '../useSchemaForm';
 
 export interface PinEdit {
   title: string;

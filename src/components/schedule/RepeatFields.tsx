@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDate, formatWeekdays } from '../../i18n/formatDates';
 import { space } from '../../theme/tokens';
-import { FormDateField, FormWeekdayPicker } from '../FormFields';
+import { FormDateField, FormWeekdayPicker } from '../forms/FormFields';
 import { Stack } from '../Stack';
 import { SwitchRow } from '../SwitchRow';
 import { weeklyFrom, type WorkoutForm } from './workoutForm';

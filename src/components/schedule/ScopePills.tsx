@@ -1,6 +1,6 @@
 import type { WorkoutScope } from '@topoff/core/schemas/workout';
 import { useTranslation } from 'react-i18next';
-import { Pills } from '../Pills';
+import { Pills } from '../forms/Pills';
 
 interface Props {
   value: WorkoutScope;

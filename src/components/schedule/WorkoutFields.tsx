@@ -11,7 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/formatDates';
 import { Divider } from '../Divider';
-import { FieldRow } from '../FieldRow';
+import { FieldRow } from '../forms/FieldRow';
 import {
   FormDateField,
   FormNumberField,
@@ -19,8 +19,8 @@ import {
   FormSwitchRow,
   FormTextField,
   FormTimeField,
-} from '../FormFields';
-import { Pills } from '../Pills';
+} from '../forms/FormFields';
+import { Pills } from '../forms/Pills';
 import { Stack } from '../Stack';
 import { DroppedBanner } from './DroppedBanner';
 import { RepeatFields } from './RepeatFields';

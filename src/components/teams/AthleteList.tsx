@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { AsleepWhenCovered } from '../AsleepWhenCovered';
+import { SearchField } from '../forms/SearchField';
 import { RecyclingList } from '../RecyclingList';
-import { SearchField } from '../SearchField';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 

@@ -1,9 +1,9 @@
 import { teamInputSchema } from '@topoff/core/schemas/team';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { FormTextField } from '../FormFields';
+import { FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
 import { Sheet } from '../Sheet';
-import { useSchemaForm } from '../useSchemaForm';
 
 interface Props {
   visible: boolean;

@@ -2,11 +2,11 @@ import { resetRequestSchema } from '@topoff/core/schemas/account';
 import { useTranslation } from 'react-i18next';
 import { credentialInputs } from '../../components/auth/credentialInputs';
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormFields';
+import { FormTextField } from '../../components/forms/FormFields';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
-import { useSchemaForm } from '../../components/useSchemaForm';
 import type { ScreenProps } from '../../navigation/params';
 import { useSessionActions } from '../../state/useSession';
 

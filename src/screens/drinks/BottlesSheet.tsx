@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
-import { FormNumberField } from '../../components/FormFields';
-import { volumeIn } from '../../components/measures';
+import { FormNumberField } from '../../components/forms/FormFields';
+import { volumeIn } from '../../components/forms/measures';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { Sheet } from '../../components/Sheet';
-import { useSchemaForm } from '../../components/useSchemaForm';
 import { useJournalActions } from '../../state/useJournal';
 import { useUnits } from '../../state/usePreferences';
 

@@ -9,13 +9,13 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { VolumeField } from '../../components/drinks/VolumeField';
 import { WaterCup } from '../../components/drinks/WaterCup';
+import { useTypedBinding } from '../../components/forms/useBinding';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { ProblemChips } from '../../components/meals/ProblemChips';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useTypedBinding } from '../../components/useBinding';
-import { useSchemaForm } from '../../components/useSchemaForm';
 import { formatPercent, formatVolume } from '../../i18n/formatAmounts';
 import { useUnits } from '../../state/usePreferences';
 

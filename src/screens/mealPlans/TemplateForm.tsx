@@ -6,12 +6,12 @@ import { REFERENCE_WEIGHT_KG, referenceDay } from '@topoff/core/staff/referenceD
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { FormTextField } from '../../components/FormFields';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { FormTextField } from '../../components/forms/FormFields';
+import { Pills } from '../../components/forms/Pills';
 import { DayEditor } from '../../components/mealPlans/DayEditor';
 import { DayTotals } from '../../components/mealPlans/DayTotals';
 import { StartCard } from '../../components/mealPlans/StartCard';
-import { Pills } from '../../components/Pills';
 import { Screen } from '../../components/Screen';
 import { formatWeight } from '../../i18n/formatAmounts';
 import { useToday } from '../../state/useAthlete';

@@ -7,7 +7,7 @@ import { templateInputSchema, type Template } from '@topoff/core/schemas/mealPla
 import { asTemplateMeals, suggestedMeals } from '@topoff/core/staff/draftDay';
 import { referenceDay } from '@topoff/core/staff/referenceDay';
 import { useRef, useState } from 'react';
-import { useSchemaForm } from '../../components/useSchemaForm';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useToast } from '../../components/useToast';
 import { t } from '../../i18n/i18n';
 import { newId } from '../../services/newId';

@@ -19,7 +19,9 @@ import type { ScrollView } from 'react-native';
 import { AudienceField } from '../../components/audience/AudienceField';
 import { namesText } from '../../components/audience/wording';
 import { Button } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { useBinding } from '../../components/forms/useBinding';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { CountedField } from '../../components/messages/CountedField';
 import { ReadyTextPills } from '../../components/messages/ReadyTextPills';
 import {
@@ -29,8 +31,6 @@ import {
   type ReadyText,
 } from '../../components/messages/readyTexts';
 import { Screen } from '../../components/Screen';
-import { useBinding } from '../../components/useBinding';
-import { useSchemaForm } from '../../components/useSchemaForm';
 import { useToast } from '../../components/useToast';
 import { newId } from '../../services/newId';
 import { useUser } from '../../state/useAccount';

@@ -2,11 +2,11 @@ import { MS_PER_HOUR, toMinute, toTime, type WallClock } from '@topoff/core/date
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
-import { DateField } from '../../components/DateField';
-import { FieldRow } from '../../components/FieldRow';
-import { Pills } from '../../components/Pills';
+import { DateField } from '../../components/forms/DateField';
+import { FieldRow } from '../../components/forms/FieldRow';
+import { Pills } from '../../components/forms/Pills';
+import { TimeField } from '../../components/forms/TimeField';
 import { Stack } from '../../components/Stack';
-import { TimeField } from '../../components/TimeField';
 import { useNow, useToday } from '../../state/useAthlete';
 import { useLocalTime } from '../../state/useLocalTime';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pills } from '../../components/Pills';
+import { Pills } from '../../components/forms/Pills';
 import { useUser } from '../../state/useAccount';
 import { useHeldAthletes, useToday } from '../../state/useAthlete';
 

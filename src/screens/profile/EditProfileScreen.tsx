@@ -9,7 +9,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DiscardGuard } from '../../components/DiscardGuard';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import {
   AboutFields,
   BodyFields,
@@ -19,7 +20,6 @@ import {
 } from '../../components/profile/ProfileFields';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useSchemaForm } from '../../components/useSchemaForm';
 import { useToast } from '../../components/useToast';
 import type { ScreenProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';

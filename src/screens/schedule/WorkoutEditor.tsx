@@ -5,13 +5,13 @@ import { workoutFormSchema, type Workout, type WorkoutDraft } from '@topoff/core
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { ClashBanner } from '../../components/schedule/ClashBanner';
 import { WorkoutFields } from '../../components/schedule/WorkoutFields';
 import { formValuesOf, newWorkoutOn, useWorkoutDraft } from '../../components/schedule/workoutForm';
 import { Screen } from '../../components/Screen';
 import { useHaptics } from '../../components/UiAdaptersProvider';
-import { useSchemaForm } from '../../components/useSchemaForm';
 import { useToast } from '../../components/useToast';
 import { formatDate, formatTimeRange } from '../../i18n/formatDates';
 import { useToday } from '../../state/useAthlete';

@@ -3,7 +3,8 @@ import { workoutFormSchema, type WorkoutDraft } from '@topoff/core/schemas/worko
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { WorkoutFields } from '../../components/schedule/WorkoutFields';
 import {
   formValuesOf,
@@ -14,7 +15,6 @@ import {
 import { Screen } from '../../components/Screen';
 import { ClashSheet } from '../../components/teams/ClashSheet';
 import { useHaptics } from '../../components/UiAdaptersProvider';
-import { useSchemaForm } from '../../components/useSchemaForm';
 import { useSheet } from '../../components/useSheet';
 import { useToast } from '../../components/useToast';
 import { formatDate } from '../../i18n/formatDates';

@@ -1,11 +1,11 @@
 import { WEEKDAYS } from '@topoff/core/dates';
 import { StyleSheet } from 'react-native';
-import { formatWeekday } from '../i18n/formatDates';
-import { radius, size, space } from '../theme/tokens';
+import { formatWeekday } from '../../i18n/formatDates';
+import { radius, size, space } from '../../theme/tokens';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
 import { toggled } from './choices';
 import { Field, type FieldProps } from './Field';
-import { Pill } from './Pill';
-import { Row } from './Row';
 
 export interface WeekdayPickerProps extends FieldProps {
   /** 1 is Monday and 7 is Sunday. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, size, space } from '../theme/tokens';
-import { typography } from '../theme/typography';
+import { colors, radius, size, space } from '../../theme/tokens';
+import { typography } from '../../theme/typography';
 
 export const inputColors = {
   placeholderTextColor: colors.secondary,

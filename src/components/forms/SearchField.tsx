@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { IconButton } from './IconButton';
-import { Icon } from './icons/Icon';
+import { IconButton } from '../IconButton';
+import { Icon } from '../icons/Icon';
 import { inputColors, inputStyles } from './inputStyles';
 
 interface Props {

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatDay } from '../i18n/formatDates';
+import { formatDate, formatDay } from '../../i18n/formatDates';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 

@@ -3,15 +3,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatNumber } from '../i18n/formatAmounts';
-import { colors, size, space, tint, type ColorName } from '../theme/tokens';
-import { announce } from './announce';
+import { formatNumber } from '../../i18n/formatAmounts';
+import { colors, size, space, tint, type ColorName } from '../../theme/tokens';
+import { announce } from '../announce';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
+import { RowText } from '../RowText';
+import { Text } from '../Text';
+import { useHaptics } from '../UiAdaptersProvider';
 import { Field, type FieldProps } from './Field';
-import { IconButton } from './IconButton';
-import { Row } from './Row';
-import { RowText } from './RowText';
-import { Text } from './Text';
-import { useHaptics } from './UiAdaptersProvider';
 
 export interface StepperProps extends FieldProps {
   value: number;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Row } from './Row';
+import { Row } from '../Row';
 
 /** Fields with `grow`, side by side for as long as they fit. */
 export function FieldRow({ children }: { children: ReactNode }) {

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { formatTime } from '../i18n/formatDates';
+import { formatTime } from '../../i18n/formatDates';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 

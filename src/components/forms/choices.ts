@@ -1,4 +1,4 @@
-import type { IconShape } from './icons/Icon';
+import type { IconShape } from '../icons/Icon';
 
 export type ChoiceValue = string | number;
 

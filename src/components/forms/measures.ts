@@ -1,6 +1,6 @@
 import type { Range } from '@topoff/core/schemas/fields';
 import { flOzToMl, kgToLb, lbToKg, mlToFlOz, type Units } from '@topoff/core/units';
-import { t } from '../i18n/i18n';
+import { t } from '../../i18n/i18n';
 
 /** Between the unit that is stored and the one that is typed. */
 export interface Conversion {

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmSheet } from '../ConfirmSheet';
 
 /** Asks before a screen with unsaved changes is left, by button, swipe or Android's Back. */
 export function DiscardGuard({ dirty }: { dirty: boolean }) {

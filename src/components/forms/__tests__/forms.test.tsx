@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { invalidField, Refusal } from '@topoff/core/refusal';
 import { DRINK_ML, volumeSchema } from '@topoff/core/schemas/logs';
 import { profileSchema, WEIGHT_KG } from '@topoff/core/schemas/profile';
-import { renderUi, tap, wait } from '../../test-utils/renderUi';
-import { Button } from '../Button';
+import { renderUi, tap, wait } from '../../../test-utils/renderUi';
+import { Button } from '../../Button';
+import { Text } from '../../Text';
 import {
   FormDateField,
   FormHeightField,
@@ -14,7 +15,6 @@ import {
   FormTimeField,
 } from '../FormFields';
 import { volumeIn, weightIn } from '../measures';
-import { Text } from '../Text';
 import { useSchemaForm } from '../useSchemaForm';
 
 const SAVED = {

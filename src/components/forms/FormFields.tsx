@@ -1,12 +1,12 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import type { ChoiceValue } from './choices';
 import { DateField, type DateFieldProps } from './DateField';
 import { HeightField, type HeightFieldProps } from './HeightField';
 import { MultiPills, type MultiPillsProps } from './MultiPills';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { Pills, type PillsProps } from './Pills';
-import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
 import { TimeField, type TimeFieldProps } from './TimeField';
 import { useBinding, useTypedBinding, type Binding } from './useBinding';

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
 import { toggled, type Choice, type ChoiceValue } from './choices';
 import { Field, type FieldProps } from './Field';
-import { Pill } from './Pill';
-import { Row } from './Row';
 
 export interface MultiPillsProps<Value extends ChoiceValue> extends FieldProps {
   options: readonly Choice<Value>[];

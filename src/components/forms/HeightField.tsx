@@ -3,7 +3,7 @@ import { parseTypedNumber } from '@topoff/core/typedInput';
 import { cmToInches, inchesToCm, type Units } from '@topoff/core/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatHeight } from '../i18n/formatAmounts';
+import { formatHeight } from '../../i18n/formatAmounts';
 import { Field, type FieldProps } from './Field';
 import { FieldRow } from './FieldRow';
 import { NumberField, type NumberFieldProps } from './NumberField';

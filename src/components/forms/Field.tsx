@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Icon } from './icons/Icon';
-import { Row } from './Row';
-import { Stack } from './Stack';
-import { Text } from './Text';
+import { Icon } from '../icons/Icon';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
 
 export interface FieldProps {
   label: string;

@@ -3,10 +3,10 @@ import { invalidInput, Refusal, type FieldMessages } from '@topoff/core/refusal'
 import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { t } from '../i18n/i18n';
+import { t } from '../../i18n/i18n';
+import { useSinglePress } from '../useSinglePress';
+import { useToast } from '../useToast';
 import { fieldsOnScreen } from './useBinding';
-import { useSinglePress } from './useSinglePress';
-import { useToast } from './useToast';
 
 interface Options<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;

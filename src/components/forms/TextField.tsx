@@ -3,10 +3,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
-import { IconButton } from './IconButton';
 import { inputColors, inputStyles } from './inputStyles';
-import { Text } from './Text';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {

@@ -1,8 +1,8 @@
 import { ScrollView } from 'react-native';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
 import type { Choice, ChoiceValue } from './choices';
 import { Field, type FieldProps } from './Field';
-import { Pill } from './Pill';
-import { Row } from './Row';
 
 export interface PillsProps<Value extends ChoiceValue> extends FieldProps {
   options: readonly Choice<Value>[];

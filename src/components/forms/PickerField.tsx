@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import type { PickerProps } from '../services/adapters/ui';
+import type { PickerProps } from '../../services/adapters/ui';
+import type { IconShape } from '../icons/Icon';
+import { useUiAdapters } from '../UiAdaptersProvider';
 import { ChoiceBox } from './ChoiceBox';
 import { Field, type FieldProps } from './Field';
-import type { IconShape } from './icons/Icon';
-import { useUiAdapters } from './UiAdaptersProvider';
 
 interface Props extends FieldProps {
   icon: IconShape;

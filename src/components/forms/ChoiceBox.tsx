@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Icon, type IconShape } from './icons/Icon';
+import { Icon, type IconShape } from '../icons/Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
 import { inputStyles } from './inputStyles';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 interface Props {
   label: string;
