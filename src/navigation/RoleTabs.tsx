@@ -22,15 +22,21 @@ export function RoleTabs() {
   const unread = { tabBarBadge: useUnreadCount() };
   return (
     <Tab.Navigator tabBar={renderTabStrip} screenOptions={{ headerShown: false }}>
-      {isAthlete && <Tab.Screen name="Today" component={TodayScreen} />}
-      {isAthlete && <Tab.Screen name="Schedule" component={ScheduleScreen} />}
-      {!isAthlete && <Tab.Screen name="Roster" component={RosterScreen} />}
-      {isStaff(role) && <Tab.Screen name="Teams" component={TeamsScreen} />}
+      {isAthlete && <Tab.Screen name="Today" getComponent={() => TodayScreen} />}
+      {isAthlete && <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} />}
+      {!isAthlete && <Tab.Screen name="Roster" getComponent={() => RosterScreen} />}
+      {isStaff(role) && <Tab.Screen name="Teams" getComponent={() => TeamsScreen} />}
       {isAthlete && (
-        <Tab.Screen name="GoalsAndMessages" component={GoalsAndMessagesScreen} options={unread} />
+        <Tab.Screen
+          name="GoalsAndMessages"
+          getComponent={() => GoalsAndMessagesScreen}
+          options={unread}
+        />
       )}
-      {!isAthlete && <Tab.Screen name="Messages" component={MessagesScreen} options={unread} />}
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      {!isAthlete && (
+        <Tab.Screen name="Messages" getComponent={() => MessagesScreen} options={unread} />
+      )}
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

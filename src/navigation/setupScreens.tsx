@@ -7,9 +7,9 @@ import { RootStack } from './stack';
 /** All that an athlete can reach until they have a profile. */
 export const setupScreens = (
   <>
-    <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-    <RootStack.Screen name="Account" component={AccountScreen} />
-    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+    <RootStack.Screen name="ProfileSetup" getComponent={() => ProfileSetupScreen} />
+    <RootStack.Screen name="Account" getComponent={() => AccountScreen} />
+    <RootStack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+    <RootStack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
   </>
 );

@@ -36,61 +36,63 @@ import { ShoppingScreen } from '../screens/prep/ShoppingScreen';
 import { RoleTabs } from './RoleTabs';
 import { RootStack } from './stack';
 
+// Metro runs a module when its export is first used, so with `getComponent` a screen's code waits
+// until the screen is opened.
 export const signedInScreens = (
   <>
-    <RootStack.Screen name="Tabs" component={RoleTabs} />
+    <RootStack.Screen name="Tabs" getComponent={() => RoleTabs} />
 
     {/* The day */}
-    <RootStack.Screen name="ChildToday" component={ChildTodayScreen} />
-    <RootStack.Screen name="LogDrink" component={LogDrinkScreen} />
+    <RootStack.Screen name="ChildToday" getComponent={() => ChildTodayScreen} />
+    <RootStack.Screen name="LogDrink" getComponent={() => LogDrinkScreen} />
 
     {/* Food */}
-    <RootStack.Screen name="MealDetail" component={MealDetailScreen} />
-    <RootStack.Screen name="MyFoods" component={MyFoodsScreen} />
+    <RootStack.Screen name="MealDetail" getComponent={() => MealDetailScreen} />
+    <RootStack.Screen name="MyFoods" getComponent={() => MyFoodsScreen} />
 
     {/* Training */}
-    <RootStack.Screen name="AthleteSchedule" component={AthleteScheduleScreen} />
-    <RootStack.Screen name="AddWorkout" component={AddWorkoutScreen} />
-    <RootStack.Screen name="EditWorkout" component={EditWorkoutScreen} />
-    <RootStack.Screen name="Routine" component={RoutineScreen} />
-    <RootStack.Screen name="SweatTest" component={SweatTestScreen} />
+    <RootStack.Screen name="AthleteSchedule" getComponent={() => AthleteScheduleScreen} />
+    <RootStack.Screen name="AddWorkout" getComponent={() => AddWorkoutScreen} />
+    <RootStack.Screen name="EditWorkout" getComponent={() => EditWorkoutScreen} />
+    <RootStack.Screen name="Routine" getComponent={() => RoutineScreen} />
+    <RootStack.Screen name="SweatTest" getComponent={() => SweatTestScreen} />
 
     {/* Goals and messages */}
-    <RootStack.Screen name="SetGoal" component={SetGoalScreen} />
-    <RootStack.Screen name="Compose" component={ComposeScreen} />
-    <RootStack.Screen name="SentMessage" component={SentMessageScreen} />
+    <RootStack.Screen name="SetGoal" getComponent={() => SetGoalScreen} />
+    <RootStack.Screen name="Compose" getComponent={() => ComposeScreen} />
+    <RootStack.Screen name="SentMessage" getComponent={() => SentMessageScreen} />
 
     {/* Following athletes */}
-    <RootStack.Screen name="AthleteView" component={AthleteViewScreen} />
-    <RootStack.Screen name="Progress" component={ProgressScreen} />
+    <RootStack.Screen name="AthleteView" getComponent={() => AthleteViewScreen} />
+    <RootStack.Screen name="Progress" getComponent={() => ProgressScreen} />
 
     {/* Teams */}
-    <RootStack.Screen name="Team" component={TeamScreen} />
-    <RootStack.Screen name="TeamStaff" component={TeamStaffScreen} />
-    <RootStack.Screen name="TeamWorkout" component={TeamWorkoutScreen} />
-    <RootStack.Screen name="TeamWorkoutForm" component={TeamWorkoutFormScreen} />
-    <RootStack.Screen name="TeamWeek" component={TeamWeekScreen} />
-    <RootStack.Screen name="Export" component={ExportScreen} />
-    <RootStack.Screen name="Store" component={StoreScreen} />
+    <RootStack.Screen name="Team" getComponent={() => TeamScreen} />
+    <RootStack.Screen name="TeamStaff" getComponent={() => TeamStaffScreen} />
+    <RootStack.Screen name="TeamWorkout" getComponent={() => TeamWorkoutScreen} />
+    <RootStack.Screen name="TeamWorkoutForm" getComponent={() => TeamWorkoutFormScreen} />
+    <RootStack.Screen name="TeamWeek" getComponent={() => TeamWeekScreen} />
+    <RootStack.Screen name="Export" getComponent={() => ExportScreen} />
+    <RootStack.Screen name="Store" getComponent={() => StoreScreen} />
 
     {/* Meal plans */}
-    <RootStack.Screen name="AssignMeals" component={AssignMealsScreen} />
-    <RootStack.Screen name="Templates" component={TemplatesScreen} />
-    <RootStack.Screen name="EditTemplate" component={EditTemplateScreen} />
-    <RootStack.Screen name="AssignTemplates" component={AssignTemplatesScreen} />
-    <RootStack.Screen name="Adjustments" component={AdjustmentsScreen} />
+    <RootStack.Screen name="AssignMeals" getComponent={() => AssignMealsScreen} />
+    <RootStack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+    <RootStack.Screen name="EditTemplate" getComponent={() => EditTemplateScreen} />
+    <RootStack.Screen name="AssignTemplates" getComponent={() => AssignTemplatesScreen} />
+    <RootStack.Screen name="Adjustments" getComponent={() => AdjustmentsScreen} />
 
     {/* Links and family */}
-    <RootStack.Screen name="Links" component={LinksScreen} />
-    <RootStack.Screen name="Child" component={ChildScreen} />
-    <RootStack.Screen name="Packing" component={PackingScreen} />
-    <RootStack.Screen name="Shopping" component={ShoppingScreen} />
+    <RootStack.Screen name="Links" getComponent={() => LinksScreen} />
+    <RootStack.Screen name="Child" getComponent={() => ChildScreen} />
+    <RootStack.Screen name="Packing" getComponent={() => PackingScreen} />
+    <RootStack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
 
     {/* Profile and account */}
-    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
-    <RootStack.Screen name="AddChild" component={AddChildScreen} />
-    <RootStack.Screen name="Account" component={AccountScreen} />
-    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+    <RootStack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+    <RootStack.Screen name="AddChild" getComponent={() => AddChildScreen} />
+    <RootStack.Screen name="Account" getComponent={() => AccountScreen} />
+    <RootStack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+    <RootStack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
   </>
 );

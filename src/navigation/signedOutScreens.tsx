@@ -8,11 +8,11 @@ import { RootStack } from './stack';
 
 export const signedOutScreens = (
   <>
-    <RootStack.Screen name="Welcome" component={WelcomeScreen} />
-    <RootStack.Screen name="SignIn" component={SignInScreen} />
-    <RootStack.Screen name="SignUp" component={SignUpScreen} />
-    <RootStack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-    <RootStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-    <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+    <RootStack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+    <RootStack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <RootStack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+    <RootStack.Screen name="ForgotPassword" getComponent={() => ForgotPasswordScreen} />
+    <RootStack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
+    <RootStack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
   </>
 );

@@ -92,11 +92,13 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
   const actionsFor = (athleteId: string) => journalActions(writer, athleteId);
   const foreground = createForeground({ adapters, user, token, sync, queries, journals, writer });
 
-  const notifier = await openNotifier(adapters, cache, api);
-
-  // Today is there on the first render, as is tomorrow, whose game shapes today's dinner.
+  // The first render has all that Today needs, down to tomorrow's game, which shapes the dinner.
   const today = wallClockOf(undefined, user.id, readClock(clock)).date;
-  await journals.load(user.id, { from: today, to: shiftDate(today, 1) });
+  const [notifier] = await Promise.all([
+    openNotifier(adapters, cache, api),
+    journals.load(user.id, { from: today, to: shiftDate(today, 1) }),
+    user.role === 'athlete' && catalog.restore(),
+  ]);
 
   return {
     userId: user.id,

@@ -11,13 +11,19 @@ export function createCatalogCopy(cache: JsonStore, api: Api) {
   const store = createStore<{ data?: Catalog; error: unknown }>(() => ({ error: null }));
   const inTurn = oneAtATime();
 
+  /** Reads the stored copy, if there is one. */
+  async function restore() {
+    const held = store.getState().data ?? (await readCatalog(cache));
+    if (held !== store.getState().data) {
+      store.setState({ data: held });
+    }
+    return held;
+  }
+
   /** Reads the stored copy, and downloads one if it is missing or not of this version. */
   const load = (version?: string) =>
     inTurn(async () => {
-      const held = store.getState().data ?? (await readCatalog(cache));
-      if (held !== store.getState().data) {
-        store.setState({ data: held });
-      }
+      const held = await restore();
       if (held && held.version === (version ?? held.version)) {
         return;
       }
@@ -30,5 +36,5 @@ export function createCatalogCopy(cache: JsonStore, api: Api) {
       }
     });
 
-  return { store, load };
+  return { store, restore, load };
 }
