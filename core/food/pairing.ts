@@ -36,8 +36,9 @@ export function rolesBeside(
 ): Record<Role, boolean> {
   const savory = isSavory(meal, foods);
   const bread = foods.some(food => food.aisle === 'bakery');
-  const starch = amountOf(meal, 'grains') > 0 || foods.some(food => roleOf(food) === 'starch');
-  const has = (role: Role) => foods.some(food => roleOf(food) === role);
+  const roles = foods.map(roleOf);
+  const has = (role: Role) => roles.includes(role);
+  const starch = amountOf(meal, 'grains') > 0 || has('starch');
   return {
     spread: !savory && starch && !has('spread'),
     dip: savory && bread && !has('dip'),

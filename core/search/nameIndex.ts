@@ -26,10 +26,12 @@ const SHORT_NAME = 1.5;
 const TYPO_LENGTH = { one: 4, two: 6, max: 24 };
 
 export function indexNames(entries: readonly Named[]): NameIndex {
-  const index: NameIndex = new SearchableMap();
+  // Gathered apart, so that the tree is walked once for each distinct word.
+  const byWord = new Map<string, Map<number, number>>();
   entries.forEach(({ name, otherNames = [], tags = [] }, position) => {
     const add = (word: string, weight: number) => {
-      const weights = index.fetch(word, () => new Map());
+      const weights = byWord.get(word) ?? new Map<number, number>();
+      byWord.set(word, weights);
       weights.set(position, Math.max(weight, weights.get(position) ?? 0));
     };
     // A word counts for more the more of the name it is, which puts the plain thing first.
@@ -44,6 +46,8 @@ export function indexNames(entries: readonly Named[]): NameIndex {
     otherNames.forEach(otherName => addName(otherName, WEIGHT.otherName));
     tags.flatMap(wordsOf).forEach(word => add(word, WEIGHT.tag));
   });
+  const index: NameIndex = new SearchableMap();
+  byWord.forEach((weights, word) => index.set(word, weights));
   return index;
 }
 
