@@ -1,11 +1,11 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../theme/tokens';
 
 const REACH = 340;
 
-export function Glow() {
+export const Glow = memo(function () {
   const gradient = useId();
   return (
     <View aria-hidden style={styles.glow}>
@@ -29,7 +29,7 @@ export function Glow() {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: REACH, pointerEvents: 'none' },

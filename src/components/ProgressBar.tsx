@@ -19,29 +19,43 @@ interface Props {
 
 const TIMING = { duration: motion.ring };
 
+const percentOf = (progress: number) => `${100 * clampProgress(progress)}%` as const;
+
 export function ProgressBar({ progress, label, valueText, color = 'mint', thin, mark }: Props) {
   const still = useReducedMotion();
-  const height = thin ? 4 : 8;
   return (
     <View {...progressProps(label, progress, valueText)}>
-      <Bar
-        progress={clampProgress(progress)}
-        animated={!still && !thin}
-        animationType="timing"
-        animationConfig={TIMING}
-        width={null}
-        height={height}
-        borderRadius={height / 2}
-        borderWidth={0}
-        color={colors[color]}
-        unfilledColor={colors.track}
-      />
-      {mark ? <View style={[styles.mark, { left: `${100 * clampProgress(mark)}%` }]} /> : null}
+      {thin ? (
+        <View style={styles.thinTrack}>
+          <View
+            style={[
+              styles.thinFill,
+              { width: percentOf(progress), backgroundColor: colors[color] },
+            ]}
+          />
+        </View>
+      ) : (
+        <Bar
+          progress={clampProgress(progress)}
+          animated={!still}
+          animationType="timing"
+          animationConfig={TIMING}
+          width={null}
+          height={8}
+          borderRadius={4}
+          borderWidth={0}
+          color={colors[color]}
+          unfilledColor={colors.track}
+        />
+      )}
+      {mark ? <View style={[styles.mark, { left: percentOf(mark) }]} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  thinTrack: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.track },
+  thinFill: { height: '100%' },
   mark: {
     position: 'absolute',
     top: -3,

@@ -14,25 +14,34 @@ interface Props {
 
 /** The words of any row. The value drops under the title when both don't fit on a line. */
 export function RowText({ title, subtitle, value, color, children }: Props) {
+  const heading = (
+    <Text variant="strong" color={color}>
+      {title}
+    </Text>
+  );
+  const words = (
+    <Stack gap="none" grow={!children}>
+      {value ? (
+        <Row justify="space-between" wrap lineGap="none">
+          {heading}
+          <Text variant="captionStrong" color="soft">
+            {value}
+          </Text>
+        </Row>
+      ) : (
+        heading
+      )}
+      {subtitle ? (
+        <Text variant="caption" color="secondary">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+  if (!children) return words;
   return (
     <Stack gap="sm" grow>
-      <Stack gap="none">
-        <Row justify="space-between" wrap lineGap="none">
-          <Text variant="strong" color={color}>
-            {title}
-          </Text>
-          {value ? (
-            <Text variant="captionStrong" color="soft">
-              {value}
-            </Text>
-          ) : null}
-        </Row>
-        {subtitle ? (
-          <Text variant="caption" color="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
+      {words}
       {children}
     </Stack>
   );

@@ -1,16 +1,7 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useId,
-  useMemo,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 import { announce } from './announce';
 import { Toast, type ToastProps } from './Toast';
 import { ToasterContext, type Toaster } from './useToast';
@@ -20,64 +11,75 @@ const LONG_MS = 8000;
 /** Clears a tab bar or a pinned button. */
 const LIFT = 72;
 
-interface Outlets {
+interface Toasts {
   toast: ToastProps | null;
-  newest?: string;
-  setIds: Dispatch<SetStateAction<string[]>>;
+  /** Newest first. */
+  outletIds: string[];
 }
 
-const OutletsContext = createContext<Outlets | null>(null);
+// A store, since a changed context would have React search every open screen for its readers.
+const createToasts = () => createStore<Toasts>(() => ({ toast: null, outletIds: [] }));
+type ToastStore = ReturnType<typeof createToasts>;
+
+const ToastsContext = createContext(createToasts());
+
+function toasterOf(store: ToastStore): Toaster {
+  const setToast = (toast: Toasts['toast']) => store.setState({ toast });
+  return {
+    show(message, { onUndo } = {}) {
+      const undoOnce = () => {
+        setToast(null);
+        return onUndo?.();
+      };
+      setToast({ message, onUndo: onUndo && undoOnce });
+    },
+    error: message => setToast({ message, failed: true }),
+    dismiss: () => setToast(null),
+  };
+}
 
 /** A sheet covers the whole app, so each has an outlet, and the newest outlet shows the toast. */
 export function ToastOutlet() {
   const id = useId();
-  const { toast, newest, setIds } = useContext(OutletsContext) ?? {};
+  const store = useContext(ToastsContext);
+  const { toast, outletIds } = useStore(store);
   useEffect(() => {
-    setIds?.(ids => [id, ...ids]);
-    return () => setIds?.(ids => ids.filter(other => other !== id));
-  }, [id, setIds]);
-  return toast && newest === id ? <Toast {...toast} /> : null;
+    store.setState(old => ({ outletIds: [id, ...old.outletIds] }));
+    return () => store.setState(old => ({ outletIds: old.outletIds.filter(one => one !== id) }));
+  }, [id, store]);
+  return toast && outletIds[0] === id ? <Toast {...toast} /> : null;
 }
 
-export function ToastHost({ children }: { children: ReactNode }) {
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<ToastProps | null>(null);
-  const [[newest], setIds] = useState<string[]>([]);
-  const outlets = useMemo(() => ({ toast, newest, setIds }), [toast, newest]);
-
-  const toaster = useMemo<Toaster>(
-    () => ({
-      show(message, { onUndo } = {}) {
-        const undoOnce = () => {
-          setToast(null);
-          return onUndo?.();
-        };
-        setToast({ message, onUndo: onUndo && undoOnce });
-      },
-      error: message => setToast({ message, failed: true }),
-      dismiss: () => setToast(null),
-    }),
-    [],
-  );
-
+/** Times the toast wherever it shows, and shows it while no sheet does. */
+function ScreenOutlet() {
+  const store = useContext(ToastsContext);
+  const { toast, outletIds } = useStore(store);
   useEffect(() => {
     if (!toast) return;
     announce(toast.message);
     const timer = setTimeout(
-      () => setToast(null),
+      () => store.setState({ toast: null }),
       toast.onUndo || toast.failed ? LONG_MS : BRIEF_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, store]);
+  return toast && outletIds.length === 0 ? <Toast {...toast} /> : null;
+}
 
+export function ToastHost({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const [store] = useState(createToasts);
+  const [toaster] = useState(() => toasterOf(store));
   return (
     <ToasterContext value={toaster}>
-      <OutletsContext value={outlets}>{children}</OutletsContext>
-      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-        <View style={[styles.layer, { marginBottom: insets.bottom + LIFT }]}>
-          {toast && !newest && <Toast {...toast} />}
-        </View>
-      </KeyboardAvoidingView>
+      <ToastsContext value={store}>
+        {children}
+        <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+          <View style={[styles.layer, { marginBottom: insets.bottom + LIFT }]}>
+            <ScreenOutlet />
+          </View>
+        </KeyboardAvoidingView>
+      </ToastsContext>
     </ToasterContext>
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '@topoff/core/food/beverageShelves';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../../i18n/formatAmounts';
 import { DishPicture } from '../dishes/DishPicture';
@@ -21,9 +22,16 @@ interface Props {
   onChoose(choice: ShelvedBeverage): void;
 }
 
+const SCREENFUL = 10;
+
 export function BeverageList({ shelves, onChoose }: Props) {
   const { t } = useTranslation();
-  const stocked = SHELVES.filter(shelf => shelves[shelf].length > 0);
+  // The rows in view are drawn first.
+  const count = useDeferredValue(Infinity, SCREENFUL);
+  const drawn = SHELVES.flatMap(shelf => shelves[shelf]).slice(0, count);
+  const rowsOn = (shelf: keyof BeverageShelves) =>
+    shelves[shelf].filter(row => drawn.includes(row));
+  const stocked = SHELVES.filter(shelf => rowsOn(shelf).length > 0);
 
   function renderRow(choice: ShelvedBeverage) {
     const { beverage, problems } = choice;
@@ -56,7 +64,7 @@ export function BeverageList({ shelves, onChoose }: Props) {
   }
   return stocked.map(shelf => (
     <RowGroup key={shelf} label={t(`drinks.shelves.${shelf}`)}>
-      {shelves[shelf].map(renderRow)}
+      {rowsOn(shelf).map(renderRow)}
     </RowGroup>
   ));
 }

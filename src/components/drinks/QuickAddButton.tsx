@@ -1,18 +1,20 @@
 import { StyleSheet } from 'react-native';
+import { errorText } from '../../i18n/errorText';
 import { radius, space, tint } from '../../theme/tokens';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { useSinglePress } from '../useSinglePress';
+import { useToast } from '../useToast';
 
 interface Props {
   label: string;
   'aria-label': string;
-  onPress(): unknown;
+  onPress(): Promise<void>;
 }
 
 /** Every tap counts: two quick ones are two glasses. */
 export function QuickAddButton({ label, onPress, ...rest }: Props) {
-  const { press } = useSinglePress(onPress);
+  const toast = useToast();
+  const press = () => onPress().catch(error => toast.error(errorText(error)));
   return (
     <Tappable onPress={press} style={styles.button} {...rest}>
       <Text variant="captionStrong" align="center">

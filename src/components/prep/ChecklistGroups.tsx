@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatDate } from '../../i18n/formatDates';
 import { space } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
+import { BelowTheFold } from '../BelowTheFold';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
@@ -22,6 +23,8 @@ interface Props {
   today: string;
   onCheck(keys: readonly string[], checked: boolean): void;
 }
+
+const SCREENFUL = 8;
 
 export function ChecklistGroups({ groups, ticks, today, onCheck }: Props) {
   const { t } = useTranslation();
@@ -44,8 +47,10 @@ export function ChecklistGroups({ groups, ticks, today, onCheck }: Props) {
 
   return groups.map(({ label, lines }, index) => {
     const owner = newOwnerAt(groups, index);
+    const linesAbove = groups.slice(0, index).flatMap(group => group.lines).length;
+    const Place = linesAbove < SCREENFUL ? Fragment : BelowTheFold;
     return (
-      <Fragment key={index}>
+      <Place key={index}>
         {owner ? (
           <Row style={styles.owner}>
             <Avatar name={owner} size={32} />
@@ -55,7 +60,7 @@ export function ChecklistGroups({ groups, ticks, today, onCheck }: Props) {
           </Row>
         ) : null}
         <RowGroup label={label}>{lines.map(rowOf)}</RowGroup>
-      </Fragment>
+      </Place>
     );
   });
 }

@@ -69,7 +69,14 @@ const NowStop = memo(function (stop: StopProps) {
 });
 
 // Each stop takes plain values, or objects that outlive a log, so that a glass redraws at most one.
-export function Timeline({ day, menu, minute, plate, unsyncedIds, onOpenMeal }: Props) {
+export const Timeline = memo(function ({
+  day,
+  menu,
+  minute,
+  plate,
+  unsyncedIds,
+  onOpenMeal,
+}: Props) {
   const { t } = useTranslation();
   const entries: (TimelineEntry | 'now')[] = timelineOf(day);
   if (minute >= 0 && minute < MINUTES_PER_DAY) {
@@ -127,7 +134,7 @@ export function Timeline({ day, menu, minute, plate, unsyncedIds, onOpenMeal }: 
       <View testID="timeline">{entries.map(renderStop)}</View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   nowLine: { flex: 1, height: 1, backgroundColor: tint('mint', 0.5) },

@@ -1,6 +1,7 @@
 import { laterOf } from '@topoff/core/dates';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Loaded } from '../../components/Loaded';
 import { RestrictionChips } from '../../components/meals/RestrictionChips';
 import { LastKnownCard } from '../../components/roster/LastKnownCard';
@@ -70,11 +71,13 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
               <DaySwitcher date={date} today={today} onChange={showDate} />
               <FatPointer athlete={athlete} date={date} />
               <ReadOnlyDay athleteId={athleteId} date={date} />
-              <SectionLabel>{t('charts.title')}</SectionLabel>
-              <ChartsSection athlete={athlete} />
-              <AthleteGoalsSection athleteId={athleteId} />
-              <AdjustmentsSection athlete={athlete} />
-              <MoreSection athleteId={athleteId} />
+              <BelowTheFold>
+                <SectionLabel>{t('charts.title')}</SectionLabel>
+                <ChartsSection athlete={athlete} />
+                <AthleteGoalsSection athleteId={athleteId} />
+                <AdjustmentsSection athlete={athlete} />
+                <MoreSection athleteId={athleteId} />
+              </BelowTheFold>
             </>
           )}
         </Loaded>

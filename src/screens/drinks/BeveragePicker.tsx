@@ -1,6 +1,7 @@
 import { beverageShelves, type ShelvedBeverage } from '@topoff/core/food/beverageShelves';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { searchBeverages } from '@topoff/core/search/searchCatalog';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { BeverageList } from '../../components/drinks/BeverageList';
@@ -17,7 +18,7 @@ interface Props {
   onChoose(choice: ShelvedBeverage): void;
 }
 
-export function BeveragePicker({ athlete, query, onQuery, onChoose }: Props) {
+export const BeveragePicker = memo(function ({ athlete, query, onQuery, onChoose }: Props) {
   const { t } = useTranslation();
   const today = useToday(athlete.userId);
   const logs = useRecentDrinkLogs(athlete.userId);
@@ -37,4 +38,4 @@ export function BeveragePicker({ athlete, query, onQuery, onChoose }: Props) {
       </Loaded>
     </>
   );
-}
+});

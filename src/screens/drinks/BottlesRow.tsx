@@ -1,3 +1,4 @@
+import type { Athlete } from '@topoff/core/schemas/profile';
 import Milk from 'lucide-react-native/icons/milk';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../../components/SettingsRow';
@@ -12,7 +13,7 @@ export function BottlesRow({ athleteId }: { athleteId: string }) {
   const { t } = useTranslation();
   const units = useUnits();
   const athlete = useAthlete(athleteId).data;
-  const sheet = useSheet();
+  const sheet = useSheet<Athlete>();
   if (!athlete) return null;
 
   const sizes = formatFacts(athlete.bottlesMl.map(ml => formatVolume(ml, units)));
@@ -23,9 +24,9 @@ export function BottlesRow({ athleteId }: { athleteId: string }) {
         color="water"
         title={t('drinks.bottles.title')}
         subtitle={sizes || t('drinks.bottles.none')}
-        onPress={sheet.open}
+        onPress={() => sheet.open(athlete)}
       />
-      <BottlesSheet athlete={athlete} {...sheet.props} />
+      {sheet.subject && <BottlesSheet key={sheet.key} {...sheet.props} athlete={sheet.subject} />}
     </>
   );
 }

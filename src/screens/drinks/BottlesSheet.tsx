@@ -1,6 +1,5 @@
 import { DRINK_ML, volumeSchema } from '@topoff/core/schemas/logs';
 import { MAX_BOTTLES, type Athlete } from '@topoff/core/schemas/profile';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
@@ -20,26 +19,18 @@ interface Props {
 const schema = z.object({ sizes: z.array(volumeSchema.nullable()) });
 const PLACES = Array.from({ length: MAX_BOTTLES }, (_, place) => place);
 
-const valuesOf = (bottlesMl: readonly number[]) => ({
-  sizes: PLACES.map(place => bottlesMl[place] ?? null),
-});
-
 export function BottlesSheet({ athlete: { userId, bottlesMl }, visible, onClose }: Props) {
   const { t } = useTranslation();
   const units = useUnits();
   const { editProfile } = useJournalActions(userId);
-  const { control, submit, dirty, reset } = useSchemaForm({
+  const { control, submit, dirty } = useSchemaForm({
     schema,
-    defaultValues: valuesOf(bottlesMl),
+    defaultValues: { sizes: PLACES.map(place => bottlesMl[place] ?? null) },
     async onSubmit({ sizes }) {
       await editProfile({ bottlesMl: [...new Set(sizes.filter(ml => ml !== null))] });
       onClose();
     },
   });
-
-  useEffect(() => {
-    if (!visible) reset(valuesOf(bottlesMl));
-  }, [visible, bottlesMl, reset]);
 
   return (
     <Sheet

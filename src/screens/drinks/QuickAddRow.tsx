@@ -19,7 +19,7 @@ export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete;
   const catalog = useCatalog();
   const water = catalog.data?.beverages.find(({ id }) => id === WATER_ID) ?? PLAIN_WATER;
   const logDrink = useLogDrink(athlete.userId, date);
-  const bottles = useSheet();
+  const bottles = useSheet<Athlete>();
   if (!catalog.data && !catalog.error) return null;
 
   return (
@@ -46,11 +46,13 @@ export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete;
             small
             variant="secondary"
             label={t('drinks.bottles.add')}
-            onPress={bottles.open}
+            onPress={() => bottles.open(athlete)}
           />
         )}
       </Row>
-      <BottlesSheet athlete={athlete} {...bottles.props} />
+      {bottles.subject && (
+        <BottlesSheet key={bottles.key} {...bottles.props} athlete={bottles.subject} />
+      )}
     </>
   );
 });

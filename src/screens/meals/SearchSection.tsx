@@ -35,6 +35,9 @@ interface Props {
 /** A food, or the heading of those that follow. */
 type Line = FoodOption | string;
 
+/** Each keystroke draws the rows anew, and few people scroll past the best ones. */
+const DRAW_DISTANCE = 100;
+
 const keyOf = (line: Line) => (typeof line === 'string' ? `#${line}` : foodKeyOf(line.helping));
 const typeOf = (line: Line) => typeof line;
 
@@ -72,6 +75,7 @@ export function SearchSection({ open, catalog, logger, query, onSearch }: Props)
     <RecyclingList
       ref={list}
       data={lines}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={

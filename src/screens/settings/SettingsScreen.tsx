@@ -2,6 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SettingsRow } from '../../components/SettingsRow';
@@ -30,29 +31,31 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
       <PeopleSection />
       {athlete && <PlanSection athlete={athlete} />}
       <DisplaySection athlete={athlete} />
-      <RemindersSection />
-      <RowGroup label={t('settings.groups.general')} note={t('settings.guidance')}>
-        <SettingsRow
-          icon={UserCog}
-          color="water"
-          title={t('account.title')}
-          subtitle={t('account.hint')}
-          onPress={() => navigation.navigate('Account')}
-        />
-        <SettingsRow
-          icon={ShoppingBag}
-          color="carbs"
-          title={t('settings.store')}
-          subtitle={t('settings.storeHint')}
-          onPress={() => navigation.navigate('Store')}
-        />
-        <SettingsRow
-          icon={ShieldCheck}
-          title={t('account.privacy')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <SignOutRow />
-      </RowGroup>
+      <BelowTheFold>
+        <RemindersSection />
+        <RowGroup label={t('settings.groups.general')} note={t('settings.guidance')}>
+          <SettingsRow
+            icon={UserCog}
+            color="water"
+            title={t('account.title')}
+            subtitle={t('account.hint')}
+            onPress={() => navigation.navigate('Account')}
+          />
+          <SettingsRow
+            icon={ShoppingBag}
+            color="carbs"
+            title={t('settings.store')}
+            subtitle={t('settings.storeHint')}
+            onPress={() => navigation.navigate('Store')}
+          />
+          <SettingsRow
+            icon={ShieldCheck}
+            title={t('account.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <SignOutRow />
+        </RowGroup>
+      </BelowTheFold>
     </Screen>
   );
 }

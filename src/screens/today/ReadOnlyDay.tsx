@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { drinkRow } from '../../components/drinks/drinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SettingsRow } from '../../components/SettingsRow';
@@ -22,14 +23,16 @@ export function ReadOnlyDay({ athleteId, date }: { athleteId: string; date: stri
           <LeadSection {...shown} readOnly />
           <WaterSection {...shown} readOnly />
           <TargetsSection {...shown} readOnly />
-          <TimelineSection {...shown} readOnly />
-          {shown.day.drinkLogs.length > 0 && (
-            <RowGroup label={t('drinks.views.label')}>
-              {shown.day.drinkLogs.map(log => (
-                <SettingsRow key={log.id} {...drinkRow(log, units, utcOffsetMin)} />
-              ))}
-            </RowGroup>
-          )}
+          <BelowTheFold>
+            <TimelineSection {...shown} readOnly />
+            {shown.day.drinkLogs.length > 0 && (
+              <RowGroup label={t('drinks.views.label')}>
+                {shown.day.drinkLogs.map(log => (
+                  <SettingsRow key={log.id} {...drinkRow(log, units, utcOffsetMin)} />
+                ))}
+              </RowGroup>
+            )}
+          </BelowTheFold>
         </>
       )}
     </LoadedDay>

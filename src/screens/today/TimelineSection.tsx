@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween, MINUTES_PER_DAY } from '@topoff/core/dates';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { Timeline } from '../../components/today/Timeline';
 import { useWallClock } from '../../state/useAthlete';
 import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
@@ -27,7 +27,7 @@ export function TimelineSection({ athlete, day, plate = false, readOnly }: Props
       menu={useMenu(athlete, day)}
       minute={daysBetween(date, now.date) * MINUTES_PER_DAY + now.minute}
       plate={plate}
-      unsyncedIds={useUnsyncedMarks()}
+      unsyncedIds={useDeferredValue(useUnsyncedMarks())}
       onOpenMeal={openMeal}
     />
   );
