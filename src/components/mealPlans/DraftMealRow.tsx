@@ -35,5 +35,6 @@ export function DraftMealRow({ item, servings, problemsOf, readOnly, onOpen, onD
   }
   const helping = helpingOf(item, servings);
   const actions = readOnly ? {} : { removal, onPress: () => onOpen(helping) };
-  return <HelpingRow helping={helping} problems={problemsOf(item)} {...actions} />;
+  // Inside a slot's card, a small phone has no room for the picture.
+  return <HelpingRow helping={helping} leading={null} problems={problemsOf(item)} {...actions} />;
 }

@@ -94,7 +94,6 @@ export function LoggedSection({ open }: { open: OpenMeal }) {
         <HelpingRow
           key={log.id}
           testID="food-log"
-          color="mint"
           helping={log}
           problems={conflictsOf(log.serving.contains, athlete)}
           plate={plate}

@@ -1,5 +1,4 @@
 import { leftToLog } from '@topoff/core/food/menu';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -49,7 +48,6 @@ export function MenuSection({ open, logger, lead }: Props) {
               <Button
                 pill
                 variant="secondary"
-                icon={ArrowLeftRight}
                 label={t('meals.swap.action')}
                 onPress={swapping.open}
               />

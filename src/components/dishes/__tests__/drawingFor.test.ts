@@ -14,6 +14,7 @@ test.each([
   ['Rice milk', glass('white')],
   ['Watermelon', SNACKS.melon],
   ['Eggplant parmesan', MEALS.placeSetting],
+  ['Orange chicken', MEALS.roast],
   ["Grandma's special", MEALS.placeSetting],
 ])('%s gets the picture of its kind', (name, drawing) => {
   expect(drawingFor(name)).toEqual(drawing);
