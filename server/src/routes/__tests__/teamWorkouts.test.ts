@@ -1,6 +1,6 @@
 import { leaveTeam } from '@topoff/core/api/links';
 import { sync } from '@topoff/core/api/sync';
-import { deleteTeam, getTeam, renameTeam } from '@topoff/core/api/teams';
+import { deleteTeam, getTeam, listTeams, renameTeam } from '@topoff/core/api/teams';
 import {
   addTeamWorkout,
   cancelTeamWorkout,
@@ -52,6 +52,13 @@ test('a team workout reaches all three schedules and plans (check 7)', async () 
     expect(workouts).toMatchObject([{ id: 'w', teamName: 'Sharks' }]);
     expect(plan.waterGlasses).toBe(11);
   }
+});
+
+test("a team's next workout is one that has yet to start", async () => {
+  const { owner, schedule } = await squad();
+  await schedule({ startTime: '00:05', repeat });
+  const { items } = await t.call(owner, listTeams);
+  expect(items[0].nextWorkout).toMatchObject({ date: '2027-06-16' });
 });
 
 test("a clash is listed by name and date before saving, and doesn't stop the others", async () => {

@@ -1,5 +1,6 @@
 import { shiftDate } from '@topoff/core/dates';
 import { may } from '@topoff/core/links/authority';
+import { isAhead } from '@topoff/core/links/teamCopies';
 import type { Actor } from '@topoff/core/permissions';
 import { TEAM_HISTORY_DAYS, type Team, type TeamDetail } from '@topoff/core/schemas/team';
 import { covers } from '@topoff/core/staff/coverage';
@@ -9,6 +10,9 @@ import { isLive } from '../links/codes';
 import { personOf, readStandings } from '../links/standings';
 import { asOccurrence } from './copies';
 import { openTeam, viewTeam, type OpenTeam } from './openTeam';
+
+/** Counted from midnight, so some may already have started. */
+const WORKOUTS_TO_FIND_NEXT = 8;
 
 /** Loads what these teams' replies need, in as many queries for fifty as for one. */
 async function loadFacts(
@@ -29,7 +33,12 @@ async function loadFacts(
 
   function describe({ id, name, ownerId, ...team }: OpenTeam): Team {
     const invite = codes.find(record => record.teamId === id && isLive(context, record));
-    const next = workouts.find(workout => workout.teamId === id && workout.date >= team.today);
+    const next = workouts.find(
+      workout =>
+        workout.teamId === id &&
+        workout.date >= team.today &&
+        team.members.every(member => isAhead(workout, member.now)),
+    );
     const staff = [...new Set([ownerId, ...team.staffIds])].flatMap(
       userId => people.get(userId) ?? [],
     );
@@ -58,7 +67,9 @@ export async function readTeams(context: Context, actor: Actor): Promise<Team[]>
   const memberIds = records.flatMap(team => team.memberIds);
   const standings = await readStandings(context, context.store, memberIds);
   const teams = records.map(team => viewTeam(context, actor, team, standings));
-  return teams.map((await loadFacts(context, actor, teams, { limit: 1 })).describe);
+  return teams.map(
+    (await loadFacts(context, actor, teams, { limit: WORKOUTS_TO_FIND_NEXT })).describe,
+  );
 }
 
 export async function readTeam(context: Context, actor: Actor, id: string): Promise<TeamDetail> {
