@@ -86,6 +86,11 @@ test("mail arrives beside the phone, and the server's own pages open", async ({
   await api.athlete('Theo', { birthDate: '2016-01-01', guardianEmail });
   const { subject } = await api.mailTo(guardianEmail);
   await expect(page.getByRole('region', { name: 'Mailbox' })).toContainText(subject);
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await page.getByRole('switch', { name: 'Second phone' }).check();
+  const code = page.getByRole('code').first();
+  await expect(code).toHaveText(/^\w{6}$/);
+  await expect(code).toBeInViewport({ ratio: 1 });
 
   await page.goto(`${backend.previewUrl}/privacy`);
   await expect(page).toHaveTitle(/privacy/i);

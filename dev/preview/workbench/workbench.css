@@ -106,6 +106,13 @@
     padding: 6px 0;
     cursor: pointer;
   }
+  code {
+    color: var(--mint);
+    font-size: 20px;
+    font-weight: 700;
+    letter-spacing: 3px;
+    user-select: all;
+  }
 }
 
 .account {
@@ -153,6 +160,34 @@
   }
 }
 
+/* One column holds every panel, so each gives up some height. */
+.crowded {
+  .controls {
+    padding-top: 12px;
+  }
+  aside {
+    width: 330px;
+  }
+  .account button {
+    padding-block: 5px;
+  }
+  .account span {
+    display: none;
+  }
+  .panel:has(.switch) {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    column-gap: 20px;
+    font-size: 13px;
+    > :not(.switch) {
+      grid-column: 1 / -1;
+    }
+    .switch {
+      min-height: 30px;
+    }
+  }
+}
+
 .device {
   iframe {
     display: block;
@@ -166,7 +201,7 @@
       0 24px 60px rgb(0 0 0 / 50%);
   }
   &.tablet iframe {
-    width: clamp(768px, 100vw - 430px, 1024px);
+    width: clamp(768px, 100vw - 460px, 1024px);
   }
   footer {
     display: flex;
