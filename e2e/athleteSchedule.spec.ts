@@ -60,6 +60,7 @@ test("a coach's workout is saved once after a failure, and reaches the athlete's
   await checkScreen(phone.page, 'athlete-schedule');
 
   await phone.tap('Add workout');
+  await fillWorkout(phone, { start: '16:00' });
   await expect(phone.text('Wed, Jun 9 · Squad swim, 16:00–17:00')).toBeVisible();
   await phone.tap('Strength', 'radio');
   await fillWorkout(phone, { start: '16:45' });

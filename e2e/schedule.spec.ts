@@ -63,6 +63,8 @@ test('clashing dates are listed before saving, and can be skipped', async ({ api
   await phone.tap('Friday, June 11, 1 workout', 'radio');
   await phone.tap('Add workout');
 
+  await expect(phone.control('button', 'Start: 17:00')).toBeVisible();
+  await fillWorkout(phone, { start: '16:00' });
   await expect(phone.text('Overlaps another workout')).toBeVisible();
   await phone.tap('Save');
   await expect(phone.text('This overlaps Gym by more than 15 minutes.')).toBeVisible();

@@ -1,4 +1,5 @@
-import { shiftDate, weekdayOf } from '@topoff/core/dates';
+import { MINUTES_PER_DAY, shiftDate, toTime, weekdayOf } from '@topoff/core/dates';
+import { spansOf, type PlannedWorkout } from '@topoff/core/plan/schedule';
 import {
   workoutDetailsSchema,
   workoutFormSchema,
@@ -15,12 +16,27 @@ export type TypeChoice = Pick<WorkoutDetails, 'type' | 'game'>;
 
 const MAX_CHOICES = 8;
 const TERM_DAYS = 12 * 7;
+const USUAL_START = 16 * 60;
+const HOUR = 60;
 
-export const newWorkoutOn = (date: string, type: string): WorkoutDetails => ({
+/** So that a form doesn't open on a warning. */
+function firstFreeHour(booked: readonly PlannedWorkout[]): number {
+  const spans = spansOf(booked);
+  for (let hour = USUAL_START; hour < MINUTES_PER_DAY; hour += HOUR) {
+    if (spans.every(({ start, end }) => end <= hour || start >= hour + HOUR)) return hour;
+  }
+  return USUAL_START;
+}
+
+export const newWorkoutOn = (
+  date: string,
+  type: string,
+  booked: readonly PlannedWorkout[] = [],
+): WorkoutDetails => ({
   date,
   type,
-  startTime: '16:00',
-  durationMin: 60,
+  startTime: toTime(firstFreeHour(booked)),
+  durationMin: HOUR,
   intensity: 'moderate',
   game: false,
 });

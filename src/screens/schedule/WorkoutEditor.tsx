@@ -15,7 +15,7 @@ import { useHaptics } from '../../components/UiAdaptersProvider';
 import { useToast } from '../../components/useToast';
 import { formatDate, formatTimeRange } from '../../i18n/formatDates';
 import { useToday } from '../../state/useAthlete';
-import { useJournalActions } from '../../state/useJournal';
+import { useJournalActions, useWorkouts } from '../../state/useJournal';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { PlanPreviewSection } from './PlanPreviewSection';
 import { usePlannedWorkouts } from './usePlannedWorkouts';
@@ -37,9 +37,11 @@ export function WorkoutEditor({ athlete, header, editing, date }: Props) {
   const today = useToday(athlete.userId);
   const { addWorkout, editWorkout } = useJournalActions(athlete.userId);
   const choices = useTypeChoices(athlete);
+  const opensOn = date ?? today;
+  const booked = useWorkouts(athlete.userId, { from: opensOn, to: opensOn }).data;
   const form = useSchemaForm({
     schema: workoutFormSchema,
-    defaultValues: formValuesOf(editing ?? newWorkoutOn(date ?? today, athlete.sport)),
+    defaultValues: formValuesOf(editing ?? newWorkoutOn(opensOn, athlete.sport, booked)),
     onSubmit: save,
   });
   const { id, others, fitting, dropped, clashes, skipDates } = usePlannedWorkouts(
