@@ -59,6 +59,8 @@ test('midnight turns the day while the app is open', async ({ api, openPhone, cl
   await expectGlasses(phone, 1);
   await expect(phone.text('330 ml in all')).toBeVisible();
 
+  await clock.set(`${TODAY}T22:50-05:00`);
+  await expect(phone.text('Earlier')).toBeVisible();
   await clock.set(`${TODAY}T23:59:58-05:00`);
   await expectDay(phone, 'Today, Thu, Jun 10');
   await expectGlasses(phone, 0);

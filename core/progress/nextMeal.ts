@@ -13,6 +13,9 @@ export interface NextMeal {
 
 const LINGERS_MIN = 90;
 
+/** The day's last meal leads until midnight, long after it stopped being the time for it. */
+export const isLongPast = (minutesUntil: number) => minutesUntil <= -LINGERS_MIN;
+
 /** A meal gives way when the next one is due, and a workout's fuel when the workout starts. */
 export function leadsUntil(meal: MealSlot, day: Day): number {
   const following = day.plan.meals.find(other => other.minute > meal.minute);

@@ -10,6 +10,7 @@ import { Text } from '../Text';
 import { MealCard } from './MealCard';
 import { NutrientChips } from './NutrientChips';
 import { useAmountText } from './useAmountText';
+import { keepingAmountsWhole } from './wording';
 
 interface Props {
   slot: MenuSlot;
@@ -38,7 +39,7 @@ export function MenuCard({ slot, assignedBy, lead, plate, children }: Props) {
               {main.serving.name}
             </Text>
             <Text variant="caption" color="soft">
-              {amountText(main)}
+              {keepingAmountsWhole(amountText(main))}
             </Text>
           </Stack>
           <DishPicture name={main.serving.name} size={68} />

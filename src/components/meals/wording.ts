@@ -34,3 +34,6 @@ export const capitalized = (words: string) => words.charAt(0).toUpperCase() + wo
 
 export const namesOf = (helpings: readonly Helping[]) =>
   helpings.map(({ serving }) => serving.name).join(', ');
+
+/** No line ends between a number and what it counts. */
+export const keepingAmountsWhole = (text: string) => text.replace(/([\d¼½¾⅓⅔]) /g, '$1\u00a0');

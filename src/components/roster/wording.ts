@@ -43,7 +43,9 @@ export function unloggedText(attention: Attention): string | null {
   if (unloggedMeals > 0 && !reasons.some(namesGap)) {
     return t(`roster.unlogged.${first ? 'mealsOrDrinks' : 'meals'}`, { count: unloggedMeals });
   }
-  if (!first) return null;
+  // In the small hours, a row flagged for earlier days has nothing to log yet.
+  const nothingDue = !attention.expectedKcalPct && !attention.expectedWaterPct && !trainsAt;
+  if (!first || (state === 'needs_attention' && nothingDue)) return null;
   const unlogged = t(`roster.unlogged.${second ? 'both' : first}`);
   return trainsAt && first === 'food'
     ? t('roster.unlogged.beforeTraining', { unlogged, time: formatTime(trainsAt) })

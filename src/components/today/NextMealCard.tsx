@@ -1,4 +1,5 @@
 import type { MenuSlot } from '@topoff/core/food/menu';
+import { isLongPast } from '@topoff/core/progress/nextMeal';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
 import { WithheldBanner } from '../meals/WithheldBanner';
 import { useAmountText } from '../meals/useAmountText';
+import { keepingAmountsWhole } from '../meals/wording';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { TapArea } from '../TapArea';
@@ -30,9 +32,6 @@ interface Props extends NextMealFacts {
   /** Without them the card is only to read. */
   actions?: { log(): Promise<void>; swap(): void; open(): void };
 }
-
-/** No line ends between a number and what it counts. */
-const keepingAmountsWhole = (text: string) => text.replace(/([\d¼½¾⅓⅔]) /g, '$1\u00a0');
 
 function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
   const { t } = useTranslation();
@@ -83,7 +82,7 @@ export function NextMealCard({ slot, minutesUntil, plate, assignedBy, actions }:
             <Text variant="captionStrong">
               {minutesUntil > 0
                 ? t('today.next.soon', { gap: formatDuration(minutesUntil) })
-                : t('today.next.now')}
+                : t(isLongPast(minutesUntil) ? 'today.next.earlier' : 'today.next.now')}
             </Text>
           </Row>
           <Row gap="md" align="flex-start">

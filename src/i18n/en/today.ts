@@ -10,6 +10,7 @@ export const today = {
   next: {
     eyebrow: '{{meal}} · {{time}}',
     now: 'Now',
+    earlier: 'Earlier',
     soon: 'In {{gap}}',
     side: '+ {{name}}',
     sideServings: '+ {{name}} ({{servings}})',

@@ -24,6 +24,8 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
   const stops = useMemo(() => drinkPlan(plan, workouts), [plan, workouts]);
   const drunkMl = intakeOf(day).waterMl ?? 0;
   const over = date < now.date;
+  // Nobody is behind while they aren't allowed to log.
+  const paced = date === now.date && athlete.status === 'active';
   const logs = !readOnly && date <= now.date;
   const drinkButton = useMemo(() => {
     const open = () => navigation.navigate('LogDrink', { athleteId: athlete.userId, date });
@@ -41,7 +43,7 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
       <WaterSummary
         targets={plan}
         drunkMl={drunkMl}
-        pace={date === now.date ? waterPace(stops, drunkMl, now.minute).pace : undefined}
+        pace={paced ? waterPace(stops, drunkMl, now.minute).pace : undefined}
         over={over}
         detail={detail()}
         action={logs && drinkButton}
