@@ -7,6 +7,7 @@ import { shoppingList } from '@topoff/core/food/shoppingList';
 import { ALLERGENS, type Catalog, type CatalogItem } from '@topoff/core/schemas/catalog';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import type { Units } from '@topoff/core/units';
+import { firstName } from '../../i18n/firstName';
 import { formatFraction, formatNumber } from '../../i18n/formatAmounts';
 import { formatContents } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
@@ -32,7 +33,9 @@ function shopAmountText(amount: ShopAmount, { units, plate }: Display): string |
 function warningOn(contains: CatalogItem['contains'], athletes: readonly Athlete[]) {
   const warnings = athletes.flatMap(({ displayName: name, allergens }) => {
     const problems = conflictsOf(contains, { allergens, diets: [] }).map(problemText).join(', ');
-    return problems ? t('prep.shopping.notFor', { name, problems: problems.toLowerCase() }) : [];
+    return problems
+      ? t('prep.shopping.notFor', { name: firstName(name), problems: problems.toLowerCase() })
+      : [];
   });
   return warnings.join('. ') || undefined;
 }

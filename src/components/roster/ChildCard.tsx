@@ -1,5 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
@@ -27,16 +29,27 @@ interface Props {
   standing: Standing;
   lastLog: string | undefined;
   comingUp: readonly ComingUp[];
+  /** Open beside the list. */
+  highlighted: boolean;
   onOpen(): void;
   /** A button. */
   children?: ReactNode;
 }
 
-export function ChildCard({ name, about, standing, lastLog, comingUp, onOpen, children }: Props) {
+export function ChildCard({
+  name,
+  about,
+  standing,
+  lastLog,
+  comingUp,
+  highlighted,
+  onOpen,
+  children,
+}: Props) {
   // A thumb can tap anywhere. A screen reader gets each fact by itself, and the name as the button.
   return (
     <TapArea onPress={onOpen}>
-      <Card testID="child-card">
+      <Card style={highlighted && styles.highlighted} testID="child-card">
         <Tappable aria-label={`${name}. ${about}`} onPress={onOpen}>
           <Row gap="md">
             <Avatar name={name} size={48} />
@@ -69,3 +82,5 @@ export function ChildCard({ name, about, standing, lastLog, comingUp, onOpen, ch
     </TapArea>
   );
 }
+
+const styles = StyleSheet.create({ highlighted: { borderColor: colors.mint } });

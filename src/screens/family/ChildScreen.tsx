@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LeadCard } from '../../components/LeadCard';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { firstName } from '../../i18n/firstName';
 import type { ScreenProps } from '../../navigation/params';
 import { hasCode } from '../../services/api/failures';
 import { useAthlete } from '../../state/useAthlete';
@@ -40,7 +41,7 @@ export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
                   eyebrow={t(child.managed ? 'family.child.managed' : 'family.child.signsIn')}
                   title={t(`family.child.${standing}.title`)}
                   message={t(`family.child.${standing}.message`, {
-                    name: child.displayName,
+                    name: firstName(child.displayName),
                     age: CONSENT_AGE,
                   })}
                 />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { outingsText, packingGroups } from '../../components/prep/packingGroups';
 import { Segments } from '../../components/Segments';
+import { firstName } from '../../i18n/firstName';
 import { formatDate } from '../../i18n/formatDates';
 import type { ScreenProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
@@ -29,7 +30,7 @@ export function PackingScreen({ route }: ScreenProps<'Packing'>) {
     const owner = data.menus.length > 1 ? menu.athlete.displayName : undefined;
     const outings = outingsText(menu.day);
     return {
-      summary: owner ? t('common.labeled', { label: owner, value: outings }) : outings,
+      summary: owner ? t('common.labeled', { label: firstName(owner), value: outings }) : outings,
       groups: packingGroups(data.catalog, menu, { units, plate }).map(group => ({
         ...group,
         owner,

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pills } from '../../components/forms/Pills';
+import { firstName } from '../../i18n/firstName';
 import { useUser } from '../../state/useAccount';
 import { useHeldAthletes, useToday } from '../../state/useAthlete';
 
@@ -24,7 +25,7 @@ export function useHousehold(athleteId = EVERYONE) {
       label={t('prep.whose')}
       options={[
         { value: EVERYONE, label: t('prep.everyone') },
-        ...held.map(child => ({ value: child.userId, label: child.displayName })),
+        ...held.map(child => ({ value: child.userId, label: firstName(child.displayName) })),
       ]}
       value={only?.userId ?? EVERYONE}
       onChange={setChoice}

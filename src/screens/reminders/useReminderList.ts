@@ -6,6 +6,7 @@ import type { Day } from '@topoff/core/schemas/day';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { useMemo } from 'react';
 import { namesOf } from '../../components/meals/wording';
+import { firstName } from '../../i18n/firstName';
 import { t } from '../../i18n/i18n';
 import type { LocalNotification } from '../../services/adapters/notifications';
 import { useAdapters } from '../../state/DataProvider';
@@ -40,7 +41,9 @@ function notificationOf(reminder: Reminder, athlete: Athlete, food: string): Loc
   return {
     id: `${athlete.userId}:${reminder.id}`,
     channel: 'reminders',
-    title: athlete.managed ? t('reminders.forChild', { name: athlete.displayName, title }) : title,
+    title: athlete.managed
+      ? t('reminders.forChild', { name: firstName(athlete.displayName), title })
+      : title,
     body,
     target: reminder.meal
       ? { screen: 'meal', ...day, slotKey: reminder.meal.key }

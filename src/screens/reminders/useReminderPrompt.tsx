@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useToast } from '../../components/useToast';
+import { firstName } from '../../i18n/firstName';
 import { useNotificationPermission } from '../../state/useNotificationPermission';
 import { usePreference } from '../../state/usePreferences';
 import type { AthleteDay } from '../today/LoadedDay';
@@ -35,7 +36,7 @@ export function useReminderPrompt({ athlete, day }: AthleteDay) {
       title={t('reminders.prompt.title')}
       message={
         athlete.managed
-          ? t('reminders.prompt.forChild', { name: athlete.displayName })
+          ? t('reminders.prompt.forChild', { name: firstName(athlete.displayName) })
           : t('reminders.prompt.message')
       }
     >

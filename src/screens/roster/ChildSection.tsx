@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { shiftDate, toMinute } from '@topoff/core/dates';
-import { nextMeal } from '@topoff/core/progress/nextMeal';
+import { isLongPast, nextMeal } from '@topoff/core/progress/nextMeal';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -19,6 +19,7 @@ import { useStanding } from '../../state/useStanding';
 interface Props {
   athlete: Athlete;
   lastSyncedLogAt: string | null | undefined;
+  highlighted: boolean;
   onOpen(): void;
 }
 
@@ -28,7 +29,8 @@ const CARD_HEIGHT = [240];
 
 /** The next meal and the next workout, the sooner first. */
 function comingUpOf({ day, nextWorkout: workout }: Standing, minute: number): ComingUp[] {
-  const meal = nextMeal(day, minute)?.meal;
+  const next = nextMeal(day, minute);
+  const meal = next && !isLongPast(next.minutesUntil) ? next.meal : undefined;
   const meals = meal
     ? [{ icon: SLOT_ICONS[meal.slot], what: slotName(meal), when: formatTime(meal.time) }]
     : [];
@@ -47,7 +49,7 @@ function comingUpOf({ day, nextWorkout: workout }: Standing, minute: number): Co
   return trainsFirst ? [training, ...meals] : [...meals, training];
 }
 
-export function ChildSection({ athlete, lastSyncedLogAt, onOpen }: Props) {
+export function ChildSection({ athlete, lastSyncedLogAt, highlighted, onOpen }: Props) {
   const navigation = useNavigation();
   const { userId: athleteId, displayName: name } = athlete;
   const now = useNow();
@@ -65,6 +67,7 @@ export function ChildSection({ athlete, lastSyncedLogAt, onOpen }: Props) {
       standing={standing}
       lastLog={lastLogAt && t('roster.lastLog', { ago: formatAgo(lastLogAt, now) })}
       comingUp={comingUpOf(standing, minute)}
+      highlighted={highlighted}
       onOpen={onOpen}
     >
       {athlete.managed && (

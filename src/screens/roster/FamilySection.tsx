@@ -14,10 +14,11 @@ interface Props {
   /** The children whose journals are on this phone, so that their cards work offline. */
   athletes: readonly Athlete[];
   rows: readonly RosterRow[];
+  openId: string | undefined;
   onOpen(athleteId: string): void;
 }
 
-export function FamilySection({ athletes, rows, onOpen }: Props) {
+export function FamilySection({ athletes, rows, openId, onOpen }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const waiting = rows.filter(
@@ -30,6 +31,7 @@ export function FamilySection({ athletes, rows, onOpen }: Props) {
           key={athlete.userId}
           athlete={athlete}
           lastSyncedLogAt={rows.find(row => row.athleteId === athlete.userId)?.lastLogAt}
+          highlighted={athlete.userId === openId}
           onOpen={() => onOpen(athlete.userId)}
         />
       ))}

@@ -34,7 +34,7 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
   const access = useAccessPrompt();
   const codeEntry = useSheet();
   const [chosenId, setChosenId] = useState<string>();
-  const openId = sideBySide ? chosenId : undefined;
+  const openId = sideBySide ? (chosenId ?? children[0]?.userId) : undefined;
   const close = useCallback(() => setChosenId(undefined), []);
   const open = useCallback(
     (athleteId: string) =>
@@ -54,7 +54,7 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
             <SyncNotices />
             {access.prompt}
             {hasAnyone ? (
-              <FamilySection athletes={children} rows={rows} onOpen={open} />
+              <FamilySection athletes={children} rows={rows} openId={openId} onOpen={open} />
             ) : (
               <Loaded from={roster}>
                 {() => <EmptyRosterSection isParent={isParent} onEnterCode={codeEntry.open} />}
