@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createInvite, listLinks } from '@topoff/core/api/links';
+import { acceptCode, createInvite, listLinks } from '@topoff/core/api/links';
 import { inviteColleague } from '@topoff/core/api/teams';
 import { MINUTES_PER_DAY } from '@topoff/core/dates';
 import { seedSquad } from '../dev/squad/seedSquad';
@@ -85,13 +85,28 @@ test('a teenager cancels a code, and a parent enters her next one and later unli
 
   await openLinks(parent);
   await personRow(parent, 'Maya Okafor').click();
-  await expect(parent.text('From age 13, Maya Okafor decides who has access.')).toBeVisible();
+  await expect(parent.text('From age 13, Maya decides who has access.')).toBeVisible();
   await expect(parent.control('button', /^(Delete|Export) their/)).toHaveCount(0);
   await checkScreen(parent.page, 'child-teenager');
   await askToUnlink(parent, 'Your access');
   await parent.tap('Yes, unlink');
   await expect(parent.control('tab', 'Roster')).toBeVisible();
   await expect(phone.text('Only you')).toBeVisible();
+});
+
+test('Today tells a teenager once that someone has used her code', async ({ api, openPhone }) => {
+  const phone = await openPhone(await api.athlete());
+  const notice = phone.text(/can now see your plan and logs$/);
+  await openLinks(phone);
+  const code = await shownCode(phone);
+  await phone.tap('Back');
+  await phone.tap('Today', 'tab');
+
+  await api.call(await api.account('coach', 'Dana Reyes'), acceptCode, { body: { code } });
+  await expect(notice).toHaveText(/^Dana Reyes/);
+  await checkScreen(phone.page, 'today-new-link');
+  await phone.tap('Got it');
+  await expect(notice).toHaveCount(0);
 });
 
 test("codes that don't work say why, and access can be read offline", async ({

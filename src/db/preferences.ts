@@ -15,6 +15,8 @@ const preferencesSchema = z.object({
   shoppingTicks: ticks,
   /** The messages read here that the server has yet to hear of. */
   unreportedReads: z.array(z.string()).default([]),
+  /** The links that an athlete last saw. Null until they have looked, and so have had a code. */
+  seenLinks: z.array(z.string()).nullable().default(null),
   /** A parent's or staff member's, set at their first sign-in. An athlete's are in the profile. */
   units: z.enum(UNIT_SYSTEMS).nullable().default(null),
 });

@@ -6,6 +6,7 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
+  gotIt: 'Got it',
   edit: 'Edit',
   none: 'None',
   notNow: 'Not now',

@@ -72,6 +72,9 @@ export const links = {
     you: '{{name}} (you)',
     since: 'Linked since {{date}}',
     declined: 'Team staff without access',
+    gained: '{{name}} can now see your plan and logs',
+    gainedHint: 'Not who you expected? You can unlink them.',
+    see: 'See who has access',
   },
   athletes: {
     label_one: '{{count}} linked athlete',

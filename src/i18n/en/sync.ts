@@ -3,7 +3,6 @@ export const sync = {
   waiting_other: 'Offline · {{count}} changes waiting to sync',
   lastSynced: 'Offline · Last synced {{ago}}',
   dismiss: 'Dismiss',
-  gotIt: 'Got it',
   more: '{{count}} more',
   refused: {
     addFoodLog: "A food wasn't saved",

@@ -5,6 +5,7 @@ import { AccessSection } from './AccessSection';
 import { MyCodeSection } from './MyCodeSection';
 import { RequestsSection } from './RequestsSection';
 import type { LinkOpeners } from './useLinkSheets';
+import { useMarkLinksSeen } from './useSeenLinks';
 
 interface Props extends LinkOpeners {
   athlete: Athlete;
@@ -13,6 +14,7 @@ interface Props extends LinkOpeners {
 
 export function AthleteLinksSection(props: Props) {
   const { athlete, access, openRequest } = props;
+  useMarkLinksSeen(access.items);
   return (
     <>
       {athlete.status === 'active' ? <MyCodeSection /> : <ConsentWaitSection athlete={athlete} />}

@@ -12,6 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/useToast';
 import { useUser } from '../../state/useAccount';
 import { useApiMutation } from '../../state/useApi';
+import { useAcknowledgeLink } from './useSeenLinks';
 
 interface Props {
   link: LinkView;
@@ -26,6 +27,7 @@ export function RequestSheet({ link, ...sheet }: Props) {
   const viewerId = useUser().id;
   const approval = useApiMutation(approveLink);
   const refusal = useApiMutation(declineLink);
+  const acknowledge = useAcknowledgeLink();
   const names = requestNames(link);
   const { canApprove } = link;
   const question = t(names.teams ? 'links.requests.joinTitle' : 'links.requests.title', names);
@@ -33,6 +35,7 @@ export function RequestSheet({ link, ...sheet }: Props) {
   const params = { id: link.id };
 
   async function approve() {
+    await acknowledge(link);
     await approval.run({ params });
     sheet.onClose();
     toast.show(t('links.requests.approved', names));

@@ -20,7 +20,7 @@ function StoreFaultBanner() {
       tone={fault === 'damaged' ? 'info' : 'warning'}
       title={t(`sync.faults.${fault}.title`)}
       message={t(`sync.faults.${fault}.message`)}
-      action={{ label: t('sync.gotIt'), onPress: dismiss }}
+      action={{ label: t('common.gotIt'), onPress: dismiss }}
     />
   );
 }
