@@ -18,11 +18,10 @@ function useProfile(id = ''): Loadable<Athlete> {
 }
 
 function useClockPart<Part>(
-  athleteId: string | undefined,
+  athlete: Athlete | undefined,
   pick: (clock: ReturnType<typeof wallClockOf>) => Part,
 ) {
   const { foreground, userId } = useAccount();
-  const athlete = useProfile(athleteId).data;
   return useStore(
     foreground.time,
     useShallow(device => pick(wallClockOf(athlete, userId, device))),
@@ -30,17 +29,19 @@ function useClockPart<Part>(
 }
 
 /** The athlete's date and time, or with no athlete this phone's. It renders again each minute. */
-export const useWallClock = (athleteId?: string) => useClockPart(athleteId, clock => clock);
+export const useWallClock = (athleteId?: string) =>
+  useClockPart(useProfile(athleteId).data, clock => clock);
 
 /** The same date alone. It renders again at midnight. */
-export const useToday = (athleteId?: string) => useClockPart(athleteId, clock => clock.date);
+export const useToday = (athleteId?: string) =>
+  useClockPart(useProfile(athleteId).data, clock => clock.date);
 
 /** Milliseconds since the epoch, as of this minute. */
 export const useNow = () => useStore(useAccount().foreground.time, device => device.now);
 
 export function useAthlete(athleteId: string | undefined): Loadable<Athlete> {
   const { data: athlete, error, refetch } = useProfile(athleteId);
-  const today = useToday(athleteId);
+  const today = useClockPart(athlete, clock => clock.date);
   const data = useMemo(() => athlete && athleteOn(athlete, today), [athlete, today]);
   return { data, error, refetch };
 }

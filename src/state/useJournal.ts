@@ -14,12 +14,27 @@ function itemsOf<Item>({ data, error, refetch }: Loadable<{ items: Item[] }>): L
   return { data: data?.items, error, refetch };
 }
 
-export function useDay(id: string, date: string): Loadable<Day> {
+function useDayPart<Part>(
+  id: string,
+  date: string,
+  pick: (day: Day) => Part,
+): Loadable<Part | Day> {
   const range = { from: date, to: shiftDate(date, 1) };
-  const held = useHeld(id, range, ({ views }) => views.day(id, date));
+  const held = useHeld(id, range, ({ views }) => {
+    const day = views.day(id, date);
+    return day && pick(day);
+  });
   const remote = useApiQuery(getDay, { params: { id, date } }, { enabled: !held });
   return held ?? remote;
 }
+
+export const useDay = (id: string, date: string) => useDayPart(id, date, day => day);
+
+export type ScheduledDay = Pick<Day, 'date' | 'wakeTime' | 'workouts' | 'plan'>;
+
+/** A day without its logs, so that logging doesn't render it again. */
+export const useScheduledDay = (id: string, date: string): Loadable<ScheduledDay> =>
+  useDayPart(id, date, ({ wakeTime, workouts, plan }) => ({ date, wakeTime, workouts, plan }));
 
 export function useHistory(id: string, range: DateRange) {
   const held = useHeld(id, range, ({ views }) => views.history(id, range));

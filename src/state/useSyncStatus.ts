@@ -23,6 +23,12 @@ export function useSyncStatus() {
   return { online, lastSyncedAt, unsyncedCount, refresh: sync.refresh };
 }
 
+/** Counts when asked, for a screen that shouldn't render with every write. */
+export function useCountUnsynced() {
+  const { outbox } = useAccount();
+  return () => outbox.entries().filter(entry => entry.state === 'waiting').length;
+}
+
 function idsOf({ write, changes }: OutboxEntry) {
   const repeats = changes.flatMap(change => change.workouts ?? []);
   return [itemIdOf(write), ...repeats.map(({ id }) => id)].filter(id => id !== undefined);

@@ -12,7 +12,7 @@ import { Text } from '../Text';
 import { PaceBars } from './PaceBars';
 import { ReasonLines } from './ReasonLines';
 import { WaitingRow } from './WaitingRow';
-import { spokenRow } from './wording';
+import { spokenRow, type Standing } from './wording';
 
 interface Props {
   row: RosterRow;
@@ -27,6 +27,26 @@ interface Props {
 }
 
 const AVATAR_SIZE = 40;
+
+type FactsProps = Pick<Props, 'row' | 'lastLogAgo' | 'showSport'> & Pick<Standing, 'attention'>;
+
+// Apart, so that starting to select redraws only each row's mark.
+const Facts = memo(function ({ row, attention, lastLogAgo, showSport }: FactsProps) {
+  return (
+    <Stack gap="xs" grow>
+      <Stack gap="none">
+        <Row justify="space-between" wrap lineGap="none">
+          <Text variant="strong">{row.displayName}</Text>
+          <Text variant="small" color="secondary">
+            {formatFacts([showSport && row.sport, lastLogAgo])}
+          </Text>
+        </Row>
+        <ReasonLines attention={attention} />
+      </Stack>
+      <PaceBars standing={{ ...row, attention }} />
+    </Stack>
+  );
+});
 
 export const AthleteRow = memo(function ({
   row,
@@ -57,18 +77,7 @@ export const AthleteRow = memo(function ({
           <Avatar name={displayName} size={AVATAR_SIZE} />
         )}
       </Stack>
-      <Stack gap="xs" grow>
-        <Stack gap="none">
-          <Row justify="space-between" wrap lineGap="none">
-            <Text variant="strong">{displayName}</Text>
-            <Text variant="small" color="secondary">
-              {formatFacts([showSport && row.sport, lastLogAgo])}
-            </Text>
-          </Row>
-          <ReasonLines attention={attention} />
-        </Stack>
-        <PaceBars standing={{ ...row, attention }} />
-      </Stack>
+      <Facts row={row} attention={attention} lastLogAgo={lastLogAgo} showSport={showSport} />
     </Tappable>
   );
 });

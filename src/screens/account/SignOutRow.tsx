@@ -4,12 +4,12 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useSheet } from '../../components/useSheet';
 import { useSessionActions } from '../../state/useSession';
-import { useSyncStatus } from '../../state/useSyncStatus';
+import { useCountUnsynced } from '../../state/useSyncStatus';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const { signOut } = useSessionActions();
-  const { unsyncedCount } = useSyncStatus();
+  const countUnsynced = useCountUnsynced();
   const warning = useSheet<number>();
   return (
     <>
@@ -17,7 +17,7 @@ export function SignOutRow() {
         icon={LogOut}
         color="soft"
         title={t('auth.signOut')}
-        onPress={unsyncedCount > 0 ? () => warning.open(unsyncedCount) : signOut}
+        onPress={() => (countUnsynced() > 0 ? warning.open(countUnsynced()) : signOut())}
       />
       <ConfirmSheet
         {...warning.props}

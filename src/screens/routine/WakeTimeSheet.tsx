@@ -1,5 +1,4 @@
 import { wakeTimeOn } from '@topoff/core/plan/schedule';
-import type { Day } from '@topoff/core/schemas/day';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,11 @@ import { TimeField } from '../../components/forms/TimeField';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/useToast';
 import { formatDate, formatTime } from '../../i18n/formatDates';
-import { useJournalActions } from '../../state/useJournal';
+import { useJournalActions, type ScheduledDay } from '../../state/useJournal';
 
 interface Props {
   athlete: Athlete;
-  day: Day;
+  day: ScheduledDay;
   visible: boolean;
   onClose(): void;
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Day } from '@topoff/core/schemas/day';
 import { isMinor, type Athlete } from '@topoff/core/schemas/profile';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,12 +12,13 @@ import { formatGlasses, formatKcal } from '../../i18n/formatAmounts';
 import { formatDay, formatTime } from '../../i18n/formatDates';
 import { useUser } from '../../state/useAccount';
 import { useToday } from '../../state/useAthlete';
+import type { ScheduledDay } from '../../state/useJournal';
 import { usePermissions } from '../../state/usePermissions';
 import { useShowsPlate } from '../../state/useShowsPlate';
 import { WakeTimeSheet } from '../routine/WakeTimeSheet';
 import { DayWorkoutsSection } from './DayWorkoutsSection';
 
-export function DaySection({ athlete, day }: { athlete: Athlete; day: Day }) {
+export function DaySection({ athlete, day }: { athlete: Athlete; day: ScheduledDay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();

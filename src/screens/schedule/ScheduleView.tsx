@@ -7,7 +7,7 @@ import { MonthCalendar } from '../../components/schedule/MonthCalendar';
 import { monthOf } from '../../components/schedule/months';
 import { Screen } from '../../components/Screen';
 import { useAthlete, useToday } from '../../state/useAthlete';
-import { useDay, useWorkouts } from '../../state/useJournal';
+import { useScheduledDay, useWorkouts } from '../../state/useJournal';
 import { EarlyTrainingNotice } from '../routine/EarlyTrainingNotice';
 import { SyncNotices } from '../sync/SyncNotices';
 import { DaySection } from './DaySection';
@@ -27,7 +27,7 @@ export function ScheduleView({ athleteId, renderHeader }: Props) {
   const date = chosen ?? today;
   const profile = useAthlete(athleteId);
   const month = useWorkouts(athleteId, monthOf(date));
-  const chosenDay = useDay(athleteId, date);
+  const chosenDay = useScheduledDay(athleteId, date);
   // Where the day failed too, its own error says so.
   const monthMissing = !!month.error && !month.data && !!chosenDay.data;
 
