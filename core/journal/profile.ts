@@ -20,8 +20,10 @@ export interface ProfileEditor {
   /** The athlete's date. */
   today: string;
   byParent: boolean;
-  /** The athlete's own address. Null for a child with no sign-in. */
+  /** The athlete's own address, where they have one and it is known. */
   athleteEmail: string | null;
+  /** The athlete is a child with no sign-in. */
+  managed?: boolean;
 }
 
 export function statusOf(birthDate: string, today: string, hasParent: boolean): Athlete['status'] {
@@ -111,6 +113,31 @@ function escapesAgeRule(birthDate: string, edited: string, today: string): boole
   return edited < birthDate && (age < CONSENT_AGE || (age < ADULT_AGE && adultSoon));
 }
 
+function assertMayMoveBirthDate(
+  from: string,
+  to: string,
+  { today, byParent, managed }: ProfileEditor,
+): void {
+  if (!byParent && escapesAgeRule(from, to, today)) {
+    throw fieldRefusal(
+      403,
+      'birthDate',
+      'parent_needed',
+      'Only a linked parent can make this change to your birth date.',
+    );
+  }
+  // Anyone can choose the parent role, and this would make them the account's guardian.
+  const becomesChild = !isUnderConsentAge(from, today) && isUnderConsentAge(to, today);
+  if (byParent && becomesChild && !managed) {
+    throw fieldRefusal(
+      403,
+      'birthDate',
+      'athlete_needed',
+      `Only the athlete can change this to under ${CONSENT_AGE}. We then email a parent for consent.`,
+    );
+  }
+}
+
 export function editedProfile<P extends Profile>(
   current: P,
   patch: Partial<Profile>,
@@ -119,10 +146,7 @@ export function editedProfile<P extends Profile>(
   const edited = { ...current, ...definedOf(patch, PROFILE_KEYS) };
   if (edited.birthDate !== current.birthDate) {
     assertAgeInRange(edited.birthDate, editor.today);
-    if (!editor.byParent && escapesAgeRule(current.birthDate, edited.birthDate, editor.today)) {
-      const message = 'Only a linked parent can make this change to your birth date.';
-      throw fieldRefusal(403, 'birthDate', 'parent_needed', message);
-    }
+    assertMayMoveBirthDate(current.birthDate, edited.birthDate, editor);
   }
   if (edited.birthDate !== current.birthDate || edited.guardianEmail !== current.guardianEmail) {
     assertGuardianAddress(edited, editor);

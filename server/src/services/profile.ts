@@ -69,6 +69,7 @@ export function patchProfile(
       today,
       byParent: caller.actor.role === 'parent',
       athleteEmail: email,
+      managed: email === null,
     });
     await tx.athletes.saveProfile(athleteId, after);
     await revisePlanFacts(tx, athleteId, patch, judgedOn(today, patch.madeOn));

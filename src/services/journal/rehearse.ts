@@ -135,7 +135,12 @@ export async function rehearse(write: Write, scene: Scene): Promise<Outcome> {
     case 'editProfile': {
       const byParent = user.role === 'parent';
       const athleteEmail = byParent ? null : user.email;
-      editedProfile(athlete, write.body, { today, byParent, athleteEmail });
+      editedProfile(athlete, write.body, {
+        today,
+        byParent,
+        athleteEmail,
+        managed: athlete.managed,
+      });
       return { changes: [], name: null };
     }
     case 'saveFood':

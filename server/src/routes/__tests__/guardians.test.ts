@@ -206,3 +206,13 @@ test("a parent whom a child let in while claiming 16 isn't made a guardian by th
   await journalOf(t, child).drink();
   await expect(journalOf(t, child, pretender).day()).rejects.toMatchObject({ code: 'no_link' });
 });
+
+test("a teenager's parent can't become the guardian by changing the birth date", async () => {
+  const [teenager, parent] = [await t.athlete(), await t.signUp('parent')];
+  await link(t, teenager, parent);
+  const edit = t.call(parent, editProfile, {
+    params: teenager,
+    body: { birthDate: CHILD_BIRTH_DATE },
+  });
+  await expect(edit).rejects.toMatchObject({ code: 'athlete_needed' });
+});
