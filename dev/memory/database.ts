@@ -5,6 +5,8 @@ type Reference = [table: object, onDelete: 'cascade' | 'set null'];
 
 export interface TableSpec<Row> {
   key(row: Row): string;
+  /** An index for `inGroup`, on a value that a row keeps for life. */
+  group?(row: Row): string;
   references?: { [Column in keyof Row]?: Reference };
 }
 
@@ -15,6 +17,7 @@ const undoLog = new AsyncLocalStorage<(() => void)[]>();
 /** Rows are copied on the way in. Never change one that comes out: `put` or `update` it. */
 export class Table<Row extends object> {
   private readonly rows = new Map<string, Row>();
+  private readonly keysByGroup = new Map<string, Set<string>>();
 
   constructor(
     private readonly spec: TableSpec<Row>,
@@ -29,13 +32,20 @@ export class Table<Row extends object> {
     return [...this.rows.values()].filter(matches);
   }
 
+  inGroup(group: string): Row[] {
+    return [...(this.keysByGroup.get(group) ?? [])].flatMap(key => this.rows.get(key) ?? []);
+  }
+
   find(matches: (row: Row) => unknown): Row | undefined {
     return this.filter(matches)[0];
   }
 
   /** Inserts or replaces. */
   put(row: Row): void {
-    this.write(this.spec.key(row), JSON.parse(JSON.stringify(row)));
+    const [key, group] = [this.spec.key(row), this.spec.group?.(row)];
+    this.write(key, JSON.parse(JSON.stringify(row)));
+    if (group)
+      this.keysByGroup.set(group, (this.keysByGroup.get(group) ?? new Set<string>()).add(key));
   }
 
   /** Returns how many rows matched. As in Kysely, an undefined value leaves its column alone. */

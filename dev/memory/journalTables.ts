@@ -44,6 +44,7 @@ export interface LogRow {
 
 export const LOGS: TableSpec<LogRow> = {
   key: row => keyOf(row.athleteId, row.kind, row.id),
+  group: row => row.athleteId,
   references: { athleteId: [ATHLETES, 'cascade'], loggedBy: [USERS, 'set null'] },
 };
 

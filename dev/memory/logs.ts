@@ -11,14 +11,14 @@ const logOf = ({ entry, loggedBy }: LogRow) => entry && { ...entry, loggedBy };
 export const logsOf = (db: MemoryDatabase, athleteId: string) =>
   db
     .table(LOGS)
-    .filter(row => row.athleteId === athleteId)
+    .inGroup(athleteId)
     .flatMap(row => logOf(row) ?? [])
     .sort(byText(log => log.loggedAt + log.id));
 
 export function logRepository(db: MemoryDatabase): LogRepository {
   const table = db.table(LOGS);
   const countOn = ({ athleteId, date }: AthleteDay) =>
-    table.filter(row => row.athleteId === athleteId && row.entry?.date === date).length;
+    table.inGroup(athleteId).filter(row => row.entry?.date === date).length;
 
   function write(kind: LogKind, athleteId: string, id: string, log: LogRow['entry']): void {
     const before = table.get(keyOf(athleteId, kind, id))?.entry;
