@@ -36,7 +36,9 @@ const Details = memo(function ({ plate, ...shown }: DetailsProps) {
 
 /** Lets a tap repaint the cards in view before what lies under them. */
 function DeferredDetails({ day, ...rest }: DetailsProps) {
-  return <Details {...rest} day={useDeferredValue(day)} />;
+  const lagging = useDeferredValue(day);
+  // Another date's timeline must not linger: a tap on it would log for the wrong day.
+  return <Details {...rest} day={lagging.date === day.date ? lagging : day} />;
 }
 
 /** A day for whoever logs it: the athlete, or the parent of a child without a phone. */
