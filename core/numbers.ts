@@ -24,6 +24,12 @@ export function sumBy<Item>(items: readonly Item[], valueOf: (item: Item) => num
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
+export function countsOf(keys: readonly string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1));
+  return counts;
+}
+
 /**
  * Shares a whole number out by weight. The parts are whole, add up exactly, and each is within 1
  * of its exact share, because it is the running total that is rounded.

@@ -23,6 +23,9 @@ export const portionSchema = z.object({
 });
 export type Portion = z.infer<typeof portionSchema>;
 
+export const amountOf = (item: { foodGroups: readonly Portion[] }, group: FoodGroup) =>
+  item.foodGroups.find(portion => portion.group === group)?.amount ?? 0;
+
 const toTenth = (grams: number) => roundTo(grams, 1);
 
 /** Energy comes out whole and grams to a tenth, so that every total agrees with its parts. */

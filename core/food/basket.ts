@@ -1,4 +1,4 @@
-import { sumBy } from '../numbers';
+import { countsOf, sumBy } from '../numbers';
 import { oncePer } from '../oncePer';
 import type { Catalog } from '../schemas/catalog';
 import { foodsIn, shopNameOf } from './catalogItems';
@@ -17,11 +17,8 @@ const boughtFor = (catalog: Catalog, itemId: string) =>
   );
 
 const recipeCounts = oncePer((catalog: Catalog) => {
-  const counts = new Map<string, number>();
-  for (const { id } of catalog.items.filter(item => item.kind === 'meal')) {
-    boughtFor(catalog, id).forEach(name => counts.set(name, (counts.get(name) ?? 0) + 1));
-  }
-  return counts;
+  const meals = catalog.items.filter(item => item.kind === 'meal');
+  return countsOf(meals.flatMap(({ id }) => boughtFor(catalog, id)));
 });
 
 /** The cost of having to buy an item's foods, under each of the baskets. */

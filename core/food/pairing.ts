@@ -1,10 +1,7 @@
-import type { FoodGroup } from '../nutrients';
+import { amountOf } from '../nutrients';
 import type { CatalogItem } from '../schemas/catalog';
 
 const STARCHY_CARB_G = 25;
-
-const amountOf = (item: CatalogItem, group: FoodGroup) =>
-  item.foodGroups.find(portion => portion.group === group)?.amount ?? 0;
 
 const TAGGED_ROLES = ['spread', 'dip', 'nuts', 'drink', 'snack', 'fruit'] as const;
 

@@ -1,5 +1,6 @@
+import { groupBy } from '../groupBy';
 import { AISLES, type Aisle, type Catalog, type CatalogItem } from '../schemas/catalog';
-import { foodsOn, shopNameOf, type FoodAmount } from './catalogItems';
+import { foodsOn, shopNameOf } from './catalogItems';
 import type { MenuSlot } from './menu';
 import { shopAmountOf, type ShopAmount } from './shopAmounts';
 
@@ -17,20 +18,15 @@ export function shoppingList(
   catalog: Catalog,
   slots: readonly Pick<MenuSlot, 'helpings'>[],
 ): ShoppingAisle[] {
-  const byName = new Map<string, { food: CatalogItem; eaten: FoodAmount[] }>();
-  for (const amount of foodsOn(catalog, slots)) {
-    const line = byName.get(shopNameOf(amount.food)) ?? { food: amount.food, eaten: [] };
-    line.eaten.push(amount);
-    byName.set(shopNameOf(amount.food), line);
-  }
+  const byName = groupBy(foodsOn(catalog, slots), ({ food }) => shopNameOf(food));
   const lines = [...byName].sort(([a], [b]) => a.localeCompare(b));
   return AISLES.map(aisle => ({
     aisle,
     items: lines
-      .filter(([, { food }]) => food.aisle === aisle)
-      .map(([name, { food, eaten }]) => ({
+      .filter(([, [{ food }]]) => food.aisle === aisle)
+      .map(([name, eaten]) => ({
         name,
-        contains: food.contains,
+        contains: eaten[0].food.contains,
         amount: shopAmountOf(eaten),
       })),
   })).filter(aisle => aisle.items.length > 0);

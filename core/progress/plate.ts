@@ -1,5 +1,5 @@
 import { roundHalfUp, sumBy } from '../numbers';
-import { FOOD_GROUPS, type FoodGroup, type Portion } from '../nutrients';
+import { amountOf, FOOD_GROUPS, type Portion } from '../nutrients';
 import { PORTION_STEP, unitOf } from '../plan/mealPortions';
 import type { MealSlot } from '../schemas/day';
 import type { Helping } from '../schemas/logs';
@@ -9,9 +9,6 @@ export interface GroupProgress extends Pick<Portion, 'group' | 'unit'> {
   eaten: number;
 }
 
-const amountOf = (group: FoodGroup, portions: readonly Portion[]) =>
-  portions.find(portion => portion.group === group)?.amount ?? 0;
-
 /** Each food group as eaten against the plan, in kitchen measures, for one meal or a whole day. */
 export function plateOf(
   meals: readonly Pick<MealSlot, 'foodGroups'>[],
@@ -19,11 +16,11 @@ export function plateOf(
 ): GroupProgress[] {
   return FOOD_GROUPS.map(group => {
     const unit = unitOf(group);
-    const eaten = sumBy(logs, log => amountOf(group, log.serving.foodGroups) * log.servings);
+    const eaten = sumBy(logs, log => amountOf(log.serving, group) * log.servings);
     return {
       group,
       unit,
-      planned: sumBy(meals, meal => amountOf(group, meal.foodGroups)),
+      planned: sumBy(meals, meal => amountOf(meal, group)),
       eaten: roundHalfUp(eaten / PORTION_STEP[unit]) * PORTION_STEP[unit],
     };
   });

@@ -1,4 +1,5 @@
 import { servingOfSaved, type Pantry } from '../food/savedFoods';
+import { countsOf } from '../numbers';
 import { oncePer } from '../oncePer';
 import type { Beverage, Catalog, CatalogItem } from '../schemas/catalog';
 import type { SavedFood, Serving } from '../schemas/logs';
@@ -17,12 +18,6 @@ export interface SearchResult<Item> {
 interface SavedItem extends Serving {
   id: string;
   kind: 'saved';
-}
-
-function countsOf(keys: readonly string[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1));
-  return counts;
 }
 
 const catalogFinder = oncePer(({ items }: Catalog) => {
