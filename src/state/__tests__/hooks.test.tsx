@@ -20,6 +20,7 @@ import { useCatalog } from '../useCatalog';
 import * as journal from '../useJournal';
 import { usePermissions } from '../usePermissions';
 import { usePreference, useUnits } from '../usePreferences';
+import { useRecentFoodLogs } from '../useRecentLogs';
 import { useSession, useSessionActions } from '../useSession';
 import { useRefusedWrites, useSyncStatus, useUnsyncedIds } from '../useSyncStatus';
 
@@ -134,7 +135,7 @@ test('a drink renders nothing again that does not show it', async () => {
   const { id } = athlete;
   const useScreen = jest.fn(() => ({
     actions: journal.useJournalActions(id),
-    recents: journal.useRecentFoodLogs(id),
+    recents: useRecentFoodLogs(id),
     rest: [
       useAthlete(id),
       useHeldAthletes(),
