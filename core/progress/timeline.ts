@@ -45,7 +45,7 @@ function mealEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
 }
 
 function workoutEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
-  return spansOf(day.workouts).map(({ workout, start, end }) => {
+  return spansOf(day.workouts).map(({ workout, start }) => {
     const mlAt = (occasion: DrinkStop['occasion']) =>
       stops.find(stop => stop.workoutId === workout.id && stop.occasion === occasion)?.waterMl ?? 0;
     return {
