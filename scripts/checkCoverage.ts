@@ -18,12 +18,10 @@ console.log(`Jest and Chromium ran ${covered} of ${total} lines (${pct}%).`);
 
 if (!(pct >= REQUIRED_PCT)) {
   console.error(`${REQUIRED_PCT}% is required. These files have the most lines that never ran:`);
-  const gaps = coverage
-    .files()
-    .map(file => ({
-      file: path.relative('.', file),
-      lines: coverage.fileCoverageFor(file).getUncoveredLines().length,
-    }));
+  const gaps = coverage.files().map(file => ({
+    file: path.relative('.', file),
+    lines: coverage.fileCoverageFor(file).getUncoveredLines().length,
+  }));
   console.table(gaps.sort((a, b) => b.lines - a.lines).slice(0, FILES_LISTED));
   process.exitCode = 1;
 }
