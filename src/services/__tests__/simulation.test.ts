@@ -7,6 +7,9 @@ test('under seeded faults, no saved write is lost, doubled or brought back', asy
   }
 });
 
-test('a retried write does not bring back what was deleted since', async () => {
-  expect((await simulate(1, 496)).answerRefusal).toBeGreaterThan(0);
-});
+test.each([496, 6976])(
+  'a retried write does not bring back what was deleted since (seed %i)',
+  async seed => {
+    expect((await simulate(1, seed)).answerRefusal).toBeGreaterThan(0);
+  },
+);

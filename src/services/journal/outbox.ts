@@ -4,6 +4,7 @@ import { storeFull, type JsonStore } from '../../db/jsonStore';
 import { readOutbox, removeEntries, saveEntries, type OutboxEntry } from '../../db/outbox';
 import type { Clock } from '../adapters';
 import { newId } from '../newId';
+import { idsIn } from './overlay';
 import { isDelete, itemIdOf } from './writes';
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
@@ -54,6 +55,21 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
     show([], idsOf(some));
   }
 
+  /** Retrying a refused write must not bring back what the user has since deleted. */
+  async function dropFromRefused(deletion: OutboxEntry) {
+    const deletedIds = new Set(deletion.changes.flatMap(idsIn));
+    for (const refused of inState('refused')) {
+      const changes = refused.changes.filter(
+        change => !idsIn(change).some(id => deletedIds.has(id)),
+      );
+      if (itemIdOf(refused.write) === itemIdOf(deletion.write)) {
+        await discard([refused]);
+      } else if (changes.length < refused.changes.length) {
+        await record({ ...refused, changes });
+      }
+    }
+  }
+
   return {
     store,
     entries,
@@ -67,9 +83,7 @@ export async function openOutbox(own: JsonStore, clock: Clock) {
 
     async markAccepted(entry: OutboxEntry) {
       if (isDelete(entry.write)) {
-        // Retrying these would bring back what the user has since deleted.
-        const itemId = itemIdOf(entry.write);
-        await discard(inState('refused').filter(({ write }) => itemIdOf(write) === itemId));
+        await dropFromRefused(entry);
       }
       await record({ ...entry, state: 'accepted' });
     },
