@@ -4,10 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { announce } from './announce';
 import { Toast, type ToastProps } from './Toast';
+import { useLasting } from './useLasting';
 import { ToasterContext, type Toaster } from './useToast';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
+/** A frame, in which the screen draws a change before its Undo is mounted. */
+const HEAD_START_MS = 16;
 /** Clears a tab bar or a pinned button. */
 const LIFT = 72;
 
@@ -63,7 +66,8 @@ function ScreenOutlet() {
     );
     return () => clearTimeout(timer);
   }, [toast, store]);
-  return toast && outletIds.length === 0 ? <Toast {...toast} /> : null;
+  const due = useLasting(toast !== null, HEAD_START_MS) || !toast?.onUndo;
+  return toast && due && outletIds.length === 0 ? <Toast {...toast} /> : null;
 }
 
 export function ToastHost({ children }: { children: ReactNode }) {

@@ -9,12 +9,17 @@ import { useNotificationSchedule } from '../state/useNotificationSchedule';
 import { usePushes } from '../state/usePushes';
 import { useNotificationTaps } from './useNotificationTaps';
 
+// Apart, since every log renders it.
+function Reminders() {
+  useNotificationSchedule(useReminderList());
+  return null;
+}
+
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function AccountEffects() {
   useCrashConsent();
   useLapseWatch();
   useWatchNotificationPermission();
-  useNotificationSchedule(useReminderList());
   usePushes();
   useReadReports();
   useNotificationTaps();
@@ -22,5 +27,5 @@ export function AccountEffects() {
   // One user's last toast, and its Undo, are not for the next.
   const { dismiss } = useToast();
   useEffect(() => dismiss, [dismiss]);
-  return null;
+  return <Reminders />;
 }

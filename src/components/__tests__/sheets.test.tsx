@@ -82,6 +82,7 @@ test('a toast undoes once, and otherwise leaves by itself', async () => {
   }
   renderUi(<Logger />);
   await tap('Log');
+  await wait(50);
   await tap('Undo');
   expect(screen.queryByText('Logged')).toBeNull();
   await tap('Log');
