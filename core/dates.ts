@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 
 // Dates are `YYYY-MM-DD` and times `HH:mm`, on the athlete's own wall clock. Both compare as text.
 
@@ -54,7 +53,7 @@ export function datesFromTo(from: string, to: string): string[] {
 }
 
 /** 1 is Monday and 7 is Sunday. */
-export const weekdayOf = (date: string) => getISODay(toJsDate(date));
+export const weekdayOf = (date: string) => ((new Date(date).getUTCDay() + 6) % 7) + 1;
 
 export const mondayOf = (date: string) => shiftDate(date, 1 - weekdayOf(date));
 

@@ -81,8 +81,8 @@ function withFuelMarked(meals: TimedMeal[], { workout, start }: Span): TimedMeal
   );
 }
 
-/** The day's meals in time order. Meals at the same minute keep the order they were placed in. */
-export function mealTimes(facts: PlanFacts, schedule: DaySchedule): TimedMeal[] {
+/** The meals whose times workouts and pins decide, and those that have yet to find room. */
+function firstPlacing(facts: PlanFacts, schedule: DaySchedule) {
   const wake = toMinute(wakeTimeOn(facts, schedule));
   const spans = spansOf(schedule.workouts);
   const [first] = spans;
@@ -93,6 +93,23 @@ export function mealTimes(facts: PlanFacts, schedule: DaySchedule): TimedMeal[] 
   const fuel = meals.filter(meal => meal.placement === 'before_workout');
   const fixed = [...fuel, ...recoveryMeals(spans, pinned, wake), ...pinned];
   const waiting = meals.filter(meal => !fixed.includes(meal));
-  const timed = withRemainingMeals(fixed, waiting, spans).sort((a, b) => a.minute - b.minute);
+  return { fixed, waiting, spans };
+}
+
+const byMinute = (a: TimedMeal, b: TimedMeal) => a.minute - b.minute;
+
+/** Which slots a day has, without the work of timing them all. Recovery slots are in time order. */
+export function slotsOn(
+  facts: PlanFacts,
+  schedule: DaySchedule,
+): Pick<TimedMeal, 'key' | 'slot'>[] {
+  const { fixed, waiting, spans } = firstPlacing(facts, schedule);
+  return waiting.concat(spans.length > 1 ? fixed.sort(byMinute) : fixed);
+}
+
+/** The day's meals in time order. Meals at the same minute keep the order they were placed in. */
+export function mealTimes(facts: PlanFacts, schedule: DaySchedule): TimedMeal[] {
+  const { fixed, waiting, spans } = firstPlacing(facts, schedule);
+  const timed = withRemainingMeals(fixed, waiting, spans).sort(byMinute);
   return spans.reduce(withFuelMarked, timed);
 }

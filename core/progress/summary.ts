@@ -2,7 +2,7 @@ import { basisOn } from '../journal/bases';
 import { sumBy } from '../numbers';
 import { scaleNutrients, sumNutrients, type Nutrients } from '../nutrients';
 import { dayTargets } from '../plan/dayTargets';
-import { mealTimes } from '../plan/mealTimes';
+import { slotsOn } from '../plan/mealTimes';
 import { dayKindOf, type DaySchedule } from '../plan/schedule';
 import { loggedKeys } from '../plan/slotKeys';
 import type { DayRecord, DaySummary } from '../schemas/day';
@@ -23,7 +23,7 @@ export function summaryFromSums(
 ): DaySummary {
   const { date, workouts } = schedule;
   const facts = basisOn(bases, date);
-  const meals = mealTimes(facts, schedule);
+  const meals = slotsOn(facts, schedule);
   return {
     date,
     kind: dayKindOf(workouts),

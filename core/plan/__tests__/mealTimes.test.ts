@@ -1,10 +1,22 @@
 import { datesFromTo, shiftDate, toMinute, weekdayOf } from '../../dates';
+import { slotsOn } from '../mealTimes';
 import { isDuring, spansOf } from '../schedule';
+import { keyForLog } from '../slotKeys';
 import { isMain } from '../usualTimes';
 import { forAnyDay, forAnyDefaultDay } from './arbitraries';
 import { dayWith, MONDAY, timesOf, workoutsOf } from './builders';
 
 const slotOf = (plan, key) => plan.meals.find(meal => meal.key === key);
+
+test("a day's slots are its plan's, and take a stray log as its plan does", () => {
+  forAnyDay((day, facts) => {
+    const [quick, planned] = [slotsOn(facts, day), day.plan.meals].map(slots => ({
+      keys: slots.map(({ key }) => key).sort(),
+      stray: keyForLog(slots, 'recovery:gone'),
+    }));
+    expect(quick).toEqual(planned);
+  });
+});
 
 test('meals are in time order, never before waking, and the same in any order of workouts', () => {
   forAnyDay(({ plan, workouts }, facts) => {

@@ -1,6 +1,5 @@
-import type { User } from '@topoff/core/schemas/user';
 import type { AccessRepository, SessionFacts, SubjectFacts } from '../store/access';
-import { prepared, type Db } from './connection';
+import { instantSql, prepared, type Db } from './connection';
 
 // Asked of many athletes at once, `exists` would be planned as a scan of every link.
 export const hasParentSql = (athleteId: string) =>
@@ -20,9 +19,15 @@ const subjectsSql = (actorId: string, whichIds: string) => `
   from users subject left join athletes on athletes.user_id = subject.id
   where subject.id = ${whichIds} and subject.role = 'athlete'`;
 
-const selectSession = prepared<User & Omit<SessionFacts, 'user'>>(`
-  select id, role, display_name, email, users.created_at, rev as account_rev, expires_at,
-    (${subjectsSql('users.id', '$2')}) as subject
+// Every request runs this, and one JSON column costs the driver far less than eight plain ones.
+const selectSession = prepared<{ facts: SessionFacts }>(`
+  select json_build_object(
+    'user', json_build_object(
+      'id', id, 'role', role, 'displayName', display_name, 'email', email,
+      'createdAt', ${instantSql('users.created_at')}),
+    'accountRev', rev,
+    'expiresAt', ${instantSql('expires_at')},
+    'subject', (${subjectsSql('users.id', '$2')})) as facts
   from sessions join users on users.id = sessions.user_id
   where token_hash = $1`);
 
@@ -32,11 +37,7 @@ export const accessRepository = (db: Db): AccessRepository => ({
   async ofSession(tokenHash, athleteId) {
     // With a null, a one-off plan would look cheaper, and PostgreSQL would plan every call afresh.
     const [row] = await selectSession(db, tokenHash, athleteId ?? '');
-    if (!row) {
-      return undefined;
-    }
-    const { id, role, displayName, email, createdAt, accountRev, expiresAt, subject } = row;
-    return { user: { id, role, displayName, email, createdAt }, accountRev, expiresAt, subject };
+    return row?.facts;
   },
   subjects: async (actorId, athleteIds) =>
     (await selectSubjects(db, actorId, athleteIds)).map(row => row.facts),

@@ -40,6 +40,10 @@ export function prepared<Row>(text: string) {
 /** For `where(column, '=', anyOf(ids))`, which unlike `in` takes an empty list. */
 export const anyOf = (values: readonly string[]) => sql<string>`any(${values})`;
 
+/** A timestamp as `toISOString` writes it, for use inside JSON. */
+export const instantSql = (column: string) =>
+  `to_char(${column} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** Like psql, takes the OS account where an address names no user; pg looks only at `$USER`. */
 export function withDefaultUser(address: string): string {
   const url = new URL(address);

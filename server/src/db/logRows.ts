@@ -2,6 +2,7 @@ import { waterOf } from '@topoff/core/progress/intake';
 import { SLOTS } from '@topoff/core/schemas/catalog';
 import type { BeverageFacts, DrinkLog, FoodLog, Serving } from '@topoff/core/schemas/logs';
 import type { AthleteDay } from '../store/days';
+import { instantSql } from './connection';
 
 type Log = FoodLog | DrinkLog;
 
@@ -45,7 +46,7 @@ export type LogTuple =
 
 export const LOG_TUPLE = `json_build_array(
   slot_key, item_id, snapshot, water_ml, id, amount, kcal, carb_tenths, protein_tenths, fat_tenths,
-  to_char(logged_at at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), own, logged_by)`;
+  ${instantSql('logged_at')}, own, logged_by)`;
 
 export function logOf({ athleteId, date }: AthleteDay, tuple: LogTuple): Log {
   const [slotKey, itemId, snapshot, waterMl, id, amount, kcal, carb, protein, fat, at, own, by] =

@@ -71,16 +71,19 @@ export const BASES_IN_SPAN = `(
 const IN_SPAN = 'athlete_id = span.athlete_id and date between span.from_date and span.to_date';
 
 const selectTotalsOf = (spans: string) =>
-  prepared<TotalsRow>(`
-    select span.athlete_id, ${BASES_IN_SPAN} as bases,
-      (select json_agg(json_build_array(date, wake_time))
-       from athlete_days where ${IN_SPAN} and wake_time is not null) as wake_times,
-      (select json_agg(json_build_array(date, id, start_time, duration_min, type, intensity, game))
-       from workouts where ${IN_SPAN} and not deleted) as workouts,
-      (select json_agg(sums) from (
+  prepared<{ totals: TotalsRow }>(`
+    select json_build_object('athleteId', span.athlete_id, 'bases', ${BASES_IN_SPAN},
+      'wakeTimes', (
+       select json_agg(json_build_array(date, wake_time))
+       from athlete_days where ${IN_SPAN} and wake_time is not null),
+      'workouts', (
+       select json_agg(json_build_array(date, id, start_time, duration_min, type, intensity, game))
+       from workouts where ${IN_SPAN} and not deleted),
+      'sums', (
+       select json_agg(sums) from (
          select json_build_array(date, sum(kcal), sum(carb_tenths), sum(protein_tenths),
            sum(fat_tenths), sum(water_ml), string_agg(slot_key, ' ')) as sums
-         from logs where ${IN_SPAN} group by date) days) as sums
+         from logs where ${IN_SPAN} group by date) days)) as totals
     from ${spans}`);
 
 // One span has its own statement because PostgreSQL then keeps its plan.
@@ -97,7 +100,7 @@ export async function readTotals(
   const rows = await (only
     ? selectOne(db, only.athleteId, only.from, only.to)
     : selectMany(db, JSON.stringify(spans)));
-  return rows.flatMap(row =>
+  return rows.flatMap(({ totals: row }) =>
     row.bases ? { athleteId: row.athleteId, bases: row.bases, days: daysOf(row) } : [],
   );
 }
