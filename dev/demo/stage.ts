@@ -6,7 +6,7 @@ import { buildApp } from '../../server/src/app';
 import { wallClockIn } from '../../server/src/clock';
 import type { Context } from '../../server/src/context';
 import { sha256 } from '../../server/src/services/secrets';
-import { startSession } from '../../server/src/services/sessions';
+import { startSession } from '../../server/src/services/account/sessions';
 import { createRouteCaller } from '../server/routeCaller';
 import { createStandInPorts } from '../server/standInPorts';
 import { startOfDayMs } from '../squad/logHistory';

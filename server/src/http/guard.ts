@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { subjectOf, type Caller } from '../services/access';
 import { isEntitled } from '../services/entitled';
-import { resumeSession } from '../services/sessions';
+import { resumeSession } from '../services/account/sessions';
 
 export type GuardedRequest = FastifyRequest<{ Params: Record<string, string> }>;
 

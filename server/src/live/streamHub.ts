@@ -4,7 +4,7 @@ import { HEARTBEAT_MS } from '@topoff/core/schemas/stream';
 import type { Role } from '@topoff/core/schemas/user';
 import type { Context } from '../context';
 import type { Caller } from '../services/access';
-import type { RosterReader } from '../services/roster';
+import type { RosterReader } from '../services/staff/roster';
 import type { Follow } from '../store/follows';
 import { CATCH_UP_MS } from './eventBus';
 import type { EventQueue } from './eventQueue';

@@ -20,7 +20,7 @@ import {
   replacePassword,
 } from '../services/account/passwords';
 import { commit } from '../services/commit';
-import { startSession } from '../services/sessions';
+import { startSession } from '../services/account/sessions';
 
 export function accountRoutes({ mount, context }: Api): void {
   mount(changeName, ({ actor, body }) =>

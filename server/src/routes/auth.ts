@@ -1,8 +1,8 @@
 import { signIn, signOut, signUp } from '@topoff/core/api/auth';
 import { clientAddress } from '../http/clientAddress';
 import type { Api } from '../http/mount';
-import { createAccount, verifyCredentials } from '../services/auth';
-import { endSession, startSession } from '../services/sessions';
+import { createAccount, verifyCredentials } from '../services/account/auth';
+import { endSession, startSession } from '../services/account/sessions';
 
 export function authRoutes({ mount, context }: Api): void {
   mount(signUp, async ({ body, request }) =>

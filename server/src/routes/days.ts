@@ -2,8 +2,8 @@ import { getDay, getHistory, setSwap, setWakeTime } from '@topoff/core/api/days'
 import { withSwap, withWakeTime } from '@topoff/core/journal/dayChoices';
 import type { Api } from '../http/mount';
 import { noProfile } from '../services/access';
-import { chooseForDay, createDayReader } from '../services/days';
-import { summarize } from '../services/history';
+import { chooseForDay, createDayReader } from '../services/journal/days';
+import { summarize } from '../services/journal/history';
 
 export function dayRoutes({ mount, context }: Api): void {
   const readDay = createDayReader(context);

@@ -1,6 +1,6 @@
 import { addGoal, deleteGoal, listGoals } from '@topoff/core/api/goals';
 import type { Api } from '../http/mount';
-import { readGoals, removeGoal, setGoal } from '../services/goals';
+import { readGoals, removeGoal, setGoal } from '../services/journal/goals';
 
 export function goalRoutes({ mount, context }: Api): void {
   mount(listGoals, async call => ({ items: await readGoals(context, call) }));

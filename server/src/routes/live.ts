@@ -8,7 +8,7 @@ import type { Api } from '../http/mount';
 import { schemaOf } from '../http/openApi';
 import { EventQueue } from '../live/eventQueue';
 import { startStreamHub } from '../live/streamHub';
-import { createRosterReader } from '../services/roster';
+import { createRosterReader } from '../services/staff/roster';
 
 const EVENT_STREAM = {
   description: "Named events with JSON data. A roster event's data is one of the roster's items.",

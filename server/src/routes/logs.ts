@@ -10,8 +10,8 @@ import {
 } from '@topoff/core/api/logs';
 import { editedDrinkLog, editedFoodLog, newDrinkLog, newFoodLog } from '@topoff/core/journal/logs';
 import type { Api } from '../http/mount';
-import { addLog, deleteLog, editLog } from '../services/logs';
-import { forgetFood, keepFood } from '../services/savedFoods';
+import { addLog, deleteLog, editLog } from '../services/journal/logs';
+import { forgetFood, keepFood } from '../services/journal/savedFoods';
 
 export function logRoutes({ mount, context }: Api): void {
   const catalog = context.catalog.current;

@@ -8,9 +8,9 @@ import {
   saveTemplate,
 } from '@topoff/core/api/mealPlans';
 import type { Api } from '../http/mount';
-import { setAssignment } from '../services/assignments';
-import { assignTemplates, previewTemplates } from '../services/mealPlans';
-import { keepTemplate } from '../services/templates';
+import { setAssignment } from '../services/staff/assignments';
+import { assignTemplates, previewTemplates } from '../services/staff/mealPlans';
+import { keepTemplate } from '../services/staff/templates';
 
 export function mealPlanRoutes({ mount, context }: Api): void {
   const { templates } = context.store;

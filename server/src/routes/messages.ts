@@ -8,10 +8,10 @@ import {
   sendMessage,
 } from '@topoff/core/api/messages';
 import type { Api } from '../http/mount';
-import { createDispatch } from '../services/dispatch';
-import { markDelivered, markRead, readInbox } from '../services/inbox';
-import { reportOn, saveMessage, withdrawMessage } from '../services/messages';
-import { readPage } from '../services/pages';
+import { createDispatch } from '../services/messages/dispatch';
+import { markDelivered, markRead, readInbox } from '../services/messages/inbox';
+import { reportOn, saveMessage, withdrawMessage } from '../services/messages/messages';
+import { readPage } from '../services/messages/pages';
 
 export function messageRoutes({ mount, context }: Api): void {
   const dispatch = createDispatch(context);

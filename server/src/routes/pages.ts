@@ -5,7 +5,7 @@ import { clientAddress } from '../http/clientAddress';
 import type { Api } from '../http/mount';
 import { DELETED_PAGE, deletionPage, PRIVACY_PAGE } from '../pages/accountPages';
 import { eraseAccount } from '../services/account/erase';
-import { verifyCredentials } from '../services/auth';
+import { verifyCredentials } from '../services/account/auth';
 
 const HTML = 'text/html; charset=utf-8';
 const NOT_API = { schema: { hide: true } };

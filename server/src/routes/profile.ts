@@ -2,7 +2,7 @@ import { editProfile, getProfile, saveProfile } from '@topoff/core/api/profile';
 import type { Api } from '../http/mount';
 import { mailConsentIfDue } from '../services/account/consentMail';
 import { readAthlete } from '../services/athletes';
-import { patchProfile, putProfile } from '../services/profile';
+import { patchProfile, putProfile } from '../services/journal/profile';
 
 export function profileRoutes({ mount, context }: Api): void {
   mount(getProfile, call => readAthlete(context, call.actor, call.params.id));

@@ -1,9 +1,9 @@
 import { exportAthleteCsv, exportTeamCsv, getTeamWeek } from '@topoff/core/api/reports';
 import type { Api } from '../http/mount';
 import { requireAthlete } from '../services/athletes';
-import { visibleMembersOf } from '../services/audience';
-import { exportCsv } from '../services/csvExport';
-import { readTeamWeek } from '../services/teamWeek';
+import { visibleMembersOf } from '../services/staff/audience';
+import { exportCsv } from '../services/staff/csvExport';
+import { readTeamWeek } from '../services/staff/teamWeek';
 
 export function reportRoutes({ mount, context }: Api): void {
   mount(getTeamWeek, ({ actor, params, query }) =>

@@ -1,7 +1,7 @@
 import { acceptSweatTest, setAdjustments } from '@topoff/core/api/profile';
 import type { Api } from '../http/mount';
 import { readAthlete } from '../services/athletes';
-import { adjustTargets, planFromSweatTest } from '../services/targets';
+import { adjustTargets, planFromSweatTest } from '../services/journal/targets';
 
 export function targetRoutes({ mount, context }: Api): void {
   mount(setAdjustments, async call => {

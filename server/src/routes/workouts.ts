@@ -1,6 +1,6 @@
 import { addWorkout, deleteWorkout, editWorkout, listWorkouts } from '@topoff/core/api/workouts';
 import type { Api } from '../http/mount';
-import { cancelWorkout, changeWorkout, planWorkout } from '../services/workouts';
+import { cancelWorkout, changeWorkout, planWorkout } from '../services/journal/workouts';
 
 export function workoutRoutes({ mount, context }: Api): void {
   mount(listWorkouts, async ({ params, query }) => ({

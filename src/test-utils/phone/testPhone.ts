@@ -1,7 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { shiftDate } from '@topoff/core/dates';
 import type { User } from '@topoff/core/schemas/user';
-import { startSession } from '../../../server/src/services/sessions';
+import { startSession } from '../../../server/src/services/account/sessions';
 import type { TestApp } from '../../../server/src/test-utils/testApp';
 import type { Adapters, StreamRequest } from '../../services/adapters';
 import { createSessions } from '../../services/sessions';

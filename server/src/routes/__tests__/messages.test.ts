@@ -10,7 +10,7 @@ import {
   markMessagesRead,
   sendMessage,
 } from '@topoff/core/api/messages';
-import { MESSAGES_PER_HOUR } from '../../services/messages';
+import { MESSAGES_PER_HOUR } from '../../services/messages/messages';
 import { eventually } from '../../test-utils/eventually';
 import { approveAll, entitle, joinStaff, link, teamOf } from '../../test-utils/people';
 import { listen } from '../../test-utils/streams';

@@ -5,7 +5,7 @@ import { getRoster } from '@topoff/core/api/roster';
 import { datesFromTo } from '@topoff/core/dates';
 import { fileSchema } from '@topoff/core/schemas/report';
 import { parse } from 'csv-parse/sync';
-import { exportCsv } from '../../services/csvExport';
+import { exportCsv } from '../../services/staff/csvExport';
 import { journalOf, SERVING } from '../../test-utils/journal';
 import { approveAll, joinStaff, link, teamOf } from '../../test-utils/people';
 import { TODAY } from '../../test-utils/stores';

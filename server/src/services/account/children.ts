@@ -7,10 +7,10 @@ import { wallClockIn } from '../../clock';
 import type { Context } from '../../context';
 import type { Caller } from '../access';
 import { spendAttempt } from '../attempts';
-import { emailTaken } from '../auth';
+import { emailTaken } from './auth';
 import { commit, commitToAthlete } from '../commit';
 import { announceAround, settleLinks } from '../links/settleLinks';
-import { createProfile } from '../profile';
+import { createProfile } from '../journal/profile';
 import { hashPassword, sha256 } from '../secrets';
 
 export async function createChild(

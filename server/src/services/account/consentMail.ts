@@ -13,7 +13,7 @@ import { spendAttempt } from '../attempts';
 import { commit } from '../commit';
 import { isLive, issueCode } from '../links/codes';
 import { readStanding } from '../links/standings';
-import { patchProfile } from '../profile';
+import { patchProfile } from '../journal/profile';
 import type { ProfileOutcome } from './consentWait';
 
 export async function readConsent(context: Context, athleteId: string): Promise<Consent> {

@@ -5,7 +5,7 @@ import type { AccountExport } from '@topoff/core/schemas/account';
 import type { Context } from '../../context';
 import type { Page } from '../../store/messages';
 import { ownAccess } from '../links/listAccess';
-import { readFile } from '../sync';
+import { readFile } from '../journal/sync';
 import { asOccurrence } from '../teams/copies';
 
 const ALL_TIME = { from: '1900-01-01', to: END_OF_TIME };

@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import { resetLetter } from '../../mail/letters';
 import type { Caller } from '../access';
 import { limitGuesses, spendAttempt } from '../attempts';
-import { verifyCredentials } from '../auth';
+import { verifyCredentials } from './auth';
 import { commit, type Tx } from '../commit';
 import { randomCode } from '../links/codes';
 import { hashPassword, sha256 } from '../secrets';

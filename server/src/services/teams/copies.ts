@@ -5,7 +5,7 @@ import { occurrenceSchema, type Occurrence, type Workout } from '@topoff/core/sc
 import type { Repositories } from '../../store/store';
 import type { TeamWorkout } from '../../store/teamWorkouts';
 import type { Tx } from '../commit';
-import { schedulesAround } from '../workouts';
+import { schedulesAround } from '../journal/workouts';
 
 interface CopyPlan {
   copies: Workout[];

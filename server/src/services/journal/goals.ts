@@ -4,13 +4,13 @@ import { groupBy } from '@topoff/core/groupBy';
 import type { WriteContext } from '@topoff/core/journal/writeContext';
 import { Refusal } from '@topoff/core/refusal';
 import type { Goal, GoalInput, GoalProgress } from '@topoff/core/schemas/goal';
-import type { Context } from '../context';
-import type { GoalRecord } from '../store/goals';
-import type { Repositories } from '../store/store';
-import { athleteIdsOf, noProfile, writeContextOf, type Caller } from './access';
-import { requireAthlete } from './athletes';
-import { capReached, CAPS } from './caps';
-import { commitToAthlete, type Tx } from './commit';
+import type { Context } from '../../context';
+import type { GoalRecord } from '../../store/goals';
+import type { Repositories } from '../../store/store';
+import { athleteIdsOf, noProfile, writeContextOf, type Caller } from '../access';
+import { requireAthlete } from '../athletes';
+import { capReached, CAPS } from '../caps';
+import { commitToAthlete, type Tx } from '../commit';
 import { summarize } from './history';
 
 /** The id has been added or deleted. */

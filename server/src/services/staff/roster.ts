@@ -1,9 +1,9 @@
 import { statusOf } from '@topoff/core/journal/profile';
 import { ADULT_AGE } from '@topoff/core/schemas/profile';
 import type { Roster, RosterRow } from '@topoff/core/schemas/roster';
-import type { Context } from '../context';
-import type { Follow, RosterEntry } from '../store/follows';
-import { coverageOf } from './entitled';
+import type { Context } from '../../context';
+import type { Follow, RosterEntry } from '../../store/follows';
+import { coverageOf } from '../entitled';
 import { createFigureReader, type AthleteFigures } from './rosterFigures';
 
 const NO_FIGURES = {

@@ -8,11 +8,11 @@ import { mealTimes } from '@topoff/core/plan/mealTimes';
 import { keyForLog } from '@topoff/core/plan/slotKeys';
 import { waterOf } from '@topoff/core/progress/intake';
 import { GLASS_ML } from '@topoff/core/units';
-import { wallClockIn } from '../clock';
-import type { Span } from '../store/days';
-import type { Repositories } from '../store/store';
-import { athleteIdsOf } from './access';
-import { summarize } from './history';
+import { wallClockIn } from '../../clock';
+import type { Span } from '../../store/days';
+import type { Repositories } from '../../store/store';
+import { athleteIdsOf } from '../access';
+import { summarize } from '../journal/history';
 
 /** What wasn't logged is an empty cell, which a spreadsheet's average leaves out. */
 type Cell = string | number | null | undefined;

@@ -1,11 +1,11 @@
 import { idSchema } from '@topoff/core/schemas/fields';
 import type { Recipient } from '@topoff/core/schemas/message';
 import { z } from 'zod';
-import { isoAfter } from '../clock';
-import type { Context } from '../context';
-import type { MessageRecord } from '../store/messages';
-import { allowedAmong, athleteIdsOf } from './access';
-import { commit } from './commit';
+import { isoAfter } from '../../clock';
+import type { Context } from '../../context';
+import type { MessageRecord } from '../../store/messages';
+import { allowedAmong, athleteIdsOf } from '../access';
+import { commit } from '../commit';
 
 /** A claim this old was left by a process that died. If it was only slow, phones ignore its repeat. */
 const CLAIM_MS = 10_000;

@@ -1,4 +1,4 @@
-import type { Page } from '../store/messages';
+import type { Page } from '../../store/messages';
 
 const PAGE_SIZE = 50;
 

@@ -2,10 +2,10 @@ import { assertAdjustmentsAllowed } from '@topoff/core/plan/adjustments';
 import { sweatRateOf } from '@topoff/core/plan/sweatRate';
 import type { Adjustments } from '@topoff/core/schemas/profile';
 import type { SweatTest } from '@topoff/core/schemas/sweatTest';
-import type { Context } from '../context';
-import type { Caller } from './access';
-import { requireAthlete, revisePlanFacts } from './athletes';
-import { commitToAthlete } from './commit';
+import type { Context } from '../../context';
+import type { Caller } from '../access';
+import { requireAthlete, revisePlanFacts } from '../athletes';
+import { commitToAthlete } from '../commit';
 
 export const adjustTargets = (context: Context, caller: Caller, adjustments: Adjustments | null) =>
   commitToAthlete(context, caller, async (tx, { athleteId, actorId, today }) => {

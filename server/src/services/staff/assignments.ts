@@ -1,11 +1,11 @@
 import { planDay } from '@topoff/core/plan/planDay';
 import type { AssignmentInput } from '@topoff/core/schemas/mealPlan';
 import { assertDayNotOver, checkedMeals } from '@topoff/core/staff/assignment';
-import type { Context } from '../context';
-import type { Caller } from './access';
-import { requireAthlete } from './athletes';
-import { commitToAthlete } from './commit';
-import { requireDay } from './days';
+import type { Context } from '../../context';
+import type { Caller } from '../access';
+import { requireAthlete } from '../athletes';
+import { commitToAthlete } from '../commit';
+import { requireDay } from '../journal/days';
 
 /** Null returns the day to the suggestions. */
 export function setAssignment(

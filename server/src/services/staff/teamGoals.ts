@@ -1,10 +1,10 @@
 import type { Actor } from '@topoff/core/permissions';
 import type { GoalInput } from '@topoff/core/schemas/goal';
 import type { TeamGoalReport } from '@topoff/core/schemas/teamGoal';
-import type { Context } from '../context';
+import type { Context } from '../../context';
 import { lockAudience } from './audience';
-import { commit } from './commit';
-import { setGoals } from './goals';
+import { commit } from '../commit';
+import { setGoals } from '../journal/goals';
 
 export function setTeamGoal(
   context: Context,

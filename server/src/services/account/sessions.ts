@@ -1,9 +1,9 @@
 import { MS_PER_DAY } from '@topoff/core/dates';
 import { Refusal } from '@topoff/core/refusal';
 import type { Session, User } from '@topoff/core/schemas/user';
-import { isoAfter } from '../clock';
-import type { Context } from '../context';
-import { randomToken, sha256 } from './secrets';
+import { isoAfter } from '../../clock';
+import type { Context } from '../../context';
+import { randomToken, sha256 } from '../secrets';
 
 const LIFETIME_MS = 60 * MS_PER_DAY;
 const EXTEND_EVERY_MS = MS_PER_DAY;

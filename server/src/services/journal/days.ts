@@ -1,16 +1,16 @@
 import { daysBetween } from '@topoff/core/dates';
 import { planDay } from '@topoff/core/plan/planDay';
 import { MAX_RANGE_DAYS, type Day, type DayRecord } from '@topoff/core/schemas/day';
-import type { Context } from '../context';
-import { jsonOf, jsonWith, type JsonText } from '../jsonText';
-import type { AthleteDay } from '../store/days';
-import type { JournalDay, StoredPlan } from '../store/journals';
-import type { Repositories } from '../store/store';
-import { noProfile, type Caller } from './access';
-import { commitToAthlete } from './commit';
-import { inBatches } from './inBatches';
+import type { Context } from '../../context';
+import { jsonOf, jsonWith, type JsonText } from '../../jsonText';
+import type { AthleteDay } from '../../store/days';
+import type { JournalDay, StoredPlan } from '../../store/journals';
+import type { Repositories } from '../../store/store';
+import { noProfile, type Caller } from '../access';
+import { commitToAthlete } from '../commit';
+import { inBatches } from '../inBatches';
 import { isRepeatedEdit } from './replays';
-import { sha256 } from './secrets';
+import { sha256 } from '../secrets';
 
 /** Raise this with any change to what core/plan works out, to retire the stored plans. */
 const PLAN_RULES_VERSION = 1;

@@ -1,7 +1,7 @@
 import type { Template } from '@topoff/core/schemas/mealPlan';
 import { requireItem } from '@topoff/core/staff/assignment';
-import type { Context } from '../context';
-import { capReached, CAPS } from './caps';
+import type { Context } from '../../context';
+import { capReached, CAPS } from '../caps';
 
 export async function keepTemplate(
   { store, catalog }: Context,

@@ -16,11 +16,11 @@ import type {
   WorkoutPatch,
   WorkoutScope,
 } from '@topoff/core/schemas/workout';
-import type { Context } from '../context';
-import type { Repositories } from '../store/store';
-import type { Caller } from './access';
-import { capReached, CAPS } from './caps';
-import { commitToAthlete } from './commit';
+import type { Context } from '../../context';
+import type { Repositories } from '../../store/store';
+import type { Caller } from '../access';
+import { capReached, CAPS } from '../caps';
+import { commitToAthlete } from '../commit';
 import { isRepeatedEdit } from './replays';
 
 /** The id has been added or deleted. */

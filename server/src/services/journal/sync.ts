@@ -3,13 +3,13 @@ import type { sync } from '@topoff/core/api/sync';
 import { wallClockAt } from '@topoff/core/dates';
 import { statusOf } from '@topoff/core/journal/profile';
 import type { AthleteFile, JournalUpdate, SyncReply } from '@topoff/core/schemas/sync';
-import { utcOffsetIn } from '../clock';
-import type { Context } from '../context';
-import type { JournalHead } from '../store/journals';
-import type { Repositories } from '../store/store';
-import type { Caller } from './access';
-import { athleteOf, requireAthlete } from './athletes';
-import { sha256 } from './secrets';
+import { utcOffsetIn } from '../../clock';
+import type { Context } from '../../context';
+import type { JournalHead } from '../../store/journals';
+import type { Repositories } from '../../store/store';
+import type { Caller } from '../access';
+import { athleteOf, requireAthlete } from '../athletes';
+import { sha256 } from '../secrets';
 import { formatCursor, parseCursor, type Cursor } from './syncCursor';
 
 /** Coming days are small and don't count, so the first page always reaches today. */

@@ -4,12 +4,12 @@ import { judgedOn } from '@topoff/core/journal/writeContext';
 import type { Actor } from '@topoff/core/permissions';
 import { invalidField } from '@topoff/core/refusal';
 import type { ProfileInput, ProfilePatch } from '@topoff/core/schemas/profile';
-import { wallClockIn } from '../clock';
-import type { Context } from '../context';
-import type { Caller } from './access';
-import { trackConsent, type ProfileOutcome } from './account/consentWait';
-import { requireAthlete, revisePlanFacts } from './athletes';
-import { commit, commitToAthlete, type Tx } from './commit';
+import { wallClockIn } from '../../clock';
+import type { Context } from '../../context';
+import type { Caller } from '../access';
+import { trackConsent, type ProfileOutcome } from '../account/consentWait';
+import { requireAthlete, revisePlanFacts } from '../athletes';
+import { commit, commitToAthlete, type Tx } from '../commit';
 import { isRepeatedEdit } from './replays';
 
 function todayIn({ clock }: Context, timeZone: string): string {

@@ -1,9 +1,9 @@
 import type { saveFood } from '@topoff/core/api/logs';
 import type { BodyOf } from '@topoff/core/api/route';
-import type { Context } from '../context';
-import type { Caller } from './access';
-import { capReached, CAPS } from './caps';
-import { commitToAthlete } from './commit';
+import type { Context } from '../../context';
+import type { Caller } from '../access';
+import { capReached, CAPS } from '../caps';
+import { commitToAthlete } from '../commit';
 import { isRepeatedEdit } from './replays';
 
 const deletedMark = (id: string) => `saved-food:${id}`;

@@ -1,11 +1,11 @@
 import type { WriteContext } from '@topoff/core/journal/writeContext';
 import { notFound, Refusal } from '@topoff/core/refusal';
-import type { Context } from '../context';
-import type { LogKind, LogsByKind } from '../store/logs';
-import type { Repositories } from '../store/store';
-import { writeContextOf, type Caller } from './access';
-import { capReached, CAPS } from './caps';
-import { commitToAthlete } from './commit';
+import type { Context } from '../../context';
+import type { LogKind, LogsByKind } from '../../store/logs';
+import type { Repositories } from '../../store/store';
+import { writeContextOf, type Caller } from '../access';
+import { capReached, CAPS } from '../caps';
+import { commitToAthlete } from '../commit';
 import { isRepeatedEdit } from './replays';
 
 /** Once a child has their own account, a parent's queue reaches only the logs from before that. */

@@ -3,9 +3,9 @@ import type { signIn, signUp } from '@topoff/core/api/auth';
 import type { BodyOf } from '@topoff/core/api/route';
 import { fieldRefusal, Refusal } from '@topoff/core/refusal';
 import type { User } from '@topoff/core/schemas/user';
-import type { Context } from '../context';
-import { limitGuesses, spendAttempt } from './attempts';
-import { hashPassword, passwordMatches } from './secrets';
+import type { Context } from '../../context';
+import { limitGuesses, spendAttempt } from '../attempts';
+import { hashPassword, passwordMatches } from '../secrets';
 
 export function emailTaken(): Refusal {
   const message = 'That email already has an account.';

@@ -7,12 +7,12 @@ import type { DayKind } from '@topoff/core/schemas/day';
 import type { MealPlanInput, MealPlanReport } from '@topoff/core/schemas/mealPlan';
 import { applyTemplates, pickTemplates } from '@topoff/core/staff/applyTemplates';
 import { assertDayNotOver } from '@topoff/core/staff/assignment';
-import type { Context } from '../context';
-import type { Repositories } from '../store/store';
-import { athleteIdsOf } from './access';
+import type { Context } from '../../context';
+import type { Repositories } from '../../store/store';
+import { athleteIdsOf } from '../access';
 import { assertAllowedForEach, lockAudience } from './audience';
-import { commit } from './commit';
-import { coverageOf } from './entitled';
+import { commit } from '../commit';
+import { coverageOf } from '../entitled';
 
 async function workOut(
   context: Context,

@@ -1,4 +1,4 @@
-import type { Repositories } from '../store/store';
+import type { Repositories } from '../../store/store';
 
 /** Remembers the edit, unless the transaction is refused. One without an id is always applied. */
 export async function isRepeatedEdit(

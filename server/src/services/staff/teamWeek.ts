@@ -2,10 +2,10 @@ import { datesFromTo, shiftDate } from '@topoff/core/dates';
 import type { Actor } from '@topoff/core/permissions';
 import type { TeamWeek } from '@topoff/core/schemas/report';
 import { weekDayOf } from '@topoff/core/staff/week';
-import { wallClockIn } from '../clock';
-import type { Context } from '../context';
+import { wallClockIn } from '../../clock';
+import type { Context } from '../../context';
 import { visibleMembersOf } from './audience';
-import { summarize } from './history';
+import { summarize } from '../journal/history';
 
 export async function readTeamWeek(
   context: Context,

@@ -2,13 +2,13 @@ import type { Actor } from '@topoff/core/permissions';
 import { notFound, Refusal } from '@topoff/core/refusal';
 import type { MessageInput, MessageReport } from '@topoff/core/schemas/message';
 import { sendTimeOf, sharedWithParents } from '@topoff/core/staff/messages';
-import type { Context } from '../context';
-import type { MessageRecord } from '../store/messages';
-import { athleteIdsOf } from './access';
-import { spendAttempt } from './attempts';
-import { assertAllowedForEach, lockAudience } from './audience';
-import { commit } from './commit';
-import { coverageOf } from './entitled';
+import type { Context } from '../../context';
+import type { MessageRecord } from '../../store/messages';
+import { athleteIdsOf } from '../access';
+import { spendAttempt } from '../attempts';
+import { assertAllowedForEach, lockAudience } from '../staff/audience';
+import { commit } from '../commit';
+import { coverageOf } from '../entitled';
 
 export const MESSAGES_PER_HOUR = 200;
 

@@ -2,9 +2,9 @@ import { datesFromTo } from '@topoff/core/dates';
 import { NO_INTAKE } from '@topoff/core/progress/intake';
 import { summaryFromSums } from '@topoff/core/progress/summary';
 import type { DaySummary } from '@topoff/core/schemas/day';
-import type { Span } from '../store/days';
-import type { DayTotals, JournalSpan } from '../store/journals';
-import type { Repositories } from '../store/store';
+import type { Span } from '../../store/days';
+import type { DayTotals, JournalSpan } from '../../store/journals';
+import type { Repositories } from '../../store/store';
 
 function summariesOf({ bases, days }: JournalSpan<DayTotals>, { from, to }: Span): DaySummary[] {
   const byDate = new Map(days.map(day => [day.date, day]));

@@ -1,9 +1,9 @@
 import type { Inbox } from '@topoff/core/schemas/message';
 import { CLOCK_SLACK_MS } from '@topoff/core/staff/messages';
-import { isoAfter } from '../clock';
-import type { Context } from '../context';
-import { subjectOf } from './access';
-import { commit } from './commit';
+import { isoAfter } from '../../clock';
+import type { Context } from '../../context';
+import { subjectOf } from '../access';
+import { commit } from '../commit';
 import { readPage } from './pages';
 
 /** A phone holds about 50 triggers, and the reminders need most of them. */

@@ -2,8 +2,8 @@ import { ageOn } from '@topoff/core/dates';
 import type { Profile } from '@topoff/core/schemas/profile';
 import { digestOf, digestRange, standingAt, type DayDigest } from '@topoff/core/staff/dayDigest';
 import { LruMap } from 'toad-cache';
-import { wallClockIn } from '../clock';
-import type { Context } from '../context';
+import { wallClockIn } from '../../clock';
+import type { Context } from '../../context';
 
 const CACHED_ATHLETES = 5000;
 /** Many journals are read in parts, so that PostgreSQL sums one while the last is being digested. */

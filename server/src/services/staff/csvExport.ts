@@ -6,9 +6,9 @@ import type { NamedAthlete } from '@topoff/core/schemas/audience';
 import type { DateRange } from '@topoff/core/schemas/day';
 import type { ExportedFile, ExportQuery } from '@topoff/core/schemas/report';
 import { stringify, type Options } from 'csv-stringify/sync';
-import type { Context } from '../context';
-import { allowedAmong } from './access';
-import { spendAttempt } from './attempts';
+import type { Context } from '../../context';
+import { allowedAmong } from '../access';
+import { spendAttempt } from '../attempts';
 import { SHEETS } from './csvSheets';
 
 const MAX_EXPORT_ROWS = 150_000;

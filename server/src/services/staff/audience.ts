@@ -3,10 +3,10 @@ import { Refusal } from '@topoff/core/refusal';
 import type { Audience, NamedAthlete } from '@topoff/core/schemas/audience';
 import type { Coverage } from '@topoff/core/schemas/billing';
 import { covers } from '@topoff/core/staff/coverage';
-import type { Context } from '../context';
-import type { Repositories } from '../store/store';
-import { subjectOf, type DatedSubject } from './access';
-import { requireTeam } from './teams/openTeam';
+import type { Context } from '../../context';
+import type { Repositories } from '../../store/store';
+import { subjectOf, type DatedSubject } from '../access';
+import { requireTeam } from '../teams/openTeam';
 
 export interface AudienceMember extends DatedSubject, NamedAthlete {
   /** Among the actor's teams. */
