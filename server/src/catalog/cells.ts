@@ -38,12 +38,16 @@ export const usdaCodeCell = z.string().regex(
   saying(code => `"${code}" is not an 8-digit USDA food code`),
 );
 
+/** A spreadsheet's scientific format. */
+const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d+$/i;
+
 export function numberCell(min: number, max: number) {
   // "22.845" can only be a decimal as a share of 100, but "1,250" kcal may well be a slip.
   const plausible = max <= 100 ? { min, max } : undefined;
   const outOfRange = saying(value => `${value} is not between ${min} and ${max}`);
   return textCell(MAX_NUMBER_LENGTH)
     .transform((text, context) => {
+      if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.'));
       const typed = parseTypedNumber(text, plausible);
       if ('value' in typed) return typed.value;
       context.addIssue(

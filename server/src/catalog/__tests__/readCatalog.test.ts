@@ -120,6 +120,7 @@ describe('files as spreadsheets save them', () => {
       rows => stringify(withDecimalCommas(rows), { delimiter: ';' }),
     ],
     ['tabs and decimal commas', rows => stringify(withDecimalCommas(rows), { delimiter: '\t' })],
+    ['scientific numbers', rows => stringify(rows).replace(',270,', ',2.70E+02,')],
     ['a title row', rows => stringify([['Club menu, "spring"'], [], ...rows])],
     ['empty rows', rows => stringify(rows.flatMap(row => [row, [], row.map(() => '')]))],
     ['capitals', rows => stringify(inCapitals(rows))],
