@@ -123,6 +123,24 @@ test('an outage answers 503, and the server recovers without a restart', async (
   expect(await statuses()).toEqual([200, 200]);
 });
 
+test('a connection lost while a job is being marked as done ends no process', async () => {
+  await queryOnce(
+    database.url,
+    `create sequence cuts;
+     create function cut_once() returns trigger language plpgsql as $$ begin
+       if nextval('cuts') = 1 then perform pg_terminate_backend(pg_backend_pid()), pg_sleep(1); end if;
+       return old;
+     end $$;
+     create trigger cut before delete on graphile_worker._private_jobs
+       for each row execute function cut_once();
+     select graphile_worker.add_job(identifier) from graphile_worker._private_known_crontabs limit 1`,
+  );
+  const settled =
+    'select from cuts where last_value > 1 and not exists (select from graphile_worker.jobs where run_at < now())';
+  await eventually(async () => expect(await queryOnce(database.url, settled)).toHaveLength(1));
+  expect(servers.map(({ program }) => program.child.exitCode)).toEqual([null, null]);
+});
+
 test('a signal stops the server with a stream open, and its log holds nothing personal', async () => {
   const [{ program, ask }] = servers;
   const stream = await ask(sam, STREAM_PATH);

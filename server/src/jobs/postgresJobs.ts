@@ -89,6 +89,8 @@ export function createPostgresJobs(url: string): Jobs {
         // One more connection listens for new jobs.
         maxPoolSize: CONCURRENCY + 1,
         noHandleSignals: true,
+        // Unbatched, a job whose outcome fails to save is an unhandled rejection that ends the process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       };
       queue = await makeWorkerUtils({ connectionString, logger, maxPoolSize: 1 });
       supervision = supervise(await run(options), options, onError);
