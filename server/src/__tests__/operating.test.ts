@@ -132,12 +132,13 @@ test('a connection lost while a job is being marked as done ends no process', as
        return old;
      end $$;
      create trigger cut before delete on graphile_worker._private_jobs
-       for each row execute function cut_once();
-     select graphile_worker.add_job(identifier) from graphile_worker._private_known_crontabs limit 1`,
+       for each row execute function cut_once()`,
   );
-  const settled =
-    'select from cuts where last_value > 1 and not exists (select from graphile_worker.jobs where run_at < now())';
-  await eventually(async () => expect(await queryOnce(database.url, settled)).toHaveLength(1));
+  for (const job of [1, 2]) {
+    await queryOnce(database.url, "select graphile_worker.add_job('removeExpired')");
+    const reached = `select from cuts where is_called and last_value >= ${job}`;
+    await eventually(async () => expect(await queryOnce(database.url, reached)).toHaveLength(1));
+  }
   expect(servers.map(({ program }) => program.child.exitCode)).toEqual([null, null]);
 });
 
