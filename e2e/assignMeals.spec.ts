@@ -146,7 +146,7 @@ test('servings follow a later workout, and edits outlast a plan that lapses', as
   await phone.tap('Increase Servings');
   await phone.tap('Done');
 
-  // Setting the phone's clock would be a return to the foreground, which refreshes everything.
+  // Setting the phone's clock would be a return to the foreground, which syncs by itself.
   await backend.dev('PUT', 'clock', { now: `${date}T12:35:00.000Z` });
   await phone.page.clock.fastForward('10:00');
   await expect(phone.control('button', 'Assign meals')).toBeDisabled();

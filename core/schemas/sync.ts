@@ -35,14 +35,26 @@ const journalUpdateSchema = z.object({
 });
 export type JournalUpdate = z.infer<typeof journalUpdateSchema>;
 
+/** Each changes whenever what it stands for does, and whenever the one before it does. */
+const staffStampsSchema = z.object({
+  /** Links, codes, teams, sent messages, templates and entitlements. */
+  account: z.string(),
+  /** Anything read from the followed athletes' journals. */
+  journals: z.string(),
+  roster: z.string(),
+});
+export type StaffStamps = z.infer<typeof staffStampsSchema>;
+
 export const syncReplySchema = z.object({
   user: userSchema,
-  /** Grows when the user's links, teams, messages or entitlements change. */
+  /** Grows when the user's links, teams, messages, templates or entitlements change. */
   accountRev: z.number(),
   catalogVersion: z.string(),
   /** The journals that this phone should hold: an athlete's own, or a parent's children's. */
   athleteIds: z.array(z.string()),
   /** Only those that changed. */
   journals: z.array(journalUpdateSchema),
+  /** For staff, who hold no journals. */
+  stamps: staffStampsSchema.optional(),
 });
 export type SyncReply = z.infer<typeof syncReplySchema>;

@@ -53,6 +53,17 @@ export function followRepository(db: MemoryDatabase): FollowRepository {
           journalRevs: sumBy(follows, one => (one.userId === userId ? one.rev : 0)),
         }));
     },
+    journals: async supervisorId =>
+      entriesWhere(link => link.supervisorId === supervisorId)
+        .map(entry => entry.athleteId)
+        .sort()
+        .flatMap(id => athletes.get(id) ?? [])
+        .map(({ userId, epoch, rev, profile }) => ({
+          athleteId: userId,
+          epoch,
+          rev,
+          timeZone: profile.timeZone,
+        })),
     roster: async supervisorId => entriesWhere(link => link.supervisorId === supervisorId),
     rosterEntries: async (supervisorIds, athleteIds) =>
       entriesWhere(

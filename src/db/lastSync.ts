@@ -1,3 +1,4 @@
+import { syncReplySchema } from '@topoff/core/schemas/sync';
 import { z } from 'zod';
 import type { JsonStore } from './jsonStore';
 
@@ -6,6 +7,7 @@ const KEY = 'last-sync';
 const lastSyncSchema = z.object({
   at: z.number(),
   accountRev: z.number(),
+  stamps: syncReplySchema.shape.stamps,
   /** The journals held on this phone. */
   heldIds: z.array(z.string()),
   /** Every athlete whom the user could see, so that an ended link is noticed. */

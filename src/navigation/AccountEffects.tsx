@@ -3,9 +3,9 @@ import { useToast } from '../components/useToast';
 import { useReminderList } from '../screens/reminders/useReminderList';
 import { useCrashConsent } from '../state/useCrashConsent';
 import { useReadReports } from '../state/useInbox';
-import { useLapseWatch } from '../state/useLapseWatch';
 import { useWatchNotificationPermission } from '../state/useNotificationPermission';
 import { useNotificationSchedule } from '../state/useNotificationSchedule';
+import { useCoverage } from '../state/usePermissions';
 import { usePushes } from '../state/usePushes';
 import { useNotificationTaps } from './useNotificationTaps';
 
@@ -17,8 +17,9 @@ function Reminders() {
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function AccountEffects() {
+  // Read ahead, so that a screen has its gates from its first frame.
+  useCoverage();
   useCrashConsent();
-  useLapseWatch();
   useWatchNotificationPermission();
   usePushes();
   useReadReports();

@@ -1,12 +1,14 @@
 import { shiftDate } from '@topoff/core/dates';
+import { isStaff } from '@topoff/core/permissions';
 import type { Session, User } from '@topoff/core/schemas/user';
 import { readLastSync } from '../db/lastSync';
 import { openSetupDraft } from '../db/setupDraft';
 import type { Stores } from '../db/stores';
 import type { Adapters } from './adapters';
 import { createApi } from './api/client';
+import { createFamilyStamps } from './api/familyStamps';
 import { createQueries } from './api/queries';
-import { createStamps } from './api/stamps';
+import { createStaffStamps } from './api/staffStamps';
 import { createCatalogCopy } from './catalog';
 import { readClock, wallClockOf } from './deviceTime';
 import { createForeground } from './foreground';
@@ -70,8 +72,9 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
   });
 
   const journals = createJournals(replica, outbox);
-  let accountRev = lastSync?.accountRev;
-  const stamps = createStamps({ user, clock, replica, accountRev: () => accountRev });
+  const stamps = isStaff(user.role)
+    ? createStaffStamps(lastSync, clock)
+    : createFamilyStamps(lastSync, { user, clock, replica });
   const queries = createQueries(cache, api, stamps);
   const catalog = createCatalogCopy(cache, api);
   const sync = createSync({
@@ -83,7 +86,7 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
     queries,
     lastSync,
     onReply(reply) {
-      accountRev = reply.accountRev;
+      stamps.noteSync(reply);
       surroundings.onUser(reply.user);
       void catalog.load(reply.catalogVersion);
     },

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@topoff/core/dates';
 import { isStaff } from '@topoff/core/permissions';
 import type { User } from '@topoff/core/schemas/user';
 import type { Adapters } from './adapters';
@@ -31,8 +32,7 @@ export function createForeground({
   writer,
 }: Parts) {
   const time = createDeviceTime(adapters.clock);
-  // One sync tells an athlete or a parent everything, but no cursor covers what staff see.
-  const stream = createLiveStream(adapters, token, isStaff(user.role) ? sync.refresh : sync.run);
+  const stream = createLiveStream(adapters, token, sync.run);
   let subscriptions: (() => void)[] | null = null;
   let checkedZone: string | null = null;
 
@@ -69,6 +69,12 @@ export function createForeground({
     });
   }
 
+  /** What staff see also changes with the clock, which no event tells of. */
+  function syncEachMinute() {
+    const timer = setInterval(sync.run, MS_PER_MINUTE);
+    return () => clearInterval(timer);
+  }
+
   return {
     time: time.store,
     onEvent: stream.on,
@@ -84,6 +90,7 @@ export function createForeground({
         time.store.subscribe(keepZoneCurrent),
         journals.revision.subscribe(keepZoneCurrent),
         watchNetwork(),
+        ...(isStaff(user.role) ? [syncEachMinute()] : []),
       ];
       time.start();
       if (!sync.status.getState().complete) {

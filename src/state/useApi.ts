@@ -9,8 +9,6 @@ interface QueryChoices {
   enabled?: boolean;
   /** Shows the last request's reply while the next one loads. */
   keepPrevious?: boolean;
-  /** In milliseconds, for a reply that changes with the time alone. */
-  refetchInterval?: number | false;
 }
 
 type QueryArgs<R extends Route> =
@@ -25,7 +23,6 @@ export function useApiQuery<R extends Route>(route: R, ...[request, choices]: Qu
     {
       ...queries.optionsFor(route, request),
       enabled: choices?.enabled ?? true,
-      refetchInterval: choices?.refetchInterval,
       placeholderData: choices?.keepPrevious ? keepPreviousData : undefined,
     },
     queries.client,

@@ -12,13 +12,18 @@ interface Scope {
   teamIds?: readonly string[];
 }
 
+/** Where the team features are unlocked for a member of staff. */
+export function useCoverage() {
+  const enabled = isStaff(useUser().role);
+  return useApiQuery(listEntitlements, undefined, { enabled }).data?.coverage;
+}
+
 /** The server's own check, for showing and hiding buttons. */
 export function usePermissions({ athleteId, teamIds }: Scope = {}) {
   const user = useUser();
   const athlete = useAthlete(athleteId).data;
   const today = useToday(athleteId);
-  const enabled = isStaff(user.role);
-  const coverage = useApiQuery(listEntitlements, undefined, { enabled }).data?.coverage;
+  const coverage = useCoverage();
 
   const subject = athlete && subjectOf(athlete, today);
   // Until it is known, nobody who has paid is shown the gate. The server still decides.

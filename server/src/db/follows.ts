@@ -1,4 +1,10 @@
-import type { Follow, FollowRepository, RosterEntry, SessionRevs } from '../store/follows';
+import type {
+  Follow,
+  FollowedJournal,
+  FollowRepository,
+  RosterEntry,
+  SessionRevs,
+} from '../store/follows';
 import { hasParentSql } from './access';
 import { prepared, type Db } from './connection';
 
@@ -20,6 +26,12 @@ const selectSessionRevs = prepared<SessionRevs>(`
       as journal_revs
   from sessions join users on users.id = user_id
   where token_hash = any($1) and expires_at > $2`);
+
+const selectJournals = prepared<FollowedJournal>(`
+  select user_id as athlete_id, epoch, rev, time_zone from athletes
+  where user_id = any(array(
+    select athlete_id from links where supervisor_id = $1 and status = 'active'))
+  order by user_id`);
 
 // Look-ups rather than joins, which PostgreSQL would plan as scans of every user or membership.
 const entriesWhere = (condition: string) =>
@@ -48,6 +60,7 @@ export const followRepository = (db: Db): FollowRepository => ({
   ofUsers: userIds => selectOfUsers(db, userIds),
   ofAthletes: athleteIds => selectOfAthletes(db, athleteIds),
   sessionRevs: (tokenHashes, now) => selectSessionRevs(db, tokenHashes, now),
+  journals: supervisorId => selectJournals(db, supervisorId),
   roster: supervisorId => selectRoster(db, supervisorId),
   rosterEntries: (supervisorIds, athleteIds) => selectEntries(db, supervisorIds, athleteIds),
 });

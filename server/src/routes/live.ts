@@ -8,7 +8,7 @@ import type { Api } from '../http/mount';
 import { schemaOf } from '../http/openApi';
 import { EventQueue } from '../live/eventQueue';
 import { startStreamHub } from '../live/streamHub';
-import { createRosterReader } from '../services/staff/roster';
+import { rosterReaderOf } from '../services/staff/roster';
 
 const EVENT_STREAM = {
   description: "Named events with JSON data. A roster event's data is one of the roster's items.",
@@ -16,7 +16,7 @@ const EVENT_STREAM = {
 };
 
 export async function liveRoutes({ app, mount, context, routes }: Api): Promise<void> {
-  const roster = createRosterReader(context);
+  const roster = rosterReaderOf(context);
   mount(getRoster, ({ actor }) => roster.rosterOf(actor.id));
 
   const hub = startStreamHub(context, roster);

@@ -10,7 +10,7 @@ import {
 import type { Api } from '../http/mount';
 import { setAssignment } from '../services/staff/assignments';
 import { assignTemplates, previewTemplates } from '../services/staff/mealPlans';
-import { keepTemplate } from '../services/staff/templates';
+import { dropTemplate, keepTemplate } from '../services/staff/templates';
 
 export function mealPlanRoutes({ mount, context }: Api): void {
   const { templates } = context.store;
@@ -21,7 +21,7 @@ export function mealPlanRoutes({ mount, context }: Api): void {
   mount(saveTemplate, ({ actor, params, body }) =>
     keepTemplate(context, actor.id, { ...body, id: params.id }),
   );
-  mount(deleteTemplate, ({ actor, params }) => templates.remove(actor.id, params.id));
+  mount(deleteTemplate, ({ actor, params }) => dropTemplate(context, actor.id, params.id));
 
   mount(previewMealPlan, ({ actor, body }) => previewTemplates(context, actor, body));
   mount(assignMealPlan, ({ actor, body }) => assignTemplates(context, actor, body));

@@ -1,3 +1,5 @@
+import type { JournalHead } from './journals';
+
 /** A user follows their own journal and those of the athletes to whom they have an active link. */
 export interface Follow {
   userId: string;
@@ -26,11 +28,15 @@ export interface RosterEntry {
   rev: number;
 }
 
+export type FollowedJournal = Pick<JournalHead, 'athleteId' | 'epoch' | 'rev' | 'timeZone'>;
+
 export interface FollowRepository {
   ofUsers(userIds: readonly string[]): Promise<Follow[]>;
   ofAthletes(athleteIds: readonly string[]): Promise<Follow[]>;
   /** Leaves out the sessions that have ended by `now`. */
   sessionRevs(tokenHashes: readonly string[], now: string): Promise<SessionRevs[]>;
+  /** Those of a supervisor's active links, in order of id. */
+  journals(supervisorId: string): Promise<FollowedJournal[]>;
   /** A supervisor's active links, by the athlete's name. */
   roster(supervisorId: string): Promise<RosterEntry[]>;
   /** The active links between any of these supervisors and athletes. */

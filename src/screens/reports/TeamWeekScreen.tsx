@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { getTeamWeek } from '@topoff/core/api/reports';
-import { MS_PER_MINUTE, shiftDate } from '@topoff/core/dates';
+import { shiftDate } from '@topoff/core/dates';
 import { WEEK_MEASURES, type WeekMeasure } from '@topoff/core/schemas/report';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,16 +18,11 @@ export function TeamWeekScreen({ navigation, route }: ScreenProps<'TeamWeek'>) {
   const { t } = useTranslation();
   const { teamId } = route.params;
   const today = useToday();
-  const focused = useIsFocused();
   const [measure, setMeasure] = useState<WeekMeasure>('kcal');
   // The first days of the weeks paged back to. The server picks the latest, by the athletes' clocks.
   const [trail, setTrail] = useState<string[]>([]);
   const asked = trail.at(-1);
-  const week = useApiQuery(
-    getTeamWeek,
-    { params: { id: teamId }, query: { from: asked } },
-    { refetchInterval: focused && !asked && MS_PER_MINUTE },
-  );
+  const week = useApiQuery(getTeamWeek, { params: { id: teamId }, query: { from: asked } });
   const from = asked ?? week.data?.dates[0] ?? shiftDate(today, -6);
   const openDay = useCallback(
     (athleteId: string, date: string) => navigation.navigate('AthleteView', { athleteId, date }),

@@ -1,3 +1,4 @@
+import { getRoster } from '@topoff/core/api/roster';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useSheet } from '../../components/useSheet';
 import type { TabProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
+import { useApiQuery } from '../../state/useApi';
 import { useHeldAthletes } from '../../state/useAthlete';
 import { colors, size } from '../../theme/tokens';
 import { AthletePane } from '../athlete/AthletePane';
@@ -20,12 +22,11 @@ import { SyncNotices } from '../sync/SyncNotices';
 import { EmptyRosterSection } from './EmptyRosterSection';
 import { FamilySection } from './FamilySection';
 import { StaffRosterPane } from './StaffRosterPane';
-import { useLiveRoster } from './useLiveRoster';
 
 export function RosterScreen({ navigation }: TabProps<'Roster'>) {
   const { t } = useTranslation();
   const isParent = useUser().role === 'parent';
-  const roster = useLiveRoster();
+  const roster = useApiQuery(getRoster);
   const children = useHeldAthletes();
   const rows = roster.data?.items ?? [];
   const hasAnyone = rows.length + children.length > 0;

@@ -1,28 +1,17 @@
-import { QueryObserver } from '@tanstack/react-query';
 import { addChild } from '@topoff/core/api/children';
 import { getDay } from '@topoff/core/api/days';
 import { unlink } from '@topoff/core/api/links';
 import { addDrinkLog } from '@topoff/core/api/logs';
 import { listSentMessages, sendMessage } from '@topoff/core/api/messages';
 import { getRoster } from '@topoff/core/api/roster';
-import { eventually } from '../../../server/src/test-utils/eventually';
 import { link } from '../../../server/src/test-utils/people';
 import { PROFILE, TODAY } from '../../../server/src/test-utils/stores';
 import { drink, swim } from '../../test-utils/phone/drafts';
+import { open, until } from '../../test-utils/phone/screens';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
 import { settle } from '../../test-utils/phone/testPhone';
 
 const { server, phoneOf } = setUpPhones();
-
-const until = (isSo: () => unknown) => eventually(() => expect(isSo()).toBeTruthy());
-
-/** As a screen would. */
-function open(phone, route, request?) {
-  const { client, optionsFor } = phone.account().queries;
-  const observer = new QueryObserver(client, optionsFor(route, request));
-  observer.subscribe(() => undefined);
-  return () => observer.getCurrentResult();
-}
 
 async function following(role) {
   const [adult, athlete] = [await server.signUp(role), await server.athlete({}, 'Maya')];
@@ -71,7 +60,7 @@ test('what a coach has read is there after an offline restart', async () => {
   phone.online = false;
   await phone.restart();
   const [again, roster] = [open(phone, getDay, today), open(phone, getRoster)];
-  await until(() => again().error && roster().error);
+  await until(() => again().data && roster().data);
   expect(again().data).toEqual(read);
   expect(roster().data.items).toHaveLength(2);
 });
@@ -131,7 +120,8 @@ test('a roster reply that predates an event does not undo it', async () => {
     void phone.account().queries.applyRosterEvent(changed);
     return reply;
   };
-  await roster().refetch();
+  const { client, optionsFor } = phone.account().queries;
+  await client.invalidateQueries(optionsFor(getRoster));
   await settle();
   expect(roster().data.items[0].kcalPct).toBe(40);
 });
@@ -139,7 +129,7 @@ test('a roster reply that predates an event does not undo it', async () => {
 describe.each(['coach', 'parent'])("an ended link leaves nothing on a %s's phone", role => {
   test.each([
     ['a sync', ({ phone }) => phone.sync()],
-    ['a 403', ({ day }) => day().refetch()],
+    ['a 403', ({ phone }) => phone.account().queries.refreshAll()],
   ])('when %s tells of it', async (_, learn) => {
     const scene = await following(role);
     const { athlete, phone, day, roster } = scene;

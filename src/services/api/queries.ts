@@ -13,11 +13,11 @@ import type { JsonStore } from '../../db/jsonStore';
 import { QUERY_PREFIX, queryStorage } from '../../db/queries';
 import { athleteIdOf, urlOf, type Api, type RequestArgs } from './client';
 import { isFinal } from './failures';
-import { stampOn, type Stamps } from './stamps';
+import { stampOn, withStamp, type Stamps } from './stamps';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { schema?: z.ZodType; stamp?(): string };
+    queryMeta: { schema?: z.ZodType; stamp?(): string | undefined };
   }
 }
 
@@ -32,13 +32,10 @@ const keyOf = (route: Route, request: unknown) => [
   urlOf(route, request),
 ];
 
-const withStamp = <Reply>(reply: Reply, stamp: string | undefined): Reply =>
-  stamp === undefined ? reply : { ...reply, stamp };
-
 const hasFailed = ({ state }: Query) => state.status === 'error' && !isFinal(state.error);
 
 const isOutdated = ({ state, meta }: Query) =>
-  !!meta?.stamp && state.data !== undefined && stampOn(state.data) !== meta.stamp();
+  state.data !== undefined && stampOn(state.data) !== meta?.stamp?.();
 
 /** One account's copies of the server's replies, in memory and in the store. */
 export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
@@ -82,7 +79,7 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
   const optionsFor = <R extends Route>(route: R, request?: RequestOf<R>) =>
     queryOptions({
       queryKey: keyOf(route, request),
-      meta: { schema: route.reply, stamp: stamps.get(route) },
+      meta: { schema: route.reply, stamp: () => stamps.of(route) },
       async queryFn({ queryKey, meta }): Promise<ReplyOf<R>> {
         const stamp = meta?.stamp?.();
         const { data, isInvalidated } = client.getQueryState<ReplyOf<R>>(queryKey) ?? {};
@@ -98,7 +95,8 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
     client.getQueryData(rosterKey) && persister.persistQueryByKey(rosterKey, client);
 
   async function fetchFirstRoster() {
-    const roster = await api(getRoster);
+    const stamp = stamps.of(getRoster);
+    const roster = withStamp(await api(getRoster), stamp);
     client.setQueryData(rosterKey, roster);
     await storeRoster();
     return roster;
@@ -108,12 +106,15 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
     client.setQueryData(rosterKey, roster => roster && { ...roster, items: change(roster.items) });
   }
 
+  const firstFetchesOf = (predicate?: (query: Query) => boolean) =>
+    queryCache
+      .findAll({ predicate, fetchStatus: 'fetching' })
+      .filter(query => query.state.data === undefined);
+
   /** Open queries are fetched again now, and the rest when they are next opened. */
   async function refresh(predicate?: (query: Query) => boolean) {
     // react-query lets a first fetch run on, although its reply may predate the change.
-    const firstFetches = queryCache
-      .findAll({ predicate, fetchStatus: 'fetching' })
-      .filter(query => query.state.data === undefined);
+    const firstFetches = firstFetchesOf(predicate);
     await client.invalidateQueries({ predicate });
     await client.invalidateQueries({ predicate: query => firstFetches.includes(query) });
   }
@@ -122,7 +123,16 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
     client,
     optionsFor,
     refreshAll: () => refresh(),
-    refreshLagging: () => refresh(query => hasFailed(query) || isOutdated(query)),
+
+    refreshLagging: () =>
+      Promise.all([
+        refresh(query => hasFailed(query) || isOutdated(query)),
+        // These have no stamp to compare until they end.
+        ...firstFetchesOf().map(async first => {
+          await Promise.allSettled([first.promise]);
+          await refresh(query => query === first && isOutdated(query));
+        }),
+      ]),
 
     /** Whom the server's roster holds now. It shares the request of an open roster's refresh. */
     async rosterIds() {
@@ -138,6 +148,7 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
       const apply = () =>
         changeRoster(rows => rows.map(row => (row.athleteId === athleteId ? changed : row)));
       apply();
+      stamps.noteRosterEvent?.();
       void refresh(query => query.queryKey[0] === athleteId);
       const underWay = queryCache.find({ queryKey: rosterKey, fetchStatus: 'fetching' });
       if (underWay) {

@@ -74,8 +74,9 @@ export function createSync(parts: Parts) {
     const gone = new Set([...(last?.followedIds ?? []), ...replica.athleteIds()]);
     followedIds.forEach(id => gone.delete(id));
     await forget([...gone]);
-    const { accountRev } = reply;
-    last = { at: adapters.clock.now(), accountRev, followedIds, heldIds: replica.athleteIds() };
+    const { accountRev, stamps } = reply;
+    const heldIds = replica.athleteIds();
+    last = { at: adapters.clock.now(), accountRev, stamps, followedIds, heldIds };
     await saveLastSync(cache, last);
     status.setState({ online: true, lastSyncedAt: last.at, complete: true });
   }

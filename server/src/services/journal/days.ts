@@ -13,7 +13,7 @@ import { isRepeatedEdit } from './replays';
 import { sha256 } from '../secrets';
 
 /** Raise this with any change to what core/plan works out, to retire the stored plans. */
-const PLAN_RULES_VERSION = 1;
+export const PLAN_RULES_VERSION = 1;
 
 function stampOf({ basis, record }: JournalDay): string {
   const { wakeTime, workouts, assignment } = record;

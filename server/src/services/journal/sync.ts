@@ -2,6 +2,7 @@ import type { BodyOf } from '@topoff/core/api/route';
 import type { sync } from '@topoff/core/api/sync';
 import { wallClockAt } from '@topoff/core/dates';
 import { statusOf } from '@topoff/core/journal/profile';
+import { isStaff } from '@topoff/core/permissions';
 import type { AthleteFile, JournalUpdate, SyncReply } from '@topoff/core/schemas/sync';
 import { utcOffsetIn } from '../../clock';
 import type { Context } from '../../context';
@@ -10,6 +11,7 @@ import type { Repositories } from '../../store/store';
 import type { Caller } from '../access';
 import { athleteOf, requireAthlete } from '../athletes';
 import { sha256 } from '../secrets';
+import { staffStampsOf } from '../staff/stamps';
 import { formatCursor, parseCursor, type Cursor } from './syncCursor';
 
 /** Coming days are small and don't count, so the first page always reaches today. */
@@ -70,18 +72,23 @@ async function updateOf(
 
 export async function changesSince(
   context: Context,
-  { actor, accountRev }: Caller,
+  caller: Caller,
   { cursors }: BodyOf<typeof sync>,
 ): Promise<SyncReply> {
+  const { actor, accountRev } = caller;
+  const catalogVersion = context.catalog.current().catalog.version;
+  const account = { user: actor, accountRev, catalogVersion };
+  if (isStaff(actor.role)) {
+    const stamps = await staffStampsOf(context, caller);
+    return { ...account, athleteIds: [], journals: [], stamps };
+  }
   const heads = await context.store.journals.headsKeptBy(actor.id);
   const sent = new Map(cursors.map(({ athleteId, cursor }) => [athleteId, cursor]));
   const updates = await Promise.all(
     heads.map(head => updateOf(context, head, sent.get(head.athleteId))),
   );
   return {
-    user: actor,
-    accountRev,
-    catalogVersion: context.catalog.current().catalog.version,
+    ...account,
     athleteIds: heads.map(head => head.athleteId),
     journals: updates.filter(update => update !== undefined),
   };

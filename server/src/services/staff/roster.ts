@@ -1,4 +1,5 @@
 import { statusOf } from '@topoff/core/journal/profile';
+import { oncePer } from '@topoff/core/oncePer';
 import { ADULT_AGE } from '@topoff/core/schemas/profile';
 import type { Roster, RosterRow } from '@topoff/core/schemas/roster';
 import type { Context } from '../../context';
@@ -37,7 +38,7 @@ function rowOf(entry: RosterEntry, athlete: AthleteFigures | undefined): RosterR
 const revsOf = (journals: readonly Pick<RosterEntry, 'athleteId' | 'rev'>[]) =>
   new Map(journals.map(({ athleteId, rev }) => [athleteId, rev]));
 
-export function createRosterReader(context: Context) {
+function createRosterReader(context: Context) {
   const { store } = context;
   const readFigures = createFigureReader(context);
 
@@ -71,3 +72,6 @@ export function createRosterReader(context: Context) {
   };
 }
 export type RosterReader = ReturnType<typeof createRosterReader>;
+
+/** One for each app, so that all who read rosters share its cache. */
+export const rosterReaderOf = oncePer(createRosterReader);

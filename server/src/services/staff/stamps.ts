@@ -1,0 +1,37 @@
+import type { StaffStamps } from '@topoff/core/schemas/sync';
+import { utcOffsetIn, wallClockIn } from '../../clock';
+import type { Context } from '../../context';
+import type { Caller } from '../access';
+import { readEntitlements } from '../billing';
+import { PLAN_RULES_VERSION } from '../journal/days';
+import { sha256 } from '../secrets';
+import { readTeams } from '../teams/readTeams';
+import { rosterReaderOf } from './roster';
+
+const stampOf = (...facts: unknown[]) => sha256(JSON.stringify(facts)).slice(0, 16);
+
+/**
+ * Revs tell of every write. What also changes with the clock is stamped as it reads now: the
+ * roster's reasons, a team's next workout and code, and a plan that lapses.
+ */
+export async function staffStampsOf(
+  context: Context,
+  { actor, accountRev }: Caller,
+): Promise<StaffStamps> {
+  const now = context.clock.now();
+  const [entitlements, teams, followed, roster] = await Promise.all([
+    readEntitlements(context, actor.id),
+    readTeams(context, actor),
+    context.store.follows.journals(actor.id),
+    rosterReaderOf(context).rosterOf(actor.id),
+  ]);
+  // The date is for the user's own code, which has at least a day left when it is read.
+  const account = stampOf(accountRev, wallClockIn('UTC', now).date, entitlements, teams);
+  const journals = stampOf(
+    account,
+    PLAN_RULES_VERSION,
+    context.catalog.current().catalog.version,
+    followed.map(one => [one, wallClockIn(one.timeZone, now).date, utcOffsetIn(one.timeZone, now)]),
+  );
+  return { account, journals, roster: stampOf(journals, roster) };
+}
