@@ -46,11 +46,10 @@ test('reminders are offered after a first log, follow the plan, and open their m
   await phone.tap('Meals', 'switch');
   await pending(phone).toEqual(['Top off for Swim practice', 'Refuel after Swim practice']);
   const [snack] = await phone.scheduled();
-  expect(snack.body).toMatch(/^Go time is 16:00\. On the menu: .+\.$/);
+  expect(snack.body).toBe('Go time is 16:00. Tap to see what to eat.');
   await clock.set(at('15:00'));
   await phone.notification('Top off for Swim practice').click();
   await expect(phone.control('heading', 'Energy snack')).toBeVisible();
-  await expect(phone.text(new RegExp(snack.body.split(/menu: |[,.(]/)[2])).first()).toBeVisible();
 });
 
 test('"Not now" is remembered, and a refusal leads to the phone\'s settings', async ({

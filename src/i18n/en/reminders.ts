@@ -26,8 +26,7 @@ export const reminders = {
   },
   forChild: '{{name}}: {{title}}',
   startsAt: 'Go time is {{time}}.',
-  menu: 'On the menu: {{food}}.',
-  noMenu: 'Tap to see what to eat.',
-  withWater: 'Add {{glasses}} of water.',
+  seeMenu: 'Tap to see what to eat.',
+  seeMenuWithWater: 'Tap to see what to eat, and add {{glasses}} of water.',
   water: { title: 'Water break', body: "Now's a good time for {{glasses}} of water." },
 } as const;

@@ -1,42 +1,24 @@
 import { epochMsOf, shiftDate, wallClockAt, type WallClock } from '@topoff/core/dates';
 import type { Reminder } from '@topoff/core/reminders/dayReminders';
 import { MAX_REMINDERS, planReminders } from '@topoff/core/reminders/planReminders';
-import type { Catalog } from '@topoff/core/schemas/catalog';
-import type { Day } from '@topoff/core/schemas/day';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import { useMemo } from 'react';
-import { namesOf } from '../../components/meals/wording';
 import { firstName } from '../../i18n/firstName';
 import { t } from '../../i18n/i18n';
 import type { LocalNotification } from '../../services/adapters/notifications';
 import { useAdapters } from '../../state/DataProvider';
 import { useToday } from '../../state/useAthlete';
-import { useCatalog } from '../../state/useCatalog';
 import { useHeldDays } from '../../state/useJournal';
 import { useLocalTime } from '../../state/useLocalTime';
 import { useNotificationPermission } from '../../state/useNotificationPermission';
 import { usePreference } from '../../state/usePreferences';
-import { menuOf } from '../meals/useMenu';
 import { useRemindedAthletes } from './useRemindedAthletes';
 import { reminderWords } from './wording';
 
 const DAYS_AHEAD = 6;
 
-function foodFor(
-  { date, meal }: Reminder,
-  athlete: Athlete,
-  days: readonly Day[],
-  catalog?: Catalog,
-) {
-  const day = days.find(one => one.date === date);
-  if (!meal || !day || !catalog) return '';
-  return namesOf(
-    menuOf(catalog, athlete, day).find(slot => slot.target.key === meal.key)?.helpings ?? [],
-  );
-}
-
-function notificationOf(reminder: Reminder, athlete: Athlete, food: string): LocalNotification {
-  const { title, body } = reminderWords(reminder, food);
+function notificationOf(reminder: Reminder, athlete: Athlete): LocalNotification {
+  const { title, body } = reminderWords(reminder);
   const day = { athleteId: athlete.userId, date: reminder.date };
   return {
     id: `${athlete.userId}:${reminder.id}`,
@@ -65,7 +47,6 @@ export function useReminderList() {
   const { clock } = useAdapters();
   const timeHere = useLocalTime();
   const today = useToday();
-  const catalog = useCatalog().data;
   const [toggles] = usePreference('reminders');
   const athletes = useRemindedAthletes();
   const granted = useNotificationPermission().permission === 'granted';
@@ -81,14 +62,12 @@ export function useReminderList() {
     return () =>
       athletes.flatMap(athlete => {
         const days = allDays.filter(day => day.plan.athleteId === athlete.userId);
-        // A parent can add an allergy while this phone stays closed, so later days name no food.
-        const soon = days.filter(day => day.date <= shiftDate(today, 1));
         const time =
           athlete.managed && athlete.timeZone !== clock.timeZone() ? timeThere(athlete) : timeHere;
         return planReminders(days, time.toWallClock(clock.now()), toggles, share).map(reminder => ({
-          ...notificationOf(reminder, athlete, foodFor(reminder, athlete, soon, catalog)),
+          ...notificationOf(reminder, athlete),
           fireAt: time.toEpochMs(reminder.at),
         }));
       });
-  }, [allDays, athletes, toggles, catalog, clock, timeHere, today]);
+  }, [allDays, athletes, toggles, clock, timeHere]);
 }

@@ -5,11 +5,14 @@ import { formatGlasses } from '../../i18n/formatAmounts';
 import { formatTime } from '../../i18n/formatDates';
 import { t } from '../../i18n/i18n';
 
-/** `food` is empty where there is no menu to name. No figure is given, which suits plate view too. */
-export function reminderWords(
-  { meal, workout, waterMl }: Reminder,
-  food: string,
-): { title: string; body: string } {
+/**
+ * No food is named, since a closed app can't take that back when an allergy is added elsewhere.
+ * No figure is given, which suits plate view too.
+ */
+export function reminderWords({ meal, workout, waterMl }: Reminder): {
+  title: string;
+  body: string;
+} {
   const glasses = formatGlasses(waterMl / GLASS_ML);
   if (!meal)
     return { title: t('reminders.water.title'), body: t('reminders.water.body', { glasses }) };
@@ -17,8 +20,7 @@ export function reminderWords(
     workout &&
       meal.purpose !== 'recovery' &&
       t('reminders.startsAt', { time: formatTime(workout.startTime) }),
-    food ? t('reminders.menu', { food }) : t('reminders.noMenu'),
-    waterMl > 0 && t('reminders.withWater', { glasses }),
+    waterMl > 0 ? t('reminders.seeMenuWithWater', { glasses }) : t('reminders.seeMenu'),
   ];
   return {
     title: t(`reminders.titles.${meal.purpose}`, {
