@@ -116,6 +116,29 @@ test('a shared team: invitation, approval and removal', async ({ api, openPhone 
   await expect(colleague.control('button', /^Join a colleague's team/)).toBeVisible();
 });
 
+test('an owner finds a staff code again, and cancels it', async ({ api, openPhone }) => {
+  const { coach, dietitian } = await sharksAndPriya(api);
+  const owner = await openPhone(coach);
+  await openTeam(owner, 'Sharks');
+  await owner.tap(/^Staff/);
+  await owner.tap('Invite a colleague');
+  const code = await shownCode(owner);
+  await owner.tap('Close');
+  await owner.tap(new RegExp(`^${code} `));
+  expect(await shownCode(owner)).toBe(code);
+  await owner.tap('Close');
+  await checkScreen(owner.page, 'staff-codes');
+
+  await owner.tap(/^Cancel this code/);
+  await checkScreen(owner.page, 'staff-codes-cancel');
+  await owner.tap('Yes, cancel');
+  await expect(owner.text('The code no longer works')).toBeVisible();
+  await expect(owner.text(code)).toBeHidden();
+  await expect(api.call(dietitian, acceptCode, { body: { code } })).rejects.toMatchObject({
+    code: 'code_unknown',
+  });
+});
+
 test('a shared team: handing on and leaving', async ({ api, openPhone }) => {
   const { coach, dietitian, team } = await sharksAndPriya(api);
   const [owner, colleague] = await Promise.all([openPhone(coach), openPhone(dietitian)]);

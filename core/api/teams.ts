@@ -78,6 +78,21 @@ export const inviteColleague = defineRoute({
   creates: true,
 });
 
+export const listColleagueInvites = defineRoute({
+  method: 'GET',
+  path: inviteColleague.path,
+  summary: 'List the staff codes that still work, the oldest first',
+  action: 'readTeams',
+  reply: listOf(inviteSchema),
+});
+
+export const withdrawColleagueInvites = defineRoute({
+  method: 'DELETE',
+  path: inviteColleague.path,
+  summary: 'Cancel the staff codes that nobody has used',
+  action: 'readTeams',
+});
+
 export const removeColleague = defineRoute({
   method: 'DELETE',
   path: '/v1/teams/:id/staff/:userId',

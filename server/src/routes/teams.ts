@@ -4,12 +4,14 @@ import {
   getTeam,
   handOnTeam,
   inviteColleague,
+  listColleagueInvites,
   listTeams,
   removeColleague,
   removeHiddenMembers,
   removeMember,
   renameTeam,
   renewTeamCode,
+  withdrawColleagueInvites,
 } from '@topoff/core/api/teams';
 import type { Api } from '../http/mount';
 import { readTeam, readTeams } from '../services/teams/readTeams';
@@ -22,7 +24,9 @@ import {
   inviteToStaff,
   rename,
   renewCode,
+  staffCodes,
   startTeam,
+  withdrawStaffCodes,
 } from '../services/teams/runTeam';
 
 export function teamRoutes({ mount, context }: Api): void {
@@ -41,6 +45,12 @@ export function teamRoutes({ mount, context }: Api): void {
     dismissHiddenMembers(context, actor, params.id),
   );
   mount(inviteColleague, ({ actor, params }) => inviteToStaff(context, actor, params.id));
+  mount(listColleagueInvites, async ({ actor, params }) => ({
+    items: await staffCodes(context, actor, params.id),
+  }));
+  mount(withdrawColleagueInvites, ({ actor, params }) =>
+    withdrawStaffCodes(context, actor, params.id),
+  );
   mount(removeColleague, ({ actor, params }) =>
     dismissColleague(context, actor, params.id, params.userId),
   );

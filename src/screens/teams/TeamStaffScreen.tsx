@@ -17,6 +17,7 @@ import { InviteSection } from '../links/InviteSection';
 import { TeamGate } from '../store/TeamGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { LoadedTeam } from './LoadedTeam';
+import { StaffCodesSection } from './StaffCodesSection';
 import { TeamHeader } from './TeamHeader';
 import { useTeam } from './useTeam';
 
@@ -73,6 +74,7 @@ export function TeamStaffScreen({ route }: ScreenProps<'TeamStaff'>) {
             <Text variant="caption" color="secondary">
               {t('teams.staff.note')}
             </Text>
+            {owned && <StaffCodesSection teamId={id} onOpen={inviting.open} />}
             {inviting.subject && (
               <Sheet {...inviting.props} title={t('teams.staff.invite')}>
                 <InviteSection

@@ -5,12 +5,14 @@ import {
   getTeam,
   handOnTeam,
   inviteColleague,
+  listColleagueInvites,
   listTeams,
   removeColleague,
   removeHiddenMembers,
   removeMember,
   renameTeam,
   renewTeamCode,
+  withdrawColleagueInvites,
 } from '@topoff/core/api/teams';
 import { addTeamWorkout, getTeamWorkout, setExcused } from '@topoff/core/api/teamWorkouts';
 import { exportAccount } from '@topoff/core/api/account';
@@ -64,6 +66,32 @@ test("a team's code works until it is renewed or expires", async () => {
   expect(await call(owner, getTeam)).toMatchObject({ code: null, members: [{}, {}, {}] });
 });
 
+test('the owner sees the staff codes that are neither used nor expired', async () => {
+  const { owner, call } = await sharedTeam();
+  const first = await call(owner, inviteColleague);
+  t.clock.advance(MS_PER_DAY);
+  const second = await call(owner, inviteColleague);
+  expect((await call(owner, listColleagueInvites)).items).toEqual([first, second]);
+  t.clock.advance(6 * MS_PER_DAY);
+  expect((await call(owner, listColleagueInvites)).items).toEqual([second]);
+});
+
+test("withdrawing a team's staff codes stops those, and nothing else", async () => {
+  const { owner, colleague, ana, team, call } = await sharedTeam();
+  const newcomer = await t.signUp('coach');
+  const strays = [await call(owner, inviteColleague), await call(owner, inviteColleague)];
+  const elsewhere = await callerOn(await teamOf(t, owner, [], 'Juniors'))(owner, inviteColleague);
+  await call(owner, withdrawColleagueInvites);
+  for (const { code } of strays) {
+    expect(await outcomeOf(accept(t, newcomer, code))).toBe('code_unknown');
+  }
+  expect(await sees(colleague, ana)).toBe(true);
+  expect(await call(owner, getTeam)).toMatchObject({ code: team.code });
+  for (const { code } of [elsewhere, await call(owner, inviteColleague)]) {
+    expect(await outcomeOf(accept(t, newcomer, code))).toBe('allowed');
+  }
+});
+
 test('only its owner runs a team, and strangers find none', async () => {
   const { owner, colleague, ana, call } = await sharedTeam();
   const stranger = await t.signUp('coach');
@@ -76,6 +104,8 @@ test('only its owner runs a team, and strangers find none', async () => {
     renewTeamCode,
     removeMember,
     inviteColleague,
+    listColleagueInvites,
+    withdrawColleagueInvites,
     removeColleague,
     handOnTeam,
   ]) {

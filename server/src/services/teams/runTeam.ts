@@ -6,7 +6,7 @@ import type { NewTeam } from '@topoff/core/schemas/team';
 import type { Context } from '../../context';
 import { athleteIdsOf } from '../access';
 import { commit, type Tx } from '../commit';
-import { invite, issueCode } from '../links/codes';
+import { invite, isLive, issueCode } from '../links/codes';
 import { announceAround, settleLinks } from '../links/settleLinks';
 import { dropMembers, staffDecision } from './membership';
 import { assertOwner, athletesOn, commitToTeam, requireTeam, type OpenTeam } from './openTeam';
@@ -83,6 +83,17 @@ export async function inviteToStaff(context: Context, actor: Actor, id: string):
   assertOwner(actor, await requireTeam(context.store, actor, id));
   return invite(context, actor, 'colleague', { teamId: id });
 }
+
+export async function staffCodes(context: Context, actor: Actor, id: string): Promise<Invite[]> {
+  assertOwner(actor, await requireTeam(context.store, actor, id));
+  return (await context.store.codes.of('colleague', 'teamId', [id]))
+    .filter(record => isLive(context, record))
+    .map(({ code, expiresAt }) => ({ code, expiresAt }))
+    .sort((a, b) => a.expiresAt.localeCompare(b.expiresAt));
+}
+
+export const withdrawStaffCodes = (context: Context, actor: Actor, id: string) =>
+  commitAsOwner(context, actor, id, tx => tx.codes.removeOf('colleague', 'teamId', id));
 
 export function dismissColleague(context: Context, actor: Actor, id: string, userId: string) {
   const commitChange = userId === actor.id ? commitToTeam : commitAsOwner;
