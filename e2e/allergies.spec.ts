@@ -56,7 +56,7 @@ test('a new allergy takes its food off both lists and the recents', async ({ api
   await phone.tap('Back');
   await phone.tap('Today', 'tab');
   await openMeal(phone, 'Lunch');
-  await expect(phone.text(`${PB_AND_J}: contains peanut`)).toBeVisible();
+  await expect(phone.text(`${PB_AND_J}: contains peanuts`)).toBeVisible();
   await expect(phone.control('button', /^Add (PB&J|Same as)/)).toHaveCount(0);
   await checkScreen(phone.page, 'meal-withheld');
 });
@@ -72,7 +72,7 @@ test("a family's list says who can't have what is bought for another", async ({
   const phone = await openPhone(rosa);
   await phone.tap(/^Shopping list/);
   expect(await sharedText(phone, 'Share list')).toMatch(
-    /^- Peanut butter: .+\. Not for Sam: contains peanut$/m,
+    /^- Peanut butter: .+\. Not for Sam: contains peanuts$/m,
   );
   await phone.control('checkbox', /^Peanut butter/).scrollIntoViewIfNeeded();
   await checkScreen(phone.page, 'shopping-not-for');
@@ -93,7 +93,7 @@ test('a dietitian reads a meal in her own units, and sees what an allergy took o
   await expect(menu).toContainText(/PB&J.*240\sml milk.*\d kcal/);
   await expect(phone.control('button', /Log it|Swap|Quick add/)).toHaveCount(0);
   await addAllergy();
-  await expect(phone.text(`${PB_AND_J}: contains peanut`)).toBeVisible();
+  await expect(phone.text(`${PB_AND_J}: contains peanuts`)).toBeVisible();
   await expect(menu).not.toContainText(PB_AND_J);
   await checkScreen(phone.page, 'meal-staff');
 });

@@ -25,7 +25,7 @@ test('a dietitian assigns a day, and the athlete logs its breakfast in 1 tap', a
   const before = await journal.day();
   const [staff, athlete] = [await openPhone(dana), await openPhone(maya)];
   await openMealPlan(staff);
-  await expect(staff.text('Allergy: peanut')).toBeVisible();
+  await expect(staff.text('Allergy: peanuts')).toBeVisible();
   await expect(staff.control('button', 'Use “Pool day”')).toBeVisible();
   await checkScreen(staff.page, 'assign-empty');
 
@@ -92,8 +92,8 @@ test('edits to two days outlast no network and a new allergy, and a day can be c
   await api.call(maya, editProfile, { params: { id: maya.id }, body: { allergens: ['peanut'] } });
   await phone.goOnline();
   await phone.tap('Save 2 days');
-  await expect(phone.text(/can't have Peanut butter oatmeal: it has peanut/)).toBeVisible();
-  await expect(phone.control('group', 'Breakfast')).toContainText('Contains peanut');
+  await expect(phone.text(/can't have Peanut butter oatmeal: it has peanuts/)).toBeVisible();
+  await expect(phone.control('group', 'Breakfast')).toContainText('Contains peanuts');
   expect(await mealIdsOn('2027-06-09')).toBeUndefined();
 
   await phone.tap('Clear all');

@@ -89,7 +89,7 @@ test("a dietitian in Chicago follows a Berlin athlete on the athlete's own days"
   await openAthlete(phone, 'Lena Vogel');
   await expectDay(phone, 'Today, Sat, Jun 12');
   await expect(phone.text('Swimming · Age 16')).toBeVisible();
-  await expect(phone.text('Allergy: peanut')).toBeVisible();
+  await expect(phone.text('Allergy: peanuts')).toBeVisible();
   await phone.tap('Previous day');
   await expectDay(phone, 'Yesterday, Fri, Jun 11');
   await expect(phone.text('2,450')).toBeVisible();

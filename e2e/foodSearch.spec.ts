@@ -97,21 +97,23 @@ test('an allergy added later reaches assigned, recent and saved food', async ({
   await expect(phone.control('button', 'Swap')).toBeHidden();
 
   await api.call(maya, editProfile, { params, body: { allergens: ['peanut'] } });
-  await expect(phone.text('Peanut butter oatmeal: contains peanut')).toBeVisible();
+  await expect(phone.text('Peanut butter oatmeal: contains peanuts')).toBeVisible();
   await expect(menu).not.toContainText(/peanut/i);
   await expect(optionsOn(phone)).toHaveText([/^Banana/]);
   await expect(phone.text('Same as yesterday')).toBeHidden();
   await checkScreen(phone.page, 'meal-allergy');
 
   await phone.tap('See all');
-  await expect(optionsOn(phone).filter({ hasText: oatmeal.name })).toContainText('Contains peanut');
+  await expect(optionsOn(phone).filter({ hasText: oatmeal.name })).toContainText(
+    'Contains peanuts',
+  );
   await phone.tap('Add Peanut butter oatmeal');
-  await expect(phone.page.getByRole('dialog')).toContainText(/Contains peanut.*check the label/);
+  await expect(phone.page.getByRole('dialog')).toContainText(/Contains peanuts.*check the label/);
   await checkScreen(phone.page, 'ask-first');
   await phone.tap("Don't log it");
 
   await search(phone, 'my usual');
-  await expect(optionsOn(phone).filter({ hasText: 'My usual' })).toContainText('Contains peanut');
+  await expect(optionsOn(phone).filter({ hasText: 'My usual' })).toContainText('Contains peanuts');
   await phone.tap(/^My usual/);
   await expect(phone.control('button', 'Log it anyway')).toBeVisible();
   await checkScreen(phone.page, 'portion-conflict');

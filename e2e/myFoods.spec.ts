@@ -54,7 +54,7 @@ test('a quick add, a food from its label and a saved meal all work offline', asy
   await phone.tap('My foods');
   await phone.tap(/^Zoom bar/);
   await phone.type('Energy', '200');
-  await phone.tap('Peanut', 'checkbox');
+  await phone.tap('Peanuts', 'checkbox');
   await phone.tap('Save');
   await phone.tap(/^School lunch tray/);
   await phone.tap('Remove Cafeteria special');
@@ -62,8 +62,8 @@ test('a quick add, a food from its label and a saved meal all work offline', asy
   await expect(phone.text('250 kcal')).toBeVisible();
   await phone.tap('Save');
   await expect(saved).toHaveText([
-    /^School lunch trayZoom barContains peanut/,
-    /^Zoom bar200 kcal · 1 barContains peanut/,
+    /^School lunch trayZoom barContains peanuts/,
+    /^Zoom bar200 kcal · 1 barContains peanuts/,
   ]);
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   await checkScreen(phone.page, 'my-foods');
@@ -71,7 +71,7 @@ test('a quick add, a food from its label and a saved meal all work offline', asy
   await phone.tap('Delete');
 
   await phone.goOnline();
-  await expect(saved).toHaveText(['Zoom bar200 kcal · 1 barContains peanut']);
+  await expect(saved).toHaveText(['Zoom bar200 kcal · 1 barContains peanuts']);
   expect((await dayOnServer(api, maya)).foodLogs).toMatchObject([
     { name: 'Cafeteria special', kcal: 450, proteinG: 18.5, carbG: 0 },
     { name: 'Zoom bar', kcal: 210 },

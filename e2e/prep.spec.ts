@@ -74,7 +74,7 @@ test('a parent shops for one child and for all, offline', async ({ api, openPhon
   await phone.tap('Sam', 'radio');
   const samsList = await sharedText(phone, 'Share list');
   expect(samsList).toMatch(
-    /^Shopping list · Sam · Jun 9–Jun 15\n.* for: peanut\.\n\nFruit and vegetables\n- /,
+    /^Shopping list · Sam · Jun 9–Jun 15\n.* for peanuts\.\n\nFruit and vegetables\n- /,
   );
   expect(samsList).not.toMatch(/^- .*peanut/im);
   const sams = piecesIn(samsList);

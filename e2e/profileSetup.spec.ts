@@ -62,7 +62,7 @@ test('check 1: a new athlete signs up, types as people do, and lands on her plan
   await phone.pick('Lunch time', '11:40');
   await checkScreen(phone.page, 'setup-day');
   await continueTo(phone, 'Any foods to avoid?');
-  await phone.tap('Peanut', 'checkbox');
+  await phone.tap('Peanuts', 'checkbox');
   await expect(phone.text('Always check the label')).toBeVisible();
   await checkScreen(phone.page, 'setup-food');
 

@@ -120,7 +120,7 @@ test("of 300 athletes, a team of 30 gets a week's templates in 5 taps, scaled an
     await checkScreen(phone.page, 'assign-templates');
     await phone.tap('Preview');
     await expect(swaps).toContainText([
-      `${allergic.displayName}Breakfast: Peanut butter oatmealContains peanutSwapped for`,
+      `${allergic.displayName}Breakfast: Peanut butter oatmealContains peanutsSwapped for`,
       /^[^,]+, [^,]+, [^,]+Dinner: Chicken and riceNot vegetarianSwapped for/,
     ]);
     promised = await swaps.first().innerText();

@@ -198,7 +198,7 @@ test('an assigned meal logs in one tap, unless an allergy now rules it out', asy
   await expect(phone.text('Picked by Dana Reyes.')).toBeVisible();
   await expect(phone.control('button', 'Swap')).toBeHidden();
   await logNext(phone, 'Breakfast');
-  await expect(leadCard(phone)).toContainText(`${nutty.name}: contains peanut`);
+  await expect(leadCard(phone)).toContainText(`${nutty.name}: contains peanuts`);
   await checkScreen(phone.page, 'today-withheld');
   await logNext(phone, 'Lunch');
 

@@ -1,7 +1,7 @@
 import { problemsOf, type Eater, type Problem } from '../food/restrictions';
 import type { Lookup } from '../journal/logs';
 import { invalidField } from '../refusal';
-import type { CatalogItem } from '../schemas/catalog';
+import type { Allergen, CatalogItem } from '../schemas/catalog';
 import type { AssignedMeal, DayPlan } from '../schemas/day';
 import type { AssignmentInput } from '../schemas/mealPlan';
 
@@ -11,10 +11,16 @@ const DIET_BREACHES = {
   no_pork: 'it has pork',
 };
 
+const PLURALS: Partial<Record<Allergen, string>> = {
+  egg: 'eggs',
+  peanut: 'peanuts',
+  tree_nut: 'tree nuts',
+};
+
 function inWords(problem: Problem): string {
   switch (problem.kind) {
     case 'allergen':
-      return `it has ${problem.allergen.replace('_', ' ')}`;
+      return `it has ${PLURALS[problem.allergen] ?? problem.allergen}`;
     case 'diet':
       return DIET_BREACHES[problem.diet];
     case 'caffeine':

@@ -5,6 +5,13 @@ import { t } from './i18n';
 export const formatFacts = (facts: readonly (string | false | null | undefined)[]): string =>
   facts.filter(Boolean).join(' · ');
 
-/** "milk, tree nuts", for the middle of a sentence. */
+/** "Maya, Leo and Sam". Hermes has no Intl.ListFormat. */
+export function formatList(words: readonly string[]): string {
+  const others = words.slice(0, -1).join(', ');
+  const last = words.at(-1) ?? '';
+  return others ? t('common.list', { others, last }) : last;
+}
+
+/** "milk, eggs and tree nuts", for the middle of a sentence. */
 export const formatContents = (contents: readonly Content[]): string =>
-  contents.map(content => t(`common.allergens.${content}`).toLowerCase()).join(', ');
+  formatList(contents.map(content => t(`common.allergens.${content}`).toLowerCase()));

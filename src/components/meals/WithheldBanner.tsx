@@ -1,7 +1,7 @@
 import type { WithheldMeal } from '@topoff/core/food/menu';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
-import { problemText } from './wording';
+import { problemsText } from './wording';
 
 /** Names the assigned meals that are not offered, and why. */
 export function WithheldBanner({ withheld }: { withheld: readonly WithheldMeal[] }) {
@@ -10,7 +10,7 @@ export function WithheldBanner({ withheld }: { withheld: readonly WithheldMeal[]
   const lines = withheld.map(({ name, problems }) =>
     t('meals.withheld.line', {
       name: name ?? t('meals.withheld.unnamed'),
-      problems: problems.map(problemText).join(', ').toLowerCase(),
+      problems: problemsText(problems),
     }),
   );
   return <Banner tone="warning" title={t('meals.withheld.title')} message={lines.join('\n')} />;

@@ -1,17 +1,27 @@
 import type { Problem } from '@topoff/core/food/restrictions';
 import { scaledServing } from '@topoff/core/food/scaledServing';
 import { servingIn } from '@topoff/core/food/servingIn';
+import type { Allergen } from '@topoff/core/schemas/catalog';
 import type { Helping } from '@topoff/core/schemas/logs';
 import type { Units } from '@topoff/core/units';
 import { formatFraction, formatServings } from '../../i18n/formatAmounts';
 import { formatContents } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 
+const containsText = (allergens: readonly Allergen[]) =>
+  t('meals.problems.allergen', { allergens: formatContents(allergens) });
+
 export function problemText(problem: Problem): string {
-  if (problem.kind === 'allergen') {
-    return t('meals.problems.allergen', { allergen: formatContents([problem.allergen]) });
-  }
+  if (problem.kind === 'allergen') return containsText([problem.allergen]);
   return t(`meals.problems.${problem.kind === 'diet' ? problem.diet : problem.kind}`);
+}
+
+/** "contains milk and peanuts, not vegan", to follow a colon. */
+export function problemsText(problems: readonly Problem[]): string {
+  const allergens = problems.flatMap(one => (one.kind === 'allergen' ? one.allergen : []));
+  const others = problems.filter(one => one.kind !== 'allergen').map(problemText);
+  const texts = allergens.length > 0 ? [containsText(allergens), ...others] : others;
+  return texts.join(', ').toLowerCase();
 }
 
 export interface Display {

@@ -11,7 +11,7 @@ import { firstName } from '../../i18n/firstName';
 import { formatFraction, formatNumber } from '../../i18n/formatAmounts';
 import { formatContents } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
-import { problemText, type Display } from '../meals/wording';
+import { problemsText, type Display } from '../meals/wording';
 import type { ChecklistGroup } from './checklist';
 
 function measureText(metric: number, kind: 'g' | 'ml', units: Units): string {
@@ -29,13 +29,11 @@ function shopAmountText(amount: ShopAmount, { units, plate }: Display): string |
   return amount.dry ? t('prep.amounts.dry', { weight }) : weight;
 }
 
-/** "Not for Maya: contains peanut", on what is bought for her brother. */
+/** "Not for Maya: contains peanuts", on what is bought for her brother. */
 function warningOn(contains: CatalogItem['contains'], athletes: readonly Athlete[]) {
   const warnings = athletes.flatMap(({ displayName: name, allergens }) => {
-    const problems = conflictsOf(contains, { allergens, diets: [] }).map(problemText).join(', ');
-    return problems
-      ? t('prep.shopping.notFor', { name: firstName(name), problems: problems.toLowerCase() })
-      : [];
+    const problems = problemsText(conflictsOf(contains, { allergens, diets: [] }));
+    return problems ? t('prep.shopping.notFor', { name: firstName(name), problems }) : [];
   });
   return warnings.join('. ') || undefined;
 }

@@ -23,6 +23,14 @@ import {
   formatWeekday,
   setHourCycle,
 } from '../formatDates';
+import { formatContents } from '../formatLists';
+
+test('what a food contains reads as a person would say it', () => {
+  expect(formatContents([])).toBe('');
+  expect(formatContents(['peanut'])).toBe('peanuts');
+  expect(formatContents(['egg', 'soy'])).toBe('eggs and soy');
+  expect(formatContents(['milk', 'egg', 'tree_nut'])).toBe('milk, eggs and tree nuts');
+});
 
 test('numbers are rounded and grouped, and zero has no sign', () => {
   expect(formatNutrient('kcal', 1876.6)).toBe('1,877 kcal');

@@ -16,6 +16,7 @@ export const common = {
   search: 'Search',
   tryAgain: 'Try again',
   undo: 'Undo',
+  list: '{{others}} and {{last}}',
 
   today: 'Today',
   tomorrow: 'Tomorrow',
@@ -58,8 +59,8 @@ export const common = {
   },
   allergens: {
     milk: 'Milk',
-    egg: 'Egg',
-    peanut: 'Peanut',
+    egg: 'Eggs',
+    peanut: 'Peanuts',
     tree_nut: 'Tree nuts',
     wheat: 'Wheat',
     gluten: 'Gluten',

@@ -15,7 +15,7 @@ export const meals = {
   addsWater: '+{{amount}} water',
 
   problems: {
-    allergen: 'Contains {{allergen}}',
+    allergen: 'Contains {{allergens}}',
     vegetarian: 'Not vegetarian',
     vegan: 'Not vegan',
     no_pork: 'Contains pork',

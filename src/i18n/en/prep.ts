@@ -46,7 +46,7 @@ export const prep = {
       ready: 'Ready-made',
       staples: 'Staples you may already have',
     },
-    labels: 'Brands differ, so check every label for: {{allergens}}.',
+    labels: 'Brands differ, so check every label for {{allergens}}.',
     notFor: 'Not for {{name}}: {{problems}}',
     empty: {
       title: 'Nothing to buy',

@@ -55,7 +55,7 @@ test("a day's meals are assigned and cleared, and its targets stay", async () =>
 
 test('a conflict, a past day, an unknown meal and a missing slot are refused', async () => {
   await expect(assign([LUNCH, OATS])).rejects.toMatchObject({
-    fields: { 'meals.1.mealId': "This athlete can't have Peanut butter oatmeal: it has peanut." },
+    fields: { 'meals.1.mealId': "This athlete can't have Peanut butter oatmeal: it has peanuts." },
   });
   await expect(assign([LUNCH], '2027-06-08')).rejects.toMatchObject({ code: 'day_is_over' });
   await expect(assign([{ ...LUNCH, mealId: 'x' }])).rejects.toThrow("isn't in the catalog");
