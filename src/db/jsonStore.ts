@@ -1,7 +1,8 @@
 import { Refusal } from '@topoff/core/refusal';
 import type { z } from 'zod';
 import type { KeyValueStore } from './keyValueStore';
-import { migrate, type Migration } from './migrations';
+import { migratingStore } from './migratingStore';
+import type { Migration } from './migrations';
 
 /** `lost_write` is damage to a write that the server never got. Any other damage is refilled. */
 export type StoreFault = 'full' | 'damaged' | 'lost_write';
@@ -20,7 +21,7 @@ function decode<Value>(text: string, schema: z.ZodType<Value>): Value | undefine
 
 /** Checked JSON over a key-value store. It never throws: each failure goes to `onFault`. */
 export async function openJsonStore(
-  store: KeyValueStore,
+  disk: KeyValueStore,
   migrations: readonly Migration[],
   onFault: (fault: StoreFault) => void,
 ) {
@@ -37,6 +38,11 @@ export async function openJsonStore(
 
   const change = async (work: () => Promise<void>) =>
     !erased && (await attempt('full', work)) !== null;
+
+  const migrating = migratingStore(disk, migrations);
+  const due = await attempt('damaged', migrating.hasUnsaved);
+  const isCurrent = due && (!due.result || (await change(() => migrating.setMany({}))));
+  const store = isCurrent ? disk : migrating;
 
   async function readMany<Value>(keys: string[], schema: z.ZodType<Value>) {
     const stored = keys.length > 0 ? await attempt('damaged', () => store.getMany(keys)) : null;
@@ -56,8 +62,6 @@ export async function openJsonStore(
     }
     return { values, garbled };
   }
-
-  await change(() => migrate(store, migrations));
 
   return {
     readMany,

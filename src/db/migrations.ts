@@ -1,11 +1,9 @@
 import type { KeyValueStore } from './keyValueStore';
 
-/** Reads the old format and returns the values to write. It writes nothing itself. */
-export type Migration = (
-  store: Pick<KeyValueStore, 'getItem' | 'getMany' | 'getAllKeys'>,
-) => Promise<Record<string, string>>;
+export type StoreReader = Pick<KeyValueStore, 'getMany' | 'getAllKeys'>;
 
-const VERSION_KEY = 'version';
+/** Reads the old format and returns the values to write. It passes over one that is garbled. */
+export type Migration = (store: StoreReader) => Promise<Record<string, string>>;
 
 const firstFormat: Migration = async () => ({});
 
@@ -15,13 +13,3 @@ export const MIGRATIONS = {
   own: [firstFormat],
   cache: [firstFormat],
 };
-
-/** Each migration's values and its version stamp go in one atomic write. */
-export async function migrate(store: KeyValueStore, migrations: readonly Migration[]) {
-  const version = Number(await store.getItem(VERSION_KEY));
-  for (const [index, migration] of migrations.entries()) {
-    if (index >= version) {
-      await store.setMany({ ...(await migration(store)), [VERSION_KEY]: String(index + 1) });
-    }
-  }
-}

@@ -8,6 +8,7 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
+import { oneAtATime } from '@topoff/core/oneAtATime';
 import { Linking, Platform } from 'react-native';
 import { t } from '../i18n/i18n';
 import type {
@@ -102,13 +103,8 @@ async function replaceScheduled(wanted: readonly ScheduledNotification[]) {
 
 export function createNotifications(): Notifications {
   const taps = createTapQueue();
-  let lastChange = Promise.resolve();
-
-  /** One change at a time, so that a slow one can't bring reminders back after a sign-out. */
-  function inTurn(change: () => Promise<void>) {
-    lastChange = lastChange.then(change, change);
-    return lastChange;
-  }
+  // So that a slow change can't bring reminders back after a sign-out.
+  const inTurn = oneAtATime();
 
   function reportTap(notification?: Notification) {
     const { tapKey, target } = notification?.data ?? {};

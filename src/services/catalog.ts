@@ -1,10 +1,10 @@
 import { getCatalog } from '@topoff/core/api/catalog';
+import { oneAtATime } from '@topoff/core/oneAtATime';
 import type { Catalog } from '@topoff/core/schemas/catalog';
 import { createStore } from 'zustand/vanilla';
 import { readCatalog, saveCatalog } from '../db/catalog';
 import type { JsonStore } from '../db/jsonStore';
 import type { Api } from './api/client';
-import { oneAtATime } from './oneAtATime';
 
 /** The whole catalog, kept on the phone so that search and logging need no network. */
 export function createCatalogCopy(cache: JsonStore, api: Api) {

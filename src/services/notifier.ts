@@ -1,4 +1,5 @@
 import { confirmDelivery } from '@topoff/core/api/messages';
+import { oneAtATime } from '@topoff/core/oneAtATime';
 import {
   firedIds,
   idsAt,
@@ -14,7 +15,6 @@ import { readMessageAlerts, saveMessageAlerts } from '../db/messageAlerts';
 import type { Adapters } from './adapters';
 import type { LocalNotification, ScheduledNotification } from './adapters/notifications';
 import type { Api } from './api/client';
-import { oneAtATime } from './oneAtATime';
 import { storedState } from './storedState';
 
 const notificationOf = ({ id, title, body }: StreamEvents['push']): LocalNotification => ({

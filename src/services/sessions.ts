@@ -1,5 +1,6 @@
 import { deleteAccount, signOutEverywhere } from '@topoff/core/api/account';
 import { sync } from '@topoff/core/api/sync';
+import { oneAtATime } from '@topoff/core/oneAtATime';
 import { Refusal } from '@topoff/core/refusal';
 import type { Session, User } from '@topoff/core/schemas/user';
 import { usualUnitsIn } from '@topoff/core/units';
@@ -11,7 +12,6 @@ import { createStores } from '../db/stores';
 import { openAccount, type Account } from './account';
 import type { Adapters } from './adapters';
 import { createApi, type Api } from './api/client';
-import { oneAtATime } from './oneAtATime';
 import { createRevocations, markedAsSignedOut, signedOutTokenIn } from './revocations';
 import { createStoreHealth } from './storeHealth';
 

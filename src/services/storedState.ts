@@ -1,6 +1,6 @@
+import { oneAtATime } from '@topoff/core/oneAtATime';
 import { createStore } from 'zustand/vanilla';
 import { storeFull } from '../db/jsonStore';
-import { oneAtATime } from './oneAtATime';
 
 /** State that changes only once the change has been saved. */
 export function storedState<State extends object>(

@@ -5,26 +5,7 @@ import {
 import { createDisk } from '../../test-utils/phone/disk';
 import { readCatalog, saveCatalog } from '../catalog';
 import { readLongText, removeLongText, saveLongText } from '../longTexts';
-import { migrate } from '../migrations';
 import { createStores } from '../stores';
-
-test('a migration and its version stamp are saved together, and it runs once', async () => {
-  const disk = createDisk();
-  const store = disk.open('test');
-  const append = (letter: string) => async old => ({
-    word: `${(await old.getItem('word')) ?? ''}${letter}`,
-  });
-  const migrations = [append('a'), append('b'), append('c')];
-
-  disk.writesLeft = 1;
-  await expect(migrate(store, migrations)).rejects.toThrow();
-  expect(await store.getMany(['word', 'version'])).toEqual({ word: 'a', version: '1' });
-
-  disk.writesLeft = Infinity;
-  await migrate(store, migrations);
-  await migrate(store, migrations);
-  expect(await store.getMany(['word', 'version'])).toEqual({ word: 'abc', version: '3' });
-});
 
 describe('values past what Android can read', () => {
   async function openCache() {

@@ -1,10 +1,10 @@
+import { oneAtATime } from '@topoff/core/oneAtATime';
 import { assertAllowed } from '@topoff/core/permissions';
 import type { User } from '@topoff/core/schemas/user';
 import type { Write } from '../../db/outbox';
 import type { Clock } from '../adapters';
 import type { Api } from '../api/client';
 import { readClock, wallClockOf } from '../deviceTime';
-import { oneAtATime } from '../oneAtATime';
 import type { Sync } from '../sync/sync';
 import { subjectOf } from './access';
 import type { Journals } from './journals';

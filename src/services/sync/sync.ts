@@ -1,3 +1,4 @@
+import { oneAtATime } from '@topoff/core/oneAtATime';
 import { isStaff } from '@topoff/core/permissions';
 import { Refusal } from '@topoff/core/refusal';
 import type { SyncReply } from '@topoff/core/schemas/sync';
@@ -11,7 +12,6 @@ import type { Queries } from '../api/queries';
 import { backoffMs } from '../backoff';
 import type { Outbox } from '../journal/outbox';
 import type { Replica } from '../journal/replica';
-import { oneAtATime } from '../oneAtATime';
 import { pull } from './pull';
 import { push } from './push';
 
