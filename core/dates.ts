@@ -79,3 +79,9 @@ export function wallClockAt(epochMs: number, utcOffsetMin: number): WallClock {
 export function epochMsOf({ date, minute }: WallClock, utcOffsetMin: number): number {
   return Date.parse(`${date}T00:00:00Z`) + (minute - utcOffsetMin) * MS_PER_MINUTE;
 }
+
+const WESTERNMOST_OFFSET_MIN = -12 * 60;
+
+/** Any date before this one is over everywhere. */
+export const earliestDateAt = (epochMs: number) =>
+  wallClockAt(epochMs, WESTERNMOST_OFFSET_MIN).date;

@@ -252,3 +252,22 @@ test("a log is marked on a stalled network, and under the browser's own offline 
   await expect(phone.text(/Not synced yet|^Offline/)).toHaveCount(0);
   await expect.poll(journalOf(api, maya).waterMl).toEqual([250]);
 });
+
+test('a phone whose date has gone back says so, and logs again once it is put right', async ({
+  api,
+  openPhone,
+  clock,
+}) => {
+  const phone = await openPhone(await api.athlete());
+  await drinkOffline(phone, 1);
+  await phone.page.clock.setSystemTime('2020-01-01T15:00:00Z');
+  await phone.restart();
+  await phone.tap(GLASS);
+  await expect(phone.text(/^Your phone's date is wrong/)).toBeVisible();
+  await checkScreen(phone.page, 'wrong-date');
+  await expectGlasses(phone, 0);
+
+  await clock.advance(1);
+  await phone.tap(GLASS);
+  await expectGlasses(phone, 2);
+});

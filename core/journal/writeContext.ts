@@ -1,4 +1,4 @@
-import { shiftDate } from '../dates';
+import { daysBetween } from '../dates';
 
 /** Who writes to whose journal, and when. */
 export interface WriteContext {
@@ -10,12 +10,16 @@ export interface WriteContext {
   now: string;
 }
 
+/** Longer than a summer offline. */
+const MAX_WAIT_DAYS = 90;
+
 /**
- * The date by which a write is judged: the one on which it was made. A phone that has just
- * crossed time zones can be a day ahead of the profile, but no more.
+ * The date by which a write is judged: the one on which it was made, unless only a wrong clock
+ * explains that. A phone that has just crossed time zones can be a day ahead of the profile.
  */
-export function judgedOn(today: string, madeOn: string | undefined): string {
-  return madeOn && (madeOn <= today || madeOn === shiftDate(today, 1)) ? madeOn : today;
+export function judgedOn(today: string, madeOn = today): string {
+  const waitedDays = daysBetween(madeOn, today);
+  return waitedDays >= -1 && waitedDays <= MAX_WAIT_DAYS ? madeOn : today;
 }
 
 /** The given keys of a patch, less those that it leaves undefined. */

@@ -54,6 +54,8 @@ export const syncReplySchema = z.object({
   athleteIds: z.array(z.string()),
   /** Only those that changed. */
   journals: z.array(journalUpdateSchema),
+  /** An ISO instant, by which a phone can tell that its own clock has gone back. */
+  serverTime: z.string().optional(),
   /** For staff, who hold no journals. */
   stamps: staffStampsSchema.optional(),
 });

@@ -6,6 +6,7 @@ const KEY = 'last-sync';
 
 const lastSyncSchema = z.object({
   at: z.number(),
+  serverTime: z.string().optional(),
   accountRev: z.number(),
   stamps: syncReplySchema.shape.stamps,
   /** The journals held on this phone. */

@@ -11,6 +11,8 @@ import type { Writer } from './journal/writer';
 import { createLiveStream } from './liveStream';
 import type { Sync } from './sync/sync';
 
+const PHONE_FAULTS = ['store_full', 'wrong_date'];
+
 interface Parts {
   adapters: Adapters;
   user: User;
@@ -49,8 +51,12 @@ export function createForeground({
       if (athlete.timeZone !== timeZone) {
         journalActions(writer, user.id)
           .editProfile({ timeZone })
-          // A full store has raised its own banner, and the next opening tries again.
-          .catch(error => hasCode(error, 'store_full') || adapters.crashReporter.report(error));
+          // After a full store or a wrong date, the next opening tries again.
+          .catch(
+            error =>
+              PHONE_FAULTS.some(code => hasCode(error, code)) ||
+              adapters.crashReporter.report(error),
+          );
       }
     }
   }

@@ -31,6 +31,12 @@ describe('new workouts', () => {
     expect(slotsOf(one({ date: '2027-03-05', madeOn: '2027-03-04' }))).toEqual(['03-05 05:30']);
   });
 
+  test('are believed to have waited for 90 days at most', () => {
+    const madeOn = date => () => slotsOf(one({ date, madeOn: date }));
+    expect(madeOn('2026-12-08')()).toEqual(['12-08 05:30']);
+    expect(madeOn('2026-12-07')).toThrow("can't be in the past");
+  });
+
   test.each([
     [{ date: '2027-03-07' }, "can't be in the past"],
     [{ date: '2030-01-01' }, 'two years ahead'],

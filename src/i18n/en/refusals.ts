@@ -2,4 +2,5 @@
 export const refusals = {
   unreachable: "We can't reach Topoff. Check your connection and try again.",
   store_full: "Your phone couldn't save that. Free up some space and try again.",
+  wrong_date: "Your phone's date is wrong. Fix it in the phone's settings and try again.",
 } as const;

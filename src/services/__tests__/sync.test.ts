@@ -114,6 +114,30 @@ test('after the server is restored from a backup, days that it lost go', async (
   expect(phone.disk.dump()).not.toContain('volumeMl');
 });
 
+describe("the phone's clock", () => {
+  test('once reset, has a log refused rather than filed under a day long past', async () => {
+    const now = jest.spyOn(phone.adapters.clock, 'now').mockReturnValue(Date.UTC(2027, 4, 1, 12));
+    phone.online = false;
+    await phone.restart();
+    const log = () => phone.actions().logDrink(drink('2027-05-01'));
+    await expect(log()).rejects.toMatchObject({ code: 'wrong_date' });
+    expect(phone.outbox('waiting')).toEqual([]);
+
+    now.mockRestore();
+    await log();
+    expect(phone.outbox('waiting')).toHaveLength(1);
+  });
+
+  test('may go back a day on a flight over the date line', async () => {
+    server.clock.set('2027-06-10T09:00:00Z');
+    await phone.sync();
+    phone.timeZone = 'Pacific/Honolulu';
+    await phone.actions().logDrink(drink(phone.today()));
+    await phone.sync();
+    expect((await onServer('2027-06-09')).drinkLogs).toHaveLength(1);
+  });
+});
+
 describe('a full store', () => {
   test('refuses a save, and shows nothing that it did not keep', async () => {
     phone.disk.full = true;

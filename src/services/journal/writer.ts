@@ -6,6 +6,7 @@ import type { Clock } from '../adapters';
 import type { Api } from '../api/client';
 import { readClock, wallClockOf } from '../deviceTime';
 import type { Sync } from '../sync/sync';
+import { assertDateIsPossible } from '../wrongDate';
 import { subjectOf } from './access';
 import type { Journals } from './journals';
 import type { NewEntry, Outbox } from './outbox';
@@ -46,6 +47,7 @@ export function createWriter({ user, clock, api, journals, outbox, sync }: Parts
       }
 
       const today = wallClockOf(athlete, user.id, device).date;
+      assertDateIsPossible(today, sync.lastServerTime());
       const now = new Date(device.now).toISOString();
       const scene = { journals, athlete, user, athleteId, actorId: user.id, today, now };
       const entries: NewEntry[] = [];

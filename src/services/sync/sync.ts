@@ -74,9 +74,9 @@ export function createSync(parts: Parts) {
     const gone = new Set([...(last?.followedIds ?? []), ...replica.athleteIds()]);
     followedIds.forEach(id => gone.delete(id));
     await forget([...gone]);
-    const { accountRev, stamps } = reply;
+    const { serverTime, accountRev, stamps } = reply;
     const heldIds = replica.athleteIds();
-    last = { at: adapters.clock.now(), accountRev, stamps, followedIds, heldIds };
+    last = { at: adapters.clock.now(), serverTime, accountRev, stamps, followedIds, heldIds };
     await saveLastSync(cache, last);
     status.setState({ online: true, lastSyncedAt: last.at, complete: true });
   }
@@ -123,6 +123,7 @@ export function createSync(parts: Parts) {
     status,
     run,
     forget,
+    lastServerTime: () => last?.serverTime,
     idle: () => inTurn(async () => undefined),
 
     /** A round that also fetches every open query again. */

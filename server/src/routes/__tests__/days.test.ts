@@ -51,6 +51,17 @@ test('a new weight changes today and later, and past days keep their targets, op
   expect(days.map(day => day.plan.carbG)).toEqual([220, 220, 240, 240]);
 });
 
+test('a phone whose clock was reset rewrites no past day', async () => {
+  const sam = await newJournal();
+  const madeOn = '2020-01-01';
+  await sam.call(editProfile, { body: { weightKg: 60, madeOn } });
+  const days = await Promise.all(['2027-06-08', TODAY].map(sam.day));
+  expect(days.map(day => day.plan.carbG)).toEqual([220, 240]);
+  await expect(sam.train({ date: madeOn, madeOn })).rejects.toMatchObject({
+    code: 'workout_in_past',
+  });
+});
+
 test("a workout that syncs days late is planned with its own date's weight", async () => {
   const sam = await newJournal();
   t.clock.set('2027-06-12T13:00:00Z');

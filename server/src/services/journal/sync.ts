@@ -77,7 +77,8 @@ export async function changesSince(
 ): Promise<SyncReply> {
   const { actor, accountRev } = caller;
   const catalogVersion = context.catalog.current().catalog.version;
-  const account = { user: actor, accountRev, catalogVersion };
+  const serverTime = context.clock.now().toISOString();
+  const account = { user: actor, accountRev, catalogVersion, serverTime };
   if (isStaff(actor.role)) {
     const stamps = await staffStampsOf(context, caller);
     return { ...account, athleteIds: [], journals: [], stamps };

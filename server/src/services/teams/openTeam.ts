@@ -1,4 +1,4 @@
-import { wallClockAt } from '@topoff/core/dates';
+import { earliestDateAt } from '@topoff/core/dates';
 import { may } from '@topoff/core/links/authority';
 import type { TeamRecord } from '@topoff/core/links/records';
 import type { Actor } from '@topoff/core/permissions';
@@ -17,9 +17,6 @@ export interface OpenTeam extends TeamRecord {
   today: string;
 }
 
-/** An empty team has no zone, so a date counts as past only once it is past everywhere. */
-const WESTERNMOST_OFFSET_MIN = -12 * 60;
-
 export function viewTeam(
   { clock }: Context,
   actor: Actor,
@@ -29,7 +26,8 @@ export function viewTeam(
   const members = team.memberIds.flatMap(id => standings.get(id) ?? []);
   const visible = members.filter(member => may(actor, 'viewAthlete', member)).sort(byName);
   const [earliest] = members.map(member => member.today).sort();
-  const today = earliest ?? wallClockAt(clock.now().getTime(), WESTERNMOST_OFFSET_MIN).date;
+  // An empty team has no zone, so a date counts as past only once it is past everywhere.
+  const today = earliest ?? earliestDateAt(clock.now().getTime());
   return { ...team, members, visible, today };
 }
 
