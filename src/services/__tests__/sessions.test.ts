@@ -5,7 +5,7 @@ import { TODAY } from '../../../server/src/test-utils/stores';
 import { PASSWORD } from '../../../server/src/test-utils/testApp';
 import { drink, food } from '../../test-utils/phone/drafts';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
-import { settle } from '../../test-utils/phone/testPhone';
+import { settle } from '../../test-utils/phone/phone';
 
 const { server, newPhone, phoneOf } = setUpPhones();
 const stateOf = phone => phone.sessions().store.getState();

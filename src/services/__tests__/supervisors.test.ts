@@ -9,7 +9,7 @@ import { PROFILE, TODAY } from '../../../server/src/test-utils/stores';
 import { drink, swim } from '../../test-utils/phone/drafts';
 import { open, until } from '../../test-utils/phone/screens';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
-import { settle } from '../../test-utils/phone/testPhone';
+import { settle } from '../../test-utils/phone/phone';
 
 const { server, phoneOf } = setUpPhones();
 

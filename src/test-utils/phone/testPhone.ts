@@ -1,138 +1,23 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
-import { shiftDate } from '@topoff/core/dates';
 import type { User } from '@topoff/core/schemas/user';
 import { startSession } from '../../../server/src/services/account/sessions';
 import type { TestApp } from '../../../server/src/test-utils/testApp';
-import type { Adapters, StreamRequest } from '../../services/adapters';
-import { createSessions } from '../../services/sessions';
-import { createDisk } from './disk';
-import {
-  API_URL,
-  deliverTo,
-  fetchOver,
-  networkError,
-  type Carrier,
-  type WireRequest,
-} from './wire';
+import { createPhone } from './phone';
+import { deliverTo } from './wire';
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
-/** The real data layer on a pretend device, talking to the real routes. It starts off screen. */
+/** A phone that talks to the real routes of a test's server, and shares its clock. */
 export function createTestPhone(server: TestApp) {
-  const deliver: Carrier = request => deliverTo(server.app, request);
-  const networkListeners = new Set<(online: boolean) => void>();
-  const device = {
-    disk: createDisk(),
-    token: null as string | null,
-    online: true,
-    timeZone: 'America/New_York',
-    /** Replace it to tamper with requests. `deliver` takes one to the server. */
-    carry: deliver,
-    requests: [] as WireRequest[],
-    /** The open streams, whose events a test raises itself. */
-    streams: new Set<StreamRequest>(),
-    notificationsCleared: 0,
-    crashes: [] as unknown[],
-  };
+  const phone = createPhone(server.clock, request => deliverTo(server.app, request));
+  const beginSession = async (user: User) =>
+    phone.sessions().begin(await startSession(server.context, user));
 
-  const adapters = {
-    apiUrl: API_URL,
-    fetch: fetchOver(async request => {
-      if (!device.online) throw networkError();
-      device.requests.push(request);
-      return device.carry(request);
-    }),
-    openStream(request) {
-      device.streams.add(request);
-      return () => device.streams.delete(request);
-    },
-    network: {
-      subscribe(listener) {
-        networkListeners.add(listener);
-        listener(device.online);
-        return () => networkListeners.delete(listener);
-      },
-    },
-    openStorage: device.disk.open,
-    tokenVault: {
-      read: async () => device.token,
-      save: async token => {
-        device.token = token;
-      },
-      clear: async () => {
-        device.token = null;
-      },
-    },
-    clock: {
-      now: () => server.clock.now().getTime(),
-      timeZone: () => device.timeZone,
-      utcOffsetMin: at => tzOffset(device.timeZone, new Date(at)),
-    },
-    notifications: {
-      clear: async () => {
-        device.notificationsCleared++;
-      },
-    },
-    crashReporter: {
-      setEnabled: _enabled => undefined,
-      report: error => device.crashes.push(error),
-    },
-  } as Adapters;
-
-  let sessions = createSessions(adapters);
-
-  function account() {
-    const state = sessions.store.getState();
-    if (state.status !== 'signedIn') throw new Error(`The phone is ${state.status}.`);
-    return state.account;
-  }
-
-  /** Runs a round, and waits for what it sets off, such as the sign-out after a 401. */
-  async function sync() {
-    await account().sync.run();
-    await settle();
-  }
-
-  return Object.assign(device, {
-    adapters,
-    deliver,
-    account,
-    sync,
-    today: () => new TZDate(server.clock.now(), device.timeZone).toISOString().slice(0, 10),
-    sessions: () => sessions,
-    actions: (athleteId = account().userId) => account().actionsFor(athleteId),
-    outbox: (state: string) =>
-      account()
-        .outbox.entries()
-        .filter(entry => entry.state === state),
-
-    async day(date: string, athleteId = account().userId) {
-      await account().journals.load(athleteId, { from: date, to: shiftDate(date, 1) });
-      return account().views.day(athleteId, date)!;
-    },
-
-    setOnline(online: boolean) {
-      device.online = online;
-      networkListeners.forEach(listener => listener(online));
-    },
-
-    beginSession: async (user: User) => sessions.begin(await startSession(server.context, user)),
-
+  return Object.assign(phone, {
+    beginSession,
     async signIn(user: User) {
-      await this.beginSession(user);
-      await sync();
-      await account().catalog.load();
-    },
-
-    async restart() {
-      await sessions.stop();
-      await settle();
-      device.disk.writesLeft = Infinity;
-      sessions = createSessions(adapters);
-      await sessions.start();
+      await beginSession(user);
+      await phone.sync();
+      await phone.account().catalog.load();
     },
   });
 }
-
-/** Lets everything run that waits on neither a timer nor the network. */
-export const settle = () => new Promise(resolve => setImmediate(resolve));
