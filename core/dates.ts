@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
 // Dates are `YYYY-MM-DD` and times `HH:mm`, on the athlete's own wall clock. Both compare as text.
@@ -31,8 +30,9 @@ export const fromJsDate = (date: Date) => formatISO(date, { representation: 'dat
 
 export const shiftDate = (date: string, days: number) => fromJsDate(addDays(toJsDate(date), days));
 
+// A date alone is read as UTC, where every day is as long as the next.
 export const daysBetween = (from: string, to: string) =>
-  differenceInCalendarDays(toJsDate(to), toJsDate(from));
+  (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 
 export const earlierOf = (a: string, b: string) => (a < b ? a : b);
 export const laterOf = (a: string, b: string) => (a > b ? a : b);

@@ -1,8 +1,9 @@
 import { toMinute } from '../dates';
 import { leastBy } from '../numbers';
+import { SLOTS } from '../schemas/catalog';
 import type { PlanFacts } from '../schemas/profile';
 import { CLEARANCE_MIN, withRemainingMeals } from './remainingMeals';
-import { spansOf, wakeTimeOn, type DaySchedule, type Span } from './schedule';
+import { spansOf, wakeTimeOn, type DaySchedule, type PlannedWorkout, type Span } from './schedule';
 import { clearOfPins, isMain, isPinned, usualTimes, type TimedMeal } from './usualTimes';
 
 const MAIN_BEFORE_MIN = 180;
@@ -52,13 +53,15 @@ function fueledFor({ workout, start }: Span, meals: TimedMeal[], wake: number): 
     });
 }
 
+const recoveryKeyOf = (workout: PlannedWorkout) => `recovery:${workout.id}`;
+
 function recoveryMeals(spans: readonly Span[], pinned: TimedMeal[], wake: number): TimedMeal[] {
   return spans.map(({ workout, end }, index) => {
     const nextStart = spans[index + 1]?.start ?? Infinity;
     const hurried =
       nextStart - end < SHORT_GAP_MIN || pinned.some(pin => isShortGap(end, pin.minute));
     return {
-      key: `recovery:${workout.id}`,
+      key: recoveryKeyOf(workout),
       slot: 'recovery',
       minute: Math.max(wake, hurried ? end : end + RECOVERY_AFTER_MIN),
       purpose: 'recovery',
@@ -103,6 +106,15 @@ export function slotsOn(
   facts: PlanFacts,
   schedule: DaySchedule,
 ): Pick<TimedMeal, 'key' | 'slot'>[] {
+  const [workout, another] = schedule.workouts;
+  const isEarly =
+    workout && isShortGap(toMinute(wakeTimeOn(facts, schedule)), toMinute(workout.startTime));
+  if (!another && !isEarly) {
+    return SLOTS.map(slot => ({
+      key: workout && slot === 'recovery' ? recoveryKeyOf(workout) : slot,
+      slot,
+    }));
+  }
   const { fixed, waiting, spans } = firstPlacing(facts, schedule);
   return waiting.concat(spans.length > 1 ? fixed.sort(byMinute) : fixed);
 }
