@@ -1,11 +1,11 @@
 import { fastifyCompress } from '@fastify/compress';
 import { fastify, LogController } from 'fastify';
-import helmet from 'helmet';
 import type { Context, Ports } from './context';
 import { refuseUnknownRoute, sendError } from './http/errors';
 import { MAX_BODY_BYTES, parseJsonBodies } from './http/jsonBody';
 import { createApi } from './http/mount';
 import { serveOpenApi } from './http/openApi';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { scheduleHousekeeping } from './jobs/housekeeping';
 import { ROUTE_GROUPS } from './routes/groups';
 import { openLiveCatalog } from './services/liveCatalog';
@@ -35,11 +35,7 @@ export async function buildApp(ports: Ports, { trustedProxies, limitFactor = 1 }
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(refuseUnknownRoute);
   parseJsonBodies(app);
-  // Not @fastify/helmet, which builds this anew for every request.
-  const setSecurityHeaders = helmet();
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, error => done(error as Error | undefined)),
-  );
+  addSecurityHeaders(app);
   await app.register(fastifyCompress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['gzip'],
