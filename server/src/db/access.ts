@@ -1,5 +1,6 @@
 import type { AccessRepository, SessionFacts, SubjectFacts } from '../store/access';
 import { instantSql, prepared, type Db } from './connection';
+import { gathered } from './gathered';
 
 // Asked of many athletes at once, `exists` would be planned as a scan of every link.
 export const hasParentSql = (athleteId: string) =>
@@ -20,25 +21,29 @@ const subjectsSql = (actorId: string, whichIds: string) => `
   where subject.id = ${whichIds} and subject.role = 'athlete'`;
 
 // Every request runs this, and one JSON column costs the driver far less than eight plain ones.
-const selectSession = prepared<{ facts: SessionFacts }>(`
-  select json_build_object(
-    'user', json_build_object(
-      'id', id, 'role', role, 'displayName', display_name, 'email', email,
-      'createdAt', ${instantSql('users.created_at')}),
-    'accountRev', rev,
-    'expiresAt', ${instantSql('expires_at')},
-    'subject', (${subjectsSql('users.id', '$2')})) as facts
-  from sessions join users on users.id = sessions.user_id
-  where token_hash = $1`);
+const selectSessions = prepared<{ facts: SessionFacts | null }>(`
+  select (
+    select json_build_object(
+      'user', json_build_object(
+        'id', id, 'role', role, 'displayName', display_name, 'email', email,
+        'createdAt', ${instantSql('users.created_at')}),
+      'accountRev', rev,
+      'expiresAt', ${instantSql('expires_at')},
+      'subject', (${subjectsSql('users.id', 'asked.athlete_id')}))
+    from sessions join users on users.id = sessions.user_id
+    where token_hash = asked.token_hash) as facts
+  from rows from (json_to_recordset($1) as ("tokenHash" text, "athleteId" text))
+    with ordinality asked(token_hash, athlete_id, place)
+  order by place`);
 
 const selectSubjects = prepared<{ facts: SubjectFacts }>(subjectsSql('$1', 'any($2)'));
 
-export const accessRepository = (db: Db): AccessRepository => ({
-  async ofSession(tokenHash, athleteId) {
-    // With a null, a one-off plan would look cheaper, and PostgreSQL would plan every call afresh.
-    const [row] = await selectSession(db, tokenHash, athleteId ?? '');
-    return row?.facts;
-  },
-  subjects: async (actorId, athleteIds) =>
-    (await selectSubjects(db, actorId, athleteIds)).map(row => row.facts),
-});
+export function accessRepository(db: Db): AccessRepository {
+  const readSession = gathered(keys => selectSessions(db, JSON.stringify(keys)));
+  return {
+    ofSession: async (tokenHash, athleteId) =>
+      (await readSession({ tokenHash, athleteId })).facts ?? undefined,
+    subjects: async (actorId, athleteIds) =>
+      (await selectSubjects(db, actorId, athleteIds)).map(row => row.facts),
+  };
+}

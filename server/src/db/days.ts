@@ -3,10 +3,9 @@ import type { AthleteDay, DayRepository } from '../store/days';
 import { lockAthletes, touchFiles } from './athletes';
 import { prepared, type Db } from './connection';
 
-/** The table `span`, from a JSON array in $1. */
-export const SPANS = `(
-  select "athleteId" as athlete_id, "from" as from_date, "to" as to_date
-  from json_to_recordset($1) as given("athleteId" text, "from" date, "to" date)) span`;
+/** The table `span`, from a JSON array in $1, with each one's `place` in that array. */
+export const SPANS = `rows from (json_to_recordset($1) as ("athleteId" text, "from" date, "to" date))
+  with ordinality span(athlete_id, from_date, to_date, place)`;
 
 const BUMP_CHANGED = `
   bumped as (

@@ -12,8 +12,9 @@ import type {
 import { hasParentSql } from './access';
 import { prepared, type Db } from './connection';
 import { SPANS } from './days';
+import { gathered } from './gathered';
 import { LOG_TUPLE, logOf, type LogTuple } from './logRows';
-import { BASES_IN_SPAN, readTotals } from './totals';
+import { BASES_IN_SPAN, totalsReaderOn } from './totals';
 import { WORKOUT_JSON } from './workouts';
 
 interface RecordRow extends Omit<DayRecord, 'foodLogs' | 'drinkLogs'> {
@@ -41,22 +42,27 @@ const RECORD_JSON = `json_build_object(
     select json_agg(${LOG_TUPLE} order by logged_at, id collate "C")
     from logs where athlete_id = d.athlete_id and date = d.date))`;
 
-interface DayRow extends Pick<JournalDay, 'basis' | 'gameTomorrow'> {
+interface DayRow {
+  basis: JournalDay['basis'] | null;
   record: RecordRow | null;
+  gameTomorrow: boolean;
   stamp: string | null;
   plan: StoredPlan['plan'] | null;
 }
 
-const selectDay = prepared<DayRow>(`
-  select basis, stamp, plan::text,
-    (select ${RECORD_JSON} from athlete_days d where athlete_id = $1 and date = $2) as record,
-    exists (
-      select from workouts where athlete_id = $1 and date = $2 + 1 and game and not deleted
-    ) as game_tomorrow
-  from (
-    select basis from plan_bases where athlete_id = $1 and from_date <= $2
-    order by from_date desc limit 1) in_force
-  left join day_plans on athlete_id = $1 and date = $2`);
+const ON_THE_DAY = 'athlete_id = asked.athlete_id and date = asked.date';
+
+const selectDays = prepared<DayRow>(`
+  select stamp, plan::text,
+    (select basis from plan_bases where athlete_id = asked.athlete_id and from_date <= asked.date
+     order by from_date desc limit 1),
+    (select ${RECORD_JSON} from athlete_days d where ${ON_THE_DAY}) as record,
+    (select count(*) > 0 from workouts where ${ON_THE_DAY} + 1 and game and not deleted)
+      as game_tomorrow
+  from rows from (json_to_recordset($1) as ("athleteId" text, date date))
+    with ordinality asked(athlete_id, date, place)
+  left join lateral (select * from day_plans where ${ON_THE_DAY} limit 1) stored on true
+  order by place`);
 
 // A plan that is passed over, or lost in a crash, is simply worked out again. So this waits neither
 // for an athlete who is being erased nor for the disk. Key order keeps batches from deadlocking.
@@ -93,16 +99,21 @@ const selectHeads = prepared<JournalHead>(`
     select athlete_id from links where supervisor_id = $1 and kind = 'parent' and status = 'active'))
   order by user_id`);
 
-export const journalRepository = (db: Db): JournalRepository => ({
-  async day({ athleteId, date }) {
-    const [row] = await selectDay(db, athleteId, date);
-    if (!row) {
+function dayReaderOn(db: Db): JournalRepository['day'] {
+  const readRow = gathered(days => selectDays(db, JSON.stringify(days)));
+  return async ({ athleteId, date }) => {
+    const row = await readRow({ athleteId, date });
+    const { basis, gameTomorrow, stamp, plan } = row;
+    if (!basis) {
       return undefined;
     }
-    const { basis, gameTomorrow, stamp, plan } = row;
     const record = row.record ? recordOf(athleteId, row.record) : emptyRecord(date);
     return { basis, record, gameTomorrow, stored: stamp && plan ? { stamp, plan } : null };
-  },
+  };
+}
+
+export const journalRepository = (db: Db): JournalRepository => ({
+  day: dayReaderOn(db),
   async savePlans(plans) {
     await upsertPlans(
       db,
@@ -118,7 +129,7 @@ export const journalRepository = (db: Db): JournalRepository => ({
   },
   recordsOn: async (athleteId, dates) =>
     (await selectRecordsOn(db, athleteId, dates)).map(row => recordOf(athleteId, row.record)),
-  totals: spans => readTotals(db, spans),
+  totals: totalsReaderOn(db),
   lastLogTimes: athleteIds => selectLastLogTimes(db, athleteIds),
   headsKeptBy: userId => selectHeads(db, userId),
   async renewEpochs() {

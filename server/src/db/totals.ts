@@ -2,9 +2,10 @@ import { NO_INTAKE } from '@topoff/core/progress/intake';
 import type { PlanBasis } from '@topoff/core/schemas/profile';
 import type { Intensity } from '@topoff/core/schemas/workout';
 import type { Span } from '../store/days';
-import type { DayTotals, JournalSpan } from '../store/journals';
+import type { DayTotals, JournalRepository } from '../store/journals';
 import { prepared, type Db } from './connection';
 import { SPANS } from './days';
+import { gathered } from './gathered';
 
 // Tuples, because naming each value would double what PostgreSQL writes and Node reads.
 interface TotalsRow {
@@ -70,8 +71,7 @@ export const BASES_IN_SPAN = `(
 
 const IN_SPAN = 'athlete_id = span.athlete_id and date between span.from_date and span.to_date';
 
-const selectTotalsOf = (spans: string) =>
-  prepared<{ totals: TotalsRow }>(`
+const selectTotals = prepared<{ totals: TotalsRow }>(`
     select json_build_object('athleteId', span.athlete_id, 'bases', ${BASES_IN_SPAN},
       'wakeTimes', (
        select json_agg(json_build_array(date, wake_time))
@@ -84,23 +84,15 @@ const selectTotalsOf = (spans: string) =>
          select json_build_array(date, sum(kcal), sum(carb_tenths), sum(protein_tenths),
            sum(fat_tenths), sum(water_ml), string_agg(slot_key, ' ')) as sums
          from logs where ${IN_SPAN} group by date) days)) as totals
-    from ${spans}`);
+    from ${SPANS} order by place`);
 
-// One span has its own statement because PostgreSQL then keeps its plan.
-const selectOne = selectTotalsOf(
-  '(values ($1, $2::date, $3::date)) span(athlete_id, from_date, to_date)',
-);
-const selectMany = selectTotalsOf(SPANS);
-
-export async function readTotals(
-  db: Db,
-  spans: readonly Span[],
-): Promise<JournalSpan<DayTotals>[]> {
-  const only = spans.length === 1 && spans[0];
-  const rows = await (only
-    ? selectOne(db, only.athleteId, only.from, only.to)
-    : selectMany(db, JSON.stringify(spans)));
-  return rows.flatMap(({ totals: row }) =>
-    row.bases ? { athleteId: row.athleteId, bases: row.bases, days: daysOf(row) } : [],
-  );
+export function totalsReaderOn(db: Db): JournalRepository['totals'] {
+  const readRows = (spans: readonly Span[]) => selectTotals(db, JSON.stringify(spans));
+  const readRow = gathered(readRows);
+  return async spans => {
+    const rows = await (spans.length > 1 ? readRows(spans) : Promise.all(spans.map(readRow)));
+    return rows.flatMap(({ totals: row }) =>
+      row.bases ? { athleteId: row.athleteId, bases: row.bases, days: daysOf(row) } : [],
+    );
+  };
 }
