@@ -81,7 +81,9 @@ export function dismissHiddenMembers(context: Context, actor: Actor, id: string)
 
 export async function inviteToStaff(context: Context, actor: Actor, id: string): Promise<Invite> {
   assertOwner(actor, await requireTeam(context.store, actor, id));
-  return invite(context, actor, 'colleague', { teamId: id });
+  const issued = await invite(context, actor, 'colleague', { teamId: id });
+  await commit(context, async tx => tx.accountsChanged([actor.id]));
+  return issued;
 }
 
 export async function staffCodes(context: Context, actor: Actor, id: string): Promise<Invite[]> {
