@@ -12,7 +12,7 @@ import { sendMessages } from './messages';
 import { addPeople, askForConsent } from './people';
 import { openStage, type Stage } from './stage';
 import { TEAM_ATHLETES, TEAMS } from './teams';
-import { bookMeetInWeekOf, bookTerms } from './training';
+import { bookFirstTraining, bookFurtherTraining } from './training';
 
 /** Nobody can sign in as this athlete, so a mark on their journal outlasts any deleted account. */
 const WITNESS = inTurn(TEAM_ATHLETES, 0).id;
@@ -37,9 +37,7 @@ async function setUp(stage: Stage) {
   }
 
   await backAt(firstDay, '04:00', () => addPeople(stage));
-  await bookTerms(stage, firstDay);
-  await bookMeetInWeekOf(stage, shiftDate(today, -21));
-  await bookMeetInWeekOf(stage, today);
+  await bookFirstTraining(stage);
   await backAt(shiftDate(today, -21), '12:00', () => setGoals(stage));
   await backAt(shiftDate(today, -8), '12:00', () => adjustTargets(stage));
   await backAt(yesterday, '12:00', () => assignMealPlans(stage, today));
@@ -60,12 +58,7 @@ export async function loadDemoData(
   const stage = await openStage(context, timeZone);
   try {
     const began = await beganOn(context);
-    if (began) {
-      await bookTerms(stage, began);
-      await bookMeetInWeekOf(stage, stage.today);
-    } else {
-      await setUp(stage);
-    }
+    await (began ? bookFurtherTraining(stage, began) : setUp(stage));
     await askForConsent(stage);
     await Promise.all(
       [[MAYA, JORDAN, LEO], ...TEAMS.map(team => team.members)].map(athletes =>

@@ -52,34 +52,47 @@ const EVERY_WEEK: Series[] = [
 
 const SWIM_MEET: Series = ['swim', 'Swim meet', WEEKEND, '10:30', 90, 'high', 'game'];
 
+interface Booking extends DateRange {
+  series: Series;
+}
+
 /** The id follows from the dates, and the routes ignore one that they have had, even if deleted. */
-async function book({ call }: Stage, series: Series, { from, to }: DateRange) {
+function book({ backAt, call, firstDay }: Stage, { series, from, to }: Booking) {
   const [calendar, type, weekdays, startTime, durationMin, intensity, kind] = series;
   const { route, id, planner } = CALENDARS[calendar];
   const details = { type, startTime, durationMin, intensity, game: kind === 'game' };
   const dates = { date: from, repeat: { weekdays, until: to } };
-  try {
-    const body = { id: sha256(`${id} ${type} ${from}`), ...details, ...dates };
-    await call(planner, route, { params: { id }, body });
-  } catch (error) {
-    if (!(error instanceof Refusal && CHANGED_BY_HAND.includes(error.status))) throw error;
+  const body = { id: sha256(`${id} ${type} ${from}`), ...details, ...dates };
+  return backAt(earlierOf(from, firstDay), '04:00', () =>
+    call(planner, route, { params: { id }, body }),
+  );
+}
+
+function meetInWeekOf(date: string): Booking {
+  const from = mondayOf(date);
+  return { series: SWIM_MEET, from, to: shiftDate(from, 6) };
+}
+
+/** The terms, counted from the demo's first day, that the history and the next weeks fall in. */
+function* termsSince(began: string, { firstDay, today }: Stage): Generator<Booking> {
+  const termOn = (date: string) => Math.floor(daysBetween(began, date) / TERM_DAYS);
+  const lastTerm = termOn(shiftDate(today, BOOKED_AHEAD_DAYS));
+  for (let term = Math.max(0, termOn(firstDay)); term <= lastTerm; term++) {
+    const from = shiftDate(began, term * TERM_DAYS);
+    yield* EVERY_WEEK.map(series => ({ series, from, to: shiftDate(from, TERM_DAYS - 1) }));
   }
 }
 
-function bookAll(stage: Stage, all: Series[], from: string, days: number) {
-  return stage.backAt(earlierOf(from, stage.firstDay), '04:00', async () => {
-    for (const series of all) await book(stage, series, { from, to: shiftDate(from, days - 1) });
-  });
+export async function bookFirstTraining(stage: Stage) {
+  const meets = [shiftDate(stage.today, -21), stage.today].map(meetInWeekOf);
+  for (const booking of [...termsSince(stage.firstDay, stage), ...meets])
+    await book(stage, booking);
 }
 
-export const bookMeetInWeekOf = (stage: Stage, date: string) =>
-  bookAll(stage, [SWIM_MEET], mondayOf(date), 7);
-
-/** Books the terms, counted from the demo's first day, that the history and the next weeks fall in. */
-export async function bookTerms(stage: Stage, firstTermFrom: string) {
-  const termOn = (date: string) => Math.floor(daysBetween(firstTermFrom, date) / TERM_DAYS);
-  const lastTerm = termOn(shiftDate(stage.today, BOOKED_AHEAD_DAYS));
-  for (let term = Math.max(0, termOn(stage.firstDay)); term <= lastTerm; term++) {
-    await bookAll(stage, EVERY_WEEK, shiftDate(firstTermFrom, term * TERM_DAYS), TERM_DAYS);
+export async function bookFurtherTraining(stage: Stage, began: string) {
+  for (const booking of [...termsSince(began, stage), meetInWeekOf(stage.today)]) {
+    await book(stage, booking).catch(error => {
+      if (!(error instanceof Refusal && CHANGED_BY_HAND.includes(error.status))) throw error;
+    });
   }
 }

@@ -16,7 +16,7 @@ function refusalFor(faults: Faults, url: string): Refusal | undefined {
   if (faults.fail) {
     return new Refusal(503, 'unavailable', 'The dev server is set to fail.');
   }
-  if (faults.forbid && /^\/v1\/(?!auth\/|me$)/.test(url)) {
+  if (faults.forbid && /^\/v1\/(?!auth\/)/.test(url)) {
     const code = url.startsWith('/v1/athletes/') ? 'no_link' : 'not_allowed';
     return new Refusal(403, code, 'The dev server is set to answer 403.');
   }

@@ -1,8 +1,8 @@
 import type { Ports } from '../../server/src/context';
-import { createMailbox } from './mailbox';
 import { createStreamPushGateway } from '../../server/src/push/streamPushGateway';
 import { FakePushGateway } from '../FakePushGateway';
 import { createLocalEvents } from './localEvents';
+import { createMailbox } from './mailbox';
 import { createReceiptIssuer } from './receipts';
 import { createTimerJobs } from './timerJobs';
 

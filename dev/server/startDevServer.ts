@@ -15,11 +15,11 @@ import { loadDemoData } from '../demo/loadDemoData';
 import { createMemoryStore } from '../memory/memoryStore';
 import { createDevClock } from './devClock';
 import { createFaultSwitches, faultsSchema } from './faults';
-import { purchaseSchema } from './receipts';
 import { startLoopbackSmtp } from './loopbackSmtp';
+import { purchaseSchema } from './receipts';
 import { createStandInPorts } from './standInPorts';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   /** Left out, everything is kept in memory. */
   databaseUrl?: string;
   port: number;

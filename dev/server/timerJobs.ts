@@ -7,7 +7,7 @@ const RETRY_MS = 5000;
 
 type Work = () => Promise<void>;
 
-export interface TimerJobs extends Jobs {
+interface TimerJobs extends Jobs {
   /** Does all recurring work now. */
   runRecurring(): Promise<void>;
 }

@@ -1,9 +1,8 @@
-import { firstBasis } from '@topoff/core/journal/bases';
-import { newProfile } from '@topoff/core/journal/profile';
+import { notFound } from '@topoff/core/refusal';
 import type { ProfileInput } from '@topoff/core/schemas/profile';
-import { wallClockIn } from '../../server/src/clock';
 import type { Context } from '../../server/src/context';
 import type { Tx } from '../../server/src/services/commit';
+import { createProfile } from '../../server/src/services/journal/profile';
 import { settleLinks } from '../../server/src/services/links/settleLinks';
 import { staffDecision } from '../../server/src/services/teams/membership';
 import type { UserRecord } from '../../server/src/store/users';
@@ -36,21 +35,17 @@ export async function addAthlete(
   input: ProfileInput,
 ) {
   const email = `${id}@example.com`;
-  const today = wallClockIn(input.timeZone, context.clock.now()).date;
-  const profile = newProfile(input, { today, byParent: false, athleteEmail: email });
   await addUser(context, tx, { id, displayName, email, role: 'athlete', passwordHash: null });
-  await tx.athletes.saveProfile(id, profile);
-  await tx.athletes.saveBases(id, [
-    firstBasis({ ...profile, sweatMlPerHour: null, adjustments: null }),
-  ]);
+  await createProfile(context, tx, { id, role: 'athlete' }, id, input);
 }
 
 /** Puts athletes on a team that has no workouts yet, each having approved all its staff. */
 export async function enlist(context: Context, tx: Tx, teamId: string, athleteIds: string[]) {
-  const { staffIds = [] } = (await tx.teams.find(teamId)) ?? {};
+  const team = await tx.teams.find(teamId);
+  if (!team) throw notFound('team');
   for (const athleteId of athleteIds) await tx.teams.enlist(teamId, 'memberIds', athleteId);
   const approvals = athleteIds.flatMap(athleteId =>
-    staffIds.map(staffId => staffDecision(athleteId, staffId, 'approve')),
+    team.staffIds.map(staffId => staffDecision(athleteId, staffId, 'approve')),
   );
   await settleLinks(context, tx, athleteIds, approvals);
 }

@@ -4,7 +4,9 @@ import { dayOf, emptyRecord } from '@topoff/core/progress/day';
 import type { Day } from '@topoff/core/schemas/day';
 import { utcOffsetIn, wallClockIn } from '../../server/src/clock';
 import type { Context } from '../../server/src/context';
+import { noProfile } from '../../server/src/services/access';
 import { athleteOf } from '../../server/src/services/athletes';
+import { CAPS } from '../../server/src/services/caps';
 import type { Tx } from '../../server/src/services/commit';
 import { sha256 } from '../../server/src/services/secrets';
 import type { Span } from '../../server/src/store/days';
@@ -13,15 +15,14 @@ import { diaristOf, drinksDrunk, mealsEaten } from './appetite';
 import { luckOf } from './luck';
 import type { Habit } from './squadPeople';
 
-const MOST_LOGS_A_DAY = 60;
-
 export async function daysIn(
   tx: Repositories,
   { athleteId, from, to }: Span,
   computedAt: string,
 ): Promise<Day[]> {
   const [journal] = await tx.journals.records([{ athleteId, from, to: shiftDate(to, 1) }]);
-  const { bases = [], days = [] } = journal ?? {};
+  if (!journal) throw noProfile();
+  const { bases, days } = journal;
   const recordOn = (date: string) => days.find(day => day.date === date) ?? emptyRecord(date);
   return datesFromTo(from, to).map(date => {
     const gameTomorrow = recordOn(shiftDate(date, 1)).workouts.some(({ game }) => game);
@@ -77,12 +78,12 @@ export async function logHistory(
       const meal = { ...stamp(place.slotKey, minute), ...place };
       for (const [index, helping] of helpings.entries()) {
         const log = newFoodLog({ ...meal, ...helping, id: `${meal.id}-${index}` }, item, write);
-        if (!(await tx.logs.add('food', log, MOST_LOGS_A_DAY))) break;
+        if (!(await tx.logs.add('food', log, CAPS['logs in a day']))) break;
       }
     }
     for (const { minute, ...drink } of drinksDrunk(diarist, day, stretch)) {
       const log = newDrinkLog({ ...stamp(`drink ${minute}`, minute), ...drink }, beverage, write);
-      await tx.logs.add('drink', log, MOST_LOGS_A_DAY);
+      await tx.logs.add('drink', log, CAPS['logs in a day']);
     }
   }
 

@@ -81,5 +81,5 @@ export function athleteNumber(index: number, year: number) {
     level: 'competitive',
     wakeTime: '07:00',
   } satisfies Partial<ProfileInput>;
-  return { index, displayName, body, habit: inTurn(HABITS, index) };
+  return { displayName, body, habit: inTurn(HABITS, index) };
 }

@@ -1,4 +1,4 @@
-export type PhoneSetting =
+type PhoneSetting =
   'token' | 'airplane' | 'twelveHour' | 'permission' | 'scheduled' | 'crashReports';
 
 /** Each simulated phone has a name, which keeps its data apart from the others'. */

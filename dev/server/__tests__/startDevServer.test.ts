@@ -26,6 +26,9 @@ test('a demo account signs in, and the switches make the API refuse or fail', as
 
   await ask('PUT', '/dev/faults', { forbid: true });
   expect(await readProfile()).toMatchObject({ status: 403, error: { code: 'no_link' } });
+  expect(await ask('PATCH', '/v1/me', { displayName: 'Noor' }, token)).toMatchObject({
+    status: 403,
+  });
   await ask('PUT', '/dev/faults', { forbid: false, fail: true });
   expect(await readProfile()).toMatchObject({ status: 503 });
   await ask('PUT', '/dev/faults', { fail: false });
