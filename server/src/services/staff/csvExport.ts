@@ -13,6 +13,8 @@ import { SHEETS } from './csvSheets';
 
 const MAX_EXPORT_ROWS = 150_000;
 const EXPORTS_PER_HOUR = 100;
+/** So that PostgreSQL reads one part while another is being turned into rows. */
+const READS_AT_ONCE = 4;
 
 function assertFits(rowCount: number): void {
   if (rowCount > MAX_EXPORT_ROWS) {
@@ -59,16 +61,21 @@ async function* csvParts(
 ) {
   const sheet = SHEETS[query.kind];
   const format = formatFor(query.decimal);
+  async function readPart({ batch, ...range }: DateRange & { batch: NamedAthlete[] }) {
+    const rowsById = await sheet.read(context.store, spansOf(batch, range));
+    return batch.map(athlete => ({ ...athlete, rows: rowsById.get(athlete.athleteId) ?? [] }));
+  }
   // Without the byte-order mark, Excel misreads every accent.
   yield stringify([['Athlete', ...sheet.headings]], { ...format, bom: true });
-  for (const { batch, ...range } of readsFor(athletes, query, sheet.daysPerRead)) {
-    const rowsById = await sheet.read(context.store, spansOf(batch, range));
+  const reads = [...readsFor(athletes, query, sheet.daysPerRead)];
+  while (reads.length > 0) {
+    const parts = await Promise.all(reads.splice(0, READS_AT_ONCE).map(readPart));
     // The reader sets the pace, so a download can outlast a link.
-    const linked = await allowedAmong(context, actor, 'viewAthlete', batch);
-    const rows = linked.flatMap(({ athleteId, displayName }) =>
-      (rowsById.get(athleteId) ?? []).map(cells => [displayName, ...cells]),
+    const linked = await allowedAmong(context, actor, 'viewAthlete', parts.flat());
+    yield stringify(
+      linked.flatMap(({ displayName, rows }) => rows.map(cells => [displayName, ...cells])),
+      format,
     );
-    yield stringify(rows, format);
   }
 }
 
