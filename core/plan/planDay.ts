@@ -33,7 +33,8 @@ function emptySlots(timed: readonly TimedMeal[], assigned: readonly AssignedMeal
   }));
 }
 
-export function planDay(
+/** Its meals have no food groups, which a roster has no use for. */
+export function planWithoutPortions(
   facts: PlanFacts,
   schedule: DaySchedule & { assignment?: { meals: readonly AssignedMeal[] } | null },
   { athleteId, computedAt }: PlanStamp,
@@ -42,7 +43,6 @@ export function planDay(
   const targets = dayTargets(facts, date, workouts);
   const meals = emptySlots(mealTimes(facts, schedule), assignment?.meals ?? []);
   fillMacros(meals, targets, facts.weightKg);
-  fillPortions(meals, targets);
   return {
     athleteId,
     date,
@@ -54,3 +54,9 @@ export function planDay(
     ...targets,
   };
 }
+
+export const planDay: typeof planWithoutPortions = (facts, schedule, stamp) => {
+  const plan = planWithoutPortions(facts, schedule, stamp);
+  fillPortions(plan.meals, plan);
+  return plan;
+};

@@ -2,7 +2,7 @@ import { shiftDate, toMinute } from '../dates';
 import { basisOn } from '../journal/bases';
 import { oncePer } from '../oncePer';
 import { drinkPlan } from '../plan/drinkPlan';
-import { planDay, type PlanStamp } from '../plan/planDay';
+import { planWithoutPortions, type PlanStamp } from '../plan/planDay';
 import { spansOf, type DaySchedule, type PlannedWorkout } from '../plan/schedule';
 import { attentionOf } from '../progress/attention';
 import { NO_INTAKE, progressOf, type Intake } from '../progress/intake';
@@ -46,7 +46,7 @@ export function digestOf(
   };
   const pastDays = days.filter(({ date }) => date < today);
   return {
-    plan: planDay(basisOn(bases, today), day, stamp),
+    plan: planWithoutPortions(basisOn(bases, today), day, stamp),
     workouts: day.workouts,
     intake: day.intake,
     past: lookBack(

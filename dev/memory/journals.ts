@@ -109,10 +109,13 @@ export function journalRepository(db: MemoryDatabase): JournalRepository {
       spans
         .flatMap(journalIn)
         .map(journal => ({ ...journal, days: journal.days.flatMap(totalsOf) })),
-    lastLogTimes: async athleteIds =>
-      athleteIds
-        .flatMap(id => logsOf(db, id).slice(-1))
-        .map(log => ({ athleteId: log.athleteId, lastLogAt: log.loggedAt })),
+    outlines: async athleteIds =>
+      athletes
+        .filter(({ userId }) => athleteIds.includes(userId))
+        .map(({ userId: athleteId, profile: { timeZone, birthDate, sport } }) => {
+          const lastLogAt = logsOf(db, athleteId).at(-1)?.loggedAt ?? null;
+          return { athleteId, timeZone, birthDate, sport, lastLogAt };
+        }),
     async headsKeptBy(userId) {
       const links = db
         .table(LINKS)

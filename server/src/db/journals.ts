@@ -5,12 +5,13 @@ import { jsonList } from '../jsonText';
 import type {
   JournalDay,
   JournalHead,
+  JournalOutline,
   JournalRepository,
   JournalSpan,
   StoredPlan,
 } from '../store/journals';
 import { hasParentSql } from './access';
-import { prepared, type Db } from './connection';
+import { instantSql, prepared, type Db } from './connection';
 import { SPANS } from './days';
 import { gathered } from './gathered';
 import { LOG_TUPLE, logOf, type LogTuple } from './logRows';
@@ -86,10 +87,12 @@ const selectRecordsOn = prepared<{ record: RecordRow }>(`
   select ${RECORD_JSON} as record from athlete_days d
   where athlete_id = $1 and date = any($2) order by date desc`);
 
-const selectLastLogTimes = prepared<{ athleteId: string; lastLogAt: string }>(`
-  select athlete_id, logged_at as last_log_at from unnest($1::text[]) wanted, lateral (
-    select athlete_id, logged_at from logs where athlete_id = wanted and logged_at is not null
-    order by logged_at desc limit 1) latest`);
+const selectOutlines = prepared<{ outline: JournalOutline }>(`
+  select json_build_object(
+    'athleteId', user_id, 'timeZone', time_zone, 'birthDate', birth_date, 'sport', profile -> 'sport',
+    'lastLogAt', (select ${instantSql('max(logged_at)')} from logs where athlete_id = user_id)
+  ) as outline
+  from athletes where user_id = any($1)`);
 
 const selectHeads = prepared<JournalHead>(`
   select user_id as athlete_id, epoch, athletes.rev, file_rev, display_name, birth_date, time_zone,
@@ -130,7 +133,7 @@ export const journalRepository = (db: Db): JournalRepository => ({
   recordsOn: async (athleteId, dates) =>
     (await selectRecordsOn(db, athleteId, dates)).map(row => recordOf(athleteId, row.record)),
   totals: totalsReaderOn(db),
-  lastLogTimes: athleteIds => selectLastLogTimes(db, athleteIds),
+  outlines: async athleteIds => (await selectOutlines(db, athleteIds)).map(row => row.outline),
   headsKeptBy: userId => selectHeads(db, userId),
   async renewEpochs() {
     await sql`update athletes set epoch = default`.execute(db);

@@ -1,7 +1,7 @@
 import type { PlannedWorkout } from '@topoff/core/plan/schedule';
 import type { Intake } from '@topoff/core/progress/intake';
 import type { DayPlan, DayRecord } from '@topoff/core/schemas/day';
-import type { PlanBasis } from '@topoff/core/schemas/profile';
+import type { PlanBasis, Profile } from '@topoff/core/schemas/profile';
 import type { JsonText } from '../jsonText';
 import type { AthleteDay, Span } from './days';
 
@@ -33,6 +33,12 @@ export interface JournalDay {
   stored: StoredPlan | null;
 }
 
+/** The little that a roster or an export needs besides the days. */
+export interface JournalOutline extends Pick<Profile, 'timeZone' | 'birthDate' | 'sport'> {
+  athleteId: string;
+  lastLogAt: string | null;
+}
+
 /** Enough to tell whether a phone's copy of a journal is current. */
 export interface JournalHead {
   athleteId: string;
@@ -57,7 +63,7 @@ export interface JournalRepository {
   recordsOn(athleteId: string, dates: readonly string[]): Promise<DayRecord[]>;
   /** Leaves out days with no wake time, workout or log. */
   totals(spans: readonly Span[]): Promise<JournalSpan<DayTotals>[]>;
-  lastLogTimes(athleteIds: readonly string[]): Promise<{ athleteId: string; lastLogAt: string }[]>;
+  outlines(athleteIds: readonly string[]): Promise<JournalOutline[]>;
   /** The user's own journal, or their children's. */
   headsKeptBy(userId: string): Promise<JournalHead[]>;
   renewEpochs(): Promise<void>;

@@ -66,9 +66,11 @@ interface LogRow {
 }
 
 async function readLogs(store: Repositories, spans: Span[]): Promise<Map<string, LogRow[]>> {
-  const athletes = await store.athletes.findMany(athleteIdsOf(spans));
-  const zones = new Map(athletes.map(({ userId, profile }) => [userId, profile.timeZone]));
-  const journals = await store.journals.records(spans);
+  const [outlines, journals] = await Promise.all([
+    store.journals.outlines(athleteIdsOf(spans)),
+    store.journals.records(spans),
+  ]);
+  const zones = new Map(outlines.map(({ athleteId, timeZone }) => [athleteId, timeZone]));
   return new Map(
     journals.map(({ athleteId, bases, days }) => {
       const timeZone = zones.get(athleteId) ?? 'UTC';

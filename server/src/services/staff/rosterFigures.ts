@@ -1,24 +1,24 @@
 import { ageOn } from '@topoff/core/dates';
-import type { Profile } from '@topoff/core/schemas/profile';
 import { digestOf, digestRange, standingAt, type DayDigest } from '@topoff/core/staff/dayDigest';
 import { LruMap } from 'toad-cache';
 import { wallClockIn } from '../../clock';
 import type { Context } from '../../context';
+import type { JournalOutline } from '../../store/journals';
 
 const CACHED_ATHLETES = 5000;
 /** Many journals are read in parts, so that PostgreSQL sums one while the last is being digested. */
 const READ = { athletes: 40, atOnce: 3 };
 
-interface Digested extends Pick<Profile, 'timeZone' | 'birthDate' | 'sport'> {
+interface Digested {
   rev: number | undefined;
-  lastLogAt: string | null;
+  outline: JournalOutline;
   digest: DayDigest;
 }
 
-const todayOf = ({ timeZone }: Pick<Profile, 'timeZone'>, now: Date) =>
-  wallClockIn(timeZone, now).date;
+const todayOf = ({ timeZone }: JournalOutline, now: Date) => wallClockIn(timeZone, now).date;
 
-function figuresAt({ digest, lastLogAt, sport, birthDate, timeZone }: Digested, now: Date) {
+function figuresAt({ digest, outline }: Digested, now: Date) {
+  const { lastLogAt, sport, birthDate, timeZone } = outline;
   const { date, minute } = wallClockIn(timeZone, now);
   const figures = { lastLogAt, sport, age: ageOn(birthDate, date), ...standingAt(digest, minute) };
   return { birthDate, figures };
@@ -33,31 +33,22 @@ export function createFigureReader({ store, clock }: Context) {
   const cache = new LruMap<Digested>(CACHED_ATHLETES);
 
   async function digest(ids: string[], revs: Map<string, number>, now: Date) {
-    const athletes = await store.athletes.findMany(ids);
-    const [journals, lastLogs] = await Promise.all([
-      store.journals.totals(
-        athletes.map(({ userId, profile }) => ({
-          athleteId: userId,
-          ...digestRange(todayOf(profile, now)),
-        })),
-      ),
-      store.journals.lastLogTimes(ids),
-    ]);
+    const outlines = await store.journals.outlines(ids);
+    const journals = await store.journals.totals(
+      outlines.map(one => ({ athleteId: one.athleteId, ...digestRange(todayOf(one, now)) })),
+    );
     const journalsById = new Map(journals.map(journal => [journal.athleteId, journal]));
-    const lastLogsById = new Map(lastLogs.map(log => [log.athleteId, log.lastLogAt]));
-    return athletes.flatMap(({ userId: athleteId, profile }): [string, AthleteFigures][] => {
+    const computedAt = now.toISOString();
+    return outlines.flatMap((outline): [string, AthleteFigures][] => {
+      const { athleteId } = outline;
       const journal = journalsById.get(athleteId);
       if (!journal) {
         return [];
       }
-      const stamp = { athleteId, computedAt: now.toISOString() };
       const digested = {
         rev: revs.get(athleteId),
-        timeZone: profile.timeZone,
-        birthDate: profile.birthDate,
-        sport: profile.sport,
-        lastLogAt: lastLogsById.get(athleteId) ?? null,
-        digest: digestOf(journal, todayOf(profile, now), stamp),
+        outline,
+        digest: digestOf(journal, todayOf(outline, now), { athleteId, computedAt }),
       };
       cache.set(athleteId, digested);
       return [[athleteId, figuresAt(digested, now)]];
@@ -70,7 +61,7 @@ export function createFigureReader({ store, clock }: Context) {
     const staleIds: string[] = [];
     for (const [id, rev] of revs) {
       const kept = cache.get(id);
-      if (kept?.rev === rev && kept.digest.plan.date === todayOf(kept, now)) {
+      if (kept?.rev === rev && kept.digest.plan.date === todayOf(kept.outline, now)) {
         figures.set(id, figuresAt(kept, now));
       } else {
         staleIds.push(id);

@@ -1,7 +1,15 @@
 import { newDrinkLog, newFoodLog } from '@topoff/core/journal/logs';
 import { emptyRecord } from '@topoff/core/progress/day';
 import { SERVING, WORKOUT } from '../../test-utils/journal';
-import { addAthlete, addLink, addUser, describeStores, NOW, TODAY } from '../../test-utils/stores';
+import {
+  addAthlete,
+  addLink,
+  addUser,
+  describeStores,
+  NOW,
+  PROFILE,
+  TODAY,
+} from '../../test-utils/stores';
 
 const YESTERDAY = '2027-06-08';
 const MILK = {
@@ -179,9 +187,15 @@ describeStores('journals', store => {
       ]);
     }
     expect(await store.journals.recordsOn(athleteId, [TODAY, YESTERDAY])).toEqual([record]);
-    expect(await store.journals.lastLogTimes([athleteId, 'nobody'])).toEqual([
-      { athleteId, lastLogAt: NOW },
-    ]);
+  });
+
+  test('an outline has the time of the last log that still stands', async () => {
+    const { timeZone, birthDate, sport } = PROFILE;
+    const outline = { athleteId, timeZone, birthDate, sport, lastLogAt: NOW };
+    await store.logs.add('food', food('a'), 2);
+    expect(await store.journals.outlines([athleteId, 'nobody'])).toEqual([outline]);
+    await store.logs.remove('food', athleteId, 'a');
+    expect(await store.journals.outlines([athleteId])).toEqual([{ ...outline, lastLogAt: null }]);
   });
 
   test("a parent keeps a child's journal, and a coach doesn't", async () => {
