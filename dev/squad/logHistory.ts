@@ -57,10 +57,10 @@ export async function logHistory(
   const links = athlete.managed ? await tx.links.ofAthletes([athleteId]) : [];
   const actorId = links.find(({ kind }) => kind === 'parent')?.supervisorId ?? athleteId;
   const write = { athleteId, actorId, today, now: now.toISOString() };
-  const [last] = await tx.journals.lastLogTimes([athleteId]);
+  const [outline] = await tx.journals.outlines([athleteId]);
   const since = Math.max(
     startOfDayMs(from, athlete.timeZone),
-    last ? Date.parse(last.lastLogAt) : 0,
+    outline?.lastLogAt ? Date.parse(outline.lastLogAt) : 0,
   );
 
   async function logDay(day: Day) {
