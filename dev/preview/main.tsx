@@ -5,12 +5,10 @@ import { FIRST_PHONE, phoneSettings } from '../standIns/phoneSettings';
 const narrow = matchMedia('(width < 900px)');
 
 async function showApp(root: HTMLElement, phone: string) {
-  const [{ App }, { createBrowserAdapters }] = await Promise.all([
-    import('../../App'),
-    import('../standIns/createBrowserAdapters'),
-  ]);
+  const { phoneApp } = await import('./phoneApp');
+  document.body.className = 'alone';
   root.className = 'phone-screen';
-  createRoot(root).render(<App adapters={createBrowserAdapters(phone)} />);
+  createRoot(root).render(phoneApp(phone));
 }
 
 async function show(root: HTMLElement) {

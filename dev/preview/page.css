@@ -28,6 +28,6 @@ body {
 }
 
 /* A phone's scroll bars take no room. */
-body:has(.phone-screen) * {
+body.alone * {
   scrollbar-width: none;
 }

@@ -23,7 +23,9 @@ export class Phone {
       .and(this.page.locator(':not([aria-hidden=true]:has([role=heading]) *)'))
       .filter({ visible: true });
 
-  tap = (name: Name, role: Role = 'button') => this.reachable(role, name).click();
+  /** Waits for a button that is still busy with the last tap. */
+  tap = (name: Name, role: Role = 'button') =>
+    this.reachable(role, name).and(this.page.locator(':not([aria-busy=true])')).click();
 
   type = (label: Name, text: string) =>
     this.reachable('textbox', label).or(this.reachable('searchbox', label)).fill(text);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, size, space, tint, type ColorName } from '../theme/tokens';
 import { Icon, type IconShape } from './icons/Icon';
@@ -5,7 +6,7 @@ import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useLasting } from './useLasting';
-import { DOUBLE_TAP_MS, useSinglePress } from './useSinglePress';
+import { DOUBLE_TAP_MS, NOTICEABLE_MS, useSinglePress } from './useSinglePress';
 
 const INKS = {
   primary: 'onMint',
@@ -13,9 +14,6 @@ const INKS = {
   danger: 'danger',
   quiet: 'mint',
 } as const satisfies Record<string, ColorName>;
-
-/** A save on the phone is over sooner, and needs no spinner. */
-const NOTICEABLE_MS = 150;
 
 interface Props {
   label: string;
@@ -36,6 +34,25 @@ interface Props {
   testID?: string;
 }
 
+type FaceProps = Pick<Props, 'label' | 'icon' | 'small'> & { ink: ColorName; spinning: boolean };
+
+// Apart, so that neither a press nor a new handler redraws it.
+const Face = memo(function ({ label, icon, ink, small, spinning }: FaceProps) {
+  return (
+    <>
+      <Row gap={small ? 'xs' : 'sm'} justify="center" style={spinning && styles.hidden}>
+        {icon && <Icon icon={icon} color={ink} size={small ? 16 : 18} bold />}
+        <Text variant={small ? 'captionStrong' : 'button'} color={ink} align="center">
+          {label}
+        </Text>
+      </Row>
+      {spinning && (
+        <ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} />
+      )}
+    </>
+  );
+});
+
 export function Button({
   label,
   onPress,
@@ -48,14 +65,12 @@ export function Button({
   grow,
   ...rest
 }: Props) {
-  const { press, running, resting } = useSinglePress(onPress, repeatable ? 0 : DOUBLE_TAP_MS);
+  const { press, running, slow } = useSinglePress(onPress, repeatable ? 0 : DOUBLE_TAP_MS);
   const waiting = busy || (running && !repeatable);
-  const spinning = useLasting(waiting, NOTICEABLE_MS);
-  const ink = INKS[variant];
+  const spinning = useLasting(!!busy, NOTICEABLE_MS) || (slow && !repeatable);
   return (
     <Tappable
       aria-busy={waiting}
-      resting={resting}
       onPress={() => !busy && press()}
       style={[
         styles.button,
@@ -66,15 +81,7 @@ export function Button({
       ]}
       {...rest}
     >
-      <Row gap={small ? 'xs' : 'sm'} justify="center" style={spinning && styles.hidden}>
-        {icon && <Icon icon={icon} color={ink} size={small ? 16 : 18} bold />}
-        <Text variant={small ? 'captionStrong' : 'button'} color={ink} align="center">
-          {label}
-        </Text>
-      </Row>
-      {spinning && (
-        <ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} />
-      )}
+      <Face label={label} icon={icon} ink={INKS[variant]} small={small} spinning={spinning} />
     </Tappable>
   );
 }

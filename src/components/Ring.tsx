@@ -1,14 +1,12 @@
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { colors, motion, tint, type ColorName } from '../theme/tokens';
+import { colors, tint, type ColorName } from '../theme/tokens';
+import { flow } from './flexStyles';
 import { clampProgress, progressProps } from './progressProps';
+import { Text } from './Text';
+import { useFilling } from './useFilling';
 
 interface Props {
   /** 1 is the target. */
@@ -18,7 +16,7 @@ interface Props {
   valueText?: string;
   color?: ColorName;
   /** Drawn in the middle. */
-  children?: ReactNode;
+  figure?: string;
 }
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -38,7 +36,7 @@ const Arc = memo(function ({ share, color }: { share: SharedValue<number>; color
     strokeOpacity: share.get() > 0 ? 1 : 0,
   }));
   return (
-    <Svg width={SIZE} height={SIZE}>
+    <Svg width={SIZE} height={SIZE} style={flow.apart}>
       <Path
         d={CLOCKWISE_FROM_TOP}
         fill={tint(color, 0.06)}
@@ -58,18 +56,18 @@ const Arc = memo(function ({ share, color }: { share: SharedValue<number>; color
   );
 });
 
-export function Ring({ progress, label, valueText, color = 'mint', children }: Props) {
-  const reached = clampProgress(progress);
-  const share = useSharedValue(reached);
-  useEffect(() => share.set(withTiming(reached, { duration: motion.ring })), [share, reached]);
+export function Ring({ progress, label, valueText, color = 'mint', figure }: Props) {
+  const share = useFilling(clampProgress(progress));
   return (
-    <View {...progressProps(label, progress, valueText)}>
+    <View {...progressProps(label, progress, valueText)} style={styles.ring}>
       <Arc share={share} color={color} />
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.middle]}>
-        {children}
-      </View>
+      <Text aria-hidden variant="button" color={color} capped>
+        {figure}
+      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ middle: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+});

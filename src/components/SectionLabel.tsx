@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { Row } from './Row';
@@ -12,7 +12,7 @@ interface Props {
   flush?: boolean;
 }
 
-export function SectionLabel({ children, action, flush }: Props) {
+export const SectionLabel = memo(function ({ children, action, flush }: Props) {
   return (
     <Row justify="space-between" wrap style={!flush && styles.spaced}>
       <Text variant="label" color="secondary" role="heading">
@@ -21,6 +21,6 @@ export function SectionLabel({ children, action, flush }: Props) {
       {action}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ spaced: { marginTop: space.sm } });

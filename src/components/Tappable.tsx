@@ -9,17 +9,15 @@ import { size } from '../theme/tokens';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): unknown;
-  /** Takes no taps for a moment, without looking disabled. */
-  resting?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be tapped: a thumb's size, and dimmed while pressed. */
-export function Tappable({ role = 'button', onPress, disabled, resting, style, ...rest }: Props) {
+export function Tappable({ role = 'button', onPress, disabled, style, ...rest }: Props) {
   return (
     <Pressable
       role={role}
-      disabled={disabled || resting}
+      disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,

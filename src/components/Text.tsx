@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { stylesFor } from '../theme/stylesFor';
 import { colors, type ColorName } from '../theme/tokens';
@@ -16,7 +17,7 @@ interface Props extends TextProps {
 const variants = StyleSheet.create(typography);
 const inks = stylesFor(colors, color => ({ color }));
 
-export function Text({
+export const Text = memo(function ({
   variant = 'body',
   color = 'text',
   align,
@@ -40,7 +41,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },

@@ -30,11 +30,13 @@ function toasterOf(store: ToastStore): Toaster {
   const setToast = (toast: Toasts['toast']) => store.setState({ toast });
   return {
     show(message, { onUndo } = {}) {
-      const undoOnce = () => {
-        setToast(null);
-        return onUndo?.();
-      };
-      setToast({ message, onUndo: onUndo && undoOnce });
+      // It leaves in the same frame as what it undoes.
+      async function undo() {
+        await onUndo?.();
+        if (store.getState().toast === toast) setToast(null);
+      }
+      const toast = { message, onUndo: onUndo && undo };
+      setToast(toast);
     },
     error: message => setToast({ message, failed: true }),
     dismiss: () => setToast(null),

@@ -25,4 +25,6 @@ export const flow = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },
+  /** For an animated drawing, or a browser would lay the page out again in each of its frames. */
+  apart: { position: 'absolute', top: 0, left: 0 },
 });

@@ -9,18 +9,13 @@ import { useCoverage } from '../state/usePermissions';
 import { usePushes } from '../state/usePushes';
 import { useNotificationTaps } from './useNotificationTaps';
 
-// Apart, since every log renders it.
-function Reminders() {
-  useNotificationSchedule(useReminderList());
-  return null;
-}
-
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function AccountEffects() {
   // Read ahead, so that a screen has its gates from its first frame.
   useCoverage();
   useCrashConsent();
   useWatchNotificationPermission();
+  useNotificationSchedule(useReminderList());
   usePushes();
   useReadReports();
   useNotificationTaps();
@@ -28,5 +23,5 @@ export function AccountEffects() {
   // One user's last toast, and its Undo, are not for the next.
   const { dismiss } = useToast();
   useEffect(() => dismiss, [dismiss]);
-  return <Reminders />;
+  return null;
 }

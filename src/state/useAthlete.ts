@@ -9,6 +9,8 @@ import { useAccount } from './useAccount';
 import { useApiQuery } from './useApi';
 import { useHeld, useJournals, type Loadable } from './useHeld';
 
+export type AthleteClock = ReturnType<typeof wallClockOf>;
+
 function useProfile(id = ''): Loadable<Athlete> {
   const { userId } = useAccount();
   const held = useHeld(id, null, ({ journals }) => journals.file(id)?.athlete);
@@ -17,10 +19,7 @@ function useProfile(id = ''): Loadable<Athlete> {
   return held ?? remote;
 }
 
-function useClockPart<Part>(
-  athlete: Athlete | undefined,
-  pick: (clock: ReturnType<typeof wallClockOf>) => Part,
-) {
+function useClockPart<Part>(athlete: Athlete | undefined, pick: (clock: AthleteClock) => Part) {
   const { foreground, userId } = useAccount();
   return useStore(
     foreground.time,

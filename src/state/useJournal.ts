@@ -4,7 +4,7 @@ import { listWorkouts } from '@topoff/core/api/workouts';
 import { datesFromTo, shiftDate } from '@topoff/core/dates';
 import { goalsRange } from '@topoff/core/goals/goalProgress';
 import type { DateRange, Day } from '@topoff/core/schemas/day';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useAccount } from './useAccount';
 import { useApiQuery } from './useApi';
 import { useToday } from './useAthlete';
@@ -71,6 +71,18 @@ export function useHeldDays(athleteIds: readonly string[], { from, to }: DateRan
     const days = ids.flatMap(id => datesFromTo(from, to).map(date => views.day(id, date)));
     return days.every(day => day !== undefined) ? days : undefined;
   });
+}
+
+/** Reads a held journal's days when asked, for work that shouldn't render with every log. */
+export function useDaysReader() {
+  const { journals, views } = useAccount();
+  return useCallback(
+    async (athleteId: string, { from, to }: DateRange) => {
+      await journals.load(athleteId, { from, to: shiftDate(to, 1) });
+      return datesFromTo(from, to).flatMap(date => views.day(athleteId, date) ?? []);
+    },
+    [journals, views],
+  );
 }
 
 /** By name. Empty for staff. */

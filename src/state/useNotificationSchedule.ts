@@ -10,28 +10,42 @@ import { useQuietFailure } from './useQuietFailure';
 const SETTLE_MS = 700;
 const NO_MESSAGES = { items: [], upcoming: [] };
 
-/** Keeps the system's pending notifications current. `listReminders` is null until it can answer. */
-export function useNotificationSchedule(listReminders: (() => ScheduledNotification[]) | null) {
-  const { notifier } = useAccount();
+/** Keeps the system's pending notifications current. It follows the journals without rendering. */
+export function useNotificationSchedule(listReminders: () => Promise<ScheduledNotification[]>) {
+  const { journals, notifier } = useAccount();
   const onFailure = useQuietFailure();
   const { permission } = useNotificationPermission();
   const { data: inbox = NO_MESSAGES, isLoading } = useInbox();
 
   useEffect(() => {
-    if (!permission || !listReminders || isLoading) return;
-    const update = () =>
-      notifier
-        .schedule(listReminders(), permission === 'granted' ? inbox : NO_MESSAGES)
-        .catch(onFailure);
-    const timer = setTimeout(update, SETTLE_MS);
+    if (!permission || isLoading) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let outdated = false;
+
+    async function handOver() {
+      const reminders = await listReminders();
+      // The user may have signed out in the meantime.
+      if (outdated) return;
+      await notifier.schedule(reminders, permission === 'granted' ? inbox : NO_MESSAGES);
+    }
+    const update = () => handOver().catch(onFailure);
+    function updateSoon() {
+      clearTimeout(timer);
+      timer = setTimeout(update, SETTLE_MS);
+    }
+
+    updateSoon();
+    const unsubscribe = journals.revision.subscribe(updateSoon);
     // Timers stop in the background, and a phone is often pocketed right after a log.
     const subscription = AppState.addEventListener(
       'change',
       state => state === 'active' || update(),
     );
     return () => {
+      outdated = true;
       clearTimeout(timer);
+      unsubscribe();
       subscription.remove();
     };
-  }, [notifier, permission, listReminders, inbox, isLoading, onFailure]);
+  }, [journals, notifier, permission, listReminders, inbox, isLoading, onFailure]);
 }

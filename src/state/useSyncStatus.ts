@@ -34,9 +34,12 @@ function idsOf({ write, changes }: OutboxEntry) {
   return [itemIdOf(write), ...repeats.map(({ id }) => id)].filter(id => id !== undefined);
 }
 
-/** The logs, workouts and saved foods with a change that the server hasn't got yet. */
-export const useUnsyncedIds = (): ReadonlySet<string> =>
-  useOutbox('waiting', entries => new Set(entries.flatMap(idsOf)));
+/** Those of these logs, workouts or saved foods with a change that the server hasn't got yet. */
+export const useUnsyncedIds = (items: readonly { id: string }[]): ReadonlySet<string> =>
+  useOutbox('waiting', entries => {
+    const waiting = new Set(entries.flatMap(idsOf));
+    return new Set(items.map(({ id }) => id).filter(id => waiting.has(id)));
+  });
 
 /** Writes that the server turned down for good, oldest first. */
 export function useRefusedWrites() {

@@ -32,6 +32,19 @@ test('a button is busy, and takes no tap, until its work is done', async () => {
   expect(screen.UNSAFE_queryByType(ActivityIndicator)).not.toBeNull();
 });
 
+test('a quick save shows no spinner, and a double tap on its button saves once', async () => {
+  const onPress = jest.fn().mockResolvedValue();
+  renderUi(<Button label="Log it" onPress={onPress} />);
+  await tap('Log it');
+  await wait(300);
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
+  await tap('Log it');
+  expect(onPress).toHaveBeenCalledTimes(1);
+  await wait(200);
+  await tap('Log it');
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
 test('a repeatable button counts every tap', async () => {
   const onPress = jest.fn().mockResolvedValue();
   renderUi(<Button repeatable label="Glass" onPress={onPress} />);

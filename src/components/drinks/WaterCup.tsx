@@ -1,9 +1,11 @@
 import { memo, useId } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { colors, motion, tint } from '../../theme/tokens';
+import { colors, tint } from '../../theme/tokens';
+import { flow } from '../flexStyles';
 import { clampProgress } from '../progressProps';
+import { useFilling } from '../useFilling';
 
 interface Props {
   /** 1 is the goal. */
@@ -19,23 +21,23 @@ const GLINT = 'M10 12L12.6 38';
 const TICK = 'M17 33L22.5 38.5L32 26';
 const LEVEL = { empty: 56, full: 8 };
 
-/** Decoration: the words beside it say how much has been drunk. */
-export const WaterCup = memo(function ({ progress, height }: Props) {
+interface TumblerProps {
+  level: SharedValue<number>;
+  height: number;
+  full: boolean;
+}
+
+// Follows a shared value, so that it fills without a render.
+const Tumbler = memo(function ({ level, height, full }: TumblerProps) {
   const id = useId();
-  const share = clampProgress(progress);
-  const top = share === 0 ? BOX.height + 2 : LEVEL.empty + (LEVEL.full - LEVEL.empty) * share;
-  const level = useDerivedValue(() => withTiming(top, { duration: motion.ring }));
+  const box = { width: (height * BOX.width) / BOX.height, height };
   const water = useAnimatedProps(() => ({
     d: `M0 ${level.value}q12 -4 24 0t24 0V${BOX.height + 4}H0Z`,
   }));
 
   return (
-    <View aria-hidden>
-      <Svg
-        width={(height * BOX.width) / BOX.height}
-        height={height}
-        viewBox={`0 0 ${BOX.width} ${BOX.height}`}
-      >
+    <View aria-hidden style={box}>
+      <Svg {...box} viewBox={`0 0 ${BOX.width} ${BOX.height}`} style={flow.apart}>
         <Defs>
           <LinearGradient id={`${id}fill`} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={colors.water} />
@@ -56,9 +58,16 @@ export const WaterCup = memo(function ({ progress, height }: Props) {
             strokeWidth={1.5}
           />
           <Path d={GLINT} stroke={tint('text', 0.22)} strokeWidth={2} />
-          {share === 1 && <Path d={TICK} stroke={colors.text} strokeWidth={3.5} />}
+          {full && <Path d={TICK} stroke={colors.text} strokeWidth={3.5} />}
         </G>
       </Svg>
     </View>
   );
 });
+
+/** Decoration: the words beside it say how much has been drunk. */
+export function WaterCup({ progress, height }: Props) {
+  const share = clampProgress(progress);
+  const top = share === 0 ? BOX.height + 2 : LEVEL.empty + (LEVEL.full - LEVEL.empty) * share;
+  return <Tumbler level={useFilling(top)} height={height} full={share === 1} />;
+}

@@ -8,11 +8,11 @@ import { DOUBLE_TAP_MS, useSinglePress } from '../useSinglePress';
 
 export function AddButton({ name, onPress }: { name: string; onPress(): unknown }) {
   const { t } = useTranslation();
-  const { press, resting } = useSinglePress(onPress, DOUBLE_TAP_MS);
+  const { press, running } = useSinglePress(onPress, DOUBLE_TAP_MS);
   return (
     <Tappable
       aria-label={t('meals.search.add', { name })}
-      resting={resting}
+      aria-busy={running}
       onPress={press}
       style={styles.button}
     >

@@ -2,6 +2,7 @@ import type { MenuSlot } from '@topoff/core/food/menu';
 import { isLongPast } from '@topoff/core/progress/nextMeal';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatServings } from '../../i18n/formatAmounts';
@@ -33,15 +34,20 @@ interface Props extends NextMealFacts {
   actions?: { log(): Promise<void>; swap(): void; open(): void };
 }
 
-function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
+interface ButtonsProps extends Required<Pick<Props, 'actions'>> {
+  empty: boolean;
+  assigned: boolean;
+}
+
+const Buttons = memo(function ({ empty, assigned, actions }: ButtonsProps) {
   const { t } = useTranslation();
-  if (slot.helpings.length === 0) {
+  if (empty) {
     return <Button pill icon={Search} label={t('today.next.find')} onPress={actions.open} />;
   }
   return (
     <Row wrap>
       <Button pill grow icon={Check} label={t('today.next.log')} onPress={actions.log} />
-      {slot.source !== 'assigned' && (
+      {!assigned && (
         <Button pill variant="secondary" label={t('meals.swap.action')} onPress={actions.swap} />
       )}
       <IconButton
@@ -52,16 +58,16 @@ function Buttons({ slot, actions }: Required<Pick<Props, 'slot' | 'actions'>>) {
       />
     </Row>
   );
-}
+});
 
 export function NextMealCard({ slot, minutesUntil, plate, assignedBy, actions }: Props) {
   const { t } = useTranslation();
   const amountText = useAmountText(plate);
   const { target, withheld } = slot;
   const [main, ...sides] = slot.helpings;
-  const pickedBy = assignedBy
-    ? t('today.next.pickedBy', { name: assignedBy })
-    : t('today.next.picked');
+  const assigned = slot.source === 'assigned';
+  const pickedBy = () =>
+    assignedBy ? t('today.next.pickedBy', { name: assignedBy }) : t('today.next.picked');
   const extras = sides.map(({ serving: { name }, servings }) =>
     servings === 1
       ? t('today.next.side', { name })
@@ -101,11 +107,11 @@ export function NextMealCard({ slot, minutesUntil, plate, assignedBy, actions }:
       </TapArea>
       {main && (
         <Text variant="captionStrong" color="mint">
-          {slot.source === 'assigned' ? pickedBy : t(`meals.reasons.${slot.reason}`)}
+          {assigned ? pickedBy() : t(`meals.reasons.${slot.reason}`)}
         </Text>
       )}
-      <WithheldBanner withheld={withheld} />
-      {actions && <Buttons slot={slot} actions={actions} />}
+      {withheld.length > 0 && <WithheldBanner withheld={withheld} />}
+      {actions && <Buttons empty={!main} assigned={assigned} actions={actions} />}
     </LeadCard>
   );
 }

@@ -57,11 +57,8 @@ export function Rings({ targets, eaten, atLeast }: Props) {
               color={nutrientColors[key]}
               label={name}
               valueText={t(`today.targets.${atLeast ? 'spokenAtLeast' : 'spoken'}`, amounts)}
-            >
-              <Text variant="button" color={nutrientColors[key]} capped>
-                {amounts.eaten}
-              </Text>
-            </Ring>
+              figure={amounts.eaten}
+            />
             <Caption name={name} target={amounts.target} atLeast={atLeast} />
           </Stack>
         );

@@ -1,6 +1,6 @@
 import type { DayKind } from '@topoff/core/schemas/day';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { size, space } from '../../theme/tokens';
@@ -18,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-const ProgressLink = memo(function ({ onPress }: { onPress(): void }) {
+function ProgressLink({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
   return (
     <Tappable onPress={onPress} style={styles.link}>
@@ -30,11 +30,14 @@ const ProgressLink = memo(function ({ onPress }: { onPress(): void }) {
       </Row>
     </Tappable>
   );
-});
+}
 
 export function TargetsCard({ kind, onOpenProgress, children }: Props) {
   const { t } = useTranslation();
-  const link = onOpenProgress && <ProgressLink onPress={onOpenProgress} />;
+  const link = useMemo(
+    () => onOpenProgress && <ProgressLink onPress={onOpenProgress} />,
+    [onOpenProgress],
+  );
   return (
     <TapArea onPress={onOpenProgress}>
       <Card label={t(`today.kinds.${kind}`)} action={link}>

@@ -17,7 +17,7 @@ import { useUser } from '../../state/useAccount';
 import { useAthlete, useToday } from '../../state/useAthlete';
 import { useUnits } from '../../state/usePreferences';
 import { SyncNotices } from '../sync/SyncNotices';
-import { LoadedDay, type AthleteDay } from '../today/LoadedDay';
+import { LoadedDay, type ShownDay } from '../today/LoadedDay';
 import { BeveragePicker } from './BeveragePicker';
 import { BottlesRow } from './BottlesRow';
 import { DrinkSheet } from './DrinkSheet';
@@ -25,7 +25,7 @@ import { LoggedDrinksSection } from './LoggedDrinksSection';
 import { OverDrinkingBanner } from './OverDrinkingBanner';
 import { useLogDrink } from './useLogDrink';
 
-function Drinks({ athlete, day, onLogged }: AthleteDay & { onLogged(): void }) {
+function Drinks({ athlete, day, now, onLogged }: ShownDay & { onLogged(): void }) {
   const { t } = useTranslation();
   const units = useUnits();
   const logDrink = useLogDrink(athlete.userId, day.date);
@@ -50,7 +50,7 @@ function Drinks({ athlete, day, onLogged }: AthleteDay & { onLogged(): void }) {
                 goal: formatVolume(day.plan.waterGlasses * GLASS_ML, units),
               })}
             />
-            <OverDrinkingBanner day={day} />
+            <OverDrinkingBanner day={day} now={now} />
           </Card>
           <Segments<typeof view>
             label={t('drinks.views.label')}

@@ -23,7 +23,7 @@ export function LoggedDrinksSection({ athlete, day }: AthleteDay) {
   const { t } = useTranslation();
   const { utcOffsetMin } = useWallClock(athlete.userId);
   const { deleteDrinkLog } = useJournalActions(athlete.userId);
-  const unsyncedIds = useUnsyncedMarks();
+  const unsyncedIds = useUnsyncedMarks(day.drinkLogs);
   const units = useUnits();
   const toast = useToast();
   const editing = useSheet<DrinkLog>();

@@ -9,18 +9,16 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { WaterSummary } from '../../components/drinks/WaterSummary';
 import { formatVolume } from '../../i18n/formatAmounts';
-import { useWallClock } from '../../state/useAthlete';
 import { useUnits } from '../../state/usePreferences';
-import type { AthleteDay } from '../today/LoadedDay';
+import type { ShownDay } from '../today/LoadedDay';
 import { OverDrinkingBanner } from './OverDrinkingBanner';
 import { QuickAddRow } from './QuickAddRow';
 
-export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly?: boolean }) {
+export function WaterSection({ athlete, day, now, readOnly }: ShownDay & { readOnly?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
   const { date, plan, workouts } = day;
-  const now = useWallClock(athlete.userId);
   const stops = useMemo(() => drinkPlan(plan, workouts), [plan, workouts]);
   const drunkMl = intakeOf(day).waterMl ?? 0;
   const over = date < now.date;
@@ -49,7 +47,7 @@ export function WaterSection({ athlete, day, readOnly }: AthleteDay & { readOnly
         action={logs && drinkButton}
       />
       {logs && <QuickAddRow athlete={athlete} date={date} />}
-      <OverDrinkingBanner day={day} />
+      <OverDrinkingBanner day={day} now={now} />
     </Card>
   );
 }

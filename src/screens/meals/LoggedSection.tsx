@@ -28,7 +28,7 @@ import type { OpenMeal } from './openMeal';
 
 function Marks({ log }: { log: FoodLog }) {
   const { t } = useTranslation();
-  const unsynced = useUnsyncedMarks().has(log.id);
+  const unsynced = useUnsyncedMarks([log]).has(log.id);
   const units = useUnits();
   const waterMl = waterIn(log);
   // Nobody else may log for an athlete.

@@ -13,6 +13,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { placementText } from '../../components/today/placementText';
 import { formatDuration } from '../../i18n/formatDates';
+import { useWallClock } from '../../state/useAthlete';
 import { useCatalog } from '../../state/useCatalog';
 import { usePermissions } from '../../state/usePermissions';
 import { OverDrinkingBanner } from '../drinks/OverDrinkingBanner';
@@ -35,6 +36,7 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
   const { t } = useTranslation();
   const { athlete, day, today, meal, logs, plate, canLog } = open;
   const mayLog = usePermissions({ athleteId: athlete.userId }).can('log');
+  const now = useWallClock(athlete.userId);
   const catalog = useCatalog();
   // Settled on arrival, so that the cards don't trade places under a thumb that is logging.
   const [started] = useState(logs.length > 0);
@@ -56,7 +58,7 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
     <>
       <SyncNotices />
       {athlete.status === 'pending_guardian' && <LockBanner />}
-      {canLog && <OverDrinkingBanner day={day} />}
+      {canLog && <OverDrinkingBanner day={day} now={now} />}
       {future && mayLog && <Banner message={t('meals.future')} />}
       <Row>
         <Icon icon={Clock} color="secondary" size={15} />

@@ -43,7 +43,7 @@ const KINDS = ['meal', 'food'] as const;
 function SavedList({ athlete, catalog, plate, onEdit, onDelete }: ListProps) {
   const { t } = useTranslation();
   const savedFoods = useSavedFoods(athlete.userId);
-  const unsynced = useUnsyncedMarks();
+  const unsynced = useUnsyncedMarks(savedFoods);
 
   function rowOf(saved: SavedFood) {
     const pantry = { catalog, savedFoods };

@@ -2,13 +2,13 @@ import { epochMsOf, shiftDate, wallClockAt, type WallClock } from '@topoff/core/
 import type { Reminder } from '@topoff/core/reminders/dayReminders';
 import { MAX_REMINDERS, planReminders } from '@topoff/core/reminders/planReminders';
 import type { Athlete } from '@topoff/core/schemas/profile';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { firstName } from '../../i18n/firstName';
 import { t } from '../../i18n/i18n';
 import type { LocalNotification } from '../../services/adapters/notifications';
 import { useAdapters } from '../../state/DataProvider';
 import { useToday } from '../../state/useAthlete';
-import { useHeldDays } from '../../state/useJournal';
+import { useDaysReader } from '../../state/useJournal';
 import { useLocalTime } from '../../state/useLocalTime';
 import { useNotificationPermission } from '../../state/useNotificationPermission';
 import { usePreference } from '../../state/usePreferences';
@@ -39,10 +39,7 @@ const timeThere = ({ utcOffsetMin }: Athlete) => ({
   toEpochMs: (time: WallClock) => epochMsOf(time, utcOffsetMin),
 });
 
-/**
- * Gives the way to list the coming reminders, anew when anything that they follow has changed.
- * The caller chooses when to do that work. Null while the days load.
- */
+/** Gives the way to list the coming reminders. The caller chooses when to do that work. */
 export function useReminderList() {
   const { clock } = useAdapters();
   const timeHere = useLocalTime();
@@ -50,24 +47,22 @@ export function useReminderList() {
   const [toggles] = usePreference('reminders');
   const athletes = useRemindedAthletes();
   const granted = useNotificationPermission().permission === 'granted';
-  const allDays = useHeldDays(granted ? athletes.map(({ userId }) => userId) : [], {
-    // Yesterday's recovery meal can fall after midnight.
-    from: shiftDate(today, -1),
-    to: shiftDate(today, DAYS_AHEAD),
-  });
+  const readDays = useDaysReader();
 
-  return useMemo(() => {
-    if (!allDays) return null;
+  return useCallback(async () => {
     const share = Math.floor(MAX_REMINDERS / athletes.length);
-    return () =>
-      athletes.flatMap(athlete => {
-        const days = allDays.filter(day => day.plan.athleteId === athlete.userId);
-        const time =
-          athlete.managed && athlete.timeZone !== clock.timeZone() ? timeThere(athlete) : timeHere;
-        return planReminders(days, time.toWallClock(clock.now()), toggles, share).map(reminder => ({
-          ...notificationOf(reminder, athlete),
-          fireAt: time.toEpochMs(reminder.at),
-        }));
-      });
-  }, [allDays, athletes, toggles, clock, timeHere]);
+    // Yesterday's recovery meal can fall after midnight.
+    const range = { from: shiftDate(today, -1), to: shiftDate(today, DAYS_AHEAD) };
+
+    async function remindersOf(athlete: Athlete) {
+      const days = await readDays(athlete.userId, range);
+      const time =
+        athlete.managed && athlete.timeZone !== clock.timeZone() ? timeThere(athlete) : timeHere;
+      return planReminders(days, time.toWallClock(clock.now()), toggles, share).map(reminder => ({
+        ...notificationOf(reminder, athlete),
+        fireAt: time.toEpochMs(reminder.at),
+      }));
+    }
+    return granted ? (await Promise.all(athletes.map(remindersOf))).flat() : [];
+  }, [readDays, granted, athletes, toggles, clock, timeHere, today]);
 }

@@ -1,3 +1,4 @@
+import type { Athlete } from '@topoff/core/schemas/profile';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -7,15 +8,13 @@ import { useToast } from '../../components/useToast';
 import { firstName } from '../../i18n/firstName';
 import { useNotificationPermission } from '../../state/useNotificationPermission';
 import { usePreference } from '../../state/usePreferences';
-import type { AthleteDay } from '../today/LoadedDay';
 
 /** The system asks only once, so this waits for a first log and says what notifications are for. */
-export function useReminderPrompt({ athlete, day }: AthleteDay) {
+export function useReminderPrompt(athlete: Athlete, hasLogged: boolean) {
   const { t } = useTranslation();
   const toast = useToast();
   const { permission, request } = useNotificationPermission();
   const [dismissed, setDismissed] = usePreference('reminderPromptDismissed');
-  const hasLogged = day.foodLogs.length + day.drinkLogs.length > 0;
   if (permission !== 'unasked' || dismissed || !hasLogged) return null;
 
   async function turnOn() {

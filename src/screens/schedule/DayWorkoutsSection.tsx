@@ -24,7 +24,7 @@ export function DayWorkoutsSection({ athleteId, workouts, editable }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday(athleteId);
-  const unsynced = useUnsyncedMarks();
+  const unsynced = useUnsyncedMarks(workouts);
   const { deleteWorkout } = useJournalActions(athleteId);
   const myTeams = useApiQuery(listTeams, undefined, { enabled: isStaff(useUser().role) }).data;
   const { subject: doomed, ...deletion } = useSheet<Workout>();

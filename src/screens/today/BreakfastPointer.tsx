@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import type { DayPlan } from '@topoff/core/schemas/day';
 import Pin from 'lucide-react-native/icons/pin';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
-import { useToday } from '../../state/useAthlete';
-import type { AthleteDay } from './LoadedDay';
 
 /** Early training turns breakfast into a snack, which leaves lunch and dinner very large. */
-export function BreakfastPointer({ athlete: { userId: athleteId }, day }: AthleteDay) {
+export const BreakfastPointer = memo(function ({ plan, today }: { plan: DayPlan; today: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday(athleteId);
-  if (day.date < today || day.plan.meals.some(meal => meal.slot === 'breakfast')) return null;
+  const { athleteId, date, meals } = plan;
+  if (date < today || meals.some(meal => meal.slot === 'breakfast')) return null;
   return (
     <ListRow
       icon={Pin}
@@ -20,4 +20,4 @@ export function BreakfastPointer({ athlete: { userId: athleteId }, day }: Athlet
       onPress={() => navigation.navigate('Routine', { athleteId })}
     />
   );
-}
+});

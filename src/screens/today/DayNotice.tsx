@@ -2,22 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { comingWeek } from '@topoff/core/plan/routine';
 import { spansOf } from '@topoff/core/plan/schedule';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useSheet } from '../../components/useSheet';
 import { formatTime } from '../../i18n/formatDates';
-import { useToday } from '../../state/useAthlete';
+import type { ScheduledDay } from '../../state/useJournal';
 import { useReminderPrompt } from '../reminders/useReminderPrompt';
 import { WakeTimeSheet } from '../routine/WakeTimeSheet';
-import type { AthleteDay } from './LoadedDay';
+import type { ShownDay } from './LoadedDay';
 
-/** Only the most pressing of the day's questions, and none while the account is locked. */
-export function DayNotice({ athlete, day }: AthleteDay) {
+type Props = ScheduledDay & Pick<ShownDay, 'athlete'> & { today: string; hasLogged: boolean };
+
+// Takes no logs, so that only the day's first one renders it.
+const Notice = memo(function ({ athlete, today, hasLogged, ...day }: Props) {
   const { t } = useTranslation();
-  const today = useToday(athlete.userId);
   const navigation = useNavigation();
   const wakeSheet = useSheet();
-  const reminderPrompt = useReminderPrompt({ athlete, day });
+  const reminderPrompt = useReminderPrompt(athlete, hasLogged);
   const { wakeTime } = day.plan;
   const first = spansOf(day.workouts)[0]?.workout;
 
@@ -45,5 +47,17 @@ export function DayNotice({ athlete, day }: AthleteDay) {
       {athlete.status === 'active' && (earlyStart || reminderPrompt)}
       <WakeTimeSheet athlete={athlete} day={day} {...wakeSheet.props} />
     </>
+  );
+});
+
+/** Only the most pressing of the day's questions, and none while the account is locked. */
+export function DayNotice({ athlete, day, now }: ShownDay) {
+  const { date, wakeTime, workouts, plan, foodLogs, drinkLogs } = day;
+  return (
+    <Notice
+      {...{ athlete, date, wakeTime, workouts, plan }}
+      today={now.date}
+      hasLogged={foodLogs.length + drinkLogs.length > 0}
+    />
   );
 }

@@ -3,12 +3,11 @@ import { nextMeal } from '@topoff/core/progress/nextMeal';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RecapCard } from '../../components/today/RecapCard';
-import { useWallClock } from '../../state/useAthlete';
 import { useDay } from '../../state/useJournal';
-import type { AthleteDay } from './LoadedDay';
+import type { ShownDay } from './LoadedDay';
 import { NextMealSection } from './NextMealSection';
 
-interface Props extends AthleteDay {
+interface Props extends ShownDay {
   plate?: boolean;
   readOnly?: boolean;
   onShowDate?(date: string): void;
@@ -17,9 +16,15 @@ interface Props extends AthleteDay {
 /** By now even the longest late workout has had its recovery meal, so yesterday needn't be read. */
 const LAST_NIGHT_ENDS = 7 * 60;
 
-export function LeadSection({ athlete, day, plate = false, readOnly = false, onShowDate }: Props) {
+export function LeadSection({
+  athlete,
+  day,
+  now,
+  plate = false,
+  readOnly = false,
+  onShowDate,
+}: Props) {
   const { t } = useTranslation();
-  const now = useWallClock(athlete.userId);
   const isToday = day.date === now.date;
   const smallHours = isToday && now.minute < LAST_NIGHT_ENDS;
   const other = useDay(athlete.userId, smallHours ? shiftDate(day.date, -1) : day.date).data;

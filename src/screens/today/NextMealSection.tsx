@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MenuSlot } from '@topoff/core/food/menu';
 import type { NextMeal } from '@topoff/core/progress/nextMeal';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { Loaded } from '../../components/Loaded';
 import { NextMealCard, type NextMealFacts } from '../../components/today/NextMealCard';
 import { useSheet } from '../../components/useSheet';
@@ -32,11 +33,12 @@ const Lead = memo(function ({ athleteId, date, readOnly, onSwap, ...facts }: Lea
   const navigation = useNavigation();
   const logHelpings = useLogHelpings(athleteId, date);
   const { target, helpings } = facts.slot;
-  const actions = {
-    log: () => logHelpings(target, helpings),
-    swap: () => onSwap(facts.slot),
-    open: () => navigation.navigate('MealDetail', { athleteId, date, slotKey: target.key }),
-  };
+  const log = useLatestCallback(() => logHelpings(target, helpings));
+  const swap = useLatestCallback(() => onSwap(facts.slot));
+  const open = useLatestCallback(() =>
+    navigation.navigate('MealDetail', { athleteId, date, slotKey: target.key }),
+  );
+  const actions = useMemo(() => ({ log, swap, open }), [log, swap, open]);
   return <NextMealCard {...facts} actions={readOnly ? undefined : actions} />;
 });
 

@@ -1,4 +1,3 @@
-import { memo, useDeferredValue } from 'react';
 import { useShowsPlate } from '../../state/useShowsPlate';
 import { WaterSection } from '../drinks/WaterSection';
 import { ConsentWaitSection } from '../family/ConsentWaitSection';
@@ -6,7 +5,7 @@ import { AccessNotice } from './AccessNotice';
 import { BreakfastPointer } from './BreakfastPointer';
 import { DayNotice } from './DayNotice';
 import { LeadSection } from './LeadSection';
-import { LoadedDay, type AthleteDay } from './LoadedDay';
+import { LoadedDay } from './LoadedDay';
 import { PackPointer } from './PackPointer';
 import { TargetHaptics } from './TargetHaptics';
 import { TargetsSection } from './TargetsSection';
@@ -17,28 +16,6 @@ interface Props {
   athleteId: string;
   date: string;
   onShowDate(date: string): void;
-}
-
-type DetailsProps = AthleteDay & { plate: boolean };
-
-const Details = memo(function ({ plate, ...shown }: DetailsProps) {
-  const { athleteId, date, kind } = shown.day.plan;
-  return (
-    <>
-      <DayNotice {...shown} />
-      {kind === 'rest' && <WorkoutPointer athleteId={athleteId} date={date} />}
-      <PackPointer athleteId={athleteId} date={date} />
-      <TimelineSection {...shown} plate={plate} />
-      <BreakfastPointer {...shown} />
-    </>
-  );
-});
-
-/** Lets a tap repaint the cards in view before what lies under them. */
-function DeferredDetails({ day, ...rest }: DetailsProps) {
-  const lagging = useDeferredValue(day);
-  // Another date's timeline must not linger: a tap on it would log for the wrong day.
-  return <Details {...rest} day={lagging.date === day.date ? lagging : day} />;
 }
 
 /** A day for whoever logs it: the athlete, or the parent of a child without a phone. */
@@ -57,7 +34,11 @@ export function OwnDay({ athleteId, date, onShowDate }: Props) {
           {/* Any lower, and the Undo of one glass would lie over the button for the next. */}
           <WaterSection {...shown} />
           <TargetsSection {...shown} plate={plate} />
-          <DeferredDetails {...shown} plate={plate} />
+          <DayNotice {...shown} />
+          {shown.day.plan.kind === 'rest' && <WorkoutPointer athleteId={athleteId} date={date} />}
+          <PackPointer athleteId={athleteId} date={date} />
+          <TimelineSection {...shown} plate={plate} />
+          <BreakfastPointer plan={shown.day.plan} today={shown.now.date} />
           <TargetHaptics key={date} day={shown.day} />
         </>
       )}

@@ -3,7 +3,6 @@ import { BelowTheFold } from '../../components/BelowTheFold';
 import { drinkRow } from '../../components/drinks/drinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useWallClock } from '../../state/useAthlete';
 import { useUnits } from '../../state/usePreferences';
 import { WaterSection } from '../drinks/WaterSection';
 import { LeadSection } from './LeadSection';
@@ -14,7 +13,6 @@ import { TimelineSection } from './TimelineSection';
 /** An athlete's day as a linked adult follows it: always in numbers, with nothing to log. */
 export function ReadOnlyDay({ athleteId, date }: { athleteId: string; date: string }) {
   const { t } = useTranslation();
-  const { utcOffsetMin } = useWallClock(athleteId);
   const units = useUnits();
   return (
     <LoadedDay athleteId={athleteId} date={date}>
@@ -28,7 +26,7 @@ export function ReadOnlyDay({ athleteId, date }: { athleteId: string; date: stri
             {shown.day.drinkLogs.length > 0 && (
               <RowGroup label={t('drinks.views.label')}>
                 {shown.day.drinkLogs.map(log => (
-                  <SettingsRow key={log.id} {...drinkRow(log, units, utcOffsetMin)} />
+                  <SettingsRow key={log.id} {...drinkRow(log, units, shown.now.utcOffsetMin)} />
                 ))}
               </RowGroup>
             )}

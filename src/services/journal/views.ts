@@ -14,10 +14,11 @@ import type { Journals } from './journals';
 export function createViews(journals: Journals) {
   const plans = createMemo<DayPlan>();
   const days = createMemo<Day>();
+  const latestDays = createMemo<Day | undefined>();
   const summaries = createMemo<DaySummary>();
   const goalLists = createMemo<GoalProgress[]>();
 
-  function day(athleteId: string, date: string) {
+  function dayNow(athleteId: string, date: string) {
     const bases = journals.file(athleteId)?.bases;
     const record = journals.record(athleteId, date);
     const next = journals.record(athleteId, shiftDate(date, 1));
@@ -32,6 +33,12 @@ export function createViews(journals: Journals) {
     const plan = plans(key, planInputs, () => dayOf(bases, record, stamp).plan);
     return days(key, [record, plan, gameTomorrow], () => ({ ...record, plan, gameTomorrow }));
   }
+
+  // Every hook that shows a day asks for it three times a render.
+  const day = (athleteId: string, date: string) =>
+    latestDays(`${athleteId}/${date}`, [journals.revision.getState()], () =>
+      dayNow(athleteId, date),
+    );
 
   function history(athleteId: string, { from, to }: DateRange) {
     const bases = journals.file(athleteId)?.bases;

@@ -141,6 +141,7 @@ test('a drink renders nothing again that does not show it', async () => {
       useHeldAthletes(),
       journal.useWorkouts(id, WEEK),
       journal.useSavedFoods(id),
+      useUnsyncedIds([{ id: 'a-workout' }]),
       journal.useHeldDays([id], { from: '2027-06-10', to: '2027-06-16' }),
     ],
   }));
@@ -157,7 +158,7 @@ test('a write is marked while it waits, and listed with its reason if refused', 
   const athlete = await server.athlete();
   const useScreen = () => ({
     ...useSyncStatus(),
-    marked: [...useUnsyncedIds()],
+    marked: [...useUnsyncedIds([{ id: 'mine' }, { id: 'theirs' }])],
     refused: useRefusedWrites(),
     actions: journal.useJournalActions(athlete.id),
   });
