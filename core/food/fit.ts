@@ -27,7 +27,7 @@ const SHAPES: Partial<Record<MenuReason, Shape>> = {
   rebuild: { minCarbs: 0.35, maxFat: 0.25 },
 };
 
-const WEIGHT = { energy: 45, carbs: 34, proteinShort: 150, proteinOver: 65, shape: 90 };
+const WEIGHT = { energy: 45, carbs: 62, proteinShort: 190, proteinOver: 140, shape: 90 };
 /** A miss in a small slot is judged as in one of this size, so that nobody is told to halve a bar. */
 const MIN_SCALE_KCAL = 500;
 const MAIN_MEAL_BETWEEN_GAMES = 0.7;
@@ -58,6 +58,14 @@ export const makeUp = (owed: number, size: number) =>
   clamp(owed, -MAX_MAKE_UP * size, MAX_MAKE_UP * size);
 
 const excess = (value: number, limit: number) => (value > limit ? value - limit : 0);
+
+/** The part of the misfit that no side can mend, since a side only adds. */
+export function overshoot(aim: Aim, food: Nutrients, servings: number) {
+  const scale = Math.max(aim.kcal, MIN_SCALE_KCAL);
+  const energy = excess(food.kcal * servings, aim.kcal) / scale;
+  const protein = (PROTEIN_KCAL * excess(food.proteinG * servings, aim.proteinG)) / scale;
+  return WEIGHT.energy * energy * energy + WEIGHT.proteinOver * protein * protein;
+}
 
 /** Takes plain numbers because it runs thousands of times for one day. */
 export function misfit(aim: Aim, kcal: number, carbG: number, proteinG: number, fatG: number) {

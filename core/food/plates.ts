@@ -2,7 +2,7 @@ import type { Nutrients } from '../nutrients';
 import type { CatalogItem } from '../schemas/catalog';
 import { SERVINGS } from '../schemas/logs';
 import type { MealChoice, SideChoice } from './choices';
-import { misfit, type Aim } from './fit';
+import { misfit, overshoot, type Aim } from './fit';
 import { MEAL_STEPS, SIDE_STEPS } from './servingSteps';
 
 /** A choice, with what counts against it today whatever its amount. */
@@ -47,11 +47,12 @@ function add(plate: Plate, item: CatalogItem, servings: number, cost: number, ai
 
 /** The plate with the side that helps most, or as it is if none helps. */
 function withBestSide(plate: Plate, sides: readonly Costed<SideChoice>[], aim: Aim): Plate {
+  const leastMiss = overshoot(aim, plate, 1);
   let best = plate;
   for (const { servings, cost: stepCost } of SIDE_STEPS) {
     for (const { choice, cost } of sides) {
       const partsCost = plate.partsCost + cost + stepCost;
-      if (partsCost >= best.cost) {
+      if (partsCost + leastMiss >= best.cost) {
         break;
       }
       const { item } = choice;
@@ -99,15 +100,18 @@ export function bestPlate(
     partsCost: cost,
     cost,
   };
-  const sides = allSides.filter(side => meal.takes(side.choice));
+  // Most meals are ruled out before any side is tried.
+  let taken: Costed<SideChoice>[] | undefined;
+  const sides = () => (taken ??= allSides.filter(side => meal.takes(side.choice)));
   const exact = aim.kcal / meal.item.kcal;
   const fewest = Math.min(MIN_MEAL_SHARE * exact, SERVINGS.max);
   let best: Plate | undefined;
   for (const step of MEAL_STEPS) {
     const limit = best?.cost ?? toBeat;
-    if (step.servings >= fewest && cost + step.cost < limit) {
+    const leastCost = cost + step.cost + overshoot(aim, meal.item, step.servings);
+    if (step.servings >= fewest && leastCost < limit) {
       const alone = add(empty, meal.item, step.servings, step.cost, aim);
-      const plate = step.servings < exact ? withSides(alone, sides, aim) : alone;
+      const plate = step.servings < exact ? withSides(alone, sides(), aim) : alone;
       best = plate.cost < limit ? plate : best;
     }
   }

@@ -8,10 +8,10 @@ export interface Step {
 }
 
 export const MEAL_STEPS: readonly Step[] = [
-  { servings: 0.5, cost: 0.35 },
-  { servings: 0.75, cost: 0.35 },
+  { servings: 0.5, cost: 0.45 },
+  { servings: 0.75, cost: 0.45 },
   { servings: 1, cost: 0 },
-  { servings: 1.25, cost: 0.25 },
+  { servings: 1.25, cost: 0.35 },
   { servings: 1.5, cost: 0.04 },
   { servings: 2, cost: 0.04 },
   { servings: 2.5, cost: 0.17 },

@@ -20,7 +20,7 @@ const between = (min: number, max: number, step = 1) =>
 
 const oneIn = (times: number) => between(1, times).map(draw => draw === 1);
 
-const draws = fc.record({
+const DRAWS = {
   dayOfYear: between(0, 364),
   age: between(13, 30),
   sex: fc.constantFrom('f', 'm'),
@@ -35,9 +35,13 @@ const draws = fc.record({
   intensity: fc.constantFrom(...INTENSITIES),
   game: oneIn(7),
   gameTomorrow: oneIn(7),
-});
+};
 
-type Draw = typeof draws extends fc.Arbitrary<infer Value> ? Value : never;
+type Draw = {
+  [Key in keyof typeof DRAWS]: (typeof DRAWS)[Key] extends fc.Arbitrary<infer Value>
+    ? Value
+    : never;
+};
 
 function workoutsOf(draw: Draw, date: string): Workout[] {
   const first = draw.wake + draw.startAfterWake;
@@ -58,8 +62,7 @@ function workoutsOf(draw: Draw, date: string): Workout[] {
   }));
 }
 
-/** A day of an athlete aged 13 to 30 with up to two hours of training. */
-export const seededDay = fc.noBias(draws).map((draw): SeededDay => {
+function dayFrom(draw: Draw): SeededDay {
   const date = shiftDate(`${YEAR}-01-01`, draw.dayOfYear);
   const birthDate = `${YEAR - draw.age}-01-01`;
   const basis = firstBasis({
@@ -79,4 +82,24 @@ export const seededDay = fc.noBias(draws).map((draw): SeededDay => {
     basis,
     day: dayOf([basis], record, { ...stamp, gameTomorrow: draw.gameTomorrow }),
   };
+}
+
+const daysWith = (changes: Partial<typeof DRAWS>) =>
+  fc.noBias(fc.record({ ...DRAWS, ...changes })).map(dayFrom);
+
+/** A day of an athlete aged 13 to 30 with up to two hours of training. */
+export const seededDay = daysWith({});
+
+export const seededChildDay = daysWith({
+  age: between(8, 12),
+  heightCm: between(125, 155),
+  bmi: between(15, 20),
+});
+
+/** A teenager's day with three hours of hard or moderate training. */
+export const seededLongDay = daysWith({
+  age: between(13, 18),
+  rest: fc.constant(false),
+  minutes: fc.constant(180),
+  intensity: fc.constantFrom('moderate', 'high'),
 });

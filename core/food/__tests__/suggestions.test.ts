@@ -1,4 +1,8 @@
-import { MEASURED_EATERS, measureSuggestions } from '../../../dev/food/measureSuggestions';
+import {
+  MEASURED_DAYS,
+  MEASURED_EATERS,
+  measureSuggestions,
+} from '../../../dev/food/measureSuggestions';
 import { datesFromTo, shiftDate } from '../../dates';
 import { nutrientsOf } from '../../nutrients';
 import { dayWith, MONDAY, workoutsOf } from '../../plan/__tests__/builders';
@@ -46,6 +50,16 @@ test.each(Object.entries(MEASURED_EATERS))(
     expect(conflicts).toBe(0);
   },
 );
+
+test.each([
+  ['ages 8 to 12', 0.2],
+  ['three hours of training', 0.28],
+])('protein stays near a target that is a small share of the energy: %s', (days, limit) => {
+  const eater = MEASURED_EATERS['no restrictions'];
+  const { meanProteinOver } = measureSuggestions(catalog, eater, 20270301, MEASURED_DAYS[days]);
+  expect(meanProteinOver).toBeGreaterThan(0);
+  expect(meanProteinOver).toBeLessThan(limit);
+});
 
 test('every slot gets safe food that can be logged as it is', () => {
   forAnyone(({ day, eater }) => {
