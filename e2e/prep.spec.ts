@@ -49,6 +49,13 @@ test('a swimmer starts her bag at night and finishes it in the morning', async (
   await clock.advance(2 * MINUTES_PER_DAY);
   await expect(phone.text('Nothing to pack')).toBeVisible();
   await checkScreen(phone.page, 'packing-empty');
+
+  await phone.tap('Set a school lunch');
+  await expect(phone.text('Fixed meals')).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Add a workout');
+  await phone.tap('Save');
+  await expect(phone.text(/^0 of \d+ packed$/)).toBeVisible();
 });
 
 test('a parent shops for one child and for all, offline', async ({ api, openPhone, clock }) => {

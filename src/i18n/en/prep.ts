@@ -5,6 +5,7 @@ export const prep = {
     title: 'No children yet',
     message: 'Link or add a child, and their list is made for you.',
   },
+  unavailable: "The list didn't load",
   progress: 'Checked off',
   share: 'Share list',
   shareRest: "Share what's left",
@@ -29,6 +30,8 @@ export const prep = {
     empty: {
       title: 'Nothing to pack',
       message: 'Every meal is at home. Add a workout or a school lunch to fill the list.',
+      addWorkout: 'Add a workout',
+      setLunch: 'Set a school lunch',
     },
   },
   shopping: {

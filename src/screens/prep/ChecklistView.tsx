@@ -37,6 +37,7 @@ interface Props {
   household: Household;
   list: Loadable<ChecklistGroup[]>;
   controls?: ReactNode;
+  emptyActions?: ReactNode;
   /** Under the lead card, and in the shared text, for whoever does the shopping. */
   warning?: string;
 }
@@ -51,6 +52,7 @@ export function ChecklistView({
   household,
   list,
   controls,
+  emptyActions,
   warning,
 }: Props) {
   const { t } = useTranslation();
@@ -104,7 +106,7 @@ export function ChecklistView({
       <OfflineBanner />
       {controls}
       {household.picker}
-      <Loaded from={list}>
+      <Loaded from={list} errorTitle={t('prep.unavailable')}>
         {() =>
           total > 0 ? (
             <>
@@ -123,7 +125,9 @@ export function ChecklistView({
               icon={ICONS[kind]}
               title={t(`prep.${empty}.title`)}
               message={t(`prep.${empty}.message`)}
-            />
+            >
+              {emptyActions}
+            </EmptyState>
           )
         }
       </Loaded>

@@ -10,6 +10,7 @@ import { useUser } from '../../state/useAccount';
 import { useUnits } from '../../state/usePreferences';
 import { useShowsPlate } from '../../state/useShowsPlate';
 import { ChecklistView } from './ChecklistView';
+import { FillBagActions } from './FillBagActions';
 import { useHousehold } from './useHousehold';
 import { useMenus } from './useMenus';
 
@@ -46,6 +47,9 @@ export function PackingScreen({ route }: ScreenProps<'Packing'>) {
       summary={bags?.map(bag => bag.summary).join('\n')}
       household={household}
       list={{ ...loading, data: bags?.flatMap(bag => bag.groups) }}
+      emptyActions={
+        household.only && <FillBagActions athleteId={household.only.userId} date={date} />
+      }
       controls={
         <Segments<When>
           label={t('prep.packing.day')}

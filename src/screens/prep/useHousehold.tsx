@@ -32,5 +32,5 @@ export function useHousehold(athleteId = EVERYONE) {
     />
   );
   const childName = only?.userId === viewerId ? undefined : only?.displayName;
-  return { athletes, today, childName, picker };
+  return { athletes, only, today, childName, picker };
 }
