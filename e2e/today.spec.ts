@@ -68,11 +68,13 @@ test('check 1: a rest day, where a glass and the suggested meal each take one ta
 
   for (const meal of ['Breakfast', 'Lunch', 'Refuel', 'Energy snack', 'Dinner'])
     await logNext(phone, meal);
-  await expect(food).toHaveText('All topped off');
+  await expect(food).toHaveText('Every meal logged');
   await expect(phone.text('Pack for tomorrow')).toBeHidden();
   await clock.set(`${TODAY}T19:00-05:00`);
   await expect(phone.text('Pack for tomorrow')).toBeVisible();
   await checkScreen(phone.page, 'today-evening');
+  await journal.drink('water', 2000);
+  await expect(food).toHaveText('All topped off');
 });
 
 test('a training day says why each meal is where it is, and when to drink', async ({

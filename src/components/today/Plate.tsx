@@ -44,7 +44,7 @@ export function Plate({ groups }: { groups: readonly GroupProgress[] }) {
   }
 
   return (
-    <Row gap="none" justify="space-evenly" wrap>
+    <Row gap="none" lineGap="md" justify="space-evenly" wrap>
       <PlatePicture shareOf={shareOf} />
       <Stack gap="xs">{groups.filter(one => one.planned + one.eaten > 0).map(renderGroup)}</Stack>
     </Row>

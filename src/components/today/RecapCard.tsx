@@ -1,5 +1,6 @@
 import { spansOf } from '@topoff/core/plan/schedule';
 import { dealMeals } from '@topoff/core/progress/day';
+import { intakeOf, progressOf } from '@topoff/core/progress/intake';
 import type { Day } from '@topoff/core/schemas/day';
 import type { ReactNode } from 'react';
 import { formatTime } from '../../i18n/formatDates';
@@ -30,7 +31,9 @@ function lookBack(day: Day, today: string) {
   const logged = dealMeals(day).filter(({ logs }) => logs.length > 0).length;
   const eyebrow = t(`today.recap.eyebrows.${day.date === today ? 'today' : 'past'}`);
   if (logged === planned) {
-    return { eyebrow, title: t('today.recap.all'), message: t('today.recap.allMessage') };
+    const { glassesRemaining } = progressOf(day.plan, intakeOf(day));
+    const done = glassesRemaining > 0 ? 'meals' : 'all';
+    return { eyebrow, title: t(`today.recap.${done}`), message: t(`today.recap.${done}Message`) };
   }
   const title = logged > 0 ? t('today.recap.some', { logged, planned }) : t('today.recap.none');
   return { eyebrow, title, message: t('today.recap.someMessage') };

@@ -1,8 +1,9 @@
 import { NUTRIENTS, type Nutrients } from '@topoff/core/nutrients';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
-import { nutrientColors } from '../../theme/tokens';
+import { nutrientColors, space } from '../../theme/tokens';
 import { Ring } from '../Ring';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -43,7 +44,7 @@ const Caption = memo(function ({ name, target, atLeast }: CaptionProps) {
 export function Rings({ targets, eaten, atLeast }: Props) {
   const { t } = useTranslation();
   return (
-    <Row gap="none" align="flex-start">
+    <Row gap="none" align="flex-start" style={styles.rings}>
       {NUTRIENTS.map(key => {
         const name = t(`common.nutrients.${key}`);
         const amounts = {
@@ -66,3 +67,6 @@ export function Rings({ targets, eaten, atLeast }: Props) {
     </Row>
   );
 }
+
+// Borrows some of the card's padding, or the rings would touch on a small phone.
+const styles = StyleSheet.create({ rings: { marginHorizontal: -space.sm } });

@@ -9,7 +9,12 @@ export const drinks = {
   toGo: '{{count}} to go',
   inAll: '{{volume}} in all',
   volumes: '{{drunk}} of {{goal}}',
-  paces: { behind: 'Behind pace', on_pace: 'On pace', ahead: 'Ahead', done: 'Goal reached' },
+  paces: {
+    behind: 'Behind\u00a0pace',
+    on_pace: 'On\u00a0pace',
+    ahead: 'Ahead',
+    done: 'Goal reached',
+  },
   overDrinking: {
     too_fast: "That's a lot in one hour. If you just drank it all, take a break.",
     too_much: "That's twice today's plan. Drink only if you're thirsty.",

@@ -26,7 +26,9 @@ export const today = {
   recap: {
     eyebrows: { past: 'Looking back', today: "That's the day", coming: 'Coming up' },
     all: 'All topped off',
-    allMessage: 'Every meal is logged. Nice work.',
+    allMessage: 'Every meal and every glass. Nice work.',
+    meals: 'Every meal logged',
+    mealsMessage: 'Nice work. Any drinks to add?',
     some: '{{logged}} of {{planned}} meals logged',
     none: 'No meals logged',
     someMessage: 'Missed one? Tap it in the timeline to add it.',
@@ -59,8 +61,8 @@ export const today = {
     game: 'Game · {{duration}}',
     effort: '{{duration}} · {{intensity}} intensity',
     before: '{{amount}} before',
-    during: '{{amount}} during',
-    after: '{{amount}} after',
+    during: '{{amount}}\u00a0during',
+    after: '{{amount}}\u00a0after',
     carbs:
       'A long one: take {{min}} to {{max}} g of carbs an hour, like a banana or a sports drink.',
     carbsPlate: 'A long one: bring a banana or a sports drink to have partway.',
