@@ -1,9 +1,9 @@
 import type { LinkView } from '@topoff/core/schemas/link';
-import { formatFacts } from '../../i18n/formatLists';
+import { formatFacts, formatList } from '../../i18n/formatLists';
 import { t } from '../../i18n/i18n';
 
 export const teamNames = (teams: readonly { name: string }[]) =>
-  teams.map(team => team.name).join(', ');
+  formatList(teams.map(team => team.name));
 
 /** The values that the sentences about a request are filled with. */
 export const requestNames = (link: LinkView) => ({

@@ -4,6 +4,8 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../forms/FieldRow';
 import { FormNumberField } from '../forms/FormFields';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
 
 export const NO_MACROS = { carbG: null, proteinG: null, fatG: null };
 
@@ -20,20 +22,24 @@ export function NutrientFields() {
         suffix={t('units.symbols.kcal')}
         range={SERVING_KCAL}
       />
-      <FieldRow>
-        {MACROS.map(macro => (
-          <FormNumberField
-            key={macro}
-            control={control}
-            name={macro}
-            label={t(`common.nutrients.${macro}`)}
-            placeholder={t('common.optional')}
-            suffix={t('units.symbols.g')}
-            range={SERVING_GRAMS}
-            grow
-          />
-        ))}
-      </FieldRow>
+      <Stack gap="sm">
+        <FieldRow>
+          {MACROS.map(macro => (
+            <FormNumberField
+              key={macro}
+              control={control}
+              name={macro}
+              label={t(`common.nutrients.${macro}`)}
+              suffix={t('units.symbols.g')}
+              range={SERVING_GRAMS}
+              grow
+            />
+          ))}
+        </FieldRow>
+        <Text variant="caption" color="secondary">
+          {t('meals.macrosOptional')}
+        </Text>
+      </Stack>
     </>
   );
 }

@@ -1,6 +1,6 @@
 export const family = {
   wait: {
-    message: 'Your parent enters the code from our email in their own Topoff. Then you can log.',
+    message: 'Ask your parent to open Topoff and enter the code from our email. Then you can log.',
     sent: 'Sent {{ago}} to',
     notSent: 'Ready to send to',
     send: 'Send email',
@@ -17,7 +17,7 @@ export const family = {
   },
   child: {
     title: 'Access and account',
-    managed: 'On your phone',
+    managed: 'You log for them',
     signsIn: 'Has their own sign-in',
     guardian: {
       title: 'You decide who has access',
@@ -47,7 +47,7 @@ export const family = {
     },
     staff: {
       title: 'Invite a coach or dietitian',
-      message: 'They enter it in their own Topoff.',
+      message: 'They enter it in Topoff on their own phone.',
       gives:
         "The coach or dietitian who enters it sees {{name}}'s profile, plan and logs right away. You can unlink them at any time.",
     },

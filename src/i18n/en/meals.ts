@@ -12,6 +12,7 @@ export const meals = {
   },
   amount: '{{servings}} × {{serving}}',
   nutrient: { carbG: '{{amount}} carbs', proteinG: '{{amount}} protein', fatG: '{{amount}} fat' },
+  macrosOptional: 'Carbs, protein and fat are optional.',
   addsWater: '+{{amount}} water',
 
   problems: {

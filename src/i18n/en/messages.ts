@@ -159,6 +159,6 @@ export const messages = {
     whyCanceled: "Scheduled, then taken back. Your child's phone may show it anyway.",
     emptyTitle: 'Nothing from staff yet',
     emptyMessage:
-      'When a coach or dietitian writes to a child of yours who is under 18, you get a copy here.',
+      'Until your child turns 18, you get a copy of whatever a coach or dietitian sends them.',
   },
 } as const;

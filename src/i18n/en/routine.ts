@@ -6,7 +6,7 @@ export const routine = {
   wake: {
     label: 'Wake time',
     usual: 'Most days',
-    usualHint: 'Then change any day that differs',
+    usualHint: 'Change single days below',
     trains: 'Trains at {{time}}',
     trainsEarlier: 'Trains at {{time}}, before waking up',
     sameEveryDay: 'Same time every day',

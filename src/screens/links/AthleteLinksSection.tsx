@@ -17,8 +17,8 @@ export function AthleteLinksSection(props: Props) {
   useMarkLinksSeen(access.items);
   return (
     <>
-      {athlete.status === 'active' ? <MyCodeSection /> : <ConsentWaitSection athlete={athlete} />}
       <RequestsSection requests={access.requests} onOpen={openRequest} />
+      {athlete.status === 'active' ? <MyCodeSection /> : <ConsentWaitSection athlete={athlete} />}
       <AccessSection {...props} />
     </>
   );

@@ -21,8 +21,8 @@ export function ParentLinksSection({ access, openRequest }: Props) {
   const navigation = useNavigation();
   return (
     <>
-      <MyCodeSection />
       <RequestsSection requests={access.requests} onOpen={openRequest} />
+      <MyCodeSection />
       <Stack gap="sm">
         <SectionLabel>{t('links.children.label')}</SectionLabel>
         {access.items.map(({ id, athleteId, athleteName }) => (

@@ -47,7 +47,7 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
     awake > 0 ? t('meals.afterWaking', { gap: formatDuration(awake) }) : t('meals.onWaking');
 
   const menu = (
-    <Loaded from={catalog} heights={[220]}>
+    <Loaded from={catalog} heights={[220]} errorTitle={t('today.next.noCatalog')}>
       {() => <MenuSection open={open} logger={logger} lead={!started} />}
     </Loaded>
   );
