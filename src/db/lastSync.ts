@@ -6,7 +6,8 @@ const KEY = 'last-sync';
 
 const lastSyncSchema = z.object({
   at: z.number(),
-  serverTime: z.string().optional(),
+  /** The latest instant that both the server's clock and the phone's have reached. */
+  agreedAt: z.number().optional(),
   accountRev: z.number(),
   stamps: syncReplySchema.shape.stamps,
   /** The journals held on this phone. */

@@ -1,7 +1,7 @@
 import { getDay } from '@topoff/core/api/days';
 import { addDrinkLog } from '@topoff/core/api/logs';
 import { addWorkout, deleteWorkout } from '@topoff/core/api/workouts';
-import { datesFromTo, shiftDate } from '@topoff/core/dates';
+import { datesFromTo, MS_PER_DAY, shiftDate } from '@topoff/core/dates';
 import { TODAY } from '../../../server/src/test-utils/stores';
 import { drink, swim } from '../../test-utils/phone/drafts';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
@@ -126,6 +126,27 @@ describe("the phone's clock", () => {
     now.mockRestore();
     await log();
     expect(phone.outbox('waiting')).toHaveLength(1);
+  });
+
+  test('once reset, is refused online too', async () => {
+    jest.spyOn(phone.adapters.clock, 'now').mockReturnValue(Date.UTC(2027, 4, 1, 12));
+    await phone.sync();
+    await expect(phone.actions().logDrink(drink('2027-05-01'))).rejects.toMatchObject({
+      code: 'wrong_date',
+    });
+  });
+
+  test("is not blamed when the server's jumps ahead", async () => {
+    jest.spyOn(phone.adapters.clock, 'now').mockReturnValue(server.clock.now().getTime());
+    server.clock.advance(3 * MS_PER_DAY);
+    await phone.sync();
+    phone.online = false;
+    await phone.restart();
+    await phone.actions().logDrink(drink(TODAY));
+
+    phone.online = true;
+    await phone.sync();
+    expect((await onServer()).drinkLogs).toHaveLength(1);
   });
 
   test('may go back a day on a flight over the date line', async () => {

@@ -47,7 +47,7 @@ export function createWriter({ user, clock, api, journals, outbox, sync }: Parts
       }
 
       const today = wallClockOf(athlete, user.id, device).date;
-      assertDateIsPossible(today, sync.lastServerTime());
+      assertDateIsPossible(today, sync.agreedAt());
       const now = new Date(device.now).toISOString();
       const scene = { journals, athlete, user, athleteId, actorId: user.id, today, now };
       const entries: NewEntry[] = [];

@@ -12,6 +12,7 @@ import type { Queries } from '../api/queries';
 import { backoffMs } from '../backoff';
 import type { Outbox } from '../journal/outbox';
 import type { Replica } from '../journal/replica';
+import { agreedTimeAfter } from '../wrongDate';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -76,7 +77,9 @@ export function createSync(parts: Parts) {
     await forget([...gone]);
     const { serverTime, accountRev, stamps } = reply;
     const heldIds = replica.athleteIds();
-    last = { at: adapters.clock.now(), serverTime, accountRev, stamps, followedIds, heldIds };
+    const at = adapters.clock.now();
+    const agreedAt = agreedTimeAfter(last?.agreedAt, serverTime, at);
+    last = { at, agreedAt, accountRev, stamps, followedIds, heldIds };
     await saveLastSync(cache, last);
     status.setState({ online: true, lastSyncedAt: last.at, complete: true });
   }
@@ -123,7 +126,7 @@ export function createSync(parts: Parts) {
     status,
     run,
     forget,
-    lastServerTime: () => last?.serverTime,
+    agreedAt: () => last?.agreedAt,
     idle: () => inTurn(async () => undefined),
 
     /** A round that also fetches every open query again. */
