@@ -8,6 +8,7 @@ import { teamOf } from '../../../server/src/test-utils/people';
 import { TODAY } from '../../../server/src/test-utils/stores';
 import { open, until } from '../../test-utils/phone/screens';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
+import { errorReply } from '../../test-utils/phone/wire';
 
 const { server, phoneOf } = setUpPhones();
 let coach, maya, team, phone;
@@ -93,6 +94,21 @@ test('a first reply that a sync overtakes is fetched again', async () => {
   };
   const day = openDay();
   await until(() => day().data?.drinkLogs.length === 1);
+});
+
+test('a refusal that arrives after the link is back hides the athlete only until the next sync', async () => {
+  const roster = open(phone, getRoster);
+  await asked();
+  phone.disk.damage(/\/days\//, null);
+  phone.carry = async () => {
+    phone.carry = phone.deliver;
+    return errorReply(403, 'no_link');
+  };
+  openDay();
+  await until(() => roster().data.items.length === 0);
+  await phone.sync();
+  await asked();
+  expect(roster().data.items).toHaveLength(1);
 });
 
 test('after a day offline, opening a stored reply does not count as fetching it', async () => {

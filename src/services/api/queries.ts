@@ -13,7 +13,7 @@ import type { JsonStore } from '../../db/jsonStore';
 import { QUERY_PREFIX, queryStorage } from '../../db/queries';
 import { athleteIdOf, urlOf, type Api, type RequestArgs } from './client';
 import { isFinal } from './failures';
-import { stampOn, withStamp, type Stamps } from './stamps';
+import { stampOn, withoutStamp, withStamp, type Stamps } from './stamps';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -102,8 +102,24 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
     return roster;
   }
 
-  function changeRoster(change: (rows: RosterRow[]) => RosterRow[]) {
-    client.setQueryData(rosterKey, roster => roster && { ...roster, items: change(roster.items) });
+  function replaceInRoster(changed: RosterRow) {
+    const newest = (row: RosterRow) => (row.athleteId === changed.athleteId ? changed : row);
+    client.setQueryData(
+      rosterKey,
+      roster => roster && { ...roster, items: roster.items.map(newest) },
+    );
+  }
+
+  /** The stamp goes too: the refusal may predate it, so the next sync has to ask the server. */
+  function dropFromRoster(athleteIds: readonly string[]) {
+    const stays = (row: RosterRow) => !athleteIds.includes(row.athleteId);
+    const roster = client.getQueryData(rosterKey);
+    if (roster && !roster.items.every(stays)) {
+      client.setQueryData(
+        rosterKey,
+        withoutStamp({ ...roster, items: roster.items.filter(stays) }),
+      );
+    }
   }
 
   const firstFetchesOf = (predicate?: (query: Query) => boolean) =>
@@ -144,17 +160,14 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
     },
 
     async applyRosterEvent(changed: RosterRow) {
-      const { athleteId } = changed;
-      const apply = () =>
-        changeRoster(rows => rows.map(row => (row.athleteId === athleteId ? changed : row)));
-      apply();
+      replaceInRoster(changed);
       stamps.noteRosterEvent?.();
-      void refresh(query => query.queryKey[0] === athleteId);
+      void refresh(query => query.queryKey[0] === changed.athleteId);
       const underWay = queryCache.find({ queryKey: rosterKey, fetchStatus: 'fetching' });
       if (underWay) {
         // Its reply may predate this event.
         await Promise.allSettled([underWay.promise]);
-        apply();
+        replaceInRoster(changed);
       }
     },
 
@@ -163,7 +176,7 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
      * may name them. An open list is fetched again, and an open view of one gets the refusal.
      */
     async forget(athleteIds: readonly string[]) {
-      changeRoster(rows => rows.filter(row => !athleteIds.includes(row.athleteId)));
+      dropFromRoster(athleteIds);
       const roster = queryCache.find({ queryKey: rosterKey });
       const isAbout = (query: Query) => athleteIds.some(id => id === query.queryKey[0]);
       const isList = (query: Query) => query.queryKey[0] === null && query !== roster;

@@ -20,3 +20,5 @@ export const stampOn = (reply: unknown) => stampedSchema.safeParse(reply).data?.
 
 export const withStamp = <Reply>(reply: Reply, stamp: string | undefined): Reply =>
   stamp === undefined ? reply : { ...reply, stamp };
+
+export const withoutStamp = <Reply>(reply: Reply): Reply => ({ ...reply, stamp: undefined });
