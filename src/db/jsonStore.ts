@@ -1,7 +1,7 @@
 import { Refusal } from '@topoff/core/refusal';
 import type { z } from 'zod';
 import type { KeyValueStore } from './keyValueStore';
-import { migratingStore } from './migratingStore';
+import { migratingStore, MigrationFailed } from './migratingStore';
 import type { Migration } from './migrations';
 
 /** `lost_write` is damage to a write that the server never got. Any other damage is refilled. */
@@ -30,8 +30,8 @@ export async function openJsonStore(
   async function attempt<Result>(fault: StoreFault, work: () => Promise<Result>) {
     try {
       return { result: await work() };
-    } catch {
-      onFault(fault);
+    } catch (error) {
+      onFault(error instanceof MigrationFailed ? 'damaged' : fault);
       return null;
     }
   }

@@ -6,6 +6,9 @@ const VERSION_KEY = 'version';
 
 type Texts = Map<string, string>;
 
+/** More room would not mend this, even when it is a write that meets it. */
+export class MigrationFailed extends Error {}
+
 const laidOver = (store: StoreReader, texts: Texts): StoreReader => ({
   getAllKeys: async () => [...new Set([...(await store.getAllKeys()), ...texts.keys()])],
   async getMany(keys) {
@@ -34,8 +37,13 @@ export function migratingStore(store: KeyValueStore, migrations: readonly Migrat
   const inTurn = oneAtATime();
   let unsaved: Texts | undefined;
 
+  const migrate = () =>
+    migratedTexts(store, migrations).catch(cause => {
+      throw new MigrationFailed(String(cause));
+    });
+
   const onceMigrated = <Result>(work: (texts: Texts) => Promise<Result>) =>
-    inTurn(async () => work((unsaved ??= await migratedTexts(store, migrations))));
+    inTurn(async () => work((unsaved ??= await migrate())));
 
   return {
     hasUnsaved: () => onceMigrated(async texts => texts.size > 0),

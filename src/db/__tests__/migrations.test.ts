@@ -79,6 +79,7 @@ test('until a failed migration has run, nothing is written or taken for garbled'
   expect(onFault.mock.calls).toEqual([['damaged']]);
   expect((await store.readMany(['outbox/a'], z.never())).garbled).toEqual([]);
   expect(await store.write({ 'outbox/c': { ml: 750 } })).toBe(false);
+  expect(onFault).toHaveBeenLastCalledWith('damaged');
   expect(onDisk()).toEqual(OLD);
 
   failing.mockResolvedValue({});
