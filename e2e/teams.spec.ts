@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import { getDay } from '@topoff/core/api/days';
 import { acceptCode } from '@topoff/core/api/links';
 import { saveTemplate } from '@topoff/core/api/mealPlans';
-import { listTeams } from '@topoff/core/api/teams';
+import { inviteColleague, listTeams } from '@topoff/core/api/teams';
+import { MS_PER_MINUTE } from '@topoff/core/dates';
 import { seedSquad } from '../dev/squad/seedSquad';
 import { checkScreen } from './support/checkScreen';
 import { shownCode } from './support/links';
@@ -137,6 +138,31 @@ test('an owner finds a staff code again, and cancels it', async ({ api, openPhon
   await expect(api.call(dietitian, acceptCode, { body: { code } })).rejects.toMatchObject({
     code: 'code_unknown',
   });
+});
+
+test('a staff code leaves the list in the minute that it runs out', async ({
+  api,
+  openPhone,
+  clock,
+}) => {
+  const { coach, team } = await sharksAndPriya(api);
+  const invite = () => api.call(coach, inviteColleague, { params: { id: team.id } });
+  // Apart from the team's own code, whose end has the list fetched again.
+  await clock.advance(60);
+  const first = await invite();
+  await clock.advance(60);
+  const second = await invite();
+  await clock.set(Date.parse(first.expiresAt) - 5 * MS_PER_MINUTE);
+  const owner = await openPhone(coach);
+  await openTeam(owner, 'Sharks');
+  await owner.tap(/^Staff/);
+  await expect(owner.text(first.code)).toBeVisible();
+  await checkScreen(owner.page, 'staff-codes-two');
+
+  await clock.advance(6);
+  await expect(owner.text(first.code)).toBeHidden();
+  await expect(owner.text(second.code)).toBeVisible();
+  await expect(owner.control('button', /^Cancel this code/)).toBeVisible();
 });
 
 test('a shared team: handing on and leaving', async ({ api, openPhone }) => {

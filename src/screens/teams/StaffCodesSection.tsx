@@ -10,6 +10,7 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { useSheet } from '../../components/useSheet';
 import { useToast } from '../../components/useToast';
 import { useApiMutation, useApiQuery } from '../../state/useApi';
+import { useNow } from '../../state/useAthlete';
 import { useDateText } from '../links/useDateText';
 
 interface Props {
@@ -22,7 +23,10 @@ export function StaffCodesSection({ teamId: id, onOpen }: Props) {
   const { t } = useTranslation();
   const toast = useToast();
   const dateText = useDateText();
-  const codes = useApiQuery(listColleagueInvites, { params: { id } });
+  const now = useNow();
+  const { data, error, refetch } = useApiQuery(listColleagueInvites, { params: { id } });
+  // No sync tells of a code that runs out.
+  const live = data?.items.filter(({ expiresAt }) => Date.parse(expiresAt) > now);
   const withdrawal = useApiMutation(withdrawColleagueInvites);
   const { subject: count = 0, ...question } = useSheet<number>();
 
@@ -33,8 +37,12 @@ export function StaffCodesSection({ teamId: id, onOpen }: Props) {
 
   return (
     <>
-      <Loaded from={codes} heights={[64]} errorTitle={t('teams.staff.codes.unavailable')}>
-        {({ items }) =>
+      <Loaded
+        from={{ data: live, error, refetch }}
+        heights={[64]}
+        errorTitle={t('teams.staff.codes.unavailable')}
+      >
+        {items =>
           items.length > 0 && (
             <RowGroup label={t('teams.staff.codes.label')}>
               {items.map(invite => (

@@ -92,6 +92,18 @@ test("withdrawing a team's staff codes stops those, and nothing else", async () 
   }
 });
 
+test('a staff code that is asked for as the team is handed on does not outlive that', async () => {
+  const { owner, colleague, call } = await sharedTeam();
+  const { attempts } = t.store;
+  const { count } = attempts;
+  jest.spyOn(attempts, 'count').mockImplementationOnce(async (...args) => {
+    await call(owner, handOnTeam, { body: { userId: colleague.id } });
+    return count(...args);
+  });
+  expect(await outcomeOf(call(owner, inviteColleague))).toBe('not_team_owner');
+  expect((await call(colleague, listColleagueInvites)).items).toEqual([]);
+});
+
 test('only its owner runs a team, and strangers find none', async () => {
   const { owner, colleague, ana, call } = await sharedTeam();
   const stranger = await t.signUp('coach');

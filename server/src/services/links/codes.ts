@@ -42,14 +42,17 @@ export async function issueCode(
   }
 }
 
-/** Limited, since each code that is out makes a lucky guess likelier. */
+/** Each code that is out makes a lucky guess likelier. Call it outside any transaction. */
+export const limitInvites = (context: Context, actor: Actor) =>
+  spendAttempt(context, [{ key: `invite:${actor.id}`, max: 500, minutes: 60 }]);
+
 export async function invite(
   context: Context,
   actor: Actor,
   purpose: CodePurpose,
   holders?: CodeHolders,
 ): Promise<Invite> {
-  await spendAttempt(context, [{ key: `invite:${actor.id}`, max: 500, minutes: 60 }]);
+  await limitInvites(context, actor);
   return issueCode(context, context.store, purpose, { ...holders, issuerId: actor.id });
 }
 

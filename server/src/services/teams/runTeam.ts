@@ -6,7 +6,7 @@ import type { NewTeam } from '@topoff/core/schemas/team';
 import type { Context } from '../../context';
 import { athleteIdsOf } from '../access';
 import { commit, type Tx } from '../commit';
-import { invite, isLive, issueCode } from '../links/codes';
+import { isLive, issueCode, limitInvites } from '../links/codes';
 import { announceAround, settleLinks } from '../links/settleLinks';
 import { dropMembers, staffDecision } from './membership';
 import { assertOwner, athletesOn, commitToTeam, requireTeam, type OpenTeam } from './openTeam';
@@ -80,10 +80,10 @@ export function dismissHiddenMembers(context: Context, actor: Actor, id: string)
 }
 
 export async function inviteToStaff(context: Context, actor: Actor, id: string): Promise<Invite> {
-  assertOwner(actor, await requireTeam(context.store, actor, id));
-  const issued = await invite(context, actor, 'colleague', { teamId: id });
-  await commit(context, async tx => tx.accountsChanged([actor.id]));
-  return issued;
+  await limitInvites(context, actor);
+  return commitAsOwner(context, actor, id, tx =>
+    issueCode(context, tx, 'colleague', { teamId: id, issuerId: actor.id }),
+  );
 }
 
 export async function staffCodes(context: Context, actor: Actor, id: string): Promise<Invite[]> {
