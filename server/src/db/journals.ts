@@ -58,7 +58,8 @@ const selectDays = prepared<DayRow>(`
     (select basis from plan_bases where athlete_id = asked.athlete_id and from_date <= asked.date
      order by from_date desc limit 1),
     (select ${RECORD_JSON} from athlete_days d where ${ON_THE_DAY}) as record,
-    (select count(*) > 0 from workouts where ${ON_THE_DAY} + 1 and game and not deleted)
+    (select count(*) > 0 from workouts
+     where athlete_id = asked.athlete_id and date = asked.date + 1 and game and not deleted)
       as game_tomorrow
   from rows from (json_to_recordset($1) as ("athleteId" text, date date))
     with ordinality asked(athlete_id, date, place)
