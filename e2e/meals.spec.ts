@@ -60,7 +60,7 @@ test('the suggestion can be swapped and logged, and yesterday repeated', async (
   await openMeal(phone, 'Dinner');
   await expect(phone.page.getByTestId('meal-targets')).toContainText(/Grains [\d¼½¾]+ cup/);
 
-  await phone.control('button', 'Add Same as yesterday').dblclick();
+  await phone.doubleTap('Add Same as yesterday');
   await expect
     .poll(() => foodOnServer(api, maya))
     .toEqual(['dinner: 2 Chicken and rice', 'dinner: 1 Banana']);

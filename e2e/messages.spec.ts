@@ -231,7 +231,7 @@ test('a 240-character note keeps the caret and Send in view, and is never lost',
   await phone.tap('Back');
   await phone.tap('Keep editing');
   await phone.goOnline();
-  await send.dblclick();
+  await phone.doubleTap('Send');
   await expect(phone.text('Sent to Maya Okafor')).toBeVisible();
   expect((await api.call(maya, getInbox, { query: {} })).items).toMatchObject([{ body: note }]);
 });

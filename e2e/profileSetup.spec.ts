@@ -203,7 +203,7 @@ test('a parent adds a child with no email, consents, and logs on their Today', a
   await checkScreen(phone.page, 'add-child-consent');
   await phone.tap(/^I'm this child's parent/, 'checkbox');
   await continueTo(phone, 'Their plan is ready');
-  await phone.control('button', 'Add child').dblclick();
+  await phone.doubleTap('Add child');
 
   await phone.tap(GLASS);
   await expectGlasses(phone, 1, 5);

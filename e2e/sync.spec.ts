@@ -108,7 +108,7 @@ test('a double tap on Add, whose reply is lost, makes one log', async ({
 
   await phone.tap('+ Drink');
   await phone.tap('Water 100% water');
-  await phone.control('button', 'Add drink').dblclick();
+  await phone.doubleTap('Add drink');
   await expect.poll(() => posts).toBe(2);
   await expectDay(phone, 'Today, Wed, Jun 9');
   await expectGlasses(phone, 1);

@@ -74,19 +74,19 @@ test('a workout added from Today moves the plan, and a double tap saves anything
 }) => {
   const maya = await api.athlete();
   const phone = await openPhone(maya);
-  await phone.control('button', 'Log it').dblclick();
+  await phone.doubleTap('Log it');
   await expect(phone.page.getByTestId('lead-card')).toContainText('Lunch · 11:00');
 
   await phone.tap(/^Training today\?/);
   await fillWorkout(phone, { type: 'Swim', start: '16:00', minutes: 60 });
-  await phone.control('button', 'Save').dblclick();
+  await phone.doubleTap('Save');
   await phone.tap('Today', 'tab');
   await expect(phone.page.getByTestId('lead-card')).toContainText('Lunch · 13:00');
 
   await openMeal(phone, 'Lunch');
   await phone.tap('Quick add');
   await phone.type('Energy', '450');
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Log it' }).dblclick();
+  await phone.doubleTap('Log it');
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   await expect(phone.page.getByTestId('food-log')).toHaveCount(1);
   expect((await journalOf(api, maya).day()).workouts).toHaveLength(1);

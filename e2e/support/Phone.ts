@@ -23,9 +23,9 @@ export class Phone {
       .and(this.page.locator(':not([aria-hidden=true]:has([role=heading]) *)'))
       .filter({ visible: true });
 
-  /** Waits for a button that is still busy with the last tap. */
-  tap = (name: Name, role: Role = 'button') =>
-    this.reachable(role, name).and(this.page.locator(':not([aria-busy=true])')).click();
+  tap = (name: Name, role: Role = 'button') => this.ready(role, name).click();
+
+  doubleTap = (name: Name) => this.ready('button', name).dblclick();
 
   type = (label: Name, text: string) =>
     this.reachable('textbox', label).or(this.reachable('searchbox', label)).fill(text);
@@ -35,6 +35,11 @@ export class Phone {
     await this.tap(new RegExp(`^${label}: `));
     await this.page.locator('.system-picker').getByLabel(label).fill(value);
     await this.page.keyboard.press('Enter');
+  }
+
+  /** A button ignores taps while it is busy with the last one. */
+  private ready(role: Role, name: Name) {
+    return this.reachable(role, name).and(this.page.locator(':not([aria-busy=true])'));
   }
 
   /** While a sheet is open, only its own controls can be used. */
