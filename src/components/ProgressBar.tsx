@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
+import { fills } from '../theme/fills';
 import { colors, motion, type ColorName } from '../theme/tokens';
 import { clampProgress, progressProps } from './progressProps';
 
@@ -24,16 +25,9 @@ const percentOf = (progress: number) => `${100 * clampProgress(progress)}%` as c
 export function ProgressBar({ progress, label, valueText, color = 'mint', thin, mark }: Props) {
   const still = useReducedMotion();
   return (
-    <View {...progressProps(label, progress, valueText)}>
+    <View {...progressProps(label, progress, valueText)} style={thin && [styles.thin, fills.track]}>
       {thin ? (
-        <View style={styles.thinTrack}>
-          <View
-            style={[
-              styles.thinFill,
-              { width: percentOf(progress), backgroundColor: colors[color] },
-            ]}
-          />
-        </View>
+        <View style={[styles.thin, fills[color], { width: percentOf(progress) }]} />
       ) : (
         <Bar
           progress={clampProgress(progress)}
@@ -54,8 +48,7 @@ export function ProgressBar({ progress, label, valueText, color = 'mint', thin, 
 }
 
 const styles = StyleSheet.create({
-  thinTrack: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.track },
-  thinFill: { height: '100%' },
+  thin: { height: 4, borderRadius: 2 },
   mark: {
     position: 'absolute',
     top: -3,

@@ -15,6 +15,8 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: english } },
   initAsync: false,
+  // There is one namespace, so no key needs searching for another's name.
+  nsSeparator: false,
   // React Native draws text as text, so escaping would only garble names like O'Neil.
   interpolation: { escapeValue: false },
 });

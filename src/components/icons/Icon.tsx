@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, size as sizes, type ColorName } from '../../theme/tokens';
 
 export type IconShape = LucideIcon;
@@ -20,8 +20,15 @@ export const Icon = memo(function ({
   bold,
 }: Props) {
   return (
-    <View aria-hidden>
-      <Shape color={colors[color]} size={size} strokeWidth={bold ? 2.6 : 2} />
-    </View>
+    <Shape
+      aria-hidden
+      color={colors[color]}
+      size={size}
+      strokeWidth={bold ? 2.6 : 2}
+      style={styles.icon}
+    />
   );
 });
+
+// As on a phone. A browser would squeeze it, and draw it under its neighbors.
+const styles = StyleSheet.create({ icon: { flexShrink: 0, position: 'relative' } });

@@ -1,6 +1,7 @@
 import type { FoodOption } from '@topoff/core/food/options';
 import { foodKeyOf } from '@topoff/core/food/recents';
 import type { Helping } from '@topoff/core/schemas/logs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from './AddButton';
 import { HelpingRow } from './HelpingRow';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 /** The button logs the portion shown, and the row asks for another. */
-export function OptionRow({ option, logs, plate, onAdd, onChoose }: Props) {
+export const OptionRow = memo(function ({ option, logs, plate, onAdd, onChoose }: Props) {
   const { t } = useTranslation();
   const { helping, conflicts } = option;
   const logged = logs.some(log => foodKeyOf(log) === foodKeyOf(helping));
@@ -31,4 +32,4 @@ export function OptionRow({ option, logs, plate, onAdd, onChoose }: Props) {
       trailing={<AddButton name={helping.serving.name} onPress={() => onAdd(option)} />}
     />
   );
-}
+});

@@ -28,10 +28,12 @@ interface Props {
 
 const AVATAR_SIZE = 40;
 
-type FactsProps = Pick<Props, 'row' | 'lastLogAgo' | 'showSport'> & Pick<Standing, 'attention'>;
+const hasFigures = (row: RosterRow): row is RosterRow & Standing => !!row.attention;
+
+type FactsProps = Pick<Props, 'lastLogAgo' | 'showSport'> & { row: RosterRow & Standing };
 
 // Apart, so that starting to select redraws only each row's mark.
-const Facts = memo(function ({ row, attention, lastLogAgo, showSport }: FactsProps) {
+const Facts = memo(function ({ row, lastLogAgo, showSport }: FactsProps) {
   return (
     <Stack gap="xs" grow>
       <Stack gap="none">
@@ -41,9 +43,9 @@ const Facts = memo(function ({ row, attention, lastLogAgo, showSport }: FactsPro
             {formatFacts([showSport && row.sport, lastLogAgo])}
           </Text>
         </Row>
-        <ReasonLines attention={attention} />
+        <ReasonLines attention={row.attention} />
       </Stack>
-      <PaceBars standing={{ ...row, attention }} />
+      <PaceBars standing={row} />
     </Stack>
   );
 });
@@ -57,8 +59,8 @@ export const AthleteRow = memo(function ({
   onOpen,
   onToggle,
 }: Props) {
-  const { athleteId, displayName, attention } = row;
-  if (!attention) return <WaitingRow row={row} />;
+  const { athleteId, displayName } = row;
+  if (!hasFigures(row)) return <WaitingRow row={row} />;
   const selecting = checked !== undefined;
   return (
     <Tappable
@@ -70,14 +72,14 @@ export const AthleteRow = memo(function ({
       onLongPress={() => onToggle(athleteId)}
       style={[styles.row, (checked ?? open) && styles.outlined]}
     >
-      <Stack align="center" justify="center" style={styles.leading}>
-        {selecting ? (
+      {selecting ? (
+        <Stack align="center" style={styles.leading}>
           <CheckMark checked={checked} />
-        ) : (
-          <Avatar name={displayName} size={AVATAR_SIZE} />
-        )}
-      </Stack>
-      <Facts row={row} attention={attention} lastLogAgo={lastLogAgo} showSport={showSport} />
+        </Stack>
+      ) : (
+        <Avatar name={displayName} size={AVATAR_SIZE} />
+      )}
+      <Facts row={row} lastLogAgo={lastLogAgo} showSport={showSport} />
     </Tappable>
   );
 });

@@ -1,7 +1,7 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { RosterRow } from '@topoff/core/schemas/roster';
 import type { Group } from '@topoff/core/staff/triage';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatAgo } from '../../i18n/formatDates';
@@ -28,6 +28,10 @@ interface Props {
 
 type Line = Group | RosterRow;
 
+/** Each keystroke draws the rows anew, so few are drawn out of view while the search field shows. */
+const DRAW_DISTANCE = { atTop: 60, scrolled: 250 };
+const SPARE_ROWS = 2;
+
 const keyOf = (line: Line) => (typeof line === 'string' ? line : line.athleteId);
 const typeOf = (line: Line) => (typeof line === 'string' ? 'heading' : 'athlete');
 
@@ -44,6 +48,7 @@ export function RosterList({
 }: Props) {
   const { t } = useTranslation();
   const { ids, toggle } = selection;
+  const [scrolled, setScrolled] = useState(false);
   const firstGroup = sections[0]?.group;
 
   const renderLine = useCallback(
@@ -86,7 +91,12 @@ export function RosterList({
           ListHeaderComponentStyle={styles.line}
           ListEmptyComponent={empty}
           keyboardDismissMode="on-drag"
-          onScroll={onTouch}
+          drawDistance={DRAW_DISTANCE[scrolled ? 'scrolled' : 'atTop']}
+          maxItemsInRecyclePool={SPARE_ROWS}
+          onScroll={({ nativeEvent }) => {
+            onTouch();
+            setScrolled(nativeEvent.contentOffset.y > 0);
+          }}
           contentContainerStyle={styles.content}
         />
       </Stack>

@@ -1,4 +1,5 @@
 import { ageOn } from '@topoff/core/dates';
+import { oncePer } from '@topoff/core/oncePer';
 import type { Attention, AttentionReason } from '@topoff/core/schemas/attention';
 import type { Athlete } from '@topoff/core/schemas/profile';
 import type { RosterRow } from '@topoff/core/schemas/roster';
@@ -71,26 +72,22 @@ function paceOf(measure: 'kcal' | 'water', pct: number, expectedPct: number, log
 }
 
 /** Energy and water. What wasn't logged never reads as 0%. */
-export function pacesOf({ kcalPct, waterPct, attention }: Standing) {
+export const pacesOf = oncePer(({ kcalPct, waterPct, attention }: Standing) => {
   const { notLogged, expectedKcalPct, expectedWaterPct } = attention;
   return [
     paceOf('kcal', kcalPct, expectedKcalPct, kcalPct > 0 || !notLogged.includes('food')),
     paceOf('water', waterPct, expectedWaterPct, !notLogged.includes('drinks')),
   ];
-}
+});
 
 /** A whole row, for a screen reader. */
-export function spokenRow(row: RosterRow, lastLogAgo: string | null): string {
+export function spokenRow(row: RosterRow & Standing, lastLogAgo: string | null): string {
   const { attention } = row;
-  const facts = attention
-    ? [
-        ...attention.reasons.map(reason => reasonText(reason, attention)),
-        unloggedText(attention),
-        ...pacesOf({ ...row, attention }).map(({ label, spoken }) =>
-          t('common.labeled', { label, value: spoken }),
-        ),
-      ]
-    : [waitingText(row)];
+  const facts = [
+    ...attention.reasons.map(reason => reasonText(reason, attention)),
+    unloggedText(attention),
+    ...pacesOf(row).map(({ label, spoken }) => t('common.labeled', { label, value: spoken })),
+  ];
   const lastLog = lastLogAgo && t('roster.lastLog', { ago: lastLogAgo });
   return [row.displayName, ...facts, lastLog].filter(Boolean).join('. ');
 }

@@ -13,6 +13,8 @@ import { DaySwitcher } from '../../components/today/DaySwitcher';
 import { hasCode } from '../../services/api/failures';
 import { useUser } from '../../state/useAccount';
 import { useAthlete } from '../../state/useAthlete';
+import { useCatalog } from '../../state/useCatalog';
+import { useDay } from '../../state/useJournal';
 import { useRosterRow } from '../../state/useRosterRow';
 import { AdjustmentsSection } from '../adjustments/AdjustmentsSection';
 import { FatPointer } from '../adjustments/FatPointer';
@@ -33,6 +35,13 @@ interface Props {
   /** Beside the roster, which has the banners, and needs no way back. */
   beside?: boolean;
   onLeave(): void;
+}
+
+/** Asks for what the day's cards need while the profile is on its way, and not after it. */
+function HeadStart({ athleteId, date }: { athleteId: string; date: string }) {
+  useDay(athleteId, date);
+  useCatalog();
+  return null;
 }
 
 export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }: Props) {
@@ -59,6 +68,7 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
       footer={shown && <MainActions {...dayToPlan} isParent={isParent} managed={shown.managed} />}
     >
       {!beside && <SyncNotices />}
+      {!profile.error && <HeadStart athleteId={athleteId} date={date} />}
       {!shown && row && hasCode(profile.error, 'unreachable') ? (
         <LastKnownCard row={row} />
       ) : (

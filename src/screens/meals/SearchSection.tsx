@@ -2,13 +2,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { optionOf, type FoodOption } from '@topoff/core/food/options';
 import { checkedSaved, foodKeyOf } from '@topoff/core/food/recents';
 import { hasRestrictions } from '@topoff/core/food/restrictions';
+import { oncePer } from '@topoff/core/oncePer';
 import type { Catalog } from '@topoff/core/schemas/catalog';
-import { searchPantry } from '@topoff/core/search/searchCatalog';
+import { searchPantry, type PantryItem } from '@topoff/core/search/searchCatalog';
 import { GLASS_ML } from '@topoff/core/units';
 import Tag from 'lucide-react-native/icons/tag';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/Button';
 import { NothingFound } from '../../components/meals/NothingFound';
 import { OptionRow } from '../../components/meals/OptionRow';
@@ -37,6 +39,7 @@ type Line = FoodOption | string;
 
 /** Each keystroke draws the rows anew, and few people scroll past the best ones. */
 const DRAW_DISTANCE = 100;
+const SPARE_ROWS = 2;
 
 const keyOf = (line: Line) => (typeof line === 'string' ? `#${line}` : foodKeyOf(line.helping));
 const typeOf = (line: Line) => typeof line;
@@ -59,6 +62,13 @@ export function SearchSection({ open, catalog, logger, query, onSearch }: Props)
   const list = useRef<FlashListRef<Line>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
+  // These outlive a keystroke, so that a food that stays among the results isn't drawn again.
+  const optionFor = useMemo(
+    () => oncePer((item: PantryItem) => optionOf(item, athlete, day.date, glass)),
+    [athlete, day.date, glass],
+  );
+  const add = useLatestCallback(logger.add);
+
   const blank = query.trim() === '';
   const frequentIds = frequent.map(({ helping }) => helping.mealId);
   const { items, suggestedTags } = searchPantry(pantry, query, frequentIds);
@@ -68,7 +78,7 @@ export function SearchSection({ open, catalog, logger, query, onSearch }: Props)
         [t('meals.search.recent'), recent],
         [t('myFoods.title'), pantry.savedFoods.map(food => checkedSaved(food, pantry, athlete))],
       ])
-    : items.map(item => optionOf(item, athlete, day.date, glass));
+    : items.map(optionFor);
   const Tags = blank ? TagPills : NothingFound;
 
   return (
@@ -76,6 +86,7 @@ export function SearchSection({ open, catalog, logger, query, onSearch }: Props)
       ref={list}
       data={lines}
       drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={SPARE_ROWS}
       keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={
@@ -94,7 +105,7 @@ export function SearchSection({ open, catalog, logger, query, onSearch }: Props)
               option={line}
               logs={logs}
               plate={plate}
-              onAdd={logger.add}
+              onAdd={add}
               onChoose={logger.choosePortion}
             />
           )}
