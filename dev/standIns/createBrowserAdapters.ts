@@ -12,6 +12,16 @@ import { systemPrompt } from './systemPrompt';
 
 const nothing = () => undefined;
 
+let known: { offset: number; timeZone: string } | undefined;
+/** A browser tells its zone only through a new formatter, which is too slow to make at every write. */
+function timeZone() {
+  const offset = new Date().getTimezoneOffset();
+  if (known?.offset !== offset) {
+    known = { offset, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone };
+  }
+  return known.timeZone;
+}
+
 export function createBrowserAdapters(phone: string): Adapters {
   const settings = phoneSettings(phone);
   const connection = createConnection(settings);
@@ -31,7 +41,7 @@ export function createBrowserAdapters(phone: string): Adapters {
     },
     clock: {
       now: () => Date.now(),
-      timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      timeZone,
       utcOffsetMin: at => -new Date(at).getTimezoneOffset(),
     },
     notifications: createNotifications(settings),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, tint, type ColorName } from '../theme/tokens';
 import { Icon, type IconShape } from './icons/Icon';
@@ -11,14 +12,14 @@ interface Props {
 }
 
 /** A fact to read. Something to tap is a Pill. */
-export function Chip({ label, color, icon }: Props) {
+export const Chip = memo(function ({ label, color, icon }: Props) {
   return (
     <Row gap="xs" style={[styles.chip, color && { backgroundColor: tint(color, 0.16) }]}>
       {icon && <Icon icon={icon} color={color} size={13} bold />}
       <Text variant="small">{label}</Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

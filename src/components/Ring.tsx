@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { colors, tint, type ColorName } from '../theme/tokens';
+import { colors, motion, tint, type ColorName } from '../theme/tokens';
 import { flow } from './flexStyles';
 import { clampProgress, progressProps } from './progressProps';
 import { Text } from './Text';
-import { useFilling } from './useFilling';
+import { useGliding } from './useGliding';
 
 interface Props {
   /** 1 is the target. */
@@ -57,7 +57,7 @@ const Arc = memo(function ({ share, color }: { share: SharedValue<number>; color
 });
 
 export function Ring({ progress, label, valueText, color = 'mint', figure }: Props) {
-  const share = useFilling(clampProgress(progress));
+  const share = useGliding(clampProgress(progress), motion.ring);
   return (
     <View {...progressProps(label, progress, valueText)} style={styles.ring}>
       <Arc share={share} color={color} />

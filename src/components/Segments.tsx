@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, motion, radius, space } from '../theme/tokens';
 import { Badge } from './Badge';
 import type { ChoiceValue } from './forms/choices';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useHaptics } from './UiAdaptersProvider';
+import { useGliding } from './useGliding';
 
 interface Props<Value> {
   /** For screen readers. */
@@ -23,15 +24,9 @@ export function Segments<Value extends ChoiceValue>({
 }: Props<Value>) {
   const haptics = useHaptics();
   const share = 100 / options.length;
-  const offset =
-    share *
-    Math.max(
-      0,
-      options.findIndex(option => option.value === value),
-    );
-  const slide = useAnimatedStyle(() => ({
-    left: withTiming(`${offset}%` as const, { duration: motion.segment }),
-  }));
+  const chosen = options.findIndex(option => option.value === value);
+  const offset = useGliding(share * Math.max(0, chosen), motion.segment);
+  const slide = useAnimatedStyle(() => ({ left: `${offset.get()}%` as const }));
 
   return (
     <View role="tablist" aria-label={label} style={styles.track}>

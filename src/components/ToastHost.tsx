@@ -2,15 +2,13 @@ import { createContext, useContext, useEffect, useId, useState, type ReactNode }
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
+import { afterFrame } from './afterFrame';
 import { announce } from './announce';
 import { Toast, type ToastProps } from './Toast';
-import { useLasting } from './useLasting';
 import { ToasterContext, type Toaster } from './useToast';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
-/** A frame, in which the screen draws a change before its Undo is mounted. */
-const HEAD_START_MS = 16;
 /** Clears a tab bar or a pinned button. */
 const LIFT = 72;
 
@@ -27,16 +25,22 @@ type ToastStore = ReturnType<typeof createToasts>;
 const ToastsContext = createContext(createToasts());
 
 function toasterOf(store: ToastStore): Toaster {
-  const setToast = (toast: Toasts['toast']) => store.setState({ toast });
+  let latest: Toasts['toast'] = null;
+  const showLatest = () => store.setState({ toast: latest });
+  function setToast(toast: Toasts['toast'], when: 'now' | 'afterFrame' = 'now') {
+    latest = toast;
+    if (when === 'now') showLatest();
+    else afterFrame(showLatest);
+  }
   return {
+    // The screen draws a change before its Undo is mounted, and its undoing before that goes.
     show(message, { onUndo } = {}) {
-      // It leaves in the same frame as what it undoes.
       async function undo() {
         await onUndo?.();
-        if (store.getState().toast === toast) setToast(null);
+        if (latest === toast) setToast(null, 'afterFrame');
       }
       const toast = { message, onUndo: onUndo && undo };
-      setToast(toast);
+      setToast(toast, onUndo && !store.getState().toast ? 'afterFrame' : 'now');
     },
     error: message => setToast({ message, failed: true }),
     dismiss: () => setToast(null),
@@ -68,8 +72,7 @@ function ScreenOutlet() {
     );
     return () => clearTimeout(timer);
   }, [toast, store]);
-  const due = useLasting(toast !== null, HEAD_START_MS) || !toast?.onUndo;
-  return toast && due && outletIds.length === 0 ? <Toast {...toast} /> : null;
+  return toast && outletIds.length === 0 ? <Toast {...toast} /> : null;
 }
 
 export function ToastHost({ children }: { children: ReactNode }) {

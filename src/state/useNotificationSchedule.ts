@@ -6,8 +6,9 @@ import { useInbox } from './useInbox';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useQuietFailure } from './useQuietFailure';
 
-/** Longer than the animations that follow a log, which planning would otherwise hold up. */
-const SETTLE_MS = 700;
+/** Long enough for a run of logs, or a log and its Undo, to be planned once. */
+const SETTLE_MS = 2000;
+
 const NO_MESSAGES = { items: [], upcoming: [] };
 
 /** Keeps the system's pending notifications current. It follows the journals without rendering. */

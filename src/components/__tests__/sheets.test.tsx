@@ -84,8 +84,11 @@ test('a toast undoes once, and otherwise leaves by itself', async () => {
   await tap('Log');
   await wait(50);
   await tap('Undo');
+  await tap('Undo');
+  await wait(50);
   expect(screen.queryByText('Logged')).toBeNull();
   await tap('Log');
+  await wait(50);
   await wait(7000);
   expect(screen.getByText('Logged')).toBeOnTheScreen();
   await wait(1000);

@@ -2,10 +2,10 @@ import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { colors, tint } from '../../theme/tokens';
+import { colors, motion, tint } from '../../theme/tokens';
 import { flow } from '../flexStyles';
 import { clampProgress } from '../progressProps';
-import { useFilling } from '../useFilling';
+import { useGliding } from '../useGliding';
 
 interface Props {
   /** 1 is the goal. */
@@ -69,5 +69,5 @@ const Tumbler = memo(function ({ level, height, full }: TumblerProps) {
 export function WaterCup({ progress, height }: Props) {
   const share = clampProgress(progress);
   const top = share === 0 ? BOX.height + 2 : LEVEL.empty + (LEVEL.full - LEVEL.empty) * share;
-  return <Tumbler level={useFilling(top)} height={height} full={share === 1} />;
+  return <Tumbler level={useGliding(top, motion.ring)} height={height} full={share === 1} />;
 }

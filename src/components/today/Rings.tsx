@@ -1,8 +1,9 @@
 import { NUTRIENTS, type Nutrients } from '@topoff/core/nutrients';
+import { oncePer } from '@topoff/core/oncePer';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatNumber, formatNutrient } from '../../i18n/formatAmounts';
+import { t } from '../../i18n/i18n';
 import { nutrientColors, space } from '../../theme/tokens';
 import { Ring } from '../Ring';
 import { Row } from '../Row';
@@ -16,57 +17,63 @@ interface Props {
   atLeast: boolean;
 }
 
-interface CaptionProps {
-  name: string;
-  target: string;
-  atLeast: boolean;
-}
+const wordsFor = oncePer((targets: Nutrients) =>
+  NUTRIENTS.map(key => ({
+    key,
+    name: t(`common.nutrients.${key}`),
+    target: formatNutrient(key, targets[key]),
+  })),
+);
 
-const Caption = memo(function ({ name, target, atLeast }: CaptionProps) {
-  const { t } = useTranslation();
+// A row of their own, which a log leaves alone.
+const Captions = memo(function ({ targets, atLeast }: Omit<Props, 'eaten'>) {
   return (
-    <Stack gap="none" align="center" aria-hidden>
-      <Text variant="captionStrong" capped>
-        {name}
-      </Text>
-      {atLeast && (
-        <Text variant="small" color="secondary" capped>
-          {t('today.targets.atLeast')}
-        </Text>
-      )}
-      <Text variant="small" color="secondary" align="center" capped>
-        {atLeast ? target : t('today.targets.of', { target })}
-      </Text>
-    </Stack>
+    <Row gap="none" align="flex-start" aria-hidden>
+      {wordsFor(targets).map(({ key, name, target }) => (
+        <Stack key={key} gap="none" align="center" grow>
+          <Text variant="captionStrong" capped>
+            {name}
+          </Text>
+          {atLeast && (
+            <Text variant="small" color="secondary" capped>
+              {t('today.targets.atLeast')}
+            </Text>
+          )}
+          <Text variant="small" color="secondary" align="center" capped>
+            {atLeast ? target : t('today.targets.of', { target })}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
   );
 });
 
 export function Rings({ targets, eaten, atLeast }: Props) {
-  const { t } = useTranslation();
+  const spoken = atLeast ? 'today.targets.spokenAtLeast' : 'today.targets.spoken';
   return (
-    <Row gap="none" align="flex-start" style={styles.rings}>
-      {NUTRIENTS.map(key => {
-        const name = t(`common.nutrients.${key}`);
-        const amounts = {
-          eaten: formatNumber(eaten[key]),
-          target: formatNutrient(key, targets[key]),
-        };
-        return (
-          <Stack key={key} gap="xs" align="center" grow>
+    <Stack gap="xs" style={styles.whole}>
+      <Row gap="none" style={styles.rings}>
+        {wordsFor(targets).map(({ key, name, target }) => {
+          const figure = formatNumber(eaten[key]);
+          return (
             <Ring
+              key={key}
               progress={eaten[key] / targets[key]}
               color={nutrientColors[key]}
               label={name}
-              valueText={t(`today.targets.${atLeast ? 'spokenAtLeast' : 'spoken'}`, amounts)}
-              figure={amounts.eaten}
+              valueText={t(spoken, { eaten: figure, target })}
+              figure={figure}
             />
-            <Caption name={name} target={amounts.target} atLeast={atLeast} />
-          </Stack>
-        );
-      })}
-    </Row>
+          );
+        })}
+      </Row>
+      <Captions targets={targets} atLeast={atLeast} />
+    </Stack>
   );
 }
 
-// Borrows some of the card's padding, or the rings would touch on a small phone.
-const styles = StyleSheet.create({ rings: { marginHorizontal: -space.sm } });
+const styles = StyleSheet.create({
+  // Borrows some of the card's padding, or the rings would touch on a small phone.
+  whole: { marginHorizontal: -space.sm },
+  rings: { justifyContent: 'space-around' },
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween, MINUTES_PER_DAY } from '@topoff/core/dates';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { Timeline } from '../../components/today/Timeline';
 import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 import { useMenu } from '../meals/useMenu';
@@ -11,7 +11,13 @@ interface Props extends ShownDay {
   readOnly?: boolean;
 }
 
-export function TimelineSection({ athlete, day, now, plate = false, readOnly }: Props) {
+export const TimelineSection = memo(function ({
+  athlete,
+  day,
+  now,
+  plate = false,
+  readOnly,
+}: Props) {
   const navigation = useNavigation();
   const { userId: athleteId } = athlete;
   const { date } = day;
@@ -29,4 +35,4 @@ export function TimelineSection({ athlete, day, now, plate = false, readOnly }: 
       onOpenMeal={openMeal}
     />
   );
-}
+});

@@ -18,6 +18,8 @@ import { useApiMutation } from '../useApi';
 import { useAthlete, useHeldAthletes, useToday, useWallClock } from '../useAthlete';
 import { useCatalog } from '../useCatalog';
 import * as journal from '../useJournal';
+import { useWatchNotificationPermission } from '../useNotificationPermission';
+import { useNotificationSchedule } from '../useNotificationSchedule';
 import { usePermissions } from '../usePermissions';
 import { usePreference, useUnits } from '../usePreferences';
 import { useRecentFoodLogs } from '../useRecentLogs';
@@ -151,6 +153,23 @@ test('a drink renders nothing again that does not show it', async () => {
 
   useScreen.mockClear();
   await act(() => result.current.actions.logDrink(drink(TODAY)));
+  expect(useScreen).not.toHaveBeenCalled();
+});
+
+test('a run of drinks has the reminders planned once, without a render', async () => {
+  const athlete = await server.athlete();
+  const listReminders = jest.fn(async () => []);
+  const useScreen = jest.fn(function useReminders() {
+    useWatchNotificationPermission();
+    useNotificationSchedule(listReminders);
+    return journal.useJournalActions(athlete.id);
+  });
+  const { result } = await openApp(athlete, useScreen, { online: false });
+  await eventually(() => expect(listReminders).toHaveBeenCalledTimes(1));
+
+  useScreen.mockClear();
+  for (const ml of [250, 500]) await act(() => result.current.logDrink(drink(TODAY, ml)));
+  await eventually(() => expect(listReminders).toHaveBeenCalledTimes(2));
   expect(useScreen).not.toHaveBeenCalled();
 });
 

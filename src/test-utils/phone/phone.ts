@@ -57,6 +57,8 @@ export function createPhone(clock: Clock, deliver: Carrier) {
       utcOffsetMin: at => tzOffset(device.timeZone, new Date(at)),
     },
     notifications: {
+      permission: async () => 'granted',
+      replaceScheduled: async _scheduled => undefined,
       clear: async () => {
         device.notificationsCleared++;
       },

@@ -1,0 +1,67 @@
+/**
+ * The server's packages need Node's own export conditions.
+ * @jest-environment node
+ */
+import { NavigationContainer } from '@react-navigation/native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { keepingAmountsWhole } from '../../../components/meals/wording';
+import { placementText } from '../../../components/today/placementText';
+import { DataProvider } from '../../../state/DataProvider';
+import { useSession } from '../../../state/useSession';
+import { TODAY } from '../../../../server/src/test-utils/stores';
+import { setUpPhones } from '../../../test-utils/phone/setUpPhones';
+import { renderUi, tap } from '../../../test-utils/renderUi';
+import { OwnDay } from '../OwnDay';
+
+function mockCounting(path: string, name: string) {
+  const actual = jest.requireActual(path);
+  return { ...actual, [name]: jest.fn(actual[name]) };
+}
+jest.mock('../../../components/meals/wording', () =>
+  mockCounting('../../../components/meals/wording', 'keepingAmountsWhole'),
+);
+jest.mock('../../../components/today/placementText', () =>
+  mockCounting('../../../components/today/placementText', 'placementText'),
+);
+
+const { server, phoneOf } = setUpPhones();
+const SignedIn = ({ children }) => useSession().status === 'signedIn' && children;
+const shown = name => waitFor(() => screen.getByRole('button', { name }), { timeout: 15_000 });
+
+/** How often each part rendered, told by a function that it calls once a render. */
+async function rendersAfterTapping(name: string) {
+  const athlete = await server.athlete();
+  const phone = await phoneOf(athlete);
+  await phone.sessions().stop();
+  phone.online = false;
+  renderUi(
+    <DataProvider adapters={phone.adapters}>
+      <NavigationContainer>
+        <SignedIn>
+          <OwnDay athleteId={athlete.id} date={TODAY} onShowDate={() => undefined} />
+        </SignedIn>
+      </NavigationContainer>
+    </DataProvider>,
+  );
+  await shown('Log it');
+  jest.clearAllMocks();
+  await tap(name);
+  await shown('Undo');
+  return {
+    leadCard: keepingAmountsWhole.mock.calls.length,
+    timelineMeals: placementText.mock.calls.length,
+  };
+}
+
+test('a glass renders neither the lead card nor the meals that have no water due', async () => {
+  const { leadCard, timelineMeals } = await rendersAfterTapping('Add a glass of water');
+  expect(screen.getByTestId('water-card')).toHaveTextContent(/^1 of/);
+  expect(leadCard).toBe(0);
+  expect(timelineMeals).toBeLessThanOrEqual(1);
+});
+
+test('the suggested meal renders the lead card and its own stop, once each', async () => {
+  const renders = await rendersAfterTapping('Log it');
+  expect(within(screen.getByTestId('timeline')).getByText('Logged')).toBeVisible();
+  expect(renders).toEqual({ leadCard: 1, timelineMeals: 1 });
+});
