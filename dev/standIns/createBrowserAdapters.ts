@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { afterFrame } from '../../src/components/afterFrame';
 import { setHourCycle } from '../../src/i18n/formatDates';
 import type { Adapters } from '../../src/services/adapters';
 import { FakeBilling } from '../FakeBilling';
@@ -43,6 +44,7 @@ export function createBrowserAdapters(phone: string): Adapters {
       now: () => Date.now(),
       timeZone,
       utcOffsetMin: at => -new Date(at).getTimezoneOffset(),
+      afterFrame,
     },
     notifications: createNotifications(settings),
     crashReporter: {

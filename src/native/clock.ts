@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@topoff/core/dates';
 import { getTimeZone } from 'react-native-localize';
+import { afterFrame } from '../components/afterFrame';
 import type { Clock } from '../services/adapters';
 
 const wallClockFields: Intl.DateTimeFormatOptions = {
@@ -37,4 +38,9 @@ function utcOffsetMin(at: number) {
   return wallClock / MS_PER_MINUTE - Math.floor(at / MS_PER_MINUTE);
 }
 
-export const clock: Clock = { now: () => Date.now(), timeZone: getTimeZone, utcOffsetMin };
+export const clock: Clock = {
+  now: () => Date.now(),
+  timeZone: getTimeZone,
+  utcOffsetMin,
+  afterFrame,
+};

@@ -10,6 +10,8 @@ export interface Clock {
   timeZone(): string;
   /** Minutes ahead of UTC in that zone at an instant. */
   utcOffsetMin(at: number): number;
+  /** Runs the work once the screen has drawn what has changed so far. */
+  afterFrame(work: () => void): void;
 }
 
 export interface TokenVault {

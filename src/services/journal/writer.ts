@@ -56,6 +56,6 @@ export function createWriter({ user, clock, api, journals, outbox, sync }: Parts
         entries.push({ athleteId, madeOn: today, write, ...(await rehearse(write, scene)) });
       }
       await outbox.add(entries);
-      void sync.run();
+      clock.afterFrame(sync.run);
     });
 }

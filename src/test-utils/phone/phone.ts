@@ -55,6 +55,7 @@ export function createPhone(clock: Clock, deliver: Carrier) {
       now: () => clock.now().getTime(),
       timeZone: () => device.timeZone,
       utcOffsetMin: at => tzOffset(device.timeZone, new Date(at)),
+      afterFrame: work => work(),
     },
     notifications: {
       permission: async () => 'granted',
