@@ -54,7 +54,7 @@ test('a dietitian assigns a day, and the athlete logs its breakfast in 1 tap', a
   await expect(staff.text('Meal plan saved for Maya Okafor')).toBeVisible();
   await expect(staff.control('button', 'Assign meal plan')).toBeVisible();
 
-  await expect(athlete.page.getByTestId('lead-card')).toContainText('Chicken and rice');
+  await expect(athlete.page.getByTestId('lead-meal')).toContainText('Chicken and rice');
   expect(await athlete.countTaps(() => athlete.tap('Log it'))).toBe(1);
   await expect.poll(async () => (await journal.day()).foodLogs).toHaveLength(1);
   const { plan, foodLogs } = await journal.day();

@@ -19,12 +19,14 @@ const ELEVEN = {
 const SAFE_AREA = { width: 390, height: 844 - 47 - 34 };
 
 const leadCard = (phone: Phone) => phone.page.getByTestId('lead-card');
+/** Without the later meals, which the card holds unseen. */
+const leadMeal = (phone: Phone) => phone.page.getByTestId('lead-meal');
 const timeline = (phone: Phone) => phone.page.getByTestId('timeline');
 const scrollTo = (phone: Phone, text: string) =>
   phone.text(text).evaluate(line => line.scrollIntoView());
 
 async function logNext(phone: Phone, meal: string) {
-  await expect(leadCard(phone)).toContainText(`${meal} · `);
+  await expect(leadMeal(phone)).toContainText(`${meal} · `);
   await phone.tap('Log it');
   await expect(phone.control('button', new RegExp(`${meal} Logged`))).toBeVisible();
 }
@@ -55,7 +57,10 @@ test('check 1: a rest day, where a glass and the suggested meal each take one ta
 
   const food = leadCard(phone).getByRole('heading');
   const suggested = await food.innerText();
+  const place = await phone.control('button', 'Log it').boundingBox();
   expect(await phone.countTaps(() => logNext(phone, 'Breakfast'))).toBe(1);
+  await expect(food).not.toHaveText(suggested);
+  expect(await phone.control('button', 'Log it').boundingBox()).toEqual(place);
   await expect.poll(async () => (await journal.day()).foodLogs[0]?.name).toBe(suggested);
   await expect(energy).not.toHaveAttribute('aria-valuenow', '0');
   await phone.tap('Undo');
@@ -96,7 +101,7 @@ test('a training day says why each meal is where it is, and when to drink', asyn
   await clock.set(`${TODAY}T14:40-05:00`);
 
   await expect(phone.text('Training day plan')).toBeVisible();
-  await expect(leadCard(phone)).toContainText(/Energy snack · 15:00In 20 min.*quick energy/);
+  await expect(leadMeal(phone)).toContainText(/Energy snack · 15:00In 20 min.*quick energy/);
   await expect(phone.text('Behind pace')).toBeVisible();
   await expect(phone.control('button', 'Add 32 fl oz of water')).toBeInViewport({ ratio: 1 });
   await checkScreen(phone.page, 'today-training');
@@ -167,9 +172,9 @@ test("past midnight, a late workout's recovery leads and stays in that workout's
   await clock.set('2027-06-10T00:40-05:00');
   const phone = await openPhone(maya);
 
-  await expect(leadCard(phone)).toContainText('Recovery · 01:00');
+  await expect(leadMeal(phone)).toContainText('Recovery · 01:00');
   await phone.tap('Log it');
-  await expect(leadCard(phone)).toContainText('Breakfast · 07:00');
+  await expect(leadMeal(phone)).toContainText('Breakfast · 07:00');
   await expect.poll(async () => (await journal.day()).foodLogs[0]?.slot).toBe('recovery');
   await phone.tap('Previous day');
   await expect(timeline(phone).getByRole('button').last()).toContainText('01:00RecoveryLogged');
@@ -216,7 +221,7 @@ test('check 5: under 13 the plan shows, but logging waits for a parent', async (
 }) => {
   const leo = await api.athlete('Leo', ELEVEN);
   const phone = await openPhone(leo);
-  await expect(leadCard(phone)).toContainText('Breakfast · 07:00');
+  await expect(leadMeal(phone)).toContainText('Breakfast · 07:00');
   await expect(phone.text('Waiting for parent link')).toHaveCount(1);
   await checkScreen(phone.page, 'today-locked');
 

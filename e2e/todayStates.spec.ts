@@ -75,13 +75,13 @@ test('a workout added from Today moves the plan, and a double tap saves anything
   const maya = await api.athlete();
   const phone = await openPhone(maya);
   await phone.doubleTap('Log it');
-  await expect(phone.page.getByTestId('lead-card')).toContainText('Lunch · 11:00');
+  await expect(phone.page.getByTestId('lead-meal')).toContainText('Lunch · 11:00');
 
   await phone.tap(/^Training today\?/);
   await fillWorkout(phone, { type: 'Swim', start: '16:00', minutes: 60 });
   await phone.doubleTap('Save');
   await phone.tap('Today', 'tab');
-  await expect(phone.page.getByTestId('lead-card')).toContainText('Lunch · 13:00');
+  await expect(phone.page.getByTestId('lead-meal')).toContainText('Lunch · 13:00');
 
   await openMeal(phone, 'Lunch');
   await phone.tap('Quick add');

@@ -30,5 +30,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
+    // Lets a browser move a card, as a phone does, without painting all that it holds again.
+    transform: [{ translateY: 0 }],
   },
 });

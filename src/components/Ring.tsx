@@ -61,13 +61,24 @@ export function Ring({ progress, label, valueText, color = 'mint', figure }: Pro
   return (
     <View {...progressProps(label, progress, valueText)} style={styles.ring}>
       <Arc share={share} color={color} />
-      <Text aria-hidden variant="button" color={color} capped>
-        {figure}
-      </Text>
+      <View aria-hidden style={styles.middle}>
+        <Text variant="button" color={color} capped>
+          {figure}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { width: SIZE, height: SIZE },
+  // A box of its own, so that a new figure lays out nothing around it.
+  middle: {
+    position: 'absolute',
+    width: SIZE,
+    height: SIZE,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

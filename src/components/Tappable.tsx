@@ -12,6 +12,9 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// A phone dims a control at once, and for long enough to be seen. A browser has to be told to.
+const PRESS_DELAYS_MS = { delayPressIn: 0, delayPressOut: 130 };
+
 /** The base of everything that can be tapped: a thumb's size, and dimmed while pressed. */
 export function Tappable({ role = 'button', onPress, disabled, style, ...rest }: Props) {
   return (
@@ -25,6 +28,7 @@ export function Tappable({ role = 'button', onPress, disabled, style, ...rest }:
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...PRESS_DELAYS_MS}
       {...rest}
     />
   );

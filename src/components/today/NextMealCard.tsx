@@ -2,31 +2,22 @@ import type { MenuSlot } from '@topoff/core/food/menu';
 import { isLongPast } from '@topoff/core/progress/nextMeal';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { formatServings } from '../../i18n/formatAmounts';
-import { formatDuration, formatTime } from '../../i18n/formatDates';
+import { useWindowDimensions } from 'react-native';
+import { CAPPED_SCALE } from '../../theme/typography';
 import { Button } from '../Button';
-import { DishPicture } from '../dishes/DishPicture';
+import { Deck } from '../Deck';
 import { IconButton } from '../IconButton';
-import { Icon } from '../icons/Icon';
 import { LeadCard } from '../LeadCard';
 import { WithheldBanner } from '../meals/WithheldBanner';
-import { useAmountText } from '../meals/useAmountText';
-import { keepingAmountsWhole } from '../meals/wording';
 import { Row } from '../Row';
-import { Stack } from '../Stack';
 import { TapArea } from '../TapArea';
-import { Text } from '../Text';
-import { SLOT_ICONS, slotName } from './slots';
+import { MealFace, type MealFacts } from './MealFace';
 
-export interface NextMealFacts {
-  slot: MenuSlot;
-  minutesUntil: number;
-  plate: boolean;
-  /** The dietitian behind an assigned meal. */
-  assignedBy?: string | null;
+export interface NextMealFacts extends MealFacts {
+  /** The day's slots, of which `slot` is the one that leads. */
+  menu: readonly MenuSlot[];
 }
 
 interface Props extends NextMealFacts {
@@ -60,60 +51,33 @@ const Buttons = memo(function ({ empty, assigned, actions }: ButtonsProps) {
   );
 });
 
-export function NextMealCard({ slot, minutesUntil, plate, assignedBy, actions }: Props) {
-  const { t } = useTranslation();
-  const amountText = useAmountText(plate);
-  const { target, withheld } = slot;
-  const [main, ...sides] = slot.helpings;
-  const assigned = slot.source === 'assigned';
-  const pickedBy = () =>
-    assignedBy ? t('today.next.pickedBy', { name: assignedBy }) : t('today.next.picked');
-  const extras = sides.map(({ serving: { name }, servings }) =>
-    servings === 1
-      ? t('today.next.side', { name })
-      : t('today.next.sideServings', { name, servings: formatServings(servings) }),
+export function NextMealCard({ slot, menu, minute, plate, assignedBy, actions }: Props) {
+  // The meals still to come lie ready under this one, so that a log or its Undo moves no button.
+  const toCome = useMemo(
+    () => menu.filter(({ target }) => !isLongPast(target.minute - minute)),
+    [menu, minute],
   );
+  // Large text has no room to spare for the tallest of them.
+  const roomy = useWindowDimensions().fontScale <= CAPPED_SCALE;
+  const alone = actions && roomy && toCome.includes(slot) ? undefined : slot;
+  const faces = useMemo(() => {
+    const faceOf = (one: MenuSlot) => <MealFace slot={one} {...{ minute, plate, assignedBy }} />;
+    return new Map((alone ? [alone] : toCome).map(one => [one.target.key, faceOf(one)]));
+  }, [alone, toCome, minute, plate, assignedBy]);
 
   return (
     <LeadCard testID="lead-card">
       <TapArea onPress={actions?.open}>
-        <Stack gap="sm">
-          <Row justify="space-between" wrap>
-            <Row style={styles.when}>
-              <Icon icon={SLOT_ICONS[target.slot]} color="mint" size={15} bold />
-              <Text variant="eyebrow" color="mint">
-                {t('today.next.eyebrow', { meal: slotName(target), time: formatTime(target.time) })}
-              </Text>
-            </Row>
-            <Text variant="captionStrong">
-              {minutesUntil > 0
-                ? t('today.next.soon', { gap: formatDuration(minutesUntil) })
-                : t(isLongPast(minutesUntil) ? 'today.next.earlier' : 'today.next.now')}
-            </Text>
-          </Row>
-          <Row gap="md" align="flex-start">
-            <Stack gap="xs" grow>
-              <Text variant="heading" role="heading">
-                {main?.serving.name ?? t('today.next.nothingSafe')}
-              </Text>
-              <Text variant="caption" color="soft">
-                {main ? keepingAmountsWhole(amountText(main)) : t('today.next.nothingSafeWhy')}
-              </Text>
-              {extras.length > 0 && <Text variant="strong">{extras.join('  ')}</Text>}
-            </Stack>
-            {main && <DishPicture name={main.serving.name} size={68} />}
-          </Row>
-        </Stack>
+        <Deck faces={faces} shown={slot.target.key} testID="lead-meal" />
       </TapArea>
-      {main && (
-        <Text variant="captionStrong" color="mint">
-          {assigned ? pickedBy() : t(`meals.reasons.${slot.reason}`)}
-        </Text>
+      {slot.withheld.length > 0 && <WithheldBanner withheld={slot.withheld} />}
+      {actions && (
+        <Buttons
+          empty={slot.helpings.length === 0}
+          assigned={slot.source === 'assigned'}
+          actions={actions}
+        />
       )}
-      {withheld.length > 0 && <WithheldBanner withheld={withheld} />}
-      {actions && <Buttons empty={!main} assigned={assigned} actions={actions} />}
     </LeadCard>
   );
 }
-
-const styles = StyleSheet.create({ when: { flexShrink: 1 } });

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { drinkPlan } from '@topoff/core/plan/drinkPlan';
 import { intakeOf } from '@topoff/core/progress/intake';
+import { overDrinking } from '@topoff/core/progress/overDrinking';
 import { waterPace } from '@topoff/core/progress/waterPace';
+import type { Day } from '@topoff/core/schemas/day';
 import { GLASS_ML } from '@topoff/core/units';
-import { useMemo } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,13 +16,28 @@ import type { ShownDay } from '../today/LoadedDay';
 import { OverDrinkingBanner } from './OverDrinkingBanner';
 import { QuickAddRow } from './QuickAddRow';
 
-export function WaterSection({ athlete, day, now, readOnly }: ShownDay & { readOnly?: boolean }) {
+type Props = ShownDay & { readOnly?: boolean };
+
+interface WaterProps extends Omit<Props, 'day'>, Pick<Day, 'plan' | 'workouts'> {
+  drunkMl: number;
+  warning: ReactNode;
+}
+
+// Takes no logs, so that a meal with no drink in it doesn't redraw it.
+const Water = memo(function ({
+  athlete,
+  now,
+  readOnly,
+  plan,
+  workouts,
+  drunkMl,
+  warning,
+}: WaterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
-  const { date, plan, workouts } = day;
+  const { date } = plan;
   const stops = useMemo(() => drinkPlan(plan, workouts), [plan, workouts]);
-  const drunkMl = intakeOf(day).waterMl ?? 0;
   const over = date < now.date;
   // Nobody is behind while they aren't allowed to log.
   const paced = date === now.date && athlete.status === 'active';
@@ -47,7 +64,22 @@ export function WaterSection({ athlete, day, now, readOnly }: ShownDay & { readO
         action={logs && drinkButton}
       />
       {logs && <QuickAddRow athlete={athlete} date={date} />}
-      <OverDrinkingBanner day={day} now={now} />
+      {warning}
     </Card>
+  );
+});
+
+export function WaterSection({ day, ...rest }: Props) {
+  const { now } = rest;
+  return (
+    <Water
+      {...rest}
+      plan={day.plan}
+      workouts={day.workouts}
+      drunkMl={intakeOf(day).waterMl ?? 0}
+      warning={
+        overDrinking(day, now, now.utcOffsetMin) && <OverDrinkingBanner day={day} now={now} />
+      }
+    />
   );
 }

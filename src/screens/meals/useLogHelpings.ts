@@ -27,7 +27,7 @@ export function useLogHelpings(athleteId: string, date: string) {
     const name = first && more.length === 0 ? first.serving.name : slotName(meal);
     const logged = t('meals.logged', { name });
     const waterMl = sumBy(helpings, helping => waterIn(helping) ?? 0);
-    const water = t('meals.addsWater', { amount: formatVolume(waterMl, units) });
-    toast.show(waterMl > 0 ? `${logged} · ${water}` : logged, { onUndo });
+    const water = () => t('meals.addsWater', { amount: formatVolume(waterMl, units) });
+    toast.show(waterMl > 0 ? `${logged} · ${water()}` : logged, { onUndo });
   };
 }

@@ -46,7 +46,8 @@ export function NextMealSection({ athlete, day, next, plate, readOnly }: Props) 
   const { t } = useTranslation();
   const catalog = useCatalog();
   const swapping = useSheet<MenuSlot>();
-  const data = useMenu(athlete, day)?.find(({ target }) => target.key === next.meal.key);
+  const menu = useMenu(athlete, day) ?? [];
+  const data = menu.find(({ target }) => target.key === next.meal.key);
   return (
     <>
       <Loaded
@@ -59,7 +60,8 @@ export function NextMealSection({ athlete, day, next, plate, readOnly }: Props) 
             athleteId={athlete.userId}
             date={day.date}
             slot={slot}
-            minutesUntil={next.minutesUntil}
+            menu={menu}
+            minute={next.meal.minute - next.minutesUntil}
             plate={plate}
             assignedBy={day.assignment?.assignedByName}
             readOnly={readOnly}

@@ -4,6 +4,7 @@
  */
 import { NavigationContainer } from '@react-navigation/native';
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { keepingAmountsWhole } from '../../../components/meals/wording';
 import { placementText } from '../../../components/today/placementText';
 import { DataProvider } from '../../../state/DataProvider';
@@ -23,6 +24,9 @@ jest.mock('../../../components/meals/wording', () =>
 jest.mock('../../../components/today/placementText', () =>
   mockCounting('../../../components/today/placementText', 'placementText'),
 );
+
+// Jest's phone has its text doubled.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 const { server, phoneOf } = setUpPhones();
 const SignedIn = ({ children }) => useSession().status === 'signedIn' && children;
@@ -60,8 +64,8 @@ test('a glass renders neither the lead card nor the meals that have no water due
   expect(timelineMeals).toBeLessThanOrEqual(1);
 });
 
-test('the suggested meal renders the lead card and its own stop, once each', async () => {
+test('the suggested meal renders its own stop, and finds the next meal already rendered', async () => {
   const renders = await rendersAfterTapping('Log it');
   expect(within(screen.getByTestId('timeline')).getByText('Logged')).toBeVisible();
-  expect(renders).toEqual({ leadCard: 1, timelineMeals: 1 });
+  expect(renders).toEqual({ leadCard: 0, timelineMeals: 1 });
 });
