@@ -60,6 +60,8 @@ test('check 1: a rest day, where a glass and the suggested meal each take one ta
   const place = await phone.control('button', 'Log it').boundingBox();
   expect(await phone.countTaps(() => logNext(phone, 'Breakfast'))).toBe(1);
   await expect(food).not.toHaveText(suggested);
+  await expect(leadMeal(phone)).toHaveCSS('opacity', '1');
+  await expect(leadMeal(phone).locator('+ div')).toHaveCSS('opacity', '0');
   expect(await phone.control('button', 'Log it').boundingBox()).toEqual(place);
   await expect.poll(async () => (await journal.day()).foodLogs[0]?.name).toBe(suggested);
   await expect(energy).not.toHaveAttribute('aria-valuenow', '0');
@@ -159,6 +161,31 @@ test('a past day can be logged for, and a coming one only read', async ({ api, o
 
   await phone.tap('Today', 'tab');
   await expectDay(phone, 'Today, Wed, Jun 9');
+});
+
+test("a double tap on the day's last meal doesn't land on the water below", async ({
+  openPhone,
+  api,
+  clock,
+}) => {
+  const maya = await api.athlete();
+  await clock.set('2027-06-09T18:10-05:00');
+  const phone = await openPhone(maya);
+  await expect(leadMeal(phone)).toContainText('Dinner · ');
+
+  // Measured in the page as the meal goes, since a second click from here could come too late.
+  const water = await leadMeal(phone).evaluateHandle(meal => {
+    const card = document.querySelector('[data-testid=water-card]');
+    const { top } = card.getBoundingClientRect();
+    const rise = new Promise(resolve =>
+      new MutationObserver(
+        () => meal.isConnected || resolve(top - card.getBoundingClientRect().top),
+      ).observe(document, { subtree: true, childList: true }),
+    );
+    return { rise };
+  });
+  await phone.tap('Log it');
+  expect(await water.evaluate(({ rise }) => rise)).toBeLessThan(1);
 });
 
 test("past midnight, a late workout's recovery leads and stays in that workout's day", async ({

@@ -17,6 +17,7 @@ export function Deck({ faces, shown, testID }: Props) {
       {[...faces].map(([key, face]) => (
         <View
           key={key}
+          collapsable={false}
           aria-hidden={key !== shown}
           testID={key === shown ? testID : undefined}
           style={[styles.face, key !== shown && styles.hidden]}

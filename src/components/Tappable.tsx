@@ -12,8 +12,8 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-// A phone dims a control at once, and for long enough to be seen. A browser has to be told to.
-const PRESS_DELAYS_MS = { delayPressIn: 0, delayPressOut: 130 };
+// Only a browser reads these. A phone dims at once, and until about 70 ms after a quick tap.
+const PRESS_DELAYS_MS = { delayPressIn: 0, delayPressOut: 70 };
 
 /** The base of everything that can be tapped: a thumb's size, and dimmed while pressed. */
 export function Tappable({ role = 'button', onPress, disabled, style, ...rest }: Props) {

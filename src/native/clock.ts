@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@topoff/core/dates';
+import { AppState } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { afterFrame } from '../components/afterFrame';
 import type { Clock } from '../services/adapters';
@@ -42,5 +43,6 @@ export const clock: Clock = {
   now: () => Date.now(),
   timeZone: getTimeZone,
   utcOffsetMin,
-  afterFrame,
+  // An app that has been left draws no frame.
+  afterFrame: work => (AppState.currentState === 'active' ? afterFrame(work) : work()),
 };

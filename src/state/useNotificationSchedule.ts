@@ -32,7 +32,8 @@ export function useNotificationSchedule(listReminders: () => Promise<ScheduledNo
     const update = () => handOver().catch(onFailure);
     function updateSoon() {
       clearTimeout(timer);
-      timer = setTimeout(update, SETTLE_MS);
+      if (AppState.currentState === 'background') void update();
+      else timer = setTimeout(update, SETTLE_MS);
     }
 
     updateSoon();

@@ -30,6 +30,8 @@ interface ButtonsProps extends Required<Pick<Props, 'actions'>> {
   assigned: boolean;
 }
 
+const ROOMY_WIDTH = 360;
+
 const Buttons = memo(function ({ empty, assigned, actions }: ButtonsProps) {
   const { t } = useTranslation();
   if (empty) {
@@ -52,13 +54,14 @@ const Buttons = memo(function ({ empty, assigned, actions }: ButtonsProps) {
 });
 
 export function NextMealCard({ slot, menu, minute, plate, assignedBy, actions }: Props) {
-  // The meals still to come lie ready under this one, so that a log or its Undo moves no button.
+  // The meals still to come lie ready under this one, so that the buttons stay put between them.
   const toCome = useMemo(
     () => menu.filter(({ target }) => !isLongPast(target.minute - minute)),
     [menu, minute],
   );
-  // Large text has no room to spare for the tallest of them.
-  const roomy = useWindowDimensions().fontScale <= CAPPED_SCALE;
+  // Large text and a small phone have no room to spare for the tallest of them.
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width >= ROOMY_WIDTH && fontScale <= CAPPED_SCALE;
   const alone = actions && roomy && toCome.includes(slot) ? undefined : slot;
   const faces = useMemo(() => {
     const faceOf = (one: MenuSlot) => <MealFace slot={one} {...{ minute, plate, assignedBy }} />;

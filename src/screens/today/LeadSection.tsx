@@ -2,6 +2,7 @@ import { shiftDate } from '@topoff/core/dates';
 import { nextMeal } from '@topoff/core/progress/nextMeal';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { SlowToShrink } from '../../components/SlowToShrink';
 import { RecapCard } from '../../components/today/RecapCard';
 import { useDay } from '../../state/useJournal';
 import type { ShownDay } from './LoadedDay';
@@ -31,27 +32,28 @@ export function LeadSection({
   const yesterday = smallHours ? other : undefined;
   const next = isToday ? nextMeal(day, now.minute, yesterday) : null;
 
-  if (next) {
-    return (
-      <NextMealSection
-        athlete={athlete}
-        plate={plate}
-        readOnly={readOnly}
-        day={next.date === yesterday?.date ? yesterday : day}
-        next={next}
-      />
-    );
-  }
   return (
-    <RecapCard day={day} today={now.date} readOnly={readOnly}>
-      {onShowDate && !isToday && (
-        <Button
-          pill
-          variant="secondary"
-          label={t('today.switcher.back')}
-          onPress={() => onShowDate(now.date)}
+    <SlowToShrink shrunk={isToday && !next}>
+      {next ? (
+        <NextMealSection
+          athlete={athlete}
+          plate={plate}
+          readOnly={readOnly}
+          day={next.date === yesterday?.date ? yesterday : day}
+          next={next}
         />
+      ) : (
+        <RecapCard day={day} today={now.date} readOnly={readOnly}>
+          {onShowDate && !isToday && (
+            <Button
+              pill
+              variant="secondary"
+              label={t('today.switcher.back')}
+              onPress={() => onShowDate(now.date)}
+            />
+          )}
+        </RecapCard>
       )}
-    </RecapCard>
+    </SlowToShrink>
   );
 }

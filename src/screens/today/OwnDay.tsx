@@ -25,7 +25,7 @@ function TrailingTimeline({ day, ...rest }: ShownDay & { plate: boolean }) {
   const [drawn, setDrawn] = useState(day);
   useEffect(() => afterFrame(() => setDrawn(day)), [day]);
   // Another date's timeline must not linger: a tap on it would log for the wrong day.
-  return <TimelineSection {...rest} day={drawn.date === day.date ? drawn : day} />;
+  return <TimelineSection {...rest} day={drawn.plan === day.plan ? drawn : day} />;
 }
 
 /** A day for whoever logs it: the athlete, or the parent of a child without a phone. */
