@@ -10,6 +10,8 @@ interface Props {
   title?: string;
   message?: string;
   testID?: string;
+  /** Fills the height that its parent has to spare. */
+  grow?: boolean;
   /** Chips and a pill button. Dim text here is `soft`: `secondary` is too faint on the gradient. */
   children?: ReactNode;
 }
@@ -31,9 +33,9 @@ const Wash = memo(function () {
   );
 });
 
-export function LeadCard({ eyebrow, title, message, testID, children }: Props) {
+export function LeadCard({ eyebrow, title, message, testID, grow, children }: Props) {
   return (
-    <Stack testID={testID} style={styles.card}>
+    <Stack testID={testID} style={[styles.card, grow && styles.grow]}>
       <Wash />
       {eyebrow || title || message ? (
         <Stack gap="xs">
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  grow: { flexGrow: 1 },
 });
