@@ -1,8 +1,11 @@
+import { oneAtATime } from '@topoff/core/oneAtATime';
+
 /**
  * Writes one batch at a time, so that load only makes the batches larger. Each call settles as
  * the batch with its item does.
  */
 export function inBatches<Item>(write: (items: Item[]) => Promise<void>) {
+  const inTurn = oneAtATime();
   let waiting: Item[] = [];
   let latest = Promise.resolve();
 
@@ -14,7 +17,7 @@ export function inBatches<Item>(write: (items: Item[]) => Promise<void>) {
 
   return (item: Item): Promise<void> => {
     if (waiting.push(item) === 1) {
-      latest = latest.then(writeWaiting, writeWaiting);
+      latest = inTurn(writeWaiting);
     }
     return latest;
   };
