@@ -20,6 +20,9 @@ function Cell({ onLayout, ...view }: ComponentProps<typeof View>) {
 // Otherwise the list would scroll after its top row when a filter moves that.
 const STAY_PUT = { disabled: true };
 
+/** The recycle pool of a searched list, since each keystroke draws the pooled rows anew too. */
+export const SPARE_ROWS = 2;
+
 /** A FlashList whose data may be filtered or reordered at any moment. */
 export function RecyclingList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatAgo } from '../../i18n/formatDates';
 import { space } from '../../theme/tokens';
 import { AsleepWhenCovered } from '../AsleepWhenCovered';
-import { RecyclingList } from '../RecyclingList';
+import { RecyclingList, SPARE_ROWS } from '../RecyclingList';
 import { SectionLabel } from '../SectionLabel';
 import { Stack } from '../Stack';
 import { AthleteRow } from './AthleteRow';
@@ -30,7 +30,6 @@ type Line = Group | RosterRow;
 
 /** Each keystroke draws the rows anew, so few are drawn out of view while the search field shows. */
 const DRAW_DISTANCE = { atTop: 60, scrolled: 250 };
-const SPARE_ROWS = 2;
 
 const keyOf = (line: Line) => (typeof line === 'string' ? line : line.athleteId);
 const typeOf = (line: Line) => (typeof line === 'string' ? 'heading' : 'athlete');

@@ -15,7 +15,7 @@ import { Button } from '../../components/Button';
 import { NothingFound } from '../../components/meals/NothingFound';
 import { OptionRow } from '../../components/meals/OptionRow';
 import { TagPills } from '../../components/meals/TagPills';
-import { RecyclingList } from '../../components/RecyclingList';
+import { RecyclingList, SPARE_ROWS } from '../../components/RecyclingList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -39,7 +39,6 @@ type Line = FoodOption | string;
 
 /** Each keystroke draws the rows anew, and few people scroll past the best ones. */
 const DRAW_DISTANCE = 100;
-const SPARE_ROWS = 2;
 
 const keyOf = (line: Line) => (typeof line === 'string' ? `#${line}` : foodKeyOf(line.helping));
 const typeOf = (line: Line) => typeof line;
