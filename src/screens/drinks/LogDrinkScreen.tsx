@@ -1,5 +1,6 @@
 import type { ShelvedBeverage } from '@topoff/core/food/beverageShelves';
 import { intakeOf } from '@topoff/core/progress/intake';
+import { overDrinking } from '@topoff/core/progress/overDrinking';
 import { GLASS_ML } from '@topoff/core/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,7 @@ function Drinks({ athlete, day, now, onLogged }: ShownDay & { onLogged(): void }
                 goal: formatVolume(day.plan.waterGlasses * GLASS_ML, units),
               })}
             />
-            <OverDrinkingBanner day={day} now={now} />
+            <OverDrinkingBanner excess={overDrinking(day, now, now.utcOffsetMin)} />
           </Card>
           <Segments<typeof view>
             label={t('drinks.views.label')}

@@ -1,11 +1,8 @@
-import { overDrinking } from '@topoff/core/progress/overDrinking';
-import type { Day } from '@topoff/core/schemas/day';
+import type { OverDrinking } from '@topoff/core/progress/overDrinking';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import type { AthleteClock } from '../../state/useAthlete';
 
-export function OverDrinkingBanner({ day, now }: { day: Day; now: AthleteClock }) {
+export function OverDrinkingBanner({ excess }: { excess: OverDrinking | null }) {
   const { t } = useTranslation();
-  const excess = overDrinking(day, now, now.utcOffsetMin);
   return excess && <Banner tone="warning" message={t(`drinks.overDrinking.${excess}`)} />;
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { drinkPlan } from '@topoff/core/plan/drinkPlan';
 import { intakeOf } from '@topoff/core/progress/intake';
-import { overDrinking } from '@topoff/core/progress/overDrinking';
+import { overDrinking, type OverDrinking } from '@topoff/core/progress/overDrinking';
 import { waterPace } from '@topoff/core/progress/waterPace';
 import type { Day } from '@topoff/core/schemas/day';
 import { GLASS_ML } from '@topoff/core/units';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -20,7 +20,7 @@ type Props = ShownDay & { readOnly?: boolean };
 
 interface WaterProps extends Omit<Props, 'day'>, Pick<Day, 'plan' | 'workouts'> {
   drunkMl: number;
-  warning: ReactNode;
+  excess: OverDrinking | null;
 }
 
 // Takes no logs, so that a meal with no drink in it doesn't redraw it.
@@ -31,7 +31,7 @@ const Water = memo(function ({
   plan,
   workouts,
   drunkMl,
-  warning,
+  excess,
 }: WaterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -64,7 +64,7 @@ const Water = memo(function ({
         action={logs && drinkButton}
       />
       {logs && <QuickAddRow athlete={athlete} date={date} />}
-      {warning}
+      <OverDrinkingBanner excess={excess} />
     </Card>
   );
 });
@@ -77,9 +77,7 @@ export function WaterSection({ day, ...rest }: Props) {
       plan={day.plan}
       workouts={day.workouts}
       drunkMl={intakeOf(day).waterMl ?? 0}
-      warning={
-        overDrinking(day, now, now.utcOffsetMin) && <OverDrinkingBanner day={day} now={now} />
-      }
+      excess={overDrinking(day, now, now.utcOffsetMin)}
     />
   );
 }

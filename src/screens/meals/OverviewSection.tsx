@@ -1,5 +1,6 @@
 import { toMinute } from '@topoff/core/dates';
 import { hasRestrictions } from '@topoff/core/food/restrictions';
+import { overDrinking } from '@topoff/core/progress/overDrinking';
 import { isMinor } from '@topoff/core/schemas/profile';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
@@ -58,7 +59,7 @@ export function OverviewSection({ open, logger, onSearch, children }: Props) {
     <>
       <SyncNotices />
       {athlete.status === 'pending_guardian' && <LockBanner />}
-      {canLog && <OverDrinkingBanner day={day} now={now} />}
+      {canLog && <OverDrinkingBanner excess={overDrinking(day, now, now.utcOffsetMin)} />}
       {future && mayLog && <Banner message={t('meals.future')} />}
       <Row>
         <Icon icon={Clock} color="secondary" size={15} />
