@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { afterFrame } from '../../src/components/afterFrame';
+import { afterFrame } from '../../src/services/afterFrame';
 import { setHourCycle } from '../../src/i18n/formatDates';
 import type { Adapters } from '../../src/services/adapters';
 import { FakeBilling } from '../FakeBilling';

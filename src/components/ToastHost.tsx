@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useId, useState, type ReactNode }
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
-import { afterFrame } from './afterFrame';
+import { afterFrame } from '../services/afterFrame';
 import { announce } from './announce';
 import { Toast, type ToastProps } from './Toast';
 import { ToasterContext, type Toaster } from './useToast';

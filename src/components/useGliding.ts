@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
-import { afterFrame } from './afterFrame';
+import { afterFrame } from '../services/afterFrame';
 
 /** A shared value that starts at `value` with no animation, and glides to each new one. */
 export function useGliding(value: number, duration: number) {

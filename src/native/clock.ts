@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@topoff/core/dates';
 import { AppState } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
-import { afterFrame } from '../components/afterFrame';
+import { afterFrame } from '../services/afterFrame';
 import type { Clock } from '../services/adapters';
 
 const wallClockFields: Intl.DateTimeFormatOptions = {

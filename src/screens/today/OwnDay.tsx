@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { afterFrame } from '../../components/afterFrame';
+import { afterFrame } from '../../services/afterFrame';
 import { useShowsPlate } from '../../state/useShowsPlate';
 import { WaterSection } from '../drinks/WaterSection';
 import { ConsentWaitSection } from '../family/ConsentWaitSection';
