@@ -1,6 +1,7 @@
 import type { FoodGroup } from '@topoff/core/nutrients';
 import type { GroupProgress } from '@topoff/core/progress/plate';
 import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatFraction, formatPortion } from '../../i18n/formatAmounts';
@@ -12,41 +13,48 @@ import { Text } from '../Text';
 import { GROUP_LOOKS } from './foodGroups';
 import { PlatePicture } from './PlatePicture';
 
+const shareOf = ({ eaten, planned }: GroupProgress) => clampProgress(eaten / planned);
+
+const GroupStar = memo(function ({ group, earned }: { group: FoodGroup; earned: boolean }) {
+  const color = colors[GROUP_LOOKS[group].color];
+  return <Star aria-hidden size={16} color={color} fill={earned ? color : 'none'} />;
+});
+
+const GroupRow = memo(function (progress: GroupProgress) {
+  const { t } = useTranslation();
+  const { group, unit, planned, eaten } = progress;
+  const name = t(`common.foodGroups.${group}`);
+  const amount =
+    eaten >= planned
+      ? t('today.plate.filled', { amount: formatPortion({ amount: eaten, unit }) })
+      : t('today.targets.spoken', {
+          eaten: formatFraction(eaten),
+          target: formatPortion({ amount: planned, unit }),
+        });
+  return (
+    <Row {...progressProps(name, shareOf(progress), amount)}>
+      <GroupStar group={group} earned={eaten >= planned} />
+      <View>
+        <Text variant="small">{name}</Text>
+        <Text variant="small" color="secondary">
+          {amount}
+        </Text>
+      </View>
+    </Row>
+  );
+});
+
 /** Progress in kitchen measures, with no kcal or grams. A full group earns its star. */
 export function Plate({ groups }: { groups: readonly GroupProgress[] }) {
-  const { t } = useTranslation();
-  const shares = new Map(groups.map(one => [one.group, clampProgress(one.eaten / one.planned)]));
-  const shareOf = (group: FoodGroup) => shares.get(group) ?? 0;
-
-  function renderGroup({ group, unit, planned, eaten }: GroupProgress) {
-    const name = t(`common.foodGroups.${group}`);
-    const color = colors[GROUP_LOOKS[group].color];
-    const amount =
-      eaten >= planned
-        ? t('today.plate.filled', { amount: formatPortion({ amount: eaten, unit }) })
-        : t('today.targets.spoken', {
-            eaten: formatFraction(eaten),
-            target: formatPortion({ amount: planned, unit }),
-          });
-    return (
-      <Row key={group} {...progressProps(name, shareOf(group), amount)}>
-        <View aria-hidden>
-          <Star size={16} color={color} fill={eaten >= planned ? color : 'none'} />
-        </View>
-        <View>
-          <Text variant="small">{name}</Text>
-          <Text variant="small" color="secondary">
-            {amount}
-          </Text>
-        </View>
-      </Row>
-    );
-  }
-
+  const listed = groups.filter(one => one.planned + one.eaten > 0);
   return (
     <Row gap="none" lineGap="md" justify="space-evenly" wrap>
-      <PlatePicture shareOf={shareOf} />
-      <Stack gap="xs">{groups.filter(one => one.planned + one.eaten > 0).map(renderGroup)}</Stack>
+      <PlatePicture places={groups.map(one => ({ group: one.group, share: shareOf(one) }))} />
+      <Stack gap="xs">
+        {listed.map(one => (
+          <GroupRow key={one.group} {...one} />
+        ))}
+      </Stack>
     </Row>
   );
 }

@@ -1,14 +1,17 @@
 import { sumBy } from '@topoff/core/numbers';
 import { FOOD_GROUPS, type FoodGroup } from '@topoff/core/nutrients';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { colors, tint } from '../../theme/tokens';
+import { colors, tint, type ColorName } from '../../theme/tokens';
+import { flow } from '../flexStyles';
 import { Icon } from '../icons/Icon';
 import { GROUP_LOOKS } from './foodGroups';
 
-interface Props {
+interface Place {
+  group: FoodGroup;
   /** From 0 to 1. */
-  shareOf(group: FoodGroup): number;
+  share: number;
 }
 
 const BOX = { width: 150, height: 148 };
@@ -44,32 +47,61 @@ function iconPlace(group: FoodGroup) {
   };
 }
 
-/** A plate that fills as food is logged. Its face always smiles, and wider the fuller it is. */
-export function PlatePicture({ shareOf }: Props) {
+const Crockery = memo(function () {
+  return (
+    <>
+      <G fill={colors.raised} stroke={colors.borderStrong} strokeWidth={2}>
+        <Circle cx={PLATE.x} cy={PLATE.y} r={PLATE.rim} />
+        <Circle cx={GLASS.x} cy={GLASS.y} r={GLASS.rim} />
+      </G>
+      {FOOD_GROUPS.map(group => (
+        <Path key={group} d={helpingPath(group, 1)} fill={tint(GROUP_LOOKS[group].color, 0.18)} />
+      ))}
+    </>
+  );
+});
+
+const Helping = memo(function ({ group, share }: Place) {
+  const fill = tint(GROUP_LOOKS[group].color, share === 1 ? 1 : 0.6);
+  return <Path d={helpingPath(group, share)} fill={fill} />;
+});
+
+const DividersAndHead = memo(function () {
   const { x, y, well, face } = PLATE;
-  const fullness = sumBy(FOOD_GROUPS, shareOf) / FOOD_GROUPS.length;
+  return (
+    <G stroke={colors.raised} strokeWidth={4}>
+      <Path d={`M${x - well} ${y}h${2 * well}M${x} ${y - well}v${2 * well}`} />
+      <Circle cx={x} cy={y} r={face} fill={colors.text} />
+    </G>
+  );
+});
+
+const PlaceIcon = memo(function ({ group, ink }: { group: FoodGroup; ink: ColorName }) {
+  return (
+    <View style={[styles.icon, iconPlace(group)]}>
+      <Icon icon={GROUP_LOOKS[group].icon} color={ink} size={ICON.size} />
+    </View>
+  );
+});
+
+function inkOn({ group, share }: Place): ColorName {
+  if (share === 0) return GROUP_LOOKS[group].color;
+  return share === 1 ? 'onMint' : 'text';
+}
+
+/** A plate that fills as food is logged. Its face always smiles, and wider the fuller it is. */
+export function PlatePicture({ places }: { places: readonly Place[] }) {
+  const { x, y } = PLATE;
+  const fullness = sumBy(places, place => place.share) / places.length;
   const smile = 4 + 4 * fullness;
   return (
-    <View aria-hidden style={BOX}>
-      <Svg {...BOX}>
-        <G fill={colors.raised} stroke={colors.borderStrong} strokeWidth={2}>
-          <Circle cx={x} cy={y} r={PLATE.rim} />
-          <Circle cx={GLASS.x} cy={GLASS.y} r={GLASS.rim} />
-        </G>
-        {FOOD_GROUPS.map(group => {
-          const { color } = GROUP_LOOKS[group];
-          const share = shareOf(group);
-          return (
-            <G key={group}>
-              <Path d={helpingPath(group, 1)} fill={tint(color, 0.18)} />
-              <Path d={helpingPath(group, share)} fill={tint(color, share === 1 ? 1 : 0.6)} />
-            </G>
-          );
-        })}
-        <G stroke={colors.raised} strokeWidth={4}>
-          <Path d={`M${x - well} ${y}h${2 * well}M${x} ${y - well}v${2 * well}`} />
-          <Circle cx={x} cy={y} r={face} fill={colors.text} />
-        </G>
+    <View aria-hidden style={styles.box}>
+      <Svg {...BOX} style={flow.apart}>
+        <Crockery />
+        {places.map(place => (
+          <Helping key={place.group} {...place} />
+        ))}
+        <DividersAndHead />
         <Path
           d={`M${x - 5} ${y - 6}v2M${x + 5} ${y - 6}v2M${x - smile} ${y + 3}q${smile} ${1.4 * smile} ${2 * smile} 0`}
           fill="none"
@@ -78,18 +110,11 @@ export function PlatePicture({ shareOf }: Props) {
           strokeLinecap="round"
         />
       </Svg>
-      {FOOD_GROUPS.map(group => {
-        const { icon, color } = GROUP_LOOKS[group];
-        const share = shareOf(group);
-        const onFood = share === 1 ? 'onMint' : 'text';
-        return (
-          <View key={group} style={[styles.icon, iconPlace(group)]}>
-            <Icon icon={icon} color={share === 0 ? color : onFood} size={ICON.size} />
-          </View>
-        );
-      })}
+      {places.map(place => (
+        <PlaceIcon key={place.group} group={place.group} ink={inkOn(place)} />
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ icon: { position: 'absolute' } });
+const styles = StyleSheet.create({ box: BOX, icon: { position: 'absolute' } });
