@@ -26,24 +26,26 @@ const ToastsContext = createContext(createToasts());
 
 function toasterOf(store: ToastStore): Toaster {
   let latest: Toasts['toast'] = null;
-  const showLatest = () => store.setState({ toast: latest });
-  function setToast(toast: Toasts['toast'], when: 'now' | 'afterFrame' = 'now') {
+  const showLatest = () =>
+    store.setState({ toast: latest && { ...latest, onUndo: latest.onUndo && undoLatest } });
+  function showNow(toast: Toasts['toast']) {
     latest = toast;
-    if (when === 'now') showLatest();
-    else afterFrame(showLatest);
+    showLatest();
+  }
+  /** The screen draws a change before its Undo is offered, and its undoing before that goes. */
+  function showNext(toast: Toasts['toast']) {
+    latest = toast;
+    afterFrame(showLatest);
+  }
+  async function undoLatest() {
+    const undone = latest;
+    await undone?.onUndo?.();
+    if (latest === undone) showNext(null);
   }
   return {
-    // The screen draws a change before its Undo is mounted, and its undoing before that goes.
-    show(message, { onUndo } = {}) {
-      async function undo() {
-        await onUndo?.();
-        if (latest === toast) setToast(null, 'afterFrame');
-      }
-      const toast = { message, onUndo: onUndo && undo };
-      setToast(toast, onUndo && !store.getState().toast ? 'afterFrame' : 'now');
-    },
-    error: message => setToast({ message, failed: true }),
-    dismiss: () => setToast(null),
+    show: (message, { onUndo } = {}) => (onUndo ? showNext : showNow)({ message, onUndo }),
+    error: message => showNow({ message, failed: true }),
+    dismiss: () => showNow(null),
   };
 }
 
