@@ -19,6 +19,7 @@ const ELEVEN = {
 const SAFE_AREA = { width: 390, height: 844 - 47 - 34 };
 
 const leadCard = (phone: Phone) => phone.page.getByTestId('lead-card');
+const recap = (phone: Phone) => phone.page.getByTestId('recap');
 /** Without the later meals, which the card holds unseen. */
 const leadMeal = (phone: Phone) => phone.page.getByTestId('lead-meal');
 const timeline = (phone: Phone) => phone.page.getByTestId('timeline');
@@ -75,7 +76,7 @@ test('check 1: a rest day, where a glass and the suggested meal each take one ta
 
   for (const meal of ['Breakfast', 'Lunch', 'Refuel', 'Energy snack', 'Dinner'])
     await logNext(phone, meal);
-  await expect(food).toHaveText('Every meal logged');
+  await expect(recap(phone).getByRole('heading')).toHaveText('Every meal logged');
   await expect(phone.text('Pack for tomorrow')).toBeHidden();
   await clock.set(`${TODAY}T19:00-05:00`);
   await expect(phone.text('Pack for tomorrow')).toBeVisible();
@@ -148,7 +149,7 @@ test('a past day can be logged for, and a coming one only read', async ({ api, o
 
   await phone.pick('Day', '2027-06-12');
   await expect(phone.text('Game day plan')).toBeVisible();
-  await expect(leadCard(phone)).toContainText('State meet at 06:00');
+  await expect(recap(phone)).toContainText('State meet at 06:00');
   await expect(phone.control('button', /Log it|Add a glass|\+ Drink/)).toHaveCount(0);
   await checkScreen(phone.page, 'today-coming');
 
@@ -179,7 +180,9 @@ test("a double tap on the day's last meal doesn't land on the water below", asyn
     const { top } = card.getBoundingClientRect();
     const rise = new Promise(resolve =>
       new MutationObserver(
-        () => meal.isConnected || resolve(top - card.getBoundingClientRect().top),
+        () =>
+          meal.checkVisibility({ opacityProperty: true }) ||
+          resolve(top - card.getBoundingClientRect().top),
       ).observe(document, { subtree: true, childList: true }),
     );
     return { rise };

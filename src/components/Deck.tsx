@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { flow } from './flexStyles';
 
 interface Props {
-  /** With no controls in them. Kept the same, none renders on a change of `shown`. */
+  /** Kept the same, none renders on a change of `shown`. */
   faces: ReadonlyMap<string, ReactNode>;
   shown: string;
   /** Of the face that shows. */
@@ -31,5 +31,5 @@ export function Deck({ faces, shown, testID }: Props) {
 
 const styles = StyleSheet.create({
   face: { width: '100%', marginRight: '-100%' },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -43,7 +43,7 @@ function lookBack(day: Day, today: string) {
 export function RecapCard({ day, today, readOnly, children }: Props) {
   const { message, ...words } = day.date > today ? lookAhead(day) : lookBack(day, today);
   return (
-    <LeadCard grow testID="lead-card" {...words} message={readOnly ? undefined : message}>
+    <LeadCard grow testID="recap" {...words} message={readOnly ? undefined : message}>
       {children}
     </LeadCard>
   );

@@ -2,7 +2,7 @@ import { shiftDate } from '@topoff/core/dates';
 import { nextMeal } from '@topoff/core/progress/nextMeal';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { SlowToShrink } from '../../components/SlowToShrink';
+import { Handover } from '../../components/Handover';
 import { RecapCard } from '../../components/today/RecapCard';
 import { useDay } from '../../state/useJournal';
 import type { ShownDay } from './LoadedDay';
@@ -32,28 +32,26 @@ export function LeadSection({
   const yesterday = smallHours ? other : undefined;
   const next = isToday ? nextMeal(day, now.minute, yesterday) : null;
 
-  return (
-    <SlowToShrink shrunk={isToday && !next}>
-      {next ? (
-        <NextMealSection
-          athlete={athlete}
-          plate={plate}
-          readOnly={readOnly}
-          day={next.date === yesterday?.date ? yesterday : day}
-          next={next}
+  const recap = (
+    <RecapCard day={day} today={now.date} readOnly={readOnly}>
+      {onShowDate && !isToday && (
+        <Button
+          pill
+          variant="secondary"
+          label={t('today.switcher.back')}
+          onPress={() => onShowDate(now.date)}
         />
-      ) : (
-        <RecapCard day={day} today={now.date} readOnly={readOnly}>
-          {onShowDate && !isToday && (
-            <Button
-              pill
-              variant="secondary"
-              label={t('today.switcher.back')}
-              onPress={() => onShowDate(now.date)}
-            />
-          )}
-        </RecapCard>
       )}
-    </SlowToShrink>
+    </RecapCard>
   );
+  const meal = next && (
+    <NextMealSection
+      athlete={athlete}
+      plate={plate}
+      readOnly={readOnly}
+      day={next.date === yesterday?.date ? yesterday : day}
+      next={next}
+    />
+  );
+  return isToday ? <Handover from={meal} to={recap} /> : recap;
 }
