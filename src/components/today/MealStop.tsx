@@ -94,7 +94,7 @@ export const MealStop = memo(function ({
               {food}
             </Text>
           ) : null}
-          {why && !logged ? (
+          {why ? (
             <Text variant="caption" color="secondary">
               {why}
             </Text>

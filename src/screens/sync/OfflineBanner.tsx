@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useTrailing } from '../../components/useTrailing';
 import { formatAgo } from '../../i18n/formatDates';
 import { useNow } from '../../state/useAthlete';
 import { useOnline, useSyncStatus } from '../../state/useSyncStatus';
@@ -14,7 +16,8 @@ function OfflineDetails() {
   } else if (lastSyncedAt !== null) {
     message = t('sync.lastSynced', { ago: formatAgo(lastSyncedAt, now) });
   }
-  return <Banner tone="offline" message={message} />;
+  const shown = useTrailing(message);
+  return useMemo(() => <Banner tone="offline" message={shown} />, [shown]);
 }
 
 export function OfflineBanner() {

@@ -1,5 +1,3 @@
-import { useEffect, useState } from 'react';
-import { afterFrame } from '../../services/afterFrame';
 import { useShowsPlate } from '../../state/useShowsPlate';
 import { WaterSection } from '../drinks/WaterSection';
 import { ConsentWaitSection } from '../family/ConsentWaitSection';
@@ -7,7 +5,7 @@ import { AccessNotice } from './AccessNotice';
 import { BreakfastPointer } from './BreakfastPointer';
 import { DayNotice } from './DayNotice';
 import { LeadSection } from './LeadSection';
-import { LoadedDay, type ShownDay } from './LoadedDay';
+import { LoadedDay } from './LoadedDay';
 import { PackPointer } from './PackPointer';
 import { TargetHaptics } from './TargetHaptics';
 import { TargetsSection } from './TargetsSection';
@@ -18,14 +16,6 @@ interface Props {
   athleteId: string;
   date: string;
   onShowDate(date: string): void;
-}
-
-/** The timeline lies under the fold, so it takes a log one frame after the cards in view. */
-function TrailingTimeline({ day, ...rest }: ShownDay & { plate: boolean }) {
-  const [drawn, setDrawn] = useState(day);
-  useEffect(() => afterFrame(() => setDrawn(day)), [day]);
-  // Another date's timeline must not linger: a tap on it would log for the wrong day.
-  return <TimelineSection {...rest} day={drawn.plan === day.plan ? drawn : day} />;
 }
 
 /** A day for whoever logs it: the athlete, or the parent of a child without a phone. */
@@ -47,7 +37,7 @@ export function OwnDay({ athleteId, date, onShowDate }: Props) {
           <DayNotice {...shown} />
           {shown.day.plan.kind === 'rest' && <WorkoutPointer athleteId={athleteId} date={date} />}
           <PackPointer athleteId={athleteId} date={date} />
-          <TrailingTimeline {...shown} plate={plate} />
+          <TimelineSection {...shown} plate={plate} />
           <BreakfastPointer plan={shown.day.plan} today={shown.now.date} />
           <TargetHaptics key={date} day={shown.day} />
         </>

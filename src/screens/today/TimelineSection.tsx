@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { daysBetween, MINUTES_PER_DAY } from '@topoff/core/dates';
 import { memo, useCallback } from 'react';
 import { Timeline } from '../../components/today/Timeline';
-import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
+import { useTrailing } from '../../components/useTrailing';
 import { useMenu } from '../meals/useMenu';
+import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 import type { ShownDay } from './LoadedDay';
 
 interface Props extends ShownDay {
@@ -31,7 +32,7 @@ export const TimelineSection = memo(function ({
       menu={useMenu(athlete, day)}
       minute={daysBetween(date, now.date) * MINUTES_PER_DAY + now.minute}
       plate={plate}
-      unsyncedIds={useUnsyncedMarks([...day.workouts, ...day.foodLogs])}
+      unsyncedIds={useTrailing(useUnsyncedMarks([...day.workouts, ...day.foodLogs]))}
       onOpenMeal={openMeal}
     />
   );

@@ -3,10 +3,11 @@
  * @jest-environment node
  */
 import { NavigationContainer } from '@react-navigation/native';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { keepingAmountsWhole } from '../../../components/meals/wording';
 import { placementText } from '../../../components/today/placementText';
+import { afterFrame } from '../../../services/afterFrame';
 import { DataProvider } from '../../../state/DataProvider';
 import { useSession } from '../../../state/useSession';
 import { TODAY } from '../../../../server/src/test-utils/stores';
@@ -51,6 +52,7 @@ async function rendersAfterTapping(name: string) {
   jest.clearAllMocks();
   await tap(name);
   await shown('Undo');
+  await act(() => new Promise(afterFrame));
   return {
     leadCard: keepingAmountsWhole.mock.calls.length,
     timelineMeals: placementText.mock.calls.length,
@@ -67,5 +69,6 @@ test('a glass renders neither the lead card nor the meals that have no water due
 test('the suggested meal renders its own stop, and finds the next meal already rendered', async () => {
   const renders = await rendersAfterTapping('Log it');
   expect(within(screen.getByTestId('timeline')).getByText('Logged')).toBeVisible();
-  expect(renders).toEqual({ leadCard: 0, timelineMeals: 1 });
+  // Once as logged, and a frame later with its unsynced mark.
+  expect(renders).toEqual({ leadCard: 0, timelineMeals: 2 });
 });
