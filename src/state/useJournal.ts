@@ -5,6 +5,7 @@ import { datesFromTo, shiftDate } from '@topoff/core/dates';
 import { goalsRange } from '@topoff/core/goals/goalProgress';
 import type { DateRange, Day } from '@topoff/core/schemas/day';
 import { useCallback, useEffect, useMemo } from 'react';
+import type { Account } from '../services/account';
 import { useAccount } from './useAccount';
 import { useApiQuery } from './useApi';
 import { useToday } from './useAthlete';
@@ -14,13 +15,21 @@ function itemsOf<Item>({ data, error, refetch }: Loadable<{ items: Item[] }>): L
   return { data: data?.items, error, refetch };
 }
 
+/** A day's plan needs the next day too, since a game then shapes the dinner. */
+const withNextDay = ({ from, to }: DateRange) => ({ from, to: shiftDate(to, 1) });
+
+const loadDays = ({ journals }: Account, id: string, range: DateRange) =>
+  journals.load(id, withNextDay(range));
+
+const listDays = ({ views }: Account, id: string, { from, to }: DateRange) =>
+  datesFromTo(from, to).map(date => views.day(id, date));
+
 function useDayPart<Part>(
   id: string,
   date: string,
   pick: (day: Day) => Part,
 ): Loadable<Part | Day> {
-  const range = { from: date, to: shiftDate(date, 1) };
-  const held = useHeld(id, range, ({ views }) => {
+  const held = useHeld(id, withNextDay({ from: date, to: date }), ({ views }) => {
     const day = views.day(id, date);
     return day && pick(day);
   });
@@ -60,28 +69,28 @@ export function useGoals(id: string) {
 
 /** Every day of a range with its plan, athlete by athlete. Only for journals on this phone. */
 export function useHeldDays(athleteIds: readonly string[], { from, to }: DateRange) {
-  const { journals } = useAccount();
-  const ids = useJournals(() => athleteIds.filter(id => journals.file(id)));
+  const account = useAccount();
+  const ids = useJournals(({ journals }) => athleteIds.filter(id => journals.file(id)));
 
   useEffect(() => {
-    ids.forEach(id => journals.load(id, { from, to: shiftDate(to, 1) }));
-  }, [journals, ids, from, to]);
+    ids.forEach(id => loadDays(account, id, { from, to }));
+  }, [account, ids, from, to]);
 
-  return useJournals(({ views }) => {
-    const days = ids.flatMap(id => datesFromTo(from, to).map(date => views.day(id, date)));
+  return useJournals(() => {
+    const days = ids.flatMap(id => listDays(account, id, { from, to }));
     return days.every(day => day !== undefined) ? days : undefined;
   });
 }
 
 /** Reads a held journal's days when asked, for work that shouldn't render with every log. */
 export function useDaysReader() {
-  const { journals, views } = useAccount();
+  const account = useAccount();
   return useCallback(
-    async (athleteId: string, { from, to }: DateRange) => {
-      await journals.load(athleteId, { from, to: shiftDate(to, 1) });
-      return datesFromTo(from, to).flatMap(date => views.day(athleteId, date) ?? []);
+    async (athleteId: string, range: DateRange) => {
+      await loadDays(account, athleteId, range);
+      return listDays(account, athleteId, range).filter(day => day !== undefined);
     },
-    [journals, views],
+    [account],
   );
 }
 
