@@ -1,12 +1,12 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, size, space, tint, type ColorName } from '../theme/tokens';
 import { Icon, type IconShape } from './icons/Icon';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useLasting } from './useLasting';
-import { DOUBLE_TAP_MS, NOTICEABLE_MS, useSinglePress } from './useSinglePress';
+import { DOUBLE_TAP_MS, useSinglePress } from './useSinglePress';
+import { useSpinner } from './useSpinner';
 
 const INKS = {
   primary: 'onMint',
@@ -65,9 +65,11 @@ export function Button({
   grow,
   ...rest
 }: Props) {
-  const { press, running, slow } = useSinglePress(onPress, repeatable ? 0 : DOUBLE_TAP_MS);
+  const { noticeable, beginWait } = useSpinner();
+  const { press, running } = useSinglePress(onPress, repeatable ? 0 : DOUBLE_TAP_MS, beginWait);
+  useEffect(() => (busy ? beginWait() : undefined), [busy, beginWait]);
   const waiting = busy || (running && !repeatable);
-  const spinning = useLasting(!!busy, NOTICEABLE_MS) || (slow && !repeatable);
+  const spinning = waiting && noticeable;
   return (
     <Tappable
       aria-busy={waiting}

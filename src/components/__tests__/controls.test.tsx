@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { Profiler, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { renderUi, tap, wait } from '../../test-utils/renderUi';
 import { Button } from '../Button';
@@ -43,6 +43,33 @@ test('a quick save shows no spinner, and a double tap on its button saves once',
   await wait(200);
   await tap('Log it');
   expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('a quick press renders its button as busy and as free, and no more', async () => {
+  const onRender = jest.fn();
+  const save = () => new Promise(resolve => setTimeout(resolve, 20));
+  renderUi(
+    <Profiler id="button" onRender={onRender}>
+      <Button label="Log it" onPress={save} />
+    </Profiler>,
+  );
+  onRender.mockClear();
+  await tap('Log it');
+  await wait(300);
+  expect(onRender).toHaveBeenCalledTimes(1);
+  await wait(300);
+  expect(onRender).toHaveBeenCalledTimes(2);
+});
+
+test('a button spins until both its press and its form have finished', async () => {
+  const save = () => new Promise(resolve => setTimeout(resolve, 300));
+  renderUi(<Button label="Save" onPress={save} />);
+  await tap('Save');
+  screen.rerender(<Button busy label="Save" onPress={save} />);
+  await wait(400);
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).not.toBeNull();
+  screen.rerender(<Button label="Save" onPress={save} />);
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
 });
 
 test('a repeatable button counts every tap', async () => {
