@@ -7,7 +7,7 @@ import { drink, swim } from '../../test-utils/phone/drafts';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
 import { errorReply, networkError } from '../../test-utils/phone/wire';
 
-const { server, phoneOf } = setUpPhones();
+const { server, newPhone, phoneOf } = setUpPhones();
 let athlete, phone, params;
 
 const onServer = (date = TODAY) => server.call(athlete, getDay, { params: { ...params, date } });
@@ -147,6 +147,21 @@ describe("the phone's clock", () => {
     phone.online = true;
     await phone.sync();
     expect((await onServer()).drinkLogs).toHaveLength(1);
+  });
+
+  test('is blamed at its first sync with a server that is ahead, until that is corrected', async () => {
+    const rightTime = server.clock.now();
+    server.clock.advance(3 * MS_PER_DAY);
+    const fresh = newPhone();
+    jest.spyOn(fresh.adapters.clock, 'now').mockReturnValue(rightTime.getTime());
+    await fresh.signIn(athlete);
+    const log = () => fresh.actions().logDrink(drink(TODAY));
+    await expect(log()).rejects.toMatchObject({ code: 'wrong_date' });
+
+    server.clock.set(rightTime.toISOString());
+    await fresh.sync();
+    await log();
+    expect((await fresh.day(TODAY)).drinkLogs).toHaveLength(1);
   });
 
   test('may go back a day on a flight over the date line', async () => {
