@@ -1,7 +1,11 @@
+import { listLinks } from '@topoff/core/api/links';
 import { getProfile } from '@topoff/core/api/profile';
 import { HEARTBEAT_MS } from '@topoff/core/schemas/stream';
+import { link } from '../../../server/src/test-utils/people';
 import { TODAY } from '../../../server/src/test-utils/stores';
 import { drink } from '../../test-utils/phone/drafts';
+import { settle } from '../../test-utils/phone/phone';
+import { open } from '../../test-utils/phone/screens';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
 import { errorReply } from '../../test-utils/phone/wire';
 
@@ -17,6 +21,7 @@ async function requestsIn(seconds: number) {
   for (let second = 0; second < seconds; second++) {
     jest.advanceTimersByTime(1000);
     await idle();
+    await settle();
   }
   return phone.requests.splice(0).length;
 }
@@ -93,6 +98,27 @@ test('a write that the server fails on is retried ever more slowly, until it get
   phone.carry = phone.deliver;
   await requestsIn(60);
   expect(phone.account().outbox.entries()).toEqual([]);
+});
+
+test('an old reply whose refetch fails is asked for ever more slowly, until it is replaced', async () => {
+  const links = open(phone, listLinks);
+  await requestsIn(20);
+  await link(server, await server.signUp('coach'), athlete);
+  phone.carry = async request =>
+    request.url === listLinks.path ? errorReply(500) : phone.deliver(request);
+  stream().onEvent('sync', '{}');
+  const atFirst = await requestsIn(8);
+  expect(atFirst).toBeGreaterThan(4);
+  expect(await requestsIn(8)).toBeLessThan(atFirst);
+  expect(links().data.items).toEqual([]);
+
+  phone.carry = phone.deliver;
+  for (let beat = 0; beat < 4; beat++) {
+    stream().onEvent('heartbeat', '{}');
+    await requestsIn(10);
+  }
+  expect(links().data.items).toHaveLength(1);
+  expect(await requestsIn(10)).toBe(0);
 });
 
 test('a request that hangs is given up on', async () => {

@@ -4,7 +4,7 @@ import { getRoster } from '@topoff/core/api/roster';
 import { listTeams } from '@topoff/core/api/teams';
 import { MS_PER_DAY } from '@topoff/core/dates';
 import { journalOf } from '../../../server/src/test-utils/journal';
-import { teamOf } from '../../../server/src/test-utils/people';
+import { link, teamOf } from '../../../server/src/test-utils/people';
 import { TODAY } from '../../../server/src/test-utils/stores';
 import { open, until } from '../../test-utils/phone/screens';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
@@ -109,6 +109,26 @@ test('a refusal that arrives after the link is back hides the athlete only until
   await phone.sync();
   await asked();
   expect(roster().data.items).toHaveLength(1);
+});
+
+test('what was refused for want of a link comes back with the link', async () => {
+  const lena = await server.athlete();
+  const day = open(phone, getDay, { params: { id: lena.id, date: TODAY } });
+  await until(() => day().error?.code === 'no_link');
+  await link(server, coach, lena);
+  await phone.sync();
+  await until(() => day().data);
+});
+
+test('what was refused while the server refused everything comes back with the next sync', async () => {
+  phone.disk.damage(/\/teams/, null);
+  phone.carry = async () => errorReply(404, 'not_found');
+  const teams = open(phone, listTeams);
+  await phone.sync();
+  await until(() => teams().error);
+  phone.carry = phone.deliver;
+  await phone.sync();
+  await until(() => teams().data?.items.length === 1);
 });
 
 test('after a day offline, opening a stored reply does not count as fetching it', async () => {

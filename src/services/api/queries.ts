@@ -38,7 +38,12 @@ const isOutdated = ({ state, meta }: Query) =>
   state.data !== undefined && stampOn(state.data) !== meta?.stamp?.();
 
 /** One account's copies of the server's replies, in memory and in the store. */
-export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
+export function createQueries(
+  cache: JsonStore,
+  api: Api,
+  stamps: Stamps,
+  onFailedRefetch: () => void,
+) {
   const storage = queryStorage(cache);
   const persister = createPersister({
     storage,
@@ -59,6 +64,8 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
       if (isFinal(error)) {
         query.setState({ data: undefined });
         void persister.removeQueries({ queryKey: query.queryKey, exact: true });
+      } else if (query.state.data !== undefined) {
+        onFailedRefetch();
       }
     },
   });
@@ -139,6 +146,9 @@ export function createQueries(cache: JsonStore, api: Api, stamps: Stamps) {
     client,
     optionsFor,
     refreshAll: () => refresh(),
+
+    /** Whether an open query is worth trying again. One that was refused shows its own reason. */
+    anyFailed: () => queryCache.findAll({ type: 'active' }).some(hasFailed),
 
     refreshLagging: () =>
       Promise.all([

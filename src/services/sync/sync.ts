@@ -7,7 +7,7 @@ import type { JsonStore } from '../../db/jsonStore';
 import { saveLastSync, type LastSync } from '../../db/lastSync';
 import type { Adapters } from '../adapters';
 import type { Api } from '../api/client';
-import { hasCode } from '../api/failures';
+import { hasCode, isFinal } from '../api/failures';
 import type { Queries } from '../api/queries';
 import { backoffMs } from '../backoff';
 import type { Outbox } from '../journal/outbox';
@@ -45,6 +45,8 @@ export function createSync(parts: Parts) {
   let queriesAreStale = false;
   let refreshing = Promise.resolve();
   let failures = 0;
+  /** Rounds in a row that got through, but found an open query failed. */
+  let mendingRounds = 0;
   let retrying = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -59,6 +61,7 @@ export function createSync(parts: Parts) {
     const moved = reply.accountRev !== last?.accountRev;
     const stale = queriesAreStale || (moved && last !== undefined);
     queriesAreStale = false;
+    mendingRounds = queries.anyFailed() ? mendingRounds + 1 : 0;
     if (stale) {
       refreshing = queries.refreshAll();
     } else {
@@ -107,12 +110,21 @@ export function createSync(parts: Parts) {
     } catch (error) {
       failures++;
       status.setState({ online: false });
+      // A server that refuses even a sync is at fault itself, so its other refusals won't last.
+      queriesAreStale ||= isFinal(error);
       if (!(error instanceof Refusal)) {
         adapters.crashReporter.report(error);
       }
     }
-    if (failures > 0 && retrying) {
-      retryTimer = setTimeout(run, backoffMs(failures));
+    if (failures > 0) {
+      retryLater();
+    }
+  }
+
+  function retryLater() {
+    clearTimeout(retryTimer);
+    if (retrying) {
+      retryTimer = setTimeout(run, backoffMs(Math.max(failures, mendingRounds + 1)));
     }
   }
 
@@ -125,6 +137,7 @@ export function createSync(parts: Parts) {
   return {
     status,
     run,
+    retryLater,
     forget,
     agreedAt: () => last?.agreedAt,
     idle: () => inTurn(async () => undefined),
