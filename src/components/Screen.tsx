@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space, type SpaceName } from '../theme/tokens';
 import { Glow } from './Glow';
@@ -17,10 +23,21 @@ interface Props {
   glow?: boolean;
   gap?: SpaceName;
   scrollRef?: Ref<ScrollView>;
+  /** Content that scrolls by itself needs one of its own. */
+  refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
 
-export function Screen({ header, footer, scroll = true, glow, gap, scrollRef, children }: Props) {
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  glow,
+  gap,
+  scrollRef,
+  refreshControl,
+  children,
+}: Props) {
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
@@ -39,6 +56,7 @@ export function Screen({ header, footer, scroll = true, glow, gap, scrollRef, ch
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            refreshControl={refreshControl}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.stretch}

@@ -20,7 +20,17 @@ export function useSyncStatus() {
   const { sync } = useAccount();
   const { online, lastSyncedAt } = useStore(sync.status);
   const unsyncedCount = useOutbox('waiting', entries => entries.length);
-  return { online, lastSyncedAt, unsyncedCount, refresh: sync.refresh };
+  return { online, lastSyncedAt, unsyncedCount };
+}
+
+/** Syncs, fetches every open query again and says how that went. It subscribes to nothing. */
+export function useRefresh() {
+  const { sync, queries } = useAccount();
+  return async () => {
+    await sync.refresh();
+    if (!sync.status.getState().online) return 'offline';
+    return queries.anyFailed() ? 'failed' : 'current';
+  };
 }
 
 /** Counts when asked, for a screen that shouldn't render with every write. */

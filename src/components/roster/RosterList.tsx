@@ -3,7 +3,7 @@ import type { RosterRow } from '@topoff/core/schemas/roster';
 import type { Group } from '@topoff/core/staff/triage';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { formatAgo } from '../../i18n/formatDates';
 import { space } from '../../theme/tokens';
 import { AsleepWhenCovered } from '../AsleepWhenCovered';
@@ -14,7 +14,7 @@ import { AthleteRow } from './AthleteRow';
 import { PaceKey } from './PaceKey';
 import type { Selection } from './useSelection';
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   sections: readonly { group: Group; rows: RosterRow[] }[];
   now: number;
   openId?: string;
@@ -42,6 +42,7 @@ export function RosterList({
   selection,
   header,
   empty,
+  refreshControl,
   onOpen,
   onTouch,
 }: Props) {
@@ -89,6 +90,7 @@ export function RosterList({
           ListHeaderComponent={header}
           ListHeaderComponentStyle={styles.line}
           ListEmptyComponent={empty}
+          refreshControl={refreshControl}
           keyboardDismissMode="on-drag"
           drawDistance={DRAW_DISTANCE[scrolled ? 'scrolled' : 'atTop']}
           maxItemsInRecyclePool={SPARE_ROWS}

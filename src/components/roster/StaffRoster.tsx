@@ -3,6 +3,7 @@ import type { Focus } from '@topoff/core/staff/triage';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../forms/SearchField';
@@ -24,6 +25,7 @@ interface Props {
   openId?: string;
   /** Banners, which stay in view. */
   notices: ReactNode;
+  renderRefreshControl(onRefreshed: () => void): ScrollViewProps['refreshControl'];
   /** Must keep its identity, or every row renders again. */
   onOpen(athleteId: string): void;
   add: { label: string; onPress(): void };
@@ -34,9 +36,17 @@ interface Props {
 const reachableIds = (rows: readonly RosterRow[]) =>
   rows.flatMap(row => (row.attention ? row.athleteId : []));
 
-export function StaffRoster({ roster, notices, add, onMessage, onAssign, ...list }: Props) {
+export function StaffRoster({
+  roster,
+  notices,
+  renderRefreshControl,
+  add,
+  onMessage,
+  onAssign,
+  ...list
+}: Props) {
   const { t } = useTranslation();
-  const { filter, team, counts, sections, touch, changeFilter } = useTriage(roster);
+  const { filter, team, counts, sections, touch, release, changeFilter } = useTriage(roster);
   const selection = useSelection();
   const { ids } = selection;
   const shownIds = reachableIds(sections.flatMap(({ rows }) => rows));
@@ -104,6 +114,7 @@ export function StaffRoster({ roster, notices, add, onMessage, onAssign, ...list
         showSport={!team && roster.teams.length > 1}
         selection={selection}
         header={filters}
+        refreshControl={renderRefreshControl(release)}
         onTouch={touch}
         empty={
           <EmptyState

@@ -8,11 +8,13 @@ export function useHeldValue<Value>(live: Value) {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
 
+  const release = () => setHeld(undefined);
+
   function hold(value: Value) {
     setHeld(value);
     clearTimeout(timer.current);
-    timer.current = setTimeout(() => setHeld(undefined), HOLD_MS);
+    timer.current = setTimeout(release, HOLD_MS);
   }
 
-  return { held, touch: () => hold(held ?? live), renew: () => hold(live) };
+  return { held, touch: () => hold(held ?? live), renew: () => hold(live), release };
 }

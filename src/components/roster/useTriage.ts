@@ -26,6 +26,7 @@ export function useTriage({ items, teams }: Roster) {
     counts: countByFocus(counted),
     sections: triage(found, filter.focus, places.held),
     touch: places.touch,
+    release: places.release,
     changeFilter(change: Partial<Filter>) {
       places.renew();
       setFilter({ ...filter, ...change });

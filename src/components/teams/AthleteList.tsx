@@ -1,7 +1,7 @@
 import { matcherFor } from '@topoff/core/search/words';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { space } from '../../theme/tokens';
 import { AsleepWhenCovered } from '../AsleepWhenCovered';
 import { SearchField } from '../forms/SearchField';
@@ -9,7 +9,7 @@ import { RecyclingList } from '../RecyclingList';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 
-interface Props<Athlete> {
+interface Props<Athlete> extends Pick<ScrollViewProps, 'refreshControl'> {
   athletes: readonly Athlete[];
   /** Scrolls away with the rows, and makes room for them during a search. */
   lead?: ReactNode;
@@ -23,6 +23,7 @@ export function AthleteList<Athlete extends { id: string; displayName: string }>
   athletes,
   lead,
   renderRow,
+  refreshControl,
 }: Props<Athlete>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -48,6 +49,7 @@ export function AthleteList<Athlete extends { id: string; displayName: string }>
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         contentContainerStyle={styles.content}
+        refreshControl={refreshControl}
         tabIndex={0}
       />
     </AsleepWhenCovered>

@@ -2,6 +2,10 @@ export const sync = {
   waiting_one: 'Offline · {{count}} change waiting to sync',
   waiting_other: 'Offline · {{count}} changes waiting to sync',
   lastSynced: 'Offline · Last synced {{ago}}',
+  notRefreshed: {
+    offline: "Couldn't refresh. Check your connection and try again.",
+    failed: "Couldn't refresh everything. Try again in a moment.",
+  },
   dismiss: 'Dismiss',
   more: '{{count}} more',
   refused: {

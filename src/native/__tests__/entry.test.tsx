@@ -1,5 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry, AppState, Platform } from 'react-native';
+import { AppRegistry, AppState, Platform, RefreshControl } from 'react-native';
 import { systemClock, wallClockIn } from '../../../server/src/clock';
 import { journalOf } from '../../../server/src/test-utils/journal';
 import { PASSWORD, setUpTestApp } from '../../../server/src/test-utils/testApp';
@@ -11,6 +11,9 @@ jest.mock('../../../app.json', () => ({
   ...jest.requireActual('../../../app.json'),
   apiUrl: 'https://topoff.test/',
 }));
+// Each platform's own ScrollView places the refresh control: Android's goes inside it.
+jest.unmock('react-native/Libraries/Components/ScrollView/ScrollView');
+jest.unmock('react-native/Libraries/Components/RefreshControl/RefreshControl');
 
 const server = setUpTestApp({ store: 'memory', ports: { clock: systemClock } });
 const patiently = { timeout: 60_000 };
@@ -29,7 +32,7 @@ afterAll(() =>
   require('@react-native-community/netinfo').configure({ reachabilityShouldRun: () => false }),
 );
 
-test(`the release entry signs in, logs a drink and plans reminders on ${Platform.OS}`, async () => {
+test(`the release entry signs in, logs a drink, plans reminders and refreshes on ${Platform.OS}`, async () => {
   const athlete = await server.athlete({ timeZone: device.timeZone });
   const Root = getRoot();
   expect(name).toBe('Topoff');
@@ -53,4 +56,11 @@ test(`the release entry signs in, logs a drink and plans reminders on ${Platform
   const [{ password: token }] = device.keychain.values();
   expect(HeldRequest.sent[0].headers).toMatchObject({ Authorization: `Bearer ${token}` });
   expect(native.RNHapticFeedback.trigger).toHaveBeenCalledWith('impactMedium', expect.anything());
+
+  await journalOf(server, athlete).drink({ date });
+  const [nativeControl] = screen.UNSAFE_getByType(RefreshControl).children;
+  fireEvent(nativeControl, 'refresh');
+  expect(nativeControl.props.refreshing).toBe(true);
+  await waitFor(() => expect(nativeControl.props.refreshing).toBe(false), patiently);
+  expect(screen.getByText(/^2 of \d+ glasses$/)).toBeVisible();
 }, 300_000);

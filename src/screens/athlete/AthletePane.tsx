@@ -20,6 +20,7 @@ import { AdjustmentsSection } from '../adjustments/AdjustmentsSection';
 import { FatPointer } from '../adjustments/FatPointer';
 import { AthleteGoalsSection } from '../goals/AthleteGoalsSection';
 import { ChartsSection } from '../progress/ChartsSection';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { SyncNotices } from '../sync/SyncNotices';
 import { ReadOnlyDay } from '../today/ReadOnlyDay';
 import { useShownDate } from '../today/useShownDate';
@@ -58,6 +59,7 @@ export const AthletePane = memo(function ({ athleteId, openAt, beside, onLeave }
   return (
     <Screen
       glow={false}
+      refreshControl={<PullToRefresh />}
       header={
         <StackHeader
           title={(shown ?? row)?.displayName ?? t('roster.athlete.title')}

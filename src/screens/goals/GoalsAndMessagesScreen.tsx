@@ -12,6 +12,7 @@ import { useUnreadCount } from '../../state/useInbox';
 import { InboxSection } from '../messages/InboxSection';
 import { NotificationsPrompt } from '../messages/NotificationsPrompt';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { OwnGoalsSection } from './OwnGoalsSection';
 
 export function GoalsAndMessagesScreen({ navigation, route }: TabProps<'GoalsAndMessages'>) {
@@ -31,7 +32,10 @@ export function GoalsAndMessagesScreen({ navigation, route }: TabProps<'GoalsAnd
   }, [focused]);
 
   return (
-    <Screen header={<TabHeader eyebrow={t('goals.eyebrow')} title={title} />}>
+    <Screen
+      header={<TabHeader eyebrow={t('goals.eyebrow')} title={title} />}
+      refreshControl={<PullToRefresh />}
+    >
       <Segments
         label={title}
         options={[

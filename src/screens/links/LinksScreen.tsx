@@ -13,6 +13,7 @@ import { useUser } from '../../state/useAccount';
 import { useApiQuery } from '../../state/useApi';
 import { useAthlete } from '../../state/useAthlete';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { AthleteLinksSection } from './AthleteLinksSection';
 import { EnterCodeSheet } from './EnterCodeSheet';
 import { ParentLinksSection } from './ParentLinksSection';
@@ -38,6 +39,7 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>) {
   return (
     <Screen
       scroll={!isStaff(role) || !links.data}
+      refreshControl={<PullToRefresh />}
       header={<StackHeader title={t('links.title')} onBack={navigation.goBack} />}
       footer={
         athlete?.status !== 'pending_guardian' && (

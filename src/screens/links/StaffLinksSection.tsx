@@ -15,6 +15,7 @@ import { RecyclingList } from '../../components/RecyclingList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Stack } from '../../components/Stack';
 import { space } from '../../theme/tokens';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { MyCodeSection } from './MyCodeSection';
 import { RequestsSection } from './RequestsSection';
 import type { LinkOpeners } from './useLinkSheets';
@@ -49,6 +50,7 @@ export function StaffLinksSection({ access: { items, requests }, openLink, openR
           ref={list}
           data={shown}
           keyExtractor={link => link.id}
+          refreshControl={<PullToRefresh />}
           ListHeaderComponent={
             searching ? null : (
               <Stack style={styles.line}>

@@ -10,6 +10,7 @@ import type { TabProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
 import { useUnreadCount } from '../../state/useInbox';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { InboxSection } from './InboxSection';
 import { SentSection } from './SentSection';
 
@@ -30,6 +31,7 @@ export function MessagesScreen({ navigation }: TabProps<'Messages'>) {
   return (
     <Screen
       header={<TabHeader eyebrow={t(`messages.${sender}.eyebrow`)} title={title} add={write} />}
+      refreshControl={<PullToRefresh />}
     >
       {sender === 'parent' && (
         <Segments<string>

@@ -18,6 +18,7 @@ import { colors, size } from '../../theme/tokens';
 import { AthletePane } from '../athlete/AthletePane';
 import { EnterCodeSheet } from '../links/EnterCodeSheet';
 import { useAccessPrompt } from '../links/useAccessPrompt';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { SyncNotices } from '../sync/SyncNotices';
 import { EmptyRosterSection } from './EmptyRosterSection';
 import { FamilySection } from './FamilySection';
@@ -51,7 +52,10 @@ export function RosterScreen({ navigation }: TabProps<'Roster'>) {
         {!isParent && hasAnyone && roster.data ? (
           <StaffRosterPane roster={roster.data} openId={openId} onOpen={open} add={add} />
         ) : (
-          <Screen header={<TabHeader eyebrow={eyebrow} title={t('roster.title')} add={add} />}>
+          <Screen
+            header={<TabHeader eyebrow={eyebrow} title={t('roster.title')} add={add} />}
+            refreshControl={<PullToRefresh />}
+          >
             <SyncNotices />
             {access.prompt}
             {hasAnyone ? (

@@ -4,6 +4,7 @@ import type { ComponentProps } from 'react';
 import { StaffRoster } from '../../components/roster/StaffRoster';
 import { useUser } from '../../state/useAccount';
 import { useNow } from '../../state/useAthlete';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { SyncNotices } from '../sync/SyncNotices';
 
 type Props = Pick<ComponentProps<typeof StaffRoster>, 'roster' | 'openId' | 'onOpen' | 'add'>;
@@ -18,6 +19,7 @@ export function StaffRosterPane(props: Props) {
       {...props}
       now={now}
       notices={<SyncNotices />}
+      renderRefreshControl={onRefreshed => <PullToRefresh onRefreshed={onRefreshed} />}
       onMessage={(athleteIds, topic) => navigation.navigate('Compose', { athleteIds, topic })}
       onAssign={hasTemplates ? assign : undefined}
     />

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useAthlete, useToday } from '../../state/useAthlete';
 import { useScheduledDay, useWorkouts } from '../../state/useJournal';
 import { EarlyTrainingNotice } from '../routine/EarlyTrainingNotice';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { SyncNotices } from '../sync/SyncNotices';
 import { DaySection } from './DaySection';
 import { GetReadySection } from './GetReadySection';
@@ -36,7 +37,7 @@ export function ScheduleView({ athleteId, renderHeader }: Props) {
     onPress: () => navigation.navigate('AddWorkout', { athleteId, date }),
   };
   return (
-    <Screen header={renderHeader(add)}>
+    <Screen header={renderHeader(add)} refreshControl={<PullToRefresh />}>
       <SyncNotices />
       <Loaded from={profile} heights={[300, 160]}>
         {athlete => (

@@ -15,6 +15,7 @@ import { useSheet } from '../../components/useSheet';
 import { useToast } from '../../components/useToast';
 import { useUser } from '../../state/useAccount';
 import { useApiMutation } from '../../state/useApi';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { TeamCodeSection } from './TeamCodeSection';
 
 export function MembersSection({ team }: { team: Team }) {
@@ -65,7 +66,12 @@ export function MembersSection({ team }: { team: Team }) {
 
   return (
     <>
-      <AthleteList athletes={team.members} lead={lead} renderRow={renderRow} />
+      <AthleteList
+        athletes={team.members}
+        lead={lead}
+        renderRow={renderRow}
+        refreshControl={<PullToRefresh />}
+      />
       <ConfirmSheet
         {...clearing.props}
         danger

@@ -13,6 +13,7 @@ import { useToday } from '../../state/useAthlete';
 import { space } from '../../theme/tokens';
 import { TeamGate } from '../store/TeamGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { CalendarSection } from './CalendarSection';
 import { LoadedTeam } from './LoadedTeam';
 import { ManageSection } from './ManageSection';
@@ -61,7 +62,12 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
 
   return (
     <>
-      <Screen header={header} footer={footer} scroll={!isList}>
+      <Screen
+        header={header}
+        footer={footer}
+        scroll={!isList || !query.data}
+        refreshControl={<PullToRefresh />}
+      >
         <OfflineBanner />
         <LoadedTeam from={query}>
           {team => (

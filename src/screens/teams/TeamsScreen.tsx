@@ -23,6 +23,7 @@ import { usePermissions } from '../../state/usePermissions';
 import { EnterCodeSheet } from '../links/EnterCodeSheet';
 import { TeamGate } from '../store/TeamGate';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { PullToRefresh } from '../sync/PullToRefresh';
 
 export function TeamsScreen({ navigation }: TabProps<'Teams'>) {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ export function TeamsScreen({ navigation }: TabProps<'Teams'>) {
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} refreshControl={<PullToRefresh />}>
       <OfflineBanner />
       <Loaded from={teams} heights={[120, 120]}>
         {({ items }) => (

@@ -8,6 +8,7 @@ import { firstName } from '../../i18n/firstName';
 import type { ScreenProps } from '../../navigation/params';
 import { useAthlete } from '../../state/useAthlete';
 import { usePermissions } from '../../state/usePermissions';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { SyncNotices } from '../sync/SyncNotices';
 import { OwnDay } from './OwnDay';
 import { ReadOnlyDay } from './ReadOnlyDay';
@@ -24,6 +25,7 @@ export function ChildTodayScreen({ navigation, route }: ScreenProps<'ChildToday'
   return (
     <Screen
       glow
+      refreshControl={<PullToRefresh />}
       header={
         <StackHeader
           title={name ? t('today.child.title', { name: firstName(name) }) : t('common.today')}

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { DaySwitcher } from '../../components/today/DaySwitcher';
 import type { TabProps } from '../../navigation/params';
 import { useUser } from '../../state/useAccount';
+import { PullToRefresh } from '../sync/PullToRefresh';
 import { SyncNotices } from '../sync/SyncNotices';
 import { OwnDay } from './OwnDay';
 import { useShownDate } from './useShownDate';
@@ -23,6 +24,7 @@ export function TodayScreen({ navigation, route }: TabProps<'Today'>) {
   return (
     <Screen
       scrollRef={scroll}
+      refreshControl={<PullToRefresh />}
       header={<DaySwitcher large date={date} today={today} onChange={showDate} />}
     >
       <SyncNotices />

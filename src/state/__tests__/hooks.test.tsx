@@ -24,7 +24,7 @@ import { usePermissions } from '../usePermissions';
 import { usePreference, useUnits } from '../usePreferences';
 import { useRecentFoodLogs } from '../useRecentLogs';
 import { useSession, useSessionActions } from '../useSession';
-import { useRefusedWrites, useSyncStatus, useUnsyncedIds } from '../useSyncStatus';
+import { useRefresh, useRefusedWrites, useSyncStatus, useUnsyncedIds } from '../useSyncStatus';
 
 const { server, newPhone, phoneOf } = setUpPhones();
 const WEEK = { from: '2027-06-03', to: TODAY };
@@ -177,6 +177,7 @@ test('a write is marked while it waits, and listed with its reason if refused', 
   const athlete = await server.athlete();
   const useScreen = () => ({
     ...useSyncStatus(),
+    refresh: useRefresh(),
     marked: [...useUnsyncedIds([{ id: 'mine' }, { id: 'theirs' }])],
     refused: useRefusedWrites(),
     actions: journal.useJournalActions(athlete.id),

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { renderUi, tap, wait } from '../../../test-utils/renderUi';
 import { StaffRoster } from '../StaffRoster';
 import { spokenRow } from '../wording';
@@ -40,6 +41,7 @@ function showRoster() {
   const props = {
     now: 0,
     notices: null,
+    renderRefreshControl: done => <RefreshControl refreshing={false} onRefresh={done} />,
     add: { label: 'Add', onPress() {} },
     onOpen() {},
     onMessage: jest.fn(),
@@ -61,6 +63,18 @@ test("one athlete's log renders one row again", async () => {
   await wait(1000);
   expect(row(4)).toHaveAccessibleName(/Water: 55%/);
   expect(spokenRow.mock.calls.map(([{ athleteId }]) => athleteId)).toEqual(['a4']);
+});
+
+test('a refresh puts the rows in their places at once, although the pull touched them', async () => {
+  const { update } = showRoster();
+  await tap('Behind on water · 2', 'checkbox');
+  update(afterDrink(0));
+  await wait(1000);
+  expect(row(0)).toBeVisible();
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await wait(1000);
+  expect(row(0)).toBeNull();
 });
 
 test('a row under a finger is updated in place, and moves once the list is left alone', async () => {
