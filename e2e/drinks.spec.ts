@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getRoster } from '@topoff/core/api/roster';
 import { checkScreen } from './support/checkScreen';
+import { SMALL_PHONE_SIZE } from './support/sizes';
 import { test, YESTERDAY } from './support/test';
 import { expectDay, GLASS, journalOf } from './support/today';
 
@@ -59,6 +60,27 @@ test("volumes and their limits are in the athlete's own units, bottles too", asy
   await expect(phone.text(/^That's twice today's plan/)).toBeVisible();
   await checkScreen(phone.page, 'today-over-drinking');
 });
+
+for (const units of ['metric', 'imperial'] as const) {
+  test(`on a small phone, a second tap on the last ${units} bottle misses Undo`, async ({
+    api,
+    openPhone,
+  }) => {
+    const maya = await api.athlete('Maya', { units, bottlesMl: [1500, 1200, 1000] });
+    const journal = journalOf(api, maya);
+    await journal.train();
+    const phone = await openPhone(maya, { viewport: SMALL_PHONE_SIZE });
+    const bottle = phone.control('button', /^Add \d.* of water$/).last();
+    const { x, y, width, height } = (await bottle.boundingBox())!;
+    const tapItsCorner = () => phone.page.mouse.click(x + width - 8, y + height - 8);
+
+    await tapItsCorner();
+    await phone.control('button', 'Undo').click({ trial: true });
+    await tapItsCorner();
+    await expect.poll(journal.waterMl).toEqual([1000, 1000]);
+    await checkScreen(phone.page, `three-bottles-${units}`);
+  });
+}
 
 test('caffeine and allergens are marked, come last, and are asked about', async ({
   api,

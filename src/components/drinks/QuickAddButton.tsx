@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.small,
     borderWidth: 1,
     borderColor: tint('water', 0.5),

@@ -1,5 +1,5 @@
 import { PLAIN_WATER, WATER_ID } from '@topoff/core/schemas/catalog';
-import type { Athlete } from '@topoff/core/schemas/profile';
+import { MAX_BOTTLES, type Athlete } from '@topoff/core/schemas/profile';
 import { GLASS_ML } from '@topoff/core/units';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,10 +21,12 @@ export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete;
   const logDrink = useLogDrink(athlete.userId, date);
   const bottles = useSheet<Athlete>();
   if (!catalog.data && !catalog.error) return null;
+  // On a small phone a second row would lie under the toast, where another tap could hit Undo.
+  const unitsBelow = athlete.bottlesMl.length === MAX_BOTTLES;
 
   return (
     <>
-      <Row wrap>
+      <Row wrap align="stretch">
         <QuickAddButton
           label={t('drinks.glass')}
           aria-label={t('drinks.addGlass')}
@@ -35,7 +37,9 @@ export const QuickAddRow = memo(function ({ athlete, date }: { athlete: Athlete;
           return (
             <QuickAddButton
               key={place}
-              label={t('drinks.bottle', { volume })}
+              label={t('drinks.bottle', {
+                volume: unitsBelow ? volume.replace(' ', '\n') : volume,
+              })}
               aria-label={t('drinks.addBottle', { volume })}
               onPress={() => logDrink(water, ml)}
             />
