@@ -16,6 +16,7 @@ export async function coverageOf({ store, clock }: Context, userId: string) {
   };
   return { teams, coverage };
 }
+export type TeamsAndCoverage = Awaited<ReturnType<typeof coverageOf>>;
 
 /** Whether an entitlement covers a paid action. `id` is the route's athlete or team, if any. */
 export async function isEntitled(

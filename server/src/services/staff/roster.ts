@@ -49,6 +49,8 @@ function createRosterReader(context: Context) {
   }
 
   return {
+    rowsOf,
+
     async rosterOf(supervisorId: string): Promise<Roster> {
       const [items, { teams, coverage }] = await Promise.all([
         rowsOf(supervisorId),

@@ -2,10 +2,10 @@ import type { StaffStamps } from '@topoff/core/schemas/sync';
 import { utcOffsetIn, wallClockIn } from '../../clock';
 import type { Context } from '../../context';
 import type { Caller } from '../access';
-import { readEntitlements } from '../billing';
+import { coverageOf } from '../entitled';
 import { PLAN_RULES_VERSION } from '../journal/days';
 import { sha256 } from '../secrets';
-import { readTeams } from '../teams/readTeams';
+import { describeTeams } from '../teams/readTeams';
 import { rosterReaderOf } from './roster';
 
 const stampOf = (...facts: unknown[]) => sha256(JSON.stringify(facts)).slice(0, 16);
@@ -19,19 +19,21 @@ export async function staffStampsOf(
   { actor, accountRev }: Caller,
 ): Promise<StaffStamps> {
   const now = context.clock.now();
-  const [entitlements, teams, followed, roster] = await Promise.all([
-    readEntitlements(context, actor.id),
-    readTeams(context, actor),
+  const covered = await coverageOf(context, actor.id);
+  const [entitlements, teams, followed, rows] = await Promise.all([
+    context.store.entitlements.list(actor.id, now.toISOString()),
+    describeTeams(context, actor, covered),
     context.store.follows.journals(actor.id),
-    rosterReaderOf(context).rosterOf(actor.id),
+    rosterReaderOf(context).rowsOf(actor.id),
   ]);
   // The date is for the user's own code, which has at least a day left when it is read.
-  const account = stampOf(accountRev, wallClockIn('UTC', now).date, entitlements, teams);
+  const { date } = wallClockIn('UTC', now);
+  const account = stampOf(accountRev, date, entitlements, covered.coverage, teams);
   const journals = stampOf(
     account,
     PLAN_RULES_VERSION,
     context.catalog.current().catalog.version,
     followed.map(one => [one, wallClockIn(one.timeZone, now).date, utcOffsetIn(one.timeZone, now)]),
   );
-  return { account, journals, roster: stampOf(journals, roster) };
+  return { account, journals, roster: stampOf(journals, rows) };
 }

@@ -2,10 +2,11 @@ import { shiftDate } from '@topoff/core/dates';
 import { may } from '@topoff/core/links/authority';
 import { isAhead } from '@topoff/core/links/teamCopies';
 import type { Actor } from '@topoff/core/permissions';
+import type { Coverage } from '@topoff/core/schemas/billing';
 import { TEAM_HISTORY_DAYS, type Team, type TeamDetail } from '@topoff/core/schemas/team';
 import { covers } from '@topoff/core/staff/coverage';
 import type { Context } from '../../context';
-import { coverageOf } from '../entitled';
+import { coverageOf, type TeamsAndCoverage } from '../entitled';
 import { isLive } from '../links/codes';
 import { personOf, readStandings } from '../links/standings';
 import { asOccurrence } from './copies';
@@ -17,17 +18,16 @@ const WORKOUTS_TO_FIND_NEXT = 8;
 /** Loads what these teams' replies need, in as many queries for fifty as for one. */
 async function loadFacts(
   context: Context,
-  actor: Actor,
   teams: OpenTeam[],
+  coverage: Coverage,
   { daysBack = 0, limit }: { daysBack?: number; limit?: number },
 ) {
   const { store } = context;
   const teamIds = teams.map(team => team.id);
   const starts = teams.map(team => ({ teamId: team.id, date: shiftDate(team.today, -daysBack) }));
-  const [people, codes, { coverage }, workouts] = await Promise.all([
+  const [people, codes, workouts] = await Promise.all([
     store.accounts.people(teams.flatMap(team => team.staffIds)),
     store.codes.of('team', 'teamId', teamIds),
-    coverageOf(context, actor.id),
     store.teamWorkouts.from(starts, limit),
   ]);
 
@@ -62,19 +62,27 @@ async function loadFacts(
   return { describe, workouts };
 }
 
-export async function readTeams(context: Context, actor: Actor): Promise<Team[]> {
-  const records = await context.store.teams.ofStaff(actor.id);
+export async function describeTeams(
+  context: Context,
+  actor: Actor,
+  { teams: records, coverage }: TeamsAndCoverage,
+): Promise<Team[]> {
   const memberIds = records.flatMap(team => team.memberIds);
   const standings = await readStandings(context, context.store, memberIds);
   const teams = records.map(team => viewTeam(context, actor, team, standings));
-  return teams.map(
-    (await loadFacts(context, actor, teams, { limit: WORKOUTS_TO_FIND_NEXT })).describe,
-  );
+  const { describe } = await loadFacts(context, teams, coverage, { limit: WORKOUTS_TO_FIND_NEXT });
+  return teams.map(describe);
 }
 
+export const readTeams = async (context: Context, actor: Actor): Promise<Team[]> =>
+  describeTeams(context, actor, await coverageOf(context, actor.id));
+
 export async function readTeam(context: Context, actor: Actor, id: string): Promise<TeamDetail> {
-  const team = await openTeam(context, context.store, actor, id);
-  const { describe, workouts } = await loadFacts(context, actor, [team], {
+  const [team, { coverage }] = await Promise.all([
+    openTeam(context, context.store, actor, id),
+    coverageOf(context, actor.id),
+  ]);
+  const { describe, workouts } = await loadFacts(context, [team], coverage, {
     daysBack: TEAM_HISTORY_DAYS,
   });
   return { ...describe(team), workouts: workouts.map(asOccurrence) };
