@@ -32,7 +32,7 @@ test('check 6: a meal that the athlete logs reaches the open roster', async ({
   await expect(row).toContainText('just now');
 
   await athlete.tap(GLASS);
-  await expect(staff.control('checkbox', 'On track · 1')).toBeVisible();
+  await expect(staff.control('checkbox', 'No concerns · 1')).toBeVisible();
   await openAthlete(staff, 'Maya Okafor');
   await expect(staff.text('Rest day plan')).toBeVisible();
   await expect(staff.control('button', /^(Add workout|Set goal|Send notification)$/)).toHaveCount(
@@ -87,6 +87,39 @@ test('a parent sees each child at a glance, and logs for the one without a phone
   await openAthlete(phone, 'Sam');
   await expect(phone.control('button', 'Access and account')).toBeVisible();
   await expect(phone.control('button', 'Send note')).toHaveCount(0);
+});
+
+test('no roster says "On track" while the water card says "Behind pace"', async ({
+  api,
+  openPhone,
+  clock,
+}) => {
+  const { coach, maya } = await coachAndMaya(api);
+  const parent = await api.account('parent', 'Ada Okafor');
+  await api.link(parent, maya);
+  await clock.set(`${TODAY}T14:40-05:00`);
+  await eat(api, maya, 'breakfast', 500);
+  await eat(api, maya, 'lunch', 500);
+  await journalOf(api, maya).drink('water', 625);
+
+  const staff = await openPhone(coach);
+  await expect(staff.control('checkbox', 'No concerns · 1')).toBeVisible();
+  await expect(staff.text(/On track/)).toHaveCount(0);
+  await checkScreen(staff.page, 'roster-no-concerns');
+
+  const phone = await openPhone(parent);
+  const card = phone.page.getByTestId('child-card');
+  const water = phone.page.getByTestId('water-card');
+  await expect(card).toContainText('A little behind pace on water');
+  await expect(card).not.toContainText('On track');
+  await checkScreen(phone.page, 'roster-family-behind-pace');
+  await openAthlete(phone, 'Maya Okafor');
+  await expect(water).toContainText('Behind pace');
+
+  await journalOf(api, maya).drink('water', 250);
+  await expect(water).toContainText('On pace');
+  await phone.tap('Back');
+  await expect(card).toContainText('On track');
 });
 
 test('check 11: when the athlete unlinks, the open view, the row and every stored copy go', async ({

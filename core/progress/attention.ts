@@ -159,5 +159,6 @@ export function attentionOf(
     trainsAt: soon?.workout.startTime ?? null,
     expectedKcalPct: expected.kcalPct,
     expectedWaterPct: expected.waterPct,
+    behindWaterPace: pace.pace === 'behind',
   };
 }

@@ -26,5 +26,7 @@ export const attentionSchema = z.object({
   trainsAt: z.string().nullable(),
   expectedKcalPct: z.number(),
   expectedWaterPct: z.number(),
+  /** As the water card says, which is sooner than it is a reason. A stored row may lack it. */
+  behindWaterPace: z.boolean().optional(),
 });
 export type Attention = z.infer<typeof attentionSchema>;

@@ -9,6 +9,7 @@ import {
   workoutsOf,
 } from '../../plan/__tests__/builders';
 import { drinkPlan, waterDueBy } from '../../plan/drinkPlan';
+import { attentionSchema } from '../../schemas/attention';
 import { attentionOf } from '../attention';
 import { intakeOf, NO_INTAKE, progressOf } from '../intake';
 import { lookBack } from '../lookBack';
@@ -41,6 +42,7 @@ test('intake is judged against what was expected by now', () => {
     trainsAt: null,
     expectedKcalPct: 27,
     expectedWaterPct: 18,
+    behindWaterPace: false,
   });
 });
 
@@ -74,6 +76,18 @@ test('water is flagged only when far behind', () => {
   ]);
   expect(judge('10:00', ate, { drankMl: 150 }).reasons).toEqual([]);
   expect(judge('15:50', ate, { drankMl: 750 }).reasons).toEqual([]);
+});
+
+test('a glass behind is off the pace before it is a reason', () => {
+  const after = drankMl => judge('14:00', { breakfast: 650, lunch: 650 }, { drankMl });
+  expect(after(750)).toMatchObject({ state: 'ok', behindWaterPace: true });
+  expect(after(1000)).toMatchObject({ state: 'ok', behindWaterPace: false });
+});
+
+test('a row that 1.0.0 stored, with no pace, still reads', () => {
+  const stored = judge('10:00', { breakfast: 600 });
+  delete stored.behindWaterPace;
+  expect(attentionSchema.parse(stored)).toEqual(stored);
 });
 
 test('only fully logged days can be under target, and it takes three', () => {

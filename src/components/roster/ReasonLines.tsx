@@ -38,11 +38,20 @@ function Line({ icon, color, text }: { icon: IconShape; color: ColorName; text: 
   );
 }
 
+/** Never "On track" while the athlete's water card says "Behind pace". */
+function Reassurance({ attention }: Pick<Props, 'attention'>) {
+  return attention.behindWaterPace ? (
+    <Line icon={Droplet} color="soft" text={t('roster.unflagged.behindWaterPace')} />
+  ) : (
+    <Line icon={CircleCheck} color="mint" text={t('roster.unflagged.onTrack')} />
+  );
+}
+
 /** Why an athlete needs a word, and, in a neutral tone, what they haven't logged. */
 export function ReasonLines({ attention, reassure }: Props) {
   const unlogged = unloggedText(attention);
   if (attention.state === 'ok' && !unlogged) {
-    return reassure && <Line icon={CircleCheck} color="mint" text={t('roster.groups.ok')} />;
+    return reassure && <Reassurance attention={attention} />;
   }
   return (
     <Stack gap="none">

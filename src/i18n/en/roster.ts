@@ -11,7 +11,7 @@ export const roster = {
   groups: {
     needs_attention: 'Needs attention',
     not_logged: 'Not logged',
-    ok: 'On track',
+    ok: 'No concerns',
     waiting: 'Not set up yet',
     not_fueled: 'Behind before training',
     missed_recovery: 'Missed recovery',
@@ -31,6 +31,7 @@ export const roster = {
     shortYesterday: '{{glasses}} short on water yesterday',
     under_target: 'Well under target on {{days}} fully logged days',
   },
+  unflagged: { onTrack: 'On track', behindWaterPace: 'A little behind pace on water' },
   unlogged: {
     both: 'Has not logged today',
     food: 'Has not logged food',
