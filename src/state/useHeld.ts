@@ -21,6 +21,9 @@ export function useJournals<Result>(read: (account: Account) => Result): Result 
   );
 }
 
+export const useHolds = (athleteId: string) =>
+  useJournals(({ journals }) => journals.file(athleteId) !== undefined);
+
 /** Reads an athlete's journal once `range` is loaded. Null if this phone doesn't hold it. */
 export function useHeld<Data>(
   athleteId: string,
@@ -28,7 +31,7 @@ export function useHeld<Data>(
   read: (account: Account) => Data | undefined,
 ): Loadable<Data> | null {
   const { journals, sync } = useAccount();
-  const held = useJournals(() => journals.file(athleteId) !== undefined);
+  const held = useHolds(athleteId);
   const data = useJournals(account => (held ? read(account) : undefined));
   const { from, to } = range ?? {};
 

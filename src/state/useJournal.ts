@@ -9,7 +9,7 @@ import type { Account } from '../services/account';
 import { useAccount } from './useAccount';
 import { useApiQuery } from './useApi';
 import { useToday } from './useAthlete';
-import { useHeld, useJournals, type Loadable } from './useHeld';
+import { useHeld, useHolds, useJournals, type Loadable } from './useHeld';
 
 function itemsOf<Item>({ data, error, refetch }: Loadable<{ items: Item[] }>): Loadable<Item[]> {
   return { data: data?.items, error, refetch };
@@ -24,20 +24,33 @@ const loadDays = ({ journals }: Account, id: string, range: DateRange) =>
 const listDays = ({ views }: Account, id: string, { from, to }: DateRange) =>
   datesFromTo(from, to).map(date => views.day(id, date));
 
+/** Null if this phone doesn't hold the journal. It renders again only when the part differs. */
+export const useHeldDay = <Part>(id: string, date: string, pick: (day: Day) => Part) =>
+  useHeld(id, withNextDay({ from: date, to: date }), ({ views }) => {
+    const day = views.day(id, date);
+    return day && pick(day);
+  });
+
+/** Asks nothing if this phone holds the journal. */
+export const useFetchedDay = (id: string, date: string) =>
+  useApiQuery(getDay, { params: { id, date } }, { enabled: !useHolds(id) });
+
 function useDayPart<Part>(
   id: string,
   date: string,
   pick: (day: Day) => Part,
 ): Loadable<Part | Day> {
-  const held = useHeld(id, withNextDay({ from: date, to: date }), ({ views }) => {
-    const day = views.day(id, date);
-    return day && pick(day);
-  });
-  const remote = useApiQuery(getDay, { params: { id, date } }, { enabled: !held });
-  return held ?? remote;
+  const fetched = useFetchedDay(id, date);
+  return useHeldDay(id, date, pick) ?? fetched;
 }
 
 export const useDay = (id: string, date: string) => useDayPart(id, date, day => day);
+
+/** Unless it is `wanted`, this loads no other day and doesn't render on a log. */
+export function useDayBefore(id: string, date: string, wanted: boolean) {
+  const { data } = useDayPart(id, wanted ? shiftDate(date, -1) : date, day => wanted && day);
+  return (wanted && data) || undefined;
+}
 
 export type ScheduledDay = Pick<Day, 'date' | 'wakeTime' | 'workouts' | 'plan'>;
 

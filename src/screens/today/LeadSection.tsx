@@ -1,10 +1,8 @@
-import { shiftDate } from '@topoff/core/dates';
 import { nextMeal } from '@topoff/core/progress/nextMeal';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Handover } from '../../components/Handover';
 import { RecapCard } from '../../components/today/RecapCard';
-import { useDay } from '../../state/useJournal';
+import { t } from '../../i18n/i18n';
 import type { ShownDay } from './LoadedDay';
 import { NextMealSection } from './NextMealSection';
 
@@ -14,22 +12,16 @@ interface Props extends ShownDay {
   onShowDate?(date: string): void;
 }
 
-/** By now even the longest late workout has had its recovery meal, so yesterday needn't be read. */
-const LAST_NIGHT_ENDS = 7 * 60;
-
 export function LeadSection({
   athlete,
   day,
   now,
+  yesterday,
   plate = false,
   readOnly = false,
   onShowDate,
 }: Props) {
-  const { t } = useTranslation();
   const isToday = day.date === now.date;
-  const smallHours = isToday && now.minute < LAST_NIGHT_ENDS;
-  const other = useDay(athlete.userId, smallHours ? shiftDate(day.date, -1) : day.date).data;
-  const yesterday = smallHours ? other : undefined;
   const next = isToday ? nextMeal(day, now.minute, yesterday) : null;
 
   const recap = (

@@ -48,12 +48,11 @@ const Targets = memo(function ({
   );
 });
 
-export function TargetsSection({ athlete, day, ...options }: AthleteDay & Options) {
+export function TargetsSection({ athlete, day, plate, readOnly }: AthleteDay & Options) {
   const { kcal, carbG, proteinG, fatG } = intakeOf(day);
   return (
     <Targets
-      {...options}
-      {...{ kcal, carbG, proteinG, fatG }}
+      {...{ plate, readOnly, kcal, carbG, proteinG, fatG }}
       plan={day.plan}
       foodLogs={day.foodLogs}
       adjustedBy={athlete.adjustedBy}
