@@ -1,29 +1,38 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { flow } from './flexStyles';
 
 interface Props {
-  /** Kept the same, none renders on a change of `shown`. */
+  /** Kept the same, none renders on a change of `shown`. Shown or not, the last gets the taps. */
   faces: ReadonlyMap<string, ReactNode>;
   shown: string;
   /** Of the face that shows. */
   testID?: string;
 }
 
+type FaceProps = Pick<Props, 'testID'> & { hidden: boolean; children: ReactNode };
+
+const Face = memo(function ({ hidden, testID, children }: FaceProps) {
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={hidden}
+      testID={hidden ? undefined : testID}
+      style={[styles.face, hidden && styles.hidden]}
+    >
+      {children}
+    </View>
+  );
+});
+
 /** Shows one of several faces, and is as tall as the tallest, so that showing another moves nothing. */
 export function Deck({ faces, shown, testID }: Props) {
   return (
     <View style={flow.row}>
       {[...faces].map(([key, face]) => (
-        <View
-          key={key}
-          collapsable={false}
-          aria-hidden={key !== shown}
-          testID={key === shown ? testID : undefined}
-          style={[styles.face, key !== shown && styles.hidden]}
-        >
+        <Face key={key} hidden={key !== shown} testID={testID}>
           {face}
-        </View>
+        </Face>
       ))}
     </View>
   );
@@ -31,5 +40,5 @@ export function Deck({ faces, shown, testID }: Props) {
 
 const styles = StyleSheet.create({
   face: { width: '100%', marginRight: '-100%' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
 });
