@@ -77,8 +77,7 @@ function waterEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
 }
 
 /** A day's meals, workouts and planned water, in time order. */
-export function timelineOf(day: Day): TimelineEntry[] {
-  const stops = drinkPlan(day.plan, day.workouts);
+export function timelineOf(day: Day, stops = drinkPlan(day.plan, day.workouts)): TimelineEntry[] {
   return [
     ...mealEntries(day, stops),
     ...workoutEntries(day, stops),

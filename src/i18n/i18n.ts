@@ -21,5 +21,5 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components, which use `useTranslation()`. */
+/** For code outside components, and for those that every log renders: `useTranslation()` is costly. */
 export const t = i18n.t;

@@ -7,8 +7,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Droplet from 'lucide-react-native/icons/droplet';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatGlasses } from '../../i18n/formatAmounts';
+import { t } from '../../i18n/i18n';
 import { Chip } from '../Chip';
 import { Icon } from '../icons/Icon';
 import { Row } from '../Row';
@@ -46,7 +46,6 @@ export const MealStop = memo(function ({
   last,
   onOpen,
 }: Props) {
-  const { t } = useTranslation();
   const logged = eaten !== '';
   const food = eaten || menu?.helpings.map(({ serving }) => serving.name).join(' + ');
   const why = placementText(meal, workouts);

@@ -2,9 +2,9 @@ import type { FoodGroup } from '@topoff/core/nutrients';
 import type { GroupProgress } from '@topoff/core/progress/plate';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatFraction, formatPortion } from '../../i18n/formatAmounts';
+import { t } from '../../i18n/i18n';
 import { colors } from '../../theme/tokens';
 import { clampProgress, progressProps } from '../progressProps';
 import { Row } from '../Row';
@@ -21,7 +21,6 @@ const GroupStar = memo(function ({ group, earned }: { group: FoodGroup; earned: 
 });
 
 const GroupRow = memo(function (progress: GroupProgress) {
-  const { t } = useTranslation();
   const { group, unit, planned, eaten } = progress;
   const name = t(`common.foodGroups.${group}`);
   const amount =

@@ -1,8 +1,8 @@
 import type { DayKind } from '@topoff/core/schemas/day';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n/i18n';
 import { size, space } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Icon } from '../icons/Icon';
@@ -19,7 +19,6 @@ interface Props {
 }
 
 function ProgressLink({ onPress }: { onPress(): void }) {
-  const { t } = useTranslation();
   return (
     <Tappable onPress={onPress} style={styles.link}>
       <Row gap="none">
@@ -33,7 +32,6 @@ function ProgressLink({ onPress }: { onPress(): void }) {
 }
 
 export function TargetsCard({ kind, onOpenProgress, children }: Props) {
-  const { t } = useTranslation();
   const link = useMemo(
     () => onOpenProgress && <ProgressLink onPress={onOpenProgress} />,
     [onOpenProgress],

@@ -1,14 +1,15 @@
 import type { MenuSlot } from '@topoff/core/food/menu';
+import { drinkPlan } from '@topoff/core/plan/drinkPlan';
 import { leadsUntil } from '@topoff/core/progress/nextMeal';
 import { timelineOf, type TimelineEntry } from '@topoff/core/progress/timeline';
 import type { Day } from '@topoff/core/schemas/day';
 import { GLASS_ML } from '@topoff/core/units';
 import Droplet from 'lucide-react-native/icons/droplet';
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MINUTES_PER_DAY } from '@topoff/core/dates';
 import { formatGlasses } from '../../i18n/formatAmounts';
+import { t } from '../../i18n/i18n';
 import { tint } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Row } from '../Row';
@@ -37,7 +38,6 @@ const WaterStop = memo(function ({
   covered,
   ...stop
 }: StopProps & { waterMl: number; covered: boolean }) {
-  const { t } = useTranslation();
   return (
     <TimelineStop {...stop} icon={Droplet} color="water" done={covered} small>
       <Row gap="xs" justify="space-between" wrap>
@@ -55,7 +55,6 @@ const WaterStop = memo(function ({
 });
 
 const NowStop = memo(function (stop: StopProps) {
-  const { t } = useTranslation();
   return (
     <TimelineStop {...stop} color="mint">
       <Row>
@@ -77,8 +76,8 @@ export const Timeline = memo(function ({
   unsyncedIds,
   onOpenMeal,
 }: Props) {
-  const { t } = useTranslation();
-  const entries: (TimelineEntry | 'now')[] = timelineOf(day);
+  const stops = useMemo(() => drinkPlan(day.plan, day.workouts), [day.plan, day.workouts]);
+  const entries: (TimelineEntry | 'now')[] = timelineOf(day, stops);
   if (minute >= 0 && minute < MINUTES_PER_DAY) {
     const passed = entries.filter(entry => entry !== 'now' && entry.minute <= minute);
     entries.splice(passed.length, 0, 'now');

@@ -2,17 +2,16 @@ import { sumBy } from '@topoff/core/numbers';
 import { waterIn } from '@topoff/core/nutrients';
 import type { MealSlot } from '@topoff/core/schemas/day';
 import type { Helping } from '@topoff/core/schemas/logs';
-import { useTranslation } from 'react-i18next';
 import { slotName } from '../../components/today/slots';
 import { useHaptics } from '../../components/UiAdaptersProvider';
 import { useToast } from '../../components/useToast';
 import { formatVolume } from '../../i18n/formatAmounts';
+import { t } from '../../i18n/i18n';
 import { useJournalActions } from '../../state/useJournal';
 import { useUnits } from '../../state/usePreferences';
 
 /** Logs helpings in a slot, all or none, and offers Undo. */
 export function useLogHelpings(athleteId: string, date: string) {
-  const { t } = useTranslation();
   const actions = useJournalActions(athleteId);
   const haptics = useHaptics();
   const toast = useToast();

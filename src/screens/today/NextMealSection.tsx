@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { MenuSlot } from '@topoff/core/food/menu';
 import type { NextMeal } from '@topoff/core/progress/nextMeal';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { Loaded } from '../../components/Loaded';
 import { NextMealCard, type NextMealFacts } from '../../components/today/NextMealCard';
 import { useSheet } from '../../components/useSheet';
+import { t } from '../../i18n/i18n';
 import { useCatalog } from '../../state/useCatalog';
 import { SwapSheet } from '../meals/SwapSheet';
 import { useLogHelpings } from '../meals/useLogHelpings';
@@ -43,7 +43,6 @@ const Lead = memo(function ({ athleteId, date, readOnly, onSwap, ...facts }: Lea
 });
 
 export function NextMealSection({ athlete, day, next, plate, readOnly }: Props) {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const swapping = useSheet<MenuSlot>();
   const menu = useMenu(athlete, day) ?? [];
