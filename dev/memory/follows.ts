@@ -12,9 +12,9 @@ export function followRepository(db: MemoryDatabase): FollowRepository {
   const teamPeople = db.table(TEAM_PEOPLE);
 
   const everyFollow = (): Follow[] =>
-    athletes.filter(Boolean).flatMap(({ userId: athleteId, rev }) => {
+    athletes.filter(Boolean).flatMap(({ userId: athleteId, rev, profile: { timeZone } }) => {
       const supervisorIds = activeLinksOf(db, athleteId).map(link => link.supervisorId);
-      return [athleteId, ...supervisorIds].map(userId => ({ userId, athleteId, rev }));
+      return [athleteId, ...supervisorIds].map(userId => ({ userId, athleteId, rev, timeZone }));
     });
 
   const entryOf = ({ id, supervisorId, athleteId }: LinkRecord): RosterEntry => ({
@@ -29,7 +29,7 @@ export function followRepository(db: MemoryDatabase): FollowRepository {
       .map(row => row.teamId)
       .filter(teamId => teamPeople.get(keyOf(teamId, 'staffIds', supervisorId)))
       .sort(),
-    rev: athletes.get(athleteId)?.rev ?? 0,
+    hasJournal: athletes.get(athleteId) !== undefined,
   });
 
   const entriesWhere = (matches: (link: LinkRecord) => boolean) =>

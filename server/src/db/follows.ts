@@ -9,9 +9,9 @@ import { hasParentSql } from './access';
 import { prepared, type Db } from './connection';
 
 const FOLLOWS_SQL = `(
-  select user_id, user_id as athlete_id, rev from athletes
+  select user_id, user_id as athlete_id, rev, time_zone from athletes
   union all
-  select supervisor_id, athlete_id, rev
+  select supervisor_id, athlete_id, rev, time_zone
   from links join athletes on user_id = athlete_id where status = 'active'
 ) follows`;
 
@@ -42,7 +42,7 @@ const entriesWhere = (condition: string) =>
       where ${condition} group by 1
     )
     select link.id as link_id, supervisor_id, athlete_id, athlete.*,
-      (select rev from athletes where user_id = athlete_id),
+      (select count(*) > 0 from athletes where user_id = athlete_id) as has_journal,
       ${hasParentSql('link.athlete_id')} as has_parent,
       coalesce(
         (select jsonb_object_agg(pair, ids) from memberships) -> (supervisor_id || ' ' || athlete_id),

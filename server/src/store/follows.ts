@@ -1,11 +1,11 @@
 import type { JournalHead } from './journals';
 
+/** Enough to tell whether what was worked out from a journal still holds. */
+export type JournalState = Pick<JournalHead, 'athleteId' | 'rev' | 'timeZone'>;
+
 /** A user follows their own journal and those of the athletes to whom they have an active link. */
-export interface Follow {
+export interface Follow extends JournalState {
   userId: string;
-  athleteId: string;
-  /** The journal's. */
-  rev: number;
 }
 
 export interface SessionRevs {
@@ -24,11 +24,10 @@ export interface RosterEntry {
   hasParent: boolean;
   /** The teams with the supervisor on the staff and the athlete as a member, in order of id. */
   teamIds: string[];
-  /** The journal's. */
-  rev: number;
+  hasJournal: boolean;
 }
 
-export type FollowedJournal = Pick<JournalHead, 'athleteId' | 'epoch' | 'rev' | 'timeZone'>;
+export type FollowedJournal = JournalState & Pick<JournalHead, 'epoch'>;
 
 export interface FollowRepository {
   ofUsers(userIds: readonly string[]): Promise<Follow[]>;

@@ -120,6 +120,13 @@ test("a parent's stream has the row, and says to sync the child's journal", asyn
   expect(stream.roster).toEqual(await rowsOf(parent));
 });
 
+test('an athlete who is linked while the roster is being read has their figures', async () => {
+  const { row } = await coached();
+  const journals = jest.spyOn(t.store.follows, 'journals').mockResolvedValueOnce([]);
+  expect(await row()).toMatchObject({ sport: 'Swimming', minor: true });
+  journals.mockRestore();
+});
+
 test('after an unlink, the roster, a direct fetch and an open stream have nothing of the athlete', async () => {
   const { coach, athlete, linkId, eat } = await coached();
   const other = await t.athlete();

@@ -35,25 +35,34 @@ function rowOf(entry: RosterEntry, athlete: AthleteFigures | undefined): RosterR
   };
 }
 
-const revsOf = (journals: readonly Pick<RosterEntry, 'athleteId' | 'rev'>[]) =>
-  new Map(journals.map(({ athleteId, rev }) => [athleteId, rev]));
-
 function createRosterReader(context: Context) {
   const { store } = context;
   const readFigures = createFigureReader(context);
 
-  async function rowsOf(supervisorId: string) {
-    const entries = await store.follows.roster(supervisorId);
-    const figures = await readFigures(revsOf(entries));
-    return entries.map(entry => rowOf(entry, figures.get(entry.athleteId)));
+  async function readJournals(supervisorId: string) {
+    const journals = await store.follows.journals(supervisorId);
+    return { journals, figures: await readFigures(journals) };
+  }
+
+  /** The figures don't wait for the names and teams, which take longer to list than the journals. */
+  async function followedBy(supervisorId: string) {
+    const [early, entries] = await Promise.all([
+      readJournals(supervisorId),
+      store.follows.roster(supervisorId),
+    ]);
+    const linkedMeanwhile = entries.some(
+      one => one.hasJournal && !early.figures.has(one.athleteId),
+    );
+    const { journals, figures } = linkedMeanwhile ? await readJournals(supervisorId) : early;
+    return { journals, rows: entries.map(entry => rowOf(entry, figures.get(entry.athleteId))) };
   }
 
   return {
-    rowsOf,
+    followedBy,
 
     async rosterOf(supervisorId: string): Promise<Roster> {
-      const [items, { teams, coverage }] = await Promise.all([
-        rowsOf(supervisorId),
+      const [{ rows: items }, { teams, coverage }] = await Promise.all([
+        followedBy(supervisorId),
         coverageOf(context, supervisorId),
       ]);
       return { items, teams: teams.map(({ id, name }) => ({ id, name })), coverage };
@@ -61,7 +70,7 @@ function createRosterReader(context: Context) {
 
     /** The links are read last, so no row holds anything from after an unlink. */
     async rowsFor(follows: readonly Follow[]) {
-      const figures = await readFigures(revsOf(follows));
+      const figures = await readFigures(follows);
       const entries = await store.follows.rosterEntries(
         follows.map(follow => follow.userId),
         [...figures.keys()],

@@ -1,76 +1,81 @@
-import { ageOn } from '@topoff/core/dates';
+import { ageOn, type WallClock } from '@topoff/core/dates';
+import { oncePer } from '@topoff/core/oncePer';
 import { digestOf, digestRange, standingAt, type DayDigest } from '@topoff/core/staff/dayDigest';
 import { LruMap } from 'toad-cache';
 import { wallClockIn } from '../../clock';
 import type { Context } from '../../context';
+import type { JournalState } from '../../store/follows';
 import type { JournalOutline } from '../../store/journals';
 
 const CACHED_ATHLETES = 5000;
 /** Many journals are read in parts, so that PostgreSQL sums one while the last is being digested. */
 const READ = { athletes: 40, atOnce: 3 };
 
+interface Wanted {
+  athleteId: string;
+  rev: number;
+  wallClock: WallClock;
+}
+
 interface Digested {
-  rev: number | undefined;
+  rev: number;
   outline: JournalOutline;
   digest: DayDigest;
 }
 
-const todayOf = ({ timeZone }: JournalOutline, now: Date) => wallClockIn(timeZone, now).date;
+/** Those who share a time zone share its clock. */
+const rangeAt = oncePer(({ date }: WallClock) => digestRange(date));
 
-function figuresAt({ digest, outline }: Digested, now: Date) {
-  const { lastLogAt, sport, birthDate, timeZone } = outline;
-  const { date, minute } = wallClockIn(timeZone, now);
+const byAthlete = <Item extends { athleteId: string }>(items: readonly Item[]) =>
+  new Map(items.map(item => [item.athleteId, item]));
+
+function figuresAt({ digest, outline }: Digested, { date, minute }: WallClock) {
+  const { lastLogAt, sport, birthDate } = outline;
   const figures = { lastLogAt, sport, age: ageOn(birthDate, date), ...standingAt(digest, minute) };
   return { birthDate, figures };
 }
 export type AthleteFigures = ReturnType<typeof figuresAt>;
 
 /**
- * Returns the way to get athletes' figures, given the revs that their journals have now. Only a
+ * Returns the way to get athletes' figures, given the state that their journals have now. Only a
  * journal that has changed, or whose day has ended, is read again.
  */
 export function createFigureReader({ store, clock }: Context) {
   const cache = new LruMap<Digested>(CACHED_ATHLETES);
 
-  async function digest(ids: string[], revs: Map<string, number>, now: Date) {
-    const outlines = await store.journals.outlines(ids);
-    const journals = await store.journals.totals(
-      outlines.map(one => ({ athleteId: one.athleteId, ...digestRange(todayOf(one, now)) })),
-    );
-    const journalsById = new Map(journals.map(journal => [journal.athleteId, journal]));
-    const computedAt = now.toISOString();
-    return outlines.flatMap((outline): [string, AthleteFigures][] => {
-      const { athleteId } = outline;
-      const journal = journalsById.get(athleteId);
-      if (!journal) {
-        return [];
+  async function renew(stale: Wanted[], computedAt: string, figures: Map<string, AthleteFigures>) {
+    const spans = stale.map(({ athleteId, wallClock }) => ({ athleteId, ...rangeAt(wallClock) }));
+    const [journals, outlines] = await Promise.all([
+      store.journals.totals(spans).then(byAthlete),
+      store.journals.outlines(stale.map(one => one.athleteId)).then(byAthlete),
+    ]);
+    for (const { athleteId, rev, wallClock } of stale) {
+      const [journal, outline] = [journals.get(athleteId), outlines.get(athleteId)];
+      if (journal && outline) {
+        const digest = digestOf(journal, wallClock.date, { athleteId, computedAt });
+        const digested = { rev, outline, digest };
+        cache.set(athleteId, digested);
+        figures.set(athleteId, figuresAt(digested, wallClock));
       }
-      const digested = {
-        rev: revs.get(athleteId),
-        outline,
-        digest: digestOf(journal, todayOf(outline, now), { athleteId, computedAt }),
-      };
-      cache.set(athleteId, digested);
-      return [[athleteId, figuresAt(digested, now)]];
-    });
+    }
   }
 
-  return async (revs: Map<string, number>): Promise<Map<string, AthleteFigures>> => {
+  return async (journals: readonly JournalState[]): Promise<Map<string, AthleteFigures>> => {
     const now = clock.now();
     const figures = new Map<string, AthleteFigures>();
-    const staleIds: string[] = [];
-    for (const [id, rev] of revs) {
-      const kept = cache.get(id);
-      if (kept?.rev === rev && kept.digest.plan.date === todayOf(kept.outline, now)) {
-        figures.set(id, figuresAt(kept, now));
+    const stale: Wanted[] = [];
+    for (const { athleteId, rev, timeZone } of byAthlete(journals).values()) {
+      const wallClock = wallClockIn(timeZone, now);
+      const kept = cache.get(athleteId);
+      if (kept?.rev === rev && kept.digest.plan.date === wallClock.date) {
+        figures.set(athleteId, figuresAt(kept, wallClock));
       } else {
-        staleIds.push(id);
+        stale.push({ athleteId, rev, wallClock });
       }
     }
     async function renewStale() {
-      while (staleIds.length > 0) {
-        const renewed = await digest(staleIds.splice(0, READ.athletes), revs, now);
-        renewed.forEach(entry => figures.set(...entry));
+      while (stale.length > 0) {
+        await renew(stale.splice(0, READ.athletes), now.toISOString(), figures);
       }
     }
     await Promise.all(Array.from({ length: READ.atOnce }, renewStale));

@@ -20,11 +20,10 @@ export async function staffStampsOf(
 ): Promise<StaffStamps> {
   const now = context.clock.now();
   const covered = await coverageOf(context, actor.id);
-  const [entitlements, teams, followed, rows] = await Promise.all([
+  const [entitlements, teams, followed] = await Promise.all([
     context.store.entitlements.list(actor.id, now.toISOString()),
     describeTeams(context, actor, covered),
-    context.store.follows.journals(actor.id),
-    rosterReaderOf(context).rowsOf(actor.id),
+    rosterReaderOf(context).followedBy(actor.id),
   ]);
   // The date is for the user's own code, which has at least a day left when it is read.
   const { date } = wallClockIn('UTC', now);
@@ -33,7 +32,11 @@ export async function staffStampsOf(
     account,
     PLAN_RULES_VERSION,
     context.catalog.current().catalog.version,
-    followed.map(one => [one, wallClockIn(one.timeZone, now).date, utcOffsetIn(one.timeZone, now)]),
+    followed.journals.map(one => [
+      one,
+      wallClockIn(one.timeZone, now).date,
+      utcOffsetIn(one.timeZone, now),
+    ]),
   );
-  return { account, journals, roster: stampOf(journals, rows) };
+  return { account, journals, roster: stampOf(journals, followed.rows) };
 }

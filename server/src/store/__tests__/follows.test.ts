@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addAthlete, addLink, addUser, describeStores, NOW, TODAY } from '../../test-utils/stores';
 
 const LATER = '2027-07-01T00:00:00.000Z';
+const timeZone = 'America/New_York';
 
 describeStores('follows', store => {
   async function squad() {
@@ -16,14 +17,17 @@ describeStores('follows', store => {
   test('a journal is followed by its athlete and by those with an active link', async () => {
     const { coach, zoe, former } = await squad();
     const [follow, ...others] = await store.follows.ofUsers([coach.id, coach.id]);
-    expect([follow, others]).toEqual([{ userId: coach.id, athleteId: zoe.id, rev: 2 }, []]);
+    expect([follow, others]).toEqual([
+      { userId: coach.id, athleteId: zoe.id, rev: 2, timeZone },
+      [],
+    ]);
 
     await store.days.touch([{ athleteId: zoe.id, date: TODAY }]);
     expect(new Set(await store.follows.ofAthletes([zoe.id, former.id]))).toEqual(
       new Set([
-        { userId: coach.id, athleteId: zoe.id, rev: 3 },
-        { userId: zoe.id, athleteId: zoe.id, rev: 3 },
-        { userId: former.id, athleteId: former.id, rev: 2 },
+        { userId: coach.id, athleteId: zoe.id, rev: 3, timeZone },
+        { userId: zoe.id, athleteId: zoe.id, rev: 3, timeZone },
+        { userId: former.id, athleteId: former.id, rev: 2, timeZone },
       ]),
     );
   });
@@ -61,7 +65,7 @@ describeStores('follows', store => {
         managed: false,
         hasParent: true,
         teamIds: [coach.id],
-        rev: 2,
+        hasJournal: true,
       },
     ]);
     expect(await store.follows.rosterEntries([coach.id, rival.id], [zoe.id, former.id])).toEqual([
