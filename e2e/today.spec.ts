@@ -82,7 +82,7 @@ test('check 1: a rest day, where a glass and the suggested meal each take one ta
   await expect(phone.text('Pack for tomorrow')).toBeVisible();
   await checkScreen(phone.page, 'today-evening');
   await journal.drink('water', 2000);
-  await expect(food).toHaveText('All topped off');
+  await expect(recap(phone).getByRole('heading')).toHaveText('All topped off');
 });
 
 test('a training day says why each meal is where it is, and when to drink', async ({
@@ -198,13 +198,19 @@ test("past midnight, a late workout's recovery leads and stays in that workout's
 }) => {
   const maya = await api.athlete();
   const journal = journalOf(api, maya);
+  const coach = await api.account('coach');
+  await api.team(coach, 'Seniors', [maya]);
   await journal.train({ startTime: '23:00' });
   await clock.set('2027-06-10T00:40-05:00');
   const phone = await openPhone(maya);
+  const coachPhone = await openPhone(coach);
+  await coachPhone.page.getByTestId('athlete-row').click();
 
   await expect(leadMeal(phone)).toContainText('Recovery · 01:00');
+  await expect(leadMeal(coachPhone)).toContainText('Recovery · 01:00');
   await phone.tap('Log it');
   await expect(leadMeal(phone)).toContainText('Breakfast · 07:00');
+  await expect(leadMeal(coachPhone)).toContainText('Breakfast · 07:00');
   await expect.poll(async () => (await journal.day()).foodLogs[0]?.slot).toBe('recovery');
   await phone.tap('Previous day');
   await expect(timeline(phone).getByRole('button').last()).toContainText('01:00RecoveryLogged');
