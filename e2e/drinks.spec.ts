@@ -3,7 +3,7 @@ import { getRoster } from '@topoff/core/api/roster';
 import { checkScreen } from './support/checkScreen';
 import { SMALL_PHONE_SIZE } from './support/sizes';
 import { test, YESTERDAY } from './support/test';
-import { expectDay, GLASS, journalOf } from './support/today';
+import { expectDay, expectGlasses, GLASS, journalOf } from './support/today';
 
 test('check 3: 500 ml of a drink that is 90% water adds 450 ml', async ({ api, openPhone }) => {
   const maya = await api.athlete();
@@ -81,6 +81,37 @@ for (const units of ['metric', 'imperial'] as const) {
     await checkScreen(phone.page, `three-bottles-${units}`);
   });
 }
+
+test('where Undo lies over a bottle, a double tap on one misses the other', async ({
+  api,
+  openPhone,
+}) => {
+  const maya = await api.athlete('Maya', { bottlesMl: [500] });
+  await journalOf(api, maya).train();
+  const phone = await openPhone(maya, { viewport: SMALL_PHONE_SIZE });
+  const { clock, mouse } = phone.page;
+  const bottle = phone.control('button', 'Add 500 ml of water');
+  const undo = phone.control('button', 'Undo');
+  await expect(bottle).toBeVisible();
+  await phone.goOffline();
+  await expect(phone.text(/^Offline/)).toBeVisible();
+  const { x, y, width, height } = (await bottle.boundingBox())!;
+  async function tapThere(glasses: number, thenMs: number) {
+    await mouse.click(x + width - 16, y + height / 2);
+    await expectGlasses(phone, glasses, 12);
+    await clock.runFor(thenMs);
+  }
+
+  // Held still, or on a busy machine the second tap would come too late.
+  await clock.pauseAt((await phone.page.evaluate(() => Date.now())) + 5000);
+  await tapThere(2, 200);
+  await expect(undo).toBeVisible();
+  await tapThere(4, 1000);
+  await tapThere(2, 200);
+  await tapThere(2, 1000);
+  await expect(undo).toBeHidden();
+  await expectGlasses(phone, 2, 12);
+});
 
 test('caffeine and allergens are marked, come last, and are asked about', async ({
   api,

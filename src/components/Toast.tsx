@@ -9,6 +9,8 @@ import { Button } from './Button';
 import { Icon } from './icons/Icon';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useLasting } from './useLasting';
+import { DOUBLE_TAP_MS } from './useSinglePress';
 
 export interface ToastProps {
   message: string;
@@ -21,11 +23,13 @@ export function Toast({ message, failed, onUndo }: ToastProps) {
   const drop = useSharedValue<number>(space.lg);
   useEffect(() => drop.set(withTiming(0, { duration: motion.toast })), [drop]);
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  // Undo can come up over the button just tapped, whose second tap it mustn't take.
+  const settled = useLasting(true, DOUBLE_TAP_MS);
 
   // Only Undo takes taps, so a toast never blocks what lies under it.
   return (
     <Animated.View pointerEvents="box-none" style={[styles.place, rise]}>
-      <Row style={styles.toast}>
+      <Row style={[styles.toast, !settled && styles.arriving]}>
         <Row
           grow
           accessible
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 8px 24px ${tint('scrim', 0.45)}`,
     pointerEvents: 'box-none',
   },
+  arriving: { pointerEvents: 'none' },
   words: { minHeight: size.control, paddingVertical: space.sm, pointerEvents: 'none' },
 });

@@ -5,6 +5,7 @@ import { createStore, useStore } from 'zustand';
 import { afterFrame } from '../services/afterFrame';
 import { announce } from './announce';
 import { Toast, type ToastProps } from './Toast';
+import { DOUBLE_TAP_MS } from './useSinglePress';
 import { ToasterContext, type Toaster } from './useToast';
 
 const BRIEF_MS = 3500;
@@ -32,7 +33,7 @@ function toasterOf(store: ToastStore): Toaster {
     latest = toast;
     showLatest();
   }
-  /** The screen draws a change before its Undo is offered, and its undoing before that goes. */
+  /** The screen draws a change before its Undo is offered. */
   function showNext(toast: Toasts['toast']) {
     latest = toast;
     afterFrame(showLatest);
@@ -40,7 +41,10 @@ function toasterOf(store: ToastStore): Toaster {
   async function undoLatest() {
     const undone = latest;
     await undone?.onUndo?.();
-    if (latest === undone) showNext(null);
+    if (latest !== undone) return;
+    latest = null;
+    // The toast stays for a moment, or a double tap would land on what lies under Undo.
+    setTimeout(() => latest ?? showLatest(), DOUBLE_TAP_MS);
   }
   return {
     show: (message, { onUndo } = {}) => (onUndo ? showNext : showNow)({ message, onUndo }),

@@ -84,8 +84,12 @@ test('a toast undoes once, and otherwise leaves by itself', async () => {
   await tap('Log');
   await wait(50);
   await tap('Undo');
+  expect(onUndo).not.toHaveBeenCalled();
+  await wait(400);
   await tap('Undo');
-  await wait(50);
+  await wait(300);
+  await tap('Undo');
+  await wait(100);
   expect(screen.queryByText('Logged')).toBeNull();
   await tap('Log');
   await wait(50);
