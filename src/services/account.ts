@@ -75,7 +75,7 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
   const stamps = isStaff(user.role)
     ? createStaffStamps(lastSync, clock)
     : createFamilyStamps(lastSync, { user, clock, replica });
-  const queries = createQueries(cache, api, stamps, () => sync.retryLater());
+  const queries = createQueries(cache, api, stamps, () => sync.noteFailedRefetch());
   const catalog = createCatalogCopy(cache, api);
   const sync = createSync({
     adapters,

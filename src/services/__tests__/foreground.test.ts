@@ -1,6 +1,8 @@
 import { listLinks } from '@topoff/core/api/links';
 import { getProfile } from '@topoff/core/api/profile';
+import { getRoster } from '@topoff/core/api/roster';
 import { HEARTBEAT_MS } from '@topoff/core/schemas/stream';
+import { journalOf } from '../../../server/src/test-utils/journal';
 import { link } from '../../../server/src/test-utils/people';
 import { TODAY } from '../../../server/src/test-utils/stores';
 import { drink } from '../../test-utils/phone/drafts';
@@ -119,6 +121,29 @@ test('an old reply whose refetch fails is asked for ever more slowly, until it i
   }
   expect(links().data.items).toHaveLength(1);
   expect(await requestsIn(10)).toBe(0);
+});
+
+test('a roster that fails is asked for ever more slowly, although live rows keep arriving', async () => {
+  phone.sessions().setOnScreen(false);
+  const coach = await server.signUp('coach');
+  await link(server, coach, athlete);
+  phone = await phoneOf(coach);
+  phone.sessions().setOnScreen(true);
+  stream().onOpen();
+  const roster = open(phone, getRoster);
+  await requestsIn(1);
+
+  await journalOf(server, athlete).drink();
+  phone.carry = async request =>
+    request.url === getRoster.path ? errorReply(429) : phone.deliver(request);
+  stream().onEvent('sync', '{}');
+  let requests = 0;
+  for (let second = 0; second < 30; second++) {
+    requests += await requestsIn(1);
+    stream().onEvent('roster', JSON.stringify(roster().data.items[0]));
+  }
+  expect(requests).toBeGreaterThan(4);
+  expect(requests).toBeLessThan(15);
 });
 
 test('a request that hangs is given up on', async () => {

@@ -47,6 +47,8 @@ export function createSync(parts: Parts) {
   let failures = 0;
   /** Rounds in a row that got through, but found an open query failed. */
   let mendingRounds = 0;
+  /** Noted here too, since a live row clears the roster's own error. */
+  let refetchFailed = false;
   let retrying = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -61,7 +63,8 @@ export function createSync(parts: Parts) {
     const moved = reply.accountRev !== last?.accountRev;
     const stale = queriesAreStale || (moved && last !== undefined);
     queriesAreStale = false;
-    mendingRounds = queries.anyFailed() ? mendingRounds + 1 : 0;
+    mendingRounds = refetchFailed || queries.anyFailed() ? mendingRounds + 1 : 0;
+    refetchFailed = false;
     if (stale) {
       refreshing = queries.refreshAll();
     } else {
@@ -137,7 +140,6 @@ export function createSync(parts: Parts) {
   return {
     status,
     run,
-    retryLater,
     forget,
     agreedAt: () => last?.agreedAt,
     idle: () => inTurn(async () => undefined),
@@ -147,6 +149,11 @@ export function createSync(parts: Parts) {
       queriesAreStale = true;
       await run();
       await refreshing;
+    },
+
+    noteFailedRefetch() {
+      refetchFailed = true;
+      retryLater();
     },
 
     /** An open stream that announces nothing means that nothing has changed. */
