@@ -43,6 +43,21 @@ test('check 6: a meal that the athlete logs reaches the open roster', async ({
   await expect(row).toBeVisible();
 });
 
+test('a row is no longer dimmed on coming back from its athlete', async ({ api, openPhone }) => {
+  const { coach } = await coachAndMaya(api);
+  const staff = await openPhone(coach);
+  const row = rosterRow(staff, 'Maya Okafor');
+  // A second visit opens fast enough to cover the roster before the press has ended.
+  for (let visit = 0; visit < 2; visit++) {
+    await row.focus();
+    await staff.page.keyboard.down('Space');
+    await expect(row).toHaveCSS('opacity', '0.65');
+    await staff.page.keyboard.up('Space');
+    await staff.tap('Back');
+    await expect(row).toHaveCSS('opacity', '1');
+  }
+});
+
 test('a parent sees each child at a glance, and logs for the one without a phone', async ({
   api,
   openPhone,

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,7 +8,7 @@ import {
 } from 'react-native';
 import { size } from '../theme/tokens';
 
-interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   onPress(): unknown;
   style?: StyleProp<ViewStyle>;
 }
@@ -17,17 +18,17 @@ const PRESS_DELAYS_MS = { delayPressIn: 0, delayPressOut: 70 };
 
 /** The base of everything that can be tapped: a thumb's size, and dimmed while pressed. */
 export function Tappable({ role = 'button', onPress, disabled, style, ...rest }: Props) {
+  // Pressable's own state would stick when a list falls asleep before the press has ended.
+  const [pressed, setPressed] = useState(false);
+  useEffect(() => () => setPressed(false), []);
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...PRESS_DELAYS_MS}
       {...rest}
     />
