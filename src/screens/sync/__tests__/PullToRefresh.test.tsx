@@ -69,7 +69,7 @@ test('a log does not render the control', async () => {
   await openApp('athlete');
   const { props } = control();
   phone.requests.length = 0;
-  await press('+ Glass');
+  fireEvent.press(screen.getByText('+ Glass'));
   await shown('Undo');
   await waitFor(() => expect(phone.requests.at(-1).url).toBe('/v1/sync'), patiently);
   expect(control().props.onRefresh).toBe(props.onRefresh);
@@ -80,6 +80,7 @@ test('offline, a pull stops and says so', async () => {
   phone.online = false;
   await pull();
   expect(screen.getByText(/^Couldn't refresh\. Check your connection/)).toBeVisible();
+  await shown(/^Offline/);
 });
 
 test('a pull that gets only part of the way says so, and keeps what was shown', async () => {
