@@ -2,10 +2,10 @@ import type { FoodGroup } from '@topoff/core/nutrients';
 import type { GroupProgress } from '@topoff/core/progress/plate';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatFraction, formatPortion } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
-import { colors } from '../../theme/tokens';
+import { colors, space } from '../../theme/tokens';
 import { clampProgress, progressProps } from '../progressProps';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -47,7 +47,7 @@ const GroupRow = memo(function (progress: GroupProgress) {
 export function Plate({ groups }: { groups: readonly GroupProgress[] }) {
   const listed = groups.filter(one => one.planned + one.eaten > 0);
   return (
-    <Row gap="none" lineGap="md" justify="space-evenly" wrap>
+    <Row lineGap="md" justify="space-evenly" wrap style={styles.whole}>
       <PlatePicture places={groups.map(one => ({ group: one.group, share: shareOf(one) }))} />
       <Stack gap="xs">
         {listed.map(one => (
@@ -57,3 +57,6 @@ export function Plate({ groups }: { groups: readonly GroupProgress[] }) {
     </Row>
   );
 }
+
+// Borrows some of the card's padding, or the glass would touch the stars on a small phone.
+const styles = StyleSheet.create({ whole: { marginHorizontal: -space.sm } });
