@@ -45,12 +45,19 @@ export async function startPreview(address: Address): Promise<Preview> {
   return running(await server.listen());
 }
 
-/** Makes a production build. With `coverage`, the page counts the lines that it runs. */
-export async function buildPreview({ outDir, coverage }: { outDir: string; coverage?: boolean }) {
+interface BuildOptions {
+  outDir: string;
+  /** The page counts the lines that it runs. */
+  coverage?: boolean;
+  /** The folder of another page to build in the same way. */
+  root?: string;
+}
+
+/** Makes a production build. */
+export async function buildPreview({ outDir, coverage, root }: BuildOptions) {
   const { build, mergeConfig } = await import('vite');
-  await build(
-    mergeConfig(await viteConfig('production', coverage), { build: { outDir, emptyOutDir: true } }),
-  );
+  const config = await viteConfig('production', coverage);
+  await build(mergeConfig(config, { root, build: { outDir, emptyOutDir: true } }));
 }
 
 /** Serves what `buildPreview` made. */
