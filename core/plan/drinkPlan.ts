@@ -1,4 +1,5 @@
 import { clamp, leastBy, sumBy } from '../numbers';
+import { oncePer } from '../oncePer';
 import type { DayPlan } from '../schemas/day';
 import { GLASS_ML } from '../units';
 import { drinkStops, type DrinkStop } from './drinkStops';
@@ -100,3 +101,13 @@ export function drinkPlan(plan: DayPlan, workouts: readonly PlannedWorkout[]): D
   }
   return stops.filter(stop => stop.waterMl > 0);
 }
+
+const keptStops = oncePer((plan: DayPlan) =>
+  oncePer((workouts: readonly PlannedWorkout[]) => drinkPlan(plan, workouts)),
+);
+
+/** The same, for what is asked again at every log. A plan and its workouts outlive their day's logs. */
+export const keptDrinkPlan = (
+  plan: DayPlan,
+  workouts: readonly PlannedWorkout[],
+): readonly DrinkStop[] => keptStops(plan)(workouts);

@@ -1,5 +1,5 @@
 import { sumBy } from '../numbers';
-import { drinkPlan } from '../plan/drinkPlan';
+import { keptDrinkPlan } from '../plan/drinkPlan';
 import { FUEL_LASTS_MIN } from '../plan/mealTimes';
 import { spansOf, type PlannedWorkout, type Span } from '../plan/schedule';
 import { loggedKeys } from '../plan/slotKeys';
@@ -117,14 +117,11 @@ const underTarget = (days: number): AttentionReason | null =>
   days >= UNDER_TARGET_LEAST_DAYS ? { kind: 'under_target', days } : null;
 
 /** Judges only what was logged, against what the plan expected by this minute. */
-export function attentionOf(
-  today: AthleteToday,
-  stops = drinkPlan(today.plan, today.workouts),
-): Attention {
+export function attentionOf(today: AthleteToday): Attention {
   const { plan, workouts, intake, past, minute } = today;
   const spans = spansOf(workouts).filter(isDemanding);
   const soon = spans.find(({ start }) => start > minute && start <= minute + FUEL.soonMin);
-  const pace = waterPace(stops, intake.waterMl ?? 0, minute);
+  const pace = waterPace(keptDrinkPlan(plan, workouts), intake.waterMl ?? 0, minute);
   const eating = eatingOf(today);
 
   const hasLog = { food: eating.logged.length > 0, drinks: intake.waterMl !== null };

@@ -1,5 +1,5 @@
 import { wallClockAt } from '../dates';
-import { drinkPlan, needsCarbsDuring } from '../plan/drinkPlan';
+import { keptDrinkPlan, needsCarbsDuring } from '../plan/drinkPlan';
 import type { DrinkStop } from '../plan/drinkStops';
 import { spansOf } from '../plan/schedule';
 import type { Day } from '../schemas/day';
@@ -77,7 +77,8 @@ function waterEntries(day: Day, stops: readonly DrinkStop[]): TimelineEntry[] {
 }
 
 /** A day's meals, workouts and planned water, in time order. */
-export function timelineOf(day: Day, stops = drinkPlan(day.plan, day.workouts)): TimelineEntry[] {
+export function timelineOf(day: Day): TimelineEntry[] {
+  const stops = keptDrinkPlan(day.plan, day.workouts);
   return [
     ...mealEntries(day, stops),
     ...workoutEntries(day, stops),

@@ -1,7 +1,5 @@
 import { shiftDate, toMinute } from '../dates';
 import { basisOn } from '../journal/bases';
-import { oncePer } from '../oncePer';
-import { drinkPlan } from '../plan/drinkPlan';
 import { planWithoutPortions, type PlanStamp } from '../plan/planDay';
 import { spansOf, type DaySchedule, type PlannedWorkout } from '../plan/schedule';
 import { attentionOf } from '../progress/attention';
@@ -58,8 +56,6 @@ export function digestOf(
 }
 export type DayDigest = ReturnType<typeof digestOf>;
 
-const drinkStopsOf = oncePer(({ plan, workouts }: DayDigest) => drinkPlan(plan, workouts));
-
 /** How the day stands at a minute of the athlete's own clock. */
 export function standingAt(digest: DayDigest, minute: number) {
   const { plan, workouts, intake, past, coming } = digest;
@@ -71,6 +67,6 @@ export function standingAt(digest: DayDigest, minute: number) {
     waterPct,
     nextWorkout:
       coming.find(next => next.date > date || toMinute(next.startTime) >= minute) ?? null,
-    attention: attentionOf({ plan, workouts, intake, past, minute }, drinkStopsOf(digest)),
+    attention: attentionOf({ plan, workouts, intake, past, minute }),
   };
 }

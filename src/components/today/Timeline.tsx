@@ -1,11 +1,10 @@
 import type { MenuSlot } from '@topoff/core/food/menu';
-import { drinkPlan } from '@topoff/core/plan/drinkPlan';
 import { leadsUntil } from '@topoff/core/progress/nextMeal';
 import { timelineOf, type TimelineEntry } from '@topoff/core/progress/timeline';
 import type { Day } from '@topoff/core/schemas/day';
 import { GLASS_ML } from '@topoff/core/units';
 import Droplet from 'lucide-react-native/icons/droplet';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MINUTES_PER_DAY } from '@topoff/core/dates';
 import { formatGlasses } from '../../i18n/formatAmounts';
@@ -76,8 +75,7 @@ export const Timeline = memo(function ({
   unsyncedIds,
   onOpenMeal,
 }: Props) {
-  const stops = useMemo(() => drinkPlan(day.plan, day.workouts), [day.plan, day.workouts]);
-  const entries: (TimelineEntry | 'now')[] = timelineOf(day, stops);
+  const entries: (TimelineEntry | 'now')[] = timelineOf(day);
   if (minute >= 0 && minute < MINUTES_PER_DAY) {
     const passed = entries.filter(entry => entry !== 'now' && entry.minute <= minute);
     entries.splice(passed.length, 0, 'now');

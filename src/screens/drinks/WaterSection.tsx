@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { drinkPlan } from '@topoff/core/plan/drinkPlan';
+import { keptDrinkPlan } from '@topoff/core/plan/drinkPlan';
 import { intakeOf } from '@topoff/core/progress/intake';
 import { overDrinking, type OverDrinking } from '@topoff/core/progress/overDrinking';
 import { waterPace } from '@topoff/core/progress/waterPace';
@@ -37,7 +37,7 @@ const Water = memo(function ({
   const navigation = useNavigation();
   const units = useUnits();
   const { date } = plan;
-  const stops = useMemo(() => drinkPlan(plan, workouts), [plan, workouts]);
+  const stops = keptDrinkPlan(plan, workouts);
   const over = date < now.date;
   // Nobody is behind while they aren't allowed to log.
   const paced = date === now.date && athlete.status === 'active';
