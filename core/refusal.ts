@@ -49,7 +49,8 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, NAMING_THE_FIELD);
+  // Compiling the schema would hold up a tap for longer than it ever saves on single inputs.
+  const result = schema.safeParse(input, { ...NAMING_THE_FIELD, jitless: true });
   if (!result.success) {
     throw invalidInput(result.error.issues);
   }
