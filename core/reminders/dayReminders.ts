@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, shiftDate, toMinute, type WallClock } from '../dates';
-import { drinkPlan } from '../plan/drinkPlan';
+import { keptDrinkPlan } from '../plan/drinkPlan';
 import type { DrinkStop } from '../plan/drinkStops';
 import { dealMeals } from '../progress/day';
 import { intakeOf } from '../progress/intake';
@@ -58,7 +58,7 @@ export function dayReminders(day: Day, toggles: ReminderToggles): Reminder[] {
     .map(({ meal }) => meal);
 
   const lastMinute = Math.max(QUIET_FROM, ...plan.meals.map(meal => meal.minute));
-  const planned = toggles.water ? drinkPlan(plan, day.workouts) : [];
+  const planned = toggles.water ? keptDrinkPlan(plan, day.workouts) : [];
   const stopAt = new Map(
     openStops(planned, intakeOf(day).waterMl ?? 0)
       .filter(({ occasion }) => occasion !== 'during_workout')

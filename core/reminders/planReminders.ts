@@ -1,4 +1,4 @@
-import { epochMsOf, shiftDate, type WallClock } from '../dates';
+import { shiftDate, type WallClock } from '../dates';
 import type { Day } from '../schemas/day';
 import { dayReminders, type Reminder, type ReminderToggles } from './dayReminders';
 
@@ -7,7 +7,10 @@ export const MAX_REMINDERS = 40;
 
 const ASSURED_DAYS_AHEAD = 2;
 
-const timeOf = (clock: WallClock) => epochMsOf(clock, 0);
+function byTime(a: WallClock, b: WallClock) {
+  if (a.date === b.date) return a.minute - b.minute;
+  return a.date < b.date ? -1 : 1;
+}
 
 /**
  * The reminders still to come, soonest first. Over the limit, the meals of today and the next two
@@ -21,10 +24,10 @@ export function planReminders(
 ): Reminder[] {
   const lastAssured = shiftDate(now.date, ASSURED_DAYS_AHEAD);
   const rankOf = ({ date, kind }: Reminder) => (date <= lastAssured && kind !== 'water' ? 0 : 1);
-  const soonestFirst = (a: Reminder, b: Reminder) => timeOf(a.at) - timeOf(b.at);
+  const soonestFirst = (a: Reminder, b: Reminder) => byTime(a.at, b.at);
   return days
     .flatMap(day => dayReminders(day, toggles))
-    .filter(({ at }) => timeOf(at) > timeOf(now))
+    .filter(({ at }) => byTime(at, now) > 0)
     .sort((a, b) => rankOf(a) - rankOf(b) || soonestFirst(a, b))
     .slice(0, limit)
     .sort(soonestFirst);
