@@ -3,6 +3,7 @@ import { useToast } from '../components/useToast';
 import { useReminderList } from '../screens/reminders/useReminderList';
 import { useCrashConsent } from '../state/useCrashConsent';
 import { useReadReports } from '../state/useInbox';
+import { useLoggingWarmUp } from '../state/useLoggingWarmUp';
 import { useWatchNotificationPermission } from '../state/useNotificationPermission';
 import { useNotificationSchedule } from '../state/useNotificationSchedule';
 import { useCoverage } from '../state/usePermissions';
@@ -19,6 +20,7 @@ export function AccountEffects() {
   usePushes();
   useReadReports();
   useNotificationTaps();
+  useLoggingWarmUp();
 
   // One user's last toast, and its Undo, are not for the next.
   const { dismiss } = useToast();

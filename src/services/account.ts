@@ -13,6 +13,7 @@ import { createCatalogCopy } from './catalog';
 import { readClock, wallClockOf } from './deviceTime';
 import { createForeground } from './foreground';
 import { journalActions } from './journal/actions';
+import { createChecker } from './journal/checker';
 import { createJournals } from './journal/journals';
 import { openOutbox } from './journal/outbox';
 import { openReplica } from './journal/replica';
@@ -91,7 +92,8 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
       void catalog.load(reply.catalogVersion);
     },
   });
-  const writer = createWriter({ user, clock, api, journals, outbox, sync });
+  const check = createChecker({ user, clock, journals, sync });
+  const writer = createWriter({ clock, api, journals, check, outbox, sync });
   const actionsFor = (athleteId: string) => journalActions(writer, athleteId);
   const foreground = createForeground({ adapters, user, token, sync, queries, journals, writer });
 
@@ -108,6 +110,7 @@ export async function openAccount({ user, token }: Session, surroundings: Surrou
     api,
     journals,
     views: createViews(journals),
+    check,
     actionsFor,
     outbox,
     sync,

@@ -7,16 +7,16 @@ import { wallClockOf } from '../services/deviceTime';
 import { athleteOn } from '../services/journal/access';
 import { useAccount } from './useAccount';
 import { useApiQuery } from './useApi';
-import { useHeld, useJournals, type Loadable } from './useHeld';
+import { useFiles, type Loadable } from './useHeld';
 
 export type AthleteClock = ReturnType<typeof wallClockOf>;
 
 function useProfile(id = ''): Loadable<Athlete> {
-  const { userId } = useAccount();
-  const held = useHeld(id, null, ({ journals }) => journals.file(id)?.athlete);
+  const { userId, sync } = useAccount();
+  const held = useFiles(files => files.get(id)?.athlete);
   const enabled = !held && id !== '' && id !== userId;
   const remote = useApiQuery(getProfile, { params: { id } }, { enabled });
-  return held ?? remote;
+  return held ? { data: held, error: null, refetch: sync.run } : remote;
 }
 
 function useClockPart<Part>(athlete: Athlete | undefined, pick: (clock: AthleteClock) => Part) {
@@ -47,9 +47,8 @@ export function useAthlete(athleteId: string | undefined): Loadable<Athlete> {
 
 /** Those whose journals are on this phone: the athlete themself, or a parent's children, by name. */
 export const useHeldAthletes = () =>
-  useJournals(({ journals }) =>
-    journals
-      .athleteIds()
-      .flatMap(id => journals.file(id)?.athlete ?? [])
+  useFiles(files =>
+    [...files.values()]
+      .map(file => file.athlete)
       .sort((a, b) => a.displayName.localeCompare(b.displayName)),
   );

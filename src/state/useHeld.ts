@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Account } from '../services/account';
+import type { Files } from '../services/journal/files';
 import { useAccount } from './useAccount';
 
 /** Show `data` if there is any, or else `error` if there is one, or else that it is loading. */
@@ -21,8 +22,11 @@ export function useJournals<Result>(read: (account: Account) => Result): Result 
   );
 }
 
-export const useHolds = (athleteId: string) =>
-  useJournals(({ journals }) => journals.file(athleteId) !== undefined);
+/** As `useJournals`, for profiles, goals and saved foods. A log doesn't even run `read`. */
+export const useFiles = <Result>(read: (files: Files) => Result): Result =>
+  useStore(useAccount().journals.files, useShallow(read));
+
+export const useHolds = (athleteId: string) => useFiles(files => files.has(athleteId));
 
 /** Reads an athlete's journal once `range` is loaded. Null if this phone doesn't hold it. */
 export function useHeld<Data>(

@@ -9,7 +9,7 @@ import type { Account } from '../services/account';
 import { useAccount } from './useAccount';
 import { useApiQuery } from './useApi';
 import { useToday } from './useAthlete';
-import { useHeld, useHolds, useJournals, type Loadable } from './useHeld';
+import { useFiles, useHeld, useHolds, useJournals, type Loadable } from './useHeld';
 
 function itemsOf<Item>({ data, error, refetch }: Loadable<{ items: Item[] }>): Loadable<Item[]> {
   return { data: data?.items, error, refetch };
@@ -74,7 +74,7 @@ export function useWorkouts(id: string, range: DateRange) {
 
 export function useGoals(id: string) {
   const today = useToday(id);
-  const range = useJournals(({ journals }) => goalsRange(journals.file(id)?.goals ?? [], today));
+  const range = useFiles(files => goalsRange(files.get(id)?.goals ?? [], today));
   const held = useHeld(id, range, ({ views }) => views.goals(id, today));
   const remote = useApiQuery(listGoals, { params: { id } }, { enabled: !held });
   return held ?? itemsOf(remote);
@@ -83,7 +83,7 @@ export function useGoals(id: string) {
 /** Every day of a range with its plan, athlete by athlete. Only for journals on this phone. */
 export function useHeldDays(athleteIds: readonly string[], { from, to }: DateRange) {
   const account = useAccount();
-  const ids = useJournals(({ journals }) => athleteIds.filter(id => journals.file(id)));
+  const ids = useFiles(files => athleteIds.filter(id => files.has(id)));
 
   useEffect(() => {
     ids.forEach(id => loadDays(account, id, { from, to }));
@@ -108,8 +108,7 @@ export function useDaysReader() {
 }
 
 /** By name. Empty for staff. */
-export const useSavedFoods = (id: string) =>
-  useJournals(({ journals }) => journals.file(id)?.savedFoods ?? []);
+export const useSavedFoods = (id: string) => useFiles(files => files.get(id)?.savedFoods ?? []);
 
 export function useJournalActions(athleteId: string) {
   const { actionsFor } = useAccount();

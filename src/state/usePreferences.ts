@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import type { Preferences } from '../db/preferences';
 import { useAccount } from './useAccount';
-import { useJournals } from './useHeld';
+import { useFiles } from './useHeld';
 
 /** The setter is handed the latest value, so that quick taps all count. It throws if it can't save. */
 export function usePreference<Key extends keyof Preferences>(key: Key) {
@@ -19,9 +19,6 @@ export function usePreference<Key extends keyof Preferences>(key: Key) {
 /** The viewer's units, whoever is on the screen. */
 export function useUnits() {
   const [chosen] = usePreference('units');
-  return (
-    useJournals(({ journals, userId }) => journals.file(userId)?.athlete.units) ??
-    chosen ??
-    'metric'
-  );
+  const { userId } = useAccount();
+  return useFiles(files => files.get(userId)?.athlete.units) ?? chosen ?? 'metric';
 }

@@ -30,7 +30,7 @@ export function useSession(): SessionView {
   const athlete = state.status === 'signedIn' && state.user.role === 'athlete' && state.account;
   const subscribe = useCallback(
     (listener: () => void) => {
-      const stores = athlete ? [athlete.sync.status, athlete.journals.revision] : [];
+      const stores = athlete ? [athlete.sync.status, athlete.journals.files] : [];
       const subscriptions = stores.map(store => store.subscribe(listener));
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },

@@ -4,6 +4,7 @@ import { link } from '../../../server/src/test-utils/people';
 import { TODAY } from '../../../server/src/test-utils/stores';
 import { drink, food, swim } from '../../test-utils/phone/drafts';
 import { setUpPhones } from '../../test-utils/phone/setUpPhones';
+import { warmUpLogging } from '../journal/warmUp';
 
 const { server, phoneOf } = setUpPhones();
 const YESTERDAY = '2027-06-08';
@@ -142,4 +143,29 @@ test("history and goals worked out on the phone are the server's", async () => {
   expect(views.history(athlete.id, query)).toEqual(
     (await server.call(coach, getHistory, { params, query })).items,
   );
+});
+
+test('warming up passes the rules, and logs nothing on the phone or the server', async () => {
+  const { athlete, phone, onServer } = await offlinePhone();
+  const check = jest.fn(phone.account().check);
+  await warmUpLogging(check, phone.account().journals.file(athlete.id).athlete, TODAY);
+  const checked = await Promise.all(check.mock.results.map(({ value }) => value));
+  expect(checked.flat().map(({ write }) => write.kind)).toEqual(['addFoodLog', 'addDrinkLog']);
+
+  const empty = { foodLogs: [], drinkLogs: [] };
+  expect(await phone.day(TODAY)).toMatchObject(empty);
+  await phone.restart();
+  expect(await onServer(TODAY)).toMatchObject(empty);
+});
+
+test("a profile's readers hear of its edit, and not of a log", async () => {
+  const { athlete, phone, actions } = await offlinePhone();
+  const heard = [];
+  phone
+    .account()
+    .journals.files.subscribe(files => heard.push(files.get(athlete.id).athlete.units));
+  await actions.logDrink(drink(TODAY));
+  await actions.editProfile({ units: 'imperial' });
+  await actions.logFood(food(TODAY));
+  expect(heard).toEqual(['imperial']);
 });

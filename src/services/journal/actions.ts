@@ -21,7 +21,8 @@ import {
 } from '@topoff/core/schemas/workout';
 import type { Write } from '../../db/outbox';
 import { newId } from '../newId';
-import type { Moment, Writer } from './writer';
+import type { Moment } from './checker';
+import type { Writer } from './writer';
 
 export type FoodDraft = Helping & Pick<FoodLog, 'date' | 'slot'> & { slotKey?: string };
 export type DrinkDraft = Pick<DrinkLog, 'date' | 'beverageId' | 'beverage' | 'volumeMl'>;

@@ -1,38 +1,27 @@
-import { nameOfSaved } from '@topoff/core/food/savedFoods';
 import { emptyRecord } from '@topoff/core/progress/day';
 import type { DateRange, DayRecord } from '@topoff/core/schemas/day';
-import type { AthleteFile } from '@topoff/core/schemas/sync';
 import { createStore } from 'zustand/vanilla';
 import { createMemo } from '../memo';
+import { createFiles } from './files';
 import type { Outbox } from './outbox';
-import { dayWith, fileWith, idsIn, overlayOf } from './overlay';
+import { dayWith, idsIn, overlayOf } from './overlay';
 import type { Replica } from './replica';
 
 export type Journals = ReturnType<typeof createJournals>;
 
 /** The journals as the user sees them: the replica, with the outbox laid over it. */
 export function createJournals(replica: Replica, outbox: Outbox) {
+  const overlay = (athleteId: string) => overlayOf(outbox.entries()).get(athleteId);
+  const records = createMemo<DayRecord>();
+  const { files, updateFiles } = createFiles(replica, outbox);
+
   const revision = createStore(() => 0);
-  const announce = () => revision.setState(count => count + 1);
+  function announce() {
+    updateFiles();
+    revision.setState(count => count + 1);
+  }
   replica.revision.subscribe(announce);
   outbox.store.subscribe(announce);
-
-  const files = createMemo<AthleteFile>();
-  const records = createMemo<DayRecord>();
-  const overlay = (athleteId: string) => overlayOf(outbox.entries()).get(athleteId);
-
-  function file(athleteId: string) {
-    const held = replica.file(athleteId);
-    const entries = overlay(athleteId)?.entries;
-    return (
-      held &&
-      files(athleteId, [held, entries], () => {
-        const { savedFoods, ...rest } = entries?.reduce(fileWith, held) ?? held;
-        const byName = [...savedFoods].sort((a, b) => nameOfSaved(a).localeCompare(nameOfSaved(b)));
-        return { ...rest, savedFoods: byName };
-      })
-    );
-  }
 
   /** Undefined until `load` has read it. */
   function record(athleteId: string, date: string) {
@@ -57,16 +46,14 @@ export function createJournals(replica: Replica, outbox: Outbox) {
 
   /** The days of a range that have anything in them. Undefined until `load` has read them all. */
   function recordsIn(athleteId: string, range: DateRange) {
-    const dates = new Set([
-      ...replica.dates(athleteId),
-      ...(overlay(athleteId)?.days.keys() ?? []),
-    ]);
-    const found = [...dates]
-      .filter(within(range))
+    const dates = [...replica.dates(athleteId), ...(overlay(athleteId)?.days.keys() ?? [])];
+    const found = [...new Set(dates.filter(within(range)))]
       .sort()
       .map(date => record(athleteId, date));
     return found.every(day => day !== undefined) ? found : undefined;
   }
 
-  return { revision, athleteIds: replica.athleteIds, file, record, recordsIn, load };
+  const file = (athleteId: string) => files.getState().get(athleteId);
+
+  return { revision, files, file, record, recordsIn, load };
 }

@@ -1,11 +1,7 @@
-import { revisedBases } from '@topoff/core/journal/bases';
 import { withSwap } from '@topoff/core/journal/dayChoices';
-import { PROFILE_KEYS } from '@topoff/core/journal/profile';
-import { definedOf } from '@topoff/core/journal/writeContext';
 import { oncePer } from '@topoff/core/oncePer';
 import type { DayRecord } from '@topoff/core/schemas/day';
 import type { DrinkLog, FoodLog } from '@topoff/core/schemas/logs';
-import type { AthleteFile } from '@topoff/core/schemas/sync';
 import type { Workout } from '@topoff/core/schemas/workout';
 import type { DayChange, OutboxEntry } from '../../db/outbox';
 
@@ -63,22 +59,4 @@ export function dayWith(
     foodLogs: merged<FoodLog>(source => source.foodLogs, loggedAt),
     drinkLogs: merged<DrinkLog>(source => source.drinkLogs, loggedAt),
   };
-}
-
-export function fileWith(file: AthleteFile, { write, madeOn }: OutboxEntry): AthleteFile {
-  const savedExcept = (id: string) => file.savedFoods.filter(food => food.id !== id);
-  switch (write.kind) {
-    case 'editProfile':
-      return {
-        ...file,
-        athlete: { ...file.athlete, ...definedOf(write.body, PROFILE_KEYS) },
-        bases: revisedBases(file.bases, write.body, madeOn),
-      };
-    case 'saveFood':
-      return { ...file, savedFoods: [...savedExcept(write.body.food.id), write.body.food] };
-    case 'deleteSavedFood':
-      return { ...file, savedFoods: savedExcept(write.itemId) };
-    default:
-      return file;
-  }
 }
