@@ -67,7 +67,7 @@ export function createForeground({
       if (online !== wasOnline) {
         wasOnline = online;
         if (!online) {
-          sync.status.setState({ online });
+          sync.noteNetworkLost();
         }
         // The old stream is dead either way, and only a request can tell whether the server is there.
         stream.start();
@@ -94,7 +94,7 @@ export function createForeground({
       stream.start();
       subscriptions = [
         time.store.subscribe(keepZoneCurrent),
-        journals.revision.subscribe(keepZoneCurrent),
+        journals.files.subscribe(keepZoneCurrent),
         watchNetwork(),
         ...(isStaff(user.role) ? [syncEachMinute()] : []),
       ];

@@ -86,6 +86,18 @@ test('heartbeats keep a stream, and silence replaces it', async () => {
   expect(stream()).not.toBe(first);
 });
 
+test('a reply that arrives as the signal is lost leaves the phone offline, until the next', async () => {
+  const { status } = phone.account().sync;
+  phone.carry = request => phone.deliver(request).finally(() => phone.setOnline(false));
+  await phone.sync();
+  expect(status.getState().online).toBe(false);
+
+  phone.carry = phone.deliver;
+  phone.setOnline(true);
+  await requestsIn(2);
+  expect(status.getState().online).toBe(true);
+});
+
 test('nothing runs in the background', async () => {
   phone.sessions().setOnScreen(false);
   expect(await requestsIn(120)).toBe(0);

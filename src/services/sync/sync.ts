@@ -49,6 +49,8 @@ export function createSync(parts: Parts) {
   let mendingRounds = 0;
   /** Noted here too, since a live row clears the roster's own error. */
   let refetchFailed = false;
+  /** A reply from before the network was lost doesn't show that it is back. */
+  let lostDuringRound = false;
   let retrying = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -87,7 +89,7 @@ export function createSync(parts: Parts) {
     const agreedAt = agreedTimeAfter(last?.agreedAt, serverTime, at);
     last = { at, agreedAt, accountRev, stamps, followedIds, heldIds };
     await saveLastSync(cache, last);
-    status.setState({ online: true, lastSyncedAt: last.at, complete: true });
+    status.setState({ online: !lostDuringRound, lastSyncedAt: last.at, complete: true });
   }
 
   /** Says whether the outbox was emptied. A write that the server fails on doesn't stop the pull. */
@@ -105,6 +107,7 @@ export function createSync(parts: Parts) {
 
   async function round() {
     nextRound = null;
+    lostDuringRound = false;
     clearTimeout(retryTimer);
     try {
       const sent = await sendOutbox();
@@ -149,6 +152,11 @@ export function createSync(parts: Parts) {
       queriesAreStale = true;
       await run();
       await refreshing;
+    },
+
+    noteNetworkLost() {
+      lostDuringRound = true;
+      status.setState({ online: false });
     },
 
     noteFailedRefetch() {
