@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { FIRST_PHONE, settingKey } from '../../dev/standIns/phoneSettings';
 import type { ScheduledNotification } from '../../src/services/adapters/notifications';
 import { saveCoverage } from './coverage';
+import { rested } from './rested';
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -23,9 +24,9 @@ export class Phone {
       .and(this.page.locator(':not([aria-hidden=true]:has([role=heading]) *)'))
       .filter({ visible: true });
 
-  tap = (name: Name, role: Role = 'button') => this.ready(role, name).click();
+  tap = async (name: Name, role: Role = 'button') => (await this.ready(role, name)).click();
 
-  doubleTap = (name: Name) => this.ready('button', name).dblclick();
+  doubleTap = async (name: Name) => (await this.ready('button', name)).dblclick();
 
   type = (label: Name, text: string) =>
     this.reachable('textbox', label).or(this.reachable('searchbox', label)).fill(text);
@@ -37,9 +38,9 @@ export class Phone {
     await this.page.keyboard.press('Enter');
   }
 
-  /** A button ignores taps while it is busy with the last one. */
   private ready(role: Role, name: Name) {
-    return this.reachable(role, name).and(this.page.locator(':not([aria-busy=true])'));
+    const control = this.reachable(role, name);
+    return role === 'button' ? rested(control) : control;
   }
 
   /** While a sheet is open, only its own controls can be used. */

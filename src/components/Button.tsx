@@ -5,7 +5,7 @@ import { Icon, type IconShape } from './icons/Icon';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { DOUBLE_TAP_MS, useSinglePress } from './useSinglePress';
+import { DOUBLE_TAP_MS, useGuardedPress } from './useGuardedPress';
 import { useSpinner } from './useSpinner';
 
 const INKS = {
@@ -17,14 +17,12 @@ const INKS = {
 
 interface Props {
   label: string;
-  /** If it returns a promise, the button is busy until that settles. */
+  /** If it returns a promise, the button takes no tap until that settles, so a double tap acts once. */
   onPress(): unknown;
   variant?: keyof typeof INKS;
   icon?: IconShape;
   busy?: boolean;
   disabled?: boolean;
-  /** Every tap counts, as for a glass of water. Otherwise a double tap acts once. */
-  repeatable?: boolean;
   pill?: boolean;
   small?: boolean;
   /** Shares the free width of a Row. */
@@ -59,20 +57,17 @@ export function Button({
   variant = 'primary',
   icon,
   busy,
-  repeatable,
   pill,
   small,
   grow,
   ...rest
 }: Props) {
   const { noticeable, beginWait } = useSpinner();
-  const { press, running } = useSinglePress(onPress, repeatable ? 0 : DOUBLE_TAP_MS, beginWait);
+  const press = useGuardedPress(onPress, { restMs: DOUBLE_TAP_MS, beginWait });
   useEffect(() => (busy ? beginWait() : undefined), [busy, beginWait]);
-  const waiting = busy || (running && !repeatable);
-  const spinning = waiting && noticeable;
   return (
     <Tappable
-      aria-busy={waiting}
+      aria-busy={busy || noticeable}
       onPress={() => !busy && press()}
       style={[
         styles.button,
@@ -83,7 +78,7 @@ export function Button({
       ]}
       {...rest}
     >
-      <Face label={label} icon={icon} ink={INKS[variant]} small={small} spinning={spinning} />
+      <Face label={label} icon={icon} ink={INKS[variant]} small={small} spinning={noticeable} />
     </Tappable>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { flow } from './flexStyles';
 
 interface Props {
-  /** Kept the same, none renders on a change of `shown`. Shown or not, the last gets the taps. */
+  /** Kept the same, none renders on a change of `shown`. */
   faces: ReadonlyMap<string, ReactNode>;
   shown: string;
   /** Of the face that shows. */
@@ -18,7 +18,7 @@ const Face = memo(function ({ hidden, testID, children }: FaceProps) {
       collapsable={false}
       aria-hidden={hidden}
       testID={hidden ? undefined : testID}
-      style={[styles.face, hidden && styles.hidden]}
+      style={[styles.face, hidden ? styles.hidden : styles.shown]}
     >
       {children}
     </View>
@@ -41,4 +41,6 @@ export function Deck({ faces, shown, testID }: Props) {
 const styles = StyleSheet.create({
   face: { width: '100%', marginRight: '-100%' },
   hidden: { opacity: 0 },
+  // So that it gets the taps.
+  shown: { zIndex: 1 },
 });

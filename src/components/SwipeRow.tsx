@@ -6,7 +6,7 @@ import { colors, radius, space } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Icon } from './icons/Icon';
 import { ListRow, type ListRowProps } from './ListRow';
-import { useSinglePress } from './useSinglePress';
+import { useGuardedPress } from './useGuardedPress';
 
 interface Props extends Omit<ListRowProps, 'trailing'> {
   /** Names the button, such as "Delete Banana". */
@@ -29,7 +29,7 @@ export function SwipeRow({ deleteLabel, onDelete, onPress, ...row }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   // A drag with a mouse ends in a click, which must not count as a tap.
   const swiping = useRef(false);
-  const { press: remove } = useSinglePress(onDelete);
+  const remove = useGuardedPress(onDelete);
   return (
     <Swipeable
       ref={swipeable}

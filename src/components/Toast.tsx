@@ -10,7 +10,7 @@ import { Icon } from './icons/Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useLasting } from './useLasting';
-import { DOUBLE_TAP_MS } from './useSinglePress';
+import { DOUBLE_TAP_MS } from './useGuardedPress';
 
 export interface ToastProps {
   message: string;

@@ -5,8 +5,8 @@ import { createStore, useStore } from 'zustand';
 import { afterFrame } from '../services/afterFrame';
 import { announce } from './announce';
 import { Toast, type ToastProps } from './Toast';
-import { DOUBLE_TAP_MS } from './useSinglePress';
-import { ToasterContext, type Toaster } from './useToast';
+import { DOUBLE_TAP_MS } from './useGuardedPress';
+import { ToasterContext, type Toaster, type Wording } from './useToast';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
@@ -25,16 +25,22 @@ type ToastStore = ReturnType<typeof createToasts>;
 
 const ToastsContext = createContext(createToasts());
 
+type AskedToast = Omit<ToastProps, 'message'> & { message: Wording };
+
 function toasterOf(store: ToastStore): Toaster {
-  let latest: Toasts['toast'] = null;
-  const showLatest = () =>
-    store.setState({ toast: latest && { ...latest, onUndo: latest.onUndo && undoLatest } });
-  function showNow(toast: Toasts['toast']) {
+  let latest: AskedToast | null = null;
+  const propsOf = ({ message, failed, onUndo }: AskedToast): ToastProps => ({
+    message: typeof message === 'string' ? message : message(),
+    failed,
+    onUndo: onUndo && undoLatest,
+  });
+  const showLatest = () => store.setState({ toast: latest && propsOf(latest) });
+  function showNow(toast: AskedToast | null) {
     latest = toast;
     showLatest();
   }
   /** The screen draws a change before its Undo is offered. */
-  function showNext(toast: Toasts['toast']) {
+  function showNext(toast: AskedToast) {
     latest = toast;
     afterFrame(showLatest);
   }

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 /** A save on the phone is over sooner, and needs no spinner. */
-const NOTICEABLE_MS = 150;
+export const NOTICEABLE_MS = 150;
 
 /** Whether any wait is long enough for a spinner. `beginWait` returns the function that ends it. */
 export function useSpinner() {

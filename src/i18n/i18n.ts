@@ -15,8 +15,10 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: english } },
   initAsync: false,
-  // There is one namespace, so no key needs searching for another's name.
+  // Spelled out, so that no look-up searches its key for separators or tries another language.
   nsSeparator: false,
+  keySeparator: '.',
+  fallbackLng: false,
   // React Native draws text as text, so escaping would only garble names like O'Neil.
   interpolation: { escapeValue: false },
 });

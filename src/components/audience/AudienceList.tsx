@@ -38,7 +38,6 @@ export function AudienceList({ roster: { items, teams }, value, onChange }: Prop
   const markAll = found.length > 1 && (
     <Button
       small
-      repeatable
       variant="quiet"
       label={t(allChosen ? 'messages.audience.clear' : 'messages.audience.all')}
       onPress={() => mark(found, !allChosen)}

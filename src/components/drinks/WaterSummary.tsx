@@ -3,8 +3,8 @@ import type { WaterPace } from '@topoff/core/progress/waterPace';
 import type { DayTargets } from '@topoff/core/schemas/day';
 import { GLASS_ML } from '@topoff/core/units';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n/i18n';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -31,7 +31,6 @@ export const WaterSummary = memo(function ({
   large,
   action,
 }: Props) {
-  const { t } = useTranslation();
   const { glassesDrunk, glassesRemaining } = progressOf(targets, { kcal: 0, waterMl: drunkMl });
   const status = glassesRemaining === 0 ? 'done' : pace;
   const toGo = glassesRemaining > 0 && !over;

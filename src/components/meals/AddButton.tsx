@@ -4,18 +4,13 @@ import { StyleSheet } from 'react-native';
 import { radius, tint } from '../../theme/tokens';
 import { Icon } from '../icons/Icon';
 import { Tappable } from '../Tappable';
-import { DOUBLE_TAP_MS, useSinglePress } from '../useSinglePress';
+import { DOUBLE_TAP_MS, useGuardedPress } from '../useGuardedPress';
 
 export function AddButton({ name, onPress }: { name: string; onPress(): unknown }) {
   const { t } = useTranslation();
-  const { press, running } = useSinglePress(onPress, DOUBLE_TAP_MS);
+  const press = useGuardedPress(onPress, { restMs: DOUBLE_TAP_MS });
   return (
-    <Tappable
-      aria-label={t('meals.search.add', { name })}
-      aria-busy={running}
-      onPress={press}
-      style={styles.button}
-    >
+    <Tappable aria-label={t('meals.search.add', { name })} onPress={press} style={styles.button}>
       <Icon icon={Plus} color="mint" bold />
     </Tappable>
   );

@@ -5,7 +5,7 @@ import { formatKcal } from '../../i18n/formatAmounts';
 import { formatFacts } from '../../i18n/formatLists';
 import { DishPicture } from '../dishes/DishPicture';
 import { ListRow } from '../ListRow';
-import { useSinglePress } from '../useSinglePress';
+import { useGuardedPress } from '../useGuardedPress';
 
 interface Props {
   /** The meal, then its sides. */
@@ -16,7 +16,7 @@ interface Props {
 
 export function AlternativeRow({ helpings, plate, onPick }: Props) {
   const { t } = useTranslation();
-  const { press } = useSinglePress(onPick);
+  const press = useGuardedPress(onPick);
   const [meal = '', ...sides] = helpings.map(helping => helping.serving.name);
   const facts = [
     !plate && formatKcal(nutrientsOf(helpings).kcal),

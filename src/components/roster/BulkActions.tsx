@@ -32,7 +32,7 @@ export function BulkActions({ athleteIds, shownIds, selection, onMessage, onAssi
           <Text variant="strong" aria-live="polite">
             {t('roster.select.count', { count })}
           </Text>
-          <Button small repeatable variant="quiet" {...shortcut} />
+          <Button small variant="quiet" {...shortcut} />
         </Row>
       )}
       <Row wrap>

@@ -16,9 +16,10 @@ import { Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { UnsyncedChip } from '../UnsyncedChip';
+import { useTrailing } from '../useTrailing';
 import { placementText } from './placementText';
 import { SLOT_ICONS, slotName } from './slots';
-import { TimelineStop } from './TimelineStop';
+import { StopTick, TimelineStop } from './TimelineStop';
 
 interface Props {
   meal: MealSlot;
@@ -35,19 +36,19 @@ interface Props {
   onOpen(slotKey: string): void;
 }
 
-export const MealStop = memo(function ({
+type DetailsProps = Omit<Props, 'eaten' | 'onOpen'> & { food?: string; logged: boolean };
+
+const Details = memo(function ({
   meal,
   menu,
   workouts,
-  eaten,
+  food,
+  logged,
   missed,
   waterMl,
   unsynced,
   last,
-  onOpen,
-}: Props) {
-  const logged = eaten !== '';
-  const food = eaten || menu?.helpings.map(({ serving }) => serving.name).join(' + ');
+}: DetailsProps) {
   const why = placementText(meal, workouts);
   const chips = [
     unsynced && <UnsyncedChip key="unsynced" />,
@@ -68,43 +69,57 @@ export const MealStop = memo(function ({
   ].filter(Boolean);
 
   return (
-    <Tappable onPress={() => onOpen(meal.key)}>
-      <TimelineStop
-        minute={meal.minute}
-        icon={SLOT_ICONS[meal.slot]}
-        color={missed ? 'secondary' : 'mint'}
-        done={logged}
-        last={last}
-      >
-        <Stack gap="none">
-          <Row gap="xs">
-            <Row gap="xs" justify="space-between" grow wrap>
-              <Text variant="strong">{slotName(meal)}</Text>
-              {(logged || missed) && (
-                <Text variant="small" color={logged ? 'mint' : 'secondary'}>
-                  {t(logged ? 'today.timeline.logged' : 'today.timeline.notLogged')}
-                </Text>
-              )}
-            </Row>
-            <Icon icon={ChevronRight} color="secondary" size={16} />
+    <TimelineStop
+      minute={meal.minute}
+      icon={SLOT_ICONS[meal.slot]}
+      color={missed ? 'secondary' : 'mint'}
+      last={last}
+    >
+      <Stack gap="none">
+        <Row gap="xs">
+          <Row gap="xs" justify="space-between" grow wrap>
+            <Text variant="strong">{slotName(meal)}</Text>
+            {(logged || missed) && (
+              <Text variant="small" color={logged ? 'mint' : 'secondary'}>
+                {t(logged ? 'today.timeline.logged' : 'today.timeline.notLogged')}
+              </Text>
+            )}
           </Row>
-          {food ? (
-            <Text variant="caption" color={missed ? 'secondary' : 'soft'}>
-              {food}
-            </Text>
-          ) : null}
-          {why ? (
-            <Text variant="caption" color="secondary">
-              {why}
-            </Text>
-          ) : null}
-        </Stack>
-        {chips.length > 0 && (
-          <Row gap="xs" wrap>
-            {chips}
-          </Row>
-        )}
-      </TimelineStop>
+          <Icon icon={ChevronRight} color="secondary" size={16} />
+        </Row>
+        {food ? (
+          <Text variant="caption" color={missed ? 'secondary' : 'soft'}>
+            {food}
+          </Text>
+        ) : null}
+        {why ? (
+          <Text variant="caption" color="secondary">
+            {why}
+          </Text>
+        ) : null}
+      </Stack>
+      {chips.length > 0 && (
+        <Row gap="xs" wrap>
+          {chips}
+        </Row>
+      )}
+    </TimelineStop>
+  );
+});
+
+export const MealStop = memo(function ({ eaten, unsynced, onOpen, ...facts }: Props) {
+  const logged = eaten !== '';
+  const food = eaten || facts.menu?.helpings.map(({ serving }) => serving.name).join(' + ');
+  return (
+    <Tappable onPress={() => onOpen(facts.meal.key)}>
+      {/* The remarks on the tick have the page laid out again, so they come a frame later. */}
+      <Details
+        {...facts}
+        food={food}
+        logged={useTrailing(logged)}
+        unsynced={useTrailing(unsynced)}
+      />
+      <StopTick done={logged} color="mint" />
     </Tappable>
   );
 });

@@ -64,15 +64,17 @@ export function NextMealCard({ slot, menu, minute, plate, assignedBy, actions }:
   const roomy = width >= ROOMY_WIDTH && fontScale <= CAPPED_SCALE;
   const alone = actions && roomy && toCome.includes(slot) ? undefined : slot;
   const faces = useMemo(() => {
-    const faceOf = (one: MenuSlot) => <MealFace slot={one} {...{ minute, plate, assignedBy }} />;
+    const faceOf = (one: MenuSlot) => (
+      <TapArea grow onPress={actions?.open}>
+        <MealFace slot={one} {...{ minute, plate, assignedBy }} />
+      </TapArea>
+    );
     return new Map((alone ? [alone] : toCome).map(one => [one.target.key, faceOf(one)]));
-  }, [alone, toCome, minute, plate, assignedBy]);
+  }, [alone, toCome, minute, plate, assignedBy, actions]);
 
   return (
     <LeadCard testID="lead-card">
-      <TapArea onPress={actions?.open}>
-        <Deck faces={faces} shown={slot.target.key} testID="lead-meal" />
-      </TapArea>
+      <Deck faces={faces} shown={slot.target.key} testID="lead-meal" />
       {slot.withheld.length > 0 && <WithheldBanner withheld={slot.withheld} />}
       {actions && (
         <Buttons

@@ -10,8 +10,13 @@ import { clampProgress, progressProps } from '../progressProps';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { useTrailing } from '../useTrailing';
 import { GROUP_LOOKS } from './foodGroups';
 import { PlatePicture } from './PlatePicture';
+
+interface Props {
+  groups: readonly GroupProgress[];
+}
 
 const shareOf = ({ eaten, planned }: GroupProgress) => clampProgress(eaten / planned);
 
@@ -43,12 +48,18 @@ const GroupRow = memo(function (progress: GroupProgress) {
   );
 });
 
+const Picture = memo(function ({ groups }: Props) {
+  return <PlatePicture places={groups.map(one => ({ group: one.group, share: shareOf(one) }))} />;
+});
+
 /** Progress in kitchen measures, with no kcal or grams. A full group earns its star. */
-export function Plate({ groups }: { groups: readonly GroupProgress[] }) {
+export function Plate({ groups }: Props) {
+  // As with the rings, the figures come first and the picture fills after them.
+  const drawn = useTrailing(groups);
   const listed = groups.filter(one => one.planned + one.eaten > 0);
   return (
     <Row lineGap="md" justify="space-evenly" wrap style={styles.whole}>
-      <PlatePicture places={groups.map(one => ({ group: one.group, share: shareOf(one) }))} />
+      <Picture groups={drawn} />
       <Stack gap="xs">
         {listed.map(one => (
           <GroupRow key={one.group} {...one} />

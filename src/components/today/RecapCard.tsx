@@ -1,7 +1,7 @@
 import { spansOf } from '@topoff/core/plan/schedule';
 import { dealMeals } from '@topoff/core/progress/day';
 import { intakeOf, progressOf } from '@topoff/core/progress/intake';
-import type { Day } from '@topoff/core/schemas/day';
+import type { Day, MealSlot } from '@topoff/core/schemas/day';
 import type { ReactNode } from 'react';
 import { formatTime } from '../../i18n/formatDates';
 import { t } from '../../i18n/i18n';
@@ -11,6 +11,8 @@ interface Props {
   day: Day;
   today: string;
   readOnly: boolean;
+  /** Counts as logged, for a card that waits unseen until it is. */
+  awaitedMeal?: MealSlot;
   /** The buttons. */
   children?: ReactNode;
 }
@@ -26,9 +28,11 @@ function lookAhead(day: Day) {
   };
 }
 
-function lookBack(day: Day, today: string) {
+function lookBack(day: Day, today: string, awaitedMeal?: MealSlot) {
   const planned = day.plan.meals.length;
-  const logged = dealMeals(day).filter(({ logs }) => logs.length > 0).length;
+  const logged = dealMeals(day).filter(
+    ({ meal, logs }) => logs.length > 0 || meal === awaitedMeal,
+  ).length;
   const eyebrow = t(`today.recap.eyebrows.${day.date === today ? 'today' : 'past'}`);
   if (logged === planned) {
     const { glassesRemaining } = progressOf(day.plan, intakeOf(day));
@@ -40,8 +44,9 @@ function lookBack(day: Day, today: string) {
 }
 
 /** Leads a day that has no next meal: one that is over, or still to come. */
-export function RecapCard({ day, today, readOnly, children }: Props) {
-  const { message, ...words } = day.date > today ? lookAhead(day) : lookBack(day, today);
+export function RecapCard({ day, today, readOnly, awaitedMeal, children }: Props) {
+  const { message, ...words } =
+    day.date > today ? lookAhead(day) : lookBack(day, today, awaitedMeal);
   return (
     <LeadCard grow testID="recap" {...words} message={readOnly ? undefined : message}>
       {children}

@@ -14,7 +14,7 @@ import { Card } from '../Card';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { MealStop } from './MealStop';
-import { TimelineStop } from './TimelineStop';
+import { StopTick, TimelineStop } from './TimelineStop';
 import { WorkoutStop } from './WorkoutStop';
 
 interface Props {
@@ -38,18 +38,21 @@ const WaterStop = memo(function ({
   ...stop
 }: StopProps & { waterMl: number; covered: boolean }) {
   return (
-    <TimelineStop {...stop} icon={Droplet} color="water" done={covered} small>
-      <Row gap="xs" justify="space-between" wrap>
-        <Text variant="caption" color="soft">
-          {t('today.timeline.water', { glasses: formatGlasses(waterMl / GLASS_ML) })}
-        </Text>
-        {covered && (
-          <Text variant="small" color="water">
-            {t('common.done')}
+    <View>
+      <TimelineStop {...stop} icon={Droplet} color="water" small>
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="caption" color="soft">
+            {t('today.timeline.water', { glasses: formatGlasses(waterMl / GLASS_ML) })}
           </Text>
-        )}
-      </Row>
-    </TimelineStop>
+          {covered && (
+            <Text variant="small" color="water">
+              {t('common.done')}
+            </Text>
+          )}
+        </Row>
+      </TimelineStop>
+      <StopTick done={covered} color="water" small />
+    </View>
   );
 });
 

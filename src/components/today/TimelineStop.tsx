@@ -15,8 +15,6 @@ interface Props {
   /** Without one, the stop is the mark for now. */
   icon?: IconShape;
   color: ColorName;
-  /** A tick in place of the icon. Say it in words as well. */
-  done?: boolean;
   small?: boolean;
   /** Ends the rail. */
   last: boolean;
@@ -24,6 +22,11 @@ interface Props {
 }
 
 const NODE = { large: 32, small: 22, now: 10 };
+/** Five figures at their largest, so that the rail runs straight. */
+const TIME_WIDTH = 49;
+
+type DiscProps = Pick<Props, 'icon' | 'color'> & { size: keyof typeof NODE; solid: boolean };
+type TickProps = Pick<Props, 'color' | 'small'> & { done: boolean };
 
 const Time = memo(function ({ minute, ink }: { minute: number; ink?: ColorName }) {
   const [clock, halfOfDay] = formatTime(minute).split(/\s/);
@@ -41,29 +44,30 @@ const Time = memo(function ({ minute, ink }: { minute: number; ink?: ColorName }
   );
 });
 
-/** A time, a node on the rail, and what happens then. */
-export function TimelineStop({ minute, icon, color, done, small, last, children }: Props) {
-  const node = icon ? (small ? 'small' : 'large') : 'now';
+const Disc = memo(function ({ icon, color, size, solid }: DiscProps) {
   return (
-    <Row align="stretch">
+    <View
+      style={[
+        styles.node,
+        nodes[size],
+        solid ? fills[color] : { backgroundColor: tint(color, 0.16) },
+      ]}
+    >
+      {icon && (
+        <Icon icon={icon} color={solid ? 'onMint' : color} size={NODE[size] / 2 + 1} bold={solid} />
+      )}
+    </View>
+  );
+});
+
+/** A time, a node on the rail, and what happens then. */
+export function TimelineStop({ minute, icon, color, small, last, children }: Props) {
+  const size = icon ? (small ? 'small' : 'large') : 'now';
+  return (
+    <Row gap="sm" align="stretch">
       <Time minute={minute} ink={icon ? undefined : color} />
       <View style={styles.rail}>
-        <View
-          style={[
-            styles.node,
-            nodes[node],
-            done || !icon ? fills[color] : { backgroundColor: tint(color, 0.16) },
-          ]}
-        >
-          {icon && (
-            <Icon
-              icon={done ? Check : icon}
-              color={done ? 'onMint' : color}
-              size={NODE[node] / 2 + 1}
-              bold={done}
-            />
-          )}
-        </View>
+        <Disc icon={icon} color={color} size={size} solid={!icon} />
         {!last && <View style={styles.line} />}
       </View>
       <Stack gap="xs" grow style={[styles.words, !last && styles.spaced]}>
@@ -73,15 +77,30 @@ export function TimelineStop({ minute, icon, color, done, small, last, children 
   );
 }
 
+/**
+ * Covers the node of the stop beside it. Say it in words as well. It is there unseen from the
+ * start, so that ticking a stop lays out nothing.
+ */
+export function StopTick({ done, color, small }: TickProps) {
+  return (
+    <View
+      collapsable={false}
+      testID={done ? 'stop-tick' : undefined}
+      style={[styles.tick, !done && styles.unseen]}
+    >
+      <Disc icon={Check} color={color} size={small ? 'small' : 'large'} solid />
+    </View>
+  );
+}
+
 const nodes = stylesFor(NODE, width => ({
   width,
   height: width,
   marginVertical: (NODE.large - width) / 2,
 }));
 const styles = StyleSheet.create({
-  // As wide as five figures at their largest, so that the rail runs straight.
   time: {
-    width: 49,
+    width: TIME_WIDTH,
     minHeight: NODE.large,
     justifyContent: 'center',
     alignSelf: 'flex-start',
@@ -89,6 +108,13 @@ const styles = StyleSheet.create({
   },
   rail: { width: NODE.large, alignItems: 'center' },
   node: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  tick: {
+    position: 'absolute',
+    start: TIME_WIDTH + space.sm,
+    width: NODE.large,
+    alignItems: 'center',
+  },
+  unseen: { opacity: 0 },
   line: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.track },
   // Centers the first line on the node.
   words: { paddingTop: 6 },

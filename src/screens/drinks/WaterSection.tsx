@@ -6,11 +6,11 @@ import { waterPace } from '@topoff/core/progress/waterPace';
 import type { Day } from '@topoff/core/schemas/day';
 import { GLASS_ML } from '@topoff/core/units';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { WaterSummary } from '../../components/drinks/WaterSummary';
 import { formatVolume } from '../../i18n/formatAmounts';
+import { t } from '../../i18n/i18n';
 import { useUnits } from '../../state/usePreferences';
 import type { ShownDay } from '../today/LoadedDay';
 import { OverDrinkingBanner } from './OverDrinkingBanner';
@@ -33,7 +33,6 @@ const Water = memo(function ({
   drunkMl,
   excess,
 }: WaterProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
   const { date } = plan;
@@ -45,7 +44,7 @@ const Water = memo(function ({
   const drinkButton = useMemo(() => {
     const open = () => navigation.navigate('LogDrink', { athleteId: athlete.userId, date });
     return <Button small variant="secondary" label={t('drinks.open')} onPress={open} />;
-  }, [navigation, athlete.userId, date, t]);
+  }, [navigation, athlete.userId, date]);
 
   function detail() {
     // Only whole glasses are counted, so 8 fl oz would seem not to have been logged.

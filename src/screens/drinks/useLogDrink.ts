@@ -17,9 +17,10 @@ export function useLogDrink(athleteId: string, date: string) {
   return useCallback(
     async (beverage: Beverage, volumeMl: number) => {
       const onUndo = await logDrink({ date, beverageId: beverage.id, beverage, volumeMl });
-      const volume = formatVolume(volumeMl, units);
       haptics.saved();
-      toast.show(t('drinks.logged', { name: beverage.name, volume }), { onUndo });
+      const logged = () =>
+        t('drinks.logged', { name: beverage.name, volume: formatVolume(volumeMl, units) });
+      toast.show(logged, { onUndo });
     },
     [logDrink, date, haptics, toast, t, units],
   );

@@ -2,6 +2,7 @@ import { sumBy } from '@topoff/core/numbers';
 import { waterIn } from '@topoff/core/nutrients';
 import type { MealSlot } from '@topoff/core/schemas/day';
 import type { Helping } from '@topoff/core/schemas/logs';
+import type { Units } from '@topoff/core/units';
 import { slotName } from '../../components/today/slots';
 import { useHaptics } from '../../components/UiAdaptersProvider';
 import { useToast } from '../../components/useToast';
@@ -9,6 +10,15 @@ import { formatVolume } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
 import { useJournalActions } from '../../state/useJournal';
 import { useUnits } from '../../state/usePreferences';
+
+function loggedText(meal: MealSlot, helpings: readonly Helping[], units: Units) {
+  const [first, ...more] = helpings;
+  const name = first && more.length === 0 ? first.serving.name : slotName(meal);
+  const logged = t('meals.logged', { name });
+  const waterMl = sumBy(helpings, helping => waterIn(helping) ?? 0);
+  if (waterMl === 0) return logged;
+  return `${logged} · ${t('meals.addsWater', { amount: formatVolume(waterMl, units) })}`;
+}
 
 /** Logs helpings in a slot, all or none, and offers Undo. */
 export function useLogHelpings(athleteId: string, date: string) {
@@ -22,11 +32,6 @@ export function useLogHelpings(athleteId: string, date: string) {
       ...helpings.map(helping => ({ ...helping, date, slot: meal.slot, slotKey: meal.key })),
     );
     haptics.saved();
-    const [first, ...more] = helpings;
-    const name = first && more.length === 0 ? first.serving.name : slotName(meal);
-    const logged = t('meals.logged', { name });
-    const waterMl = sumBy(helpings, helping => waterIn(helping) ?? 0);
-    const water = () => t('meals.addsWater', { amount: formatVolume(waterMl, units) });
-    toast.show(waterMl > 0 ? `${logged} · ${water()}` : logged, { onUndo });
+    toast.show(() => loggedText(meal, helpings, units), { onUndo });
   };
 }

@@ -25,7 +25,7 @@ export function LeadSection({
   const next = isToday ? nextMeal(day, now.minute, yesterday) : null;
 
   const recap = (
-    <RecapCard day={day} today={now.date} readOnly={readOnly}>
+    <RecapCard day={day} today={now.date} readOnly={readOnly} awaitedMeal={next?.meal}>
       {onShowDate && !isToday && (
         <Button
           pill
@@ -45,5 +45,6 @@ export function LeadSection({
       next={next}
     />
   );
-  return isToday ? <Handover from={meal} to={recap} /> : recap;
+  const oneTapLeft = !readOnly && next?.meal === day.plan.meals.at(-1);
+  return isToday ? <Handover from={meal} to={recap} soon={oneTapLeft} /> : recap;
 }

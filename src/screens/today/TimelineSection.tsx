@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { daysBetween, MINUTES_PER_DAY } from '@topoff/core/dates';
 import { memo, useCallback } from 'react';
 import { Timeline } from '../../components/today/Timeline';
-import { useTrailing } from '../../components/useTrailing';
 import { useMenu } from '../meals/useMenu';
 import { useUnsyncedMarks } from '../sync/useUnsyncedMarks';
 import type { ShownDay } from './LoadedDay';
@@ -32,7 +31,7 @@ export const TimelineSection = memo(function ({
       menu={useMenu(athlete, day)}
       minute={daysBetween(date, now.date) * MINUTES_PER_DAY + now.minute}
       plate={plate}
-      unsyncedIds={useTrailing(useUnsyncedMarks([...day.workouts, ...day.foodLogs]))}
+      unsyncedIds={useUnsyncedMarks([...day.workouts, ...day.foodLogs])}
       onOpenMeal={openMeal}
     />
   );

@@ -69,6 +69,5 @@ test('a glass renders neither the lead card nor the meals that have no water due
 test('the suggested meal renders its own stop, and finds the next meal already rendered', async () => {
   const renders = await rendersAfterTapping('Log it');
   expect(within(screen.getByTestId('timeline')).getByText('Logged')).toBeVisible();
-  // Once as logged, and a frame later with its unsynced mark.
-  expect(renders).toEqual({ leadCard: 0, timelineMeals: 2 });
+  expect(renders).toEqual({ leadCard: 0, timelineMeals: 1 });
 });
