@@ -22,6 +22,7 @@ import { SLOT_ICONS, slotName } from './slots';
 import { StopTick, TimelineStop } from './TimelineStop';
 
 interface Props {
+  date: string;
   meal: MealSlot;
   /** Undefined until the catalog has loaded. */
   menu: MenuSlot | undefined;
@@ -36,7 +37,7 @@ interface Props {
   onOpen(slotKey: string): void;
 }
 
-type DetailsProps = Omit<Props, 'eaten' | 'onOpen'> & { food?: string; logged: boolean };
+type DetailsProps = Omit<Props, 'date' | 'eaten' | 'onOpen'> & { food?: string; logged: boolean };
 
 const Details = memo(function ({
   meal,
@@ -107,7 +108,7 @@ const Details = memo(function ({
   );
 });
 
-export const MealStop = memo(function ({ eaten, unsynced, onOpen, ...facts }: Props) {
+export const MealStop = memo(function ({ date, eaten, unsynced, onOpen, ...facts }: Props) {
   const logged = eaten !== '';
   const food = eaten || facts.menu?.helpings.map(({ serving }) => serving.name).join(' + ');
   return (
@@ -116,8 +117,8 @@ export const MealStop = memo(function ({ eaten, unsynced, onOpen, ...facts }: Pr
       <Details
         {...facts}
         food={food}
-        logged={useTrailing(logged)}
-        unsynced={useTrailing(unsynced)}
+        logged={useTrailing(logged, date)}
+        unsynced={useTrailing(unsynced, date)}
       />
       <StopTick done={logged} color="mint" />
     </Tappable>

@@ -116,6 +116,7 @@ export const Timeline = memo(function ({
     return (
       <MealStop
         key={key}
+        date={day.date}
         meal={meal}
         menu={menu?.find(({ target }) => target.key === meal.key)}
         workouts={day.workouts}

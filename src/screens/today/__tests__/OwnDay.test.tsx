@@ -4,6 +4,7 @@
  */
 import { NavigationContainer } from '@react-navigation/native';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { shiftDate } from '@topoff/core/dates';
 import { Dimensions } from 'react-native';
 import { keepingAmountsWhole } from '../../../components/meals/wording';
 import { placementText } from '../../../components/today/placementText';
@@ -33,22 +34,29 @@ const { server, phoneOf } = setUpPhones();
 const SignedIn = ({ children }) => useSession().status === 'signedIn' && children;
 const shown = name => waitFor(() => screen.getByRole('button', { name }), { timeout: 15_000 });
 
-/** How often each part rendered, told by a function that it calls once a render. */
-async function rendersAfterTapping(name: string) {
+/** Returns the way to show another day. */
+async function openToday() {
   const athlete = await server.athlete();
   const phone = await phoneOf(athlete);
   await phone.sessions().stop();
   phone.online = false;
-  renderUi(
+  const dayOf = (date: string) => (
     <DataProvider adapters={phone.adapters}>
       <NavigationContainer>
         <SignedIn>
-          <OwnDay athleteId={athlete.id} date={TODAY} onShowDate={() => undefined} />
+          <OwnDay athleteId={athlete.id} date={date} onShowDate={() => undefined} />
         </SignedIn>
       </NavigationContainer>
-    </DataProvider>,
+    </DataProvider>
   );
+  renderUi(dayOf(TODAY));
   await shown('Log it');
+  return (date: string) => screen.rerender(dayOf(date));
+}
+
+/** How often each part rendered, told by a function that it calls once a render. */
+async function rendersAfterTapping(name: string) {
+  await openToday();
   jest.clearAllMocks();
   await tap(name);
   await shown('Undo');
@@ -70,4 +78,16 @@ test('the suggested meal renders its own stop, and finds the next meal already r
   const renders = await rendersAfterTapping('Log it');
   expect(within(screen.getByTestId('timeline')).getByText('Logged')).toBeVisible();
   expect(renders).toEqual({ leadCard: 0, timelineMeals: 1 });
+});
+
+test("another day's timeline says what is logged in it from its first frame", async () => {
+  const showDay = await openToday();
+  const logged = () => within(screen.getByTestId('timeline')).queryAllByText('Logged').length;
+  await tap('Log it');
+  await waitFor(() => expect(logged()).toBe(1), { timeout: 15_000 });
+
+  showDay(shiftDate(TODAY, 1));
+  expect(logged()).toBe(0);
+  showDay(TODAY);
+  expect(logged()).toBe(1);
 });
