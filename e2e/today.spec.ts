@@ -4,8 +4,10 @@ import { assignMeals } from '@topoff/core/api/mealPlans';
 import { editProfile } from '@topoff/core/api/profile';
 import { addTeamWorkout } from '@topoff/core/api/teamWorkouts';
 import { checkScreen } from './support/checkScreen';
+import { enlargeText } from './support/largeText';
 import { managedChild } from './support/links';
 import type { Phone } from './support/Phone';
+import { SMALL_PHONE_SIZE } from './support/sizes';
 import { test, TODAY } from './support/test';
 import { expectDay, expectGlasses, GLASS, journalOf, SWIM } from './support/today';
 
@@ -306,4 +308,20 @@ test("a parent logs on a child's own Today, offline too", async ({ api, openPhon
   await phone.tap('Today');
   await phone.tap('Schedule');
   await expect(phone.control('button', 'Next month')).toBeVisible();
+});
+
+test('the unsynced mark stays inside the timeline on a small phone with large text', async ({
+  api,
+  openPhone,
+}) => {
+  const phone = await openPhone(await api.athlete(), { viewport: SMALL_PHONE_SIZE });
+  await expect(leadMeal(phone)).toBeVisible();
+  await phone.goOffline();
+  await logNext(phone, 'Breakfast');
+  const mark = timeline(phone).getByText('Not synced yet');
+  await expect(mark).toBeVisible();
+  await enlargeText(phone.page);
+
+  const rightEdge = (element: Element) => element.getBoundingClientRect().right;
+  expect(await mark.evaluate(rightEdge)).toBeLessThan(await timeline(phone).evaluate(rightEdge));
 });
