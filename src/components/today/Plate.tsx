@@ -1,7 +1,7 @@
 import type { FoodGroup } from '@topoff/core/nutrients';
 import type { GroupProgress } from '@topoff/core/progress/plate';
 import Star from 'lucide-react-native/icons/star';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatFraction, formatPortion } from '../../i18n/formatAmounts';
 import { t } from '../../i18n/i18n';
@@ -27,14 +27,12 @@ const GroupStar = memo(function ({ group, earned }: { group: FoodGroup; earned: 
 
 const GroupRow = memo(function (progress: GroupProgress) {
   const { group, unit, planned, eaten } = progress;
-  const name = t(`common.foodGroups.${group}`);
+  const name = useMemo(() => t(`common.foodGroups.${group}`), [group]);
+  const target = useMemo(() => formatPortion({ amount: planned, unit }), [planned, unit]);
   const amount =
     eaten >= planned
       ? t('today.plate.filled', { amount: formatPortion({ amount: eaten, unit }) })
-      : t('today.targets.spoken', {
-          eaten: formatFraction(eaten),
-          target: formatPortion({ amount: planned, unit }),
-        });
+      : t('today.targets.spoken', { eaten: formatFraction(eaten), target });
   return (
     <Row {...progressProps(name, shareOf(progress), amount)}>
       <GroupStar group={group} earned={eaten >= planned} />
