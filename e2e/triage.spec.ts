@@ -55,6 +55,11 @@ test("of 300 athletes, those behind before this afternoon's training are message
   await openAthlete(phone, name);
   await expect(phone.page.getByTestId('day-bars')).toBeVisible();
   expect(await rows.count()).toBeLessThan(40);
+  // As when a row is tapped before the list has come to rest.
+  await rows.first().evaluate(row => {
+    for (let box = row; box; box = box.parentElement) box.dispatchEvent(new Event('scroll'));
+    return new Promise(resolve => setTimeout(resolve, 400));
+  });
   await phone.tap('Back');
   await expect.poll(inTheMiddle).toBe(name);
   expect(await rows.count()).toBeLessThan(40);

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ComponentProps, type Ref } from 'react';
-import { View } from 'react-native';
+import { Animated, View, type ScrollViewProps } from 'react-native';
 
 /**
  * A row can report its size after it has been recycled, to the handler that it had before. That one
@@ -17,6 +17,14 @@ function Cell({ onLayout, ...view }: ComponentProps<typeof View>) {
   return <View {...view} onLayout={event => latest.current?.(event)} />;
 }
 
+// A covered list has no size, and reports a late scroll as the top, whose rows FlashList would draw.
+const renderScroller = ({ onScroll, ...rest }: ScrollViewProps) => (
+  <Animated.ScrollView
+    {...rest}
+    onScroll={event => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+  />
+);
+
 // Otherwise the list would scroll after its top row when a filter moves that.
 const STAY_PUT = { disabled: true };
 
@@ -30,6 +38,7 @@ export function RecyclingList<Item>(
   return (
     <FlashList
       CellRendererComponent={Cell}
+      renderScrollComponent={renderScroller}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       {...props}
