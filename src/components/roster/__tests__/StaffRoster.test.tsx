@@ -81,7 +81,9 @@ test('a row under a finger is updated in place, and moves once the list is left 
   const { update } = showRoster();
   await tap('Behind on water · 2', 'checkbox');
   await wait(9000);
-  fireEvent.scroll(row(0), { nativeEvent: { contentOffset: { x: 0, y: 1 } } });
+  fireEvent.scroll(row(0), {
+    nativeEvent: { layoutMeasurement: { height: 700 }, contentOffset: { x: 0, y: 1 } },
+  });
 
   update(afterDrink(0));
   await wait(9000);
