@@ -16,6 +16,8 @@ import { PlatePicture } from './PlatePicture';
 
 interface Props {
   groups: readonly GroupProgress[];
+  /** Where the day can change, so that another day's picture shows at once. */
+  date?: string;
 }
 
 const shareOf = ({ eaten, planned }: GroupProgress) => clampProgress(eaten / planned);
@@ -51,9 +53,9 @@ const Picture = memo(function ({ groups }: Props) {
 });
 
 /** Progress in kitchen measures, with no kcal or grams. A full group earns its star. */
-export function Plate({ groups }: Props) {
+export function Plate({ date, groups }: Props) {
   // As with the rings, the figures come first and the picture fills after them.
-  const drawn = useTrailing(groups);
+  const drawn = useTrailing(groups, date);
   const listed = groups.filter(one => one.planned + one.eaten > 0);
   return (
     <Row lineGap="md" justify="space-evenly" wrap style={styles.whole}>

@@ -39,7 +39,7 @@ const Targets = memo(function ({
   return (
     <TargetsCard kind={plan.kind} onOpenProgress={readOnly ? undefined : openProgress}>
       {plate ? (
-        <Plate groups={plateOf(plan.meals, foodLogs)} />
+        <Plate date={plan.date} groups={plateOf(plan.meals, foodLogs)} />
       ) : (
         <Rings targets={plan} eaten={eaten} atLeast={minor} />
       )}
