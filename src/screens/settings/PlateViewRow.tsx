@@ -3,7 +3,7 @@ import type { Athlete } from '@topoff/core/schemas/profile';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useSinglePress } from '../../components/useSinglePress';
+import { useGuardedPress } from '../../components/useGuardedPress';
 import { useToday } from '../../state/useAthlete';
 import { useJournalActions } from '../../state/useJournal';
 
@@ -11,14 +11,14 @@ export function PlateViewRow({ athlete }: { athlete: Athlete }) {
   const { t } = useTranslation();
   const on = showsPlate(athlete, useToday(athlete.userId));
   const { editProfile } = useJournalActions(athlete.userId);
-  const toggle = useSinglePress(() => editProfile({ plateView: !on }));
+  const toggle = useGuardedPress(() => editProfile({ plateView: !on }));
   return (
     <SwitchRow
       icon={Utensils}
       title={t('settings.plateView')}
       subtitle={t('settings.plateViewHint')}
       value={on}
-      onChange={toggle.press}
+      onChange={toggle}
     />
   );
 }
